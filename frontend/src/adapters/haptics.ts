@@ -1,0 +1,5 @@
+export type HapticEffect = 'selection' | 'light' | 'success' | 'warning';
+
+export interface Haptics {
+  play(effect: HapticEffect): void;
+}

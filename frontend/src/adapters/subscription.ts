@@ -1,0 +1,2 @@
+/** Removes the listener that a `subscribe` call added. */
+export type Unsubscribe = () => void;
