@@ -1,0 +1,267 @@
+import * as v from 'valibot';
+
+import { DURATION_PATTERN } from '@/domain/dates/duration';
+import { SEXES, SPECIES } from '@/domain/records/record_schemas';
+
+export const INFORMATION_REASONS = [
+  'risk_group',
+  'regional',
+  'health_worker',
+  'traveller',
+  'individual_decision',
+] as const;
+export const REQUIREMENT_KINDS = ['law', 'school_entry', 'reported'] as const;
+
+const duration = v.pipe(v.string(), v.regex(DURATION_PATTERN));
+const calendarDate = v.pipe(v.string(), v.isoDate());
+const monthAndDay = v.pipe(v.string(), v.regex(/^\d{2}-\d{2}$/));
+const optionalDuration = v.optional(duration);
+const optionalDate = v.optional(calendarDate);
+const optionalFlag = v.optional(v.boolean());
+const strings = v.array(v.string());
+const optionalStrings = v.optional(strings);
+
+/** Inclusive dates between which a limit is in force, judged at the dose date or today. */
+const effectiveFields = { effectiveFrom: optionalDate, effectiveUntil: optionalDate };
+
+const ageFields = {
+  /** The age at which the dose is due. */
+  recommendedAge: optionalDuration,
+  /** An earlier dose carries a warning. */
+  minAge: optionalDuration,
+  /** An earlier dose does not count. Defaults to 4 days before `minAge`. */
+  absoluteMinAge: optionalDuration,
+  /** The first age at which the dose is overdue. */
+  pastDueAge: optionalDuration,
+  /** From this age the dose is not given and the series ends. */
+  maxAge: optionalDuration,
+};
+
+/** These count from the previous dose and mirror the age fields. */
+const intervalFields = {
+  recommendedInterval: optionalDuration,
+  minInterval: optionalDuration,
+  absoluteMinInterval: optionalDuration,
+  pastDueInterval: optionalDuration,
+};
+
+const intervalSchema = v.object({
+  ...intervalFields,
+  ...effectiveFields,
+  /** Counts from the dose that satisfied this rule of the series (1 is the first rule). */
+  fromRule: v.optional(v.number()),
+  /** Counts from the latest dose, for any disease, with one of these CVX codes. */
+  fromCvxCodes: optionalStrings,
+});
+
+const skipConditionSchema = v.variant('type', [
+  v.object({ type: v.literal('age'), fromAge: optionalDuration, untilAge: optionalDuration }),
+  /** At least `minInterval` has passed since the previous dose. */
+  v.object({ type: v.literal('interval'), minInterval: duration }),
+  /** The number of matching doses is between `min` and `max`, inclusive. Until bounds are exclusive. */
+  v.object({
+    type: v.literal('count'),
+    min: v.optional(v.number()),
+    max: v.optional(v.number()),
+    includesInvalid: optionalFlag,
+    cvxCodes: optionalStrings,
+    fromAge: optionalDuration,
+    untilAge: optionalDuration,
+    fromDate: optionalDate,
+    untilDate: optionalDate,
+  }),
+]);
+
+/** Omits a rule when all of its conditions hold. Without `context` it applies to both steps. */
+const conditionalSkipSchema = v.object({
+  ...effectiveFields,
+  context: v.optional(v.picklist(['evaluation', 'forecast'])),
+  conditions: v.array(skipConditionSchema),
+});
+
+const allowedVaccinesSchema = v.object({
+  cvxCodes: strings,
+  fromAge: optionalDuration,
+  untilAge: optionalDuration,
+});
+
+const scheduleRuleSchema = v.object({
+  ...ageFields,
+  ...intervalFields,
+  /** The generic vaccine given for this dose, if it differs from the series' `vaccineId`. */
+  vaccineId: v.optional(v.string()),
+  /** From this age the dose is omitted and the series continues: a birth dose, a late start. */
+  skipFromAge: optionalDuration,
+  /** Numbered 0 and left out of the dose count. */
+  isDoseZero: optionalFlag,
+  /**
+   * A dose before `minAge` is an extra dose without a warning. A missed booster is omitted once the
+   * next booster's `recommendedAge` is reached.
+   */
+  isBooster: optionalFlag,
+  isCatchUp: optionalFlag,
+  /** A booster that repeats for life, this long after the previous dose. */
+  boosterInterval: optionalDuration,
+  /** One dose in each `season` of the series. */
+  repeatsEachSeason: optionalFlag,
+  /** Repeats until a dose is given at or after this age. */
+  repeatUntilAge: optionalDuration,
+  /** Repeats until a conditional skip ends it. */
+  isRecurring: optionalFlag,
+  conditionalSkips: v.optional(v.array(conditionalSkipSchema)),
+  /** Replace the rule's own ages while they are in force. */
+  formerAges: v.optional(v.array(v.object({ ...ageFields, ...effectiveFields }))),
+  /** Must hold in addition to the rule's own interval. */
+  intervals: v.optional(v.array(intervalSchema)),
+  /** Validates a dose that fails the other intervals. Never used to forecast. */
+  allowableInterval: v.optional(intervalSchema),
+  /** Absent: every vaccine against the disease counts. */
+  allowedVaccines: v.optional(v.array(allowedVaccinesSchema)),
+  /** Vaccines that are invalid for this dose and do not start an interval. */
+  inadvertentCvxCodes: optionalStrings,
+  /** The CVX code assumed for a projected or undated dose. */
+  assumedCvxCode: v.optional(v.string()),
+  /** In a combination vaccine, this dose does not wait for the other diseases' intervals. */
+  hasIntervalPriority: optionalFlag,
+});
+
+/** Repeats every year. `end` is inclusive, and lies in the next year if it precedes `start`. */
+const seasonSchema = v.object({
+  start: monthAndDay,
+  end: monthAndDay,
+  /** The first season's year. The dates in the series' conditions move with each later season. */
+  firstYear: v.optional(v.number()),
+});
+
+const audienceFields = {
+  sexes: v.optional(v.array(v.picklist(SEXES))),
+  species: v.optional(v.array(v.picklist(SPECIES))),
+  /** Countries of residence, for rules that several countries share. */
+  countries: optionalStrings,
+  excludedCountries: optionalStrings,
+  /** Inclusive birth cohort. */
+  bornFrom: optionalDate,
+  bornUntil: optionalDate,
+};
+
+export const seriesSchema = v.object({
+  ...audienceFields,
+  /** The series is evaluated separately for each of these diseases. */
+  diseaseIds: strings,
+  /** The series of one disease and track are alternatives. Tracks run in parallel. */
+  track: v.optional(v.string()),
+  sourceId: v.string(),
+  /** The generic vaccine that is given, unless a rule names another. */
+  vaccineId: v.string(),
+  /** Replaces every rule's vaccine for a dose planned at or after `fromAge`. */
+  lateVaccine: v.optional(v.object({ fromAge: duration, vaccineId: v.string() })),
+  /** The series ignores doses of vaccines that have one of these valences. */
+  excludedValences: optionalStrings,
+  /** Applies only if the profile's `conditions` include this opt-in. */
+  condition: v.optional(v.string()),
+  /** Runs once in each pregnancy, and its ages count from the start of the pregnancy. */
+  isPregnancy: optionalFlag,
+  /** A pregnancy series is omitted for someone who had this many doses before the pregnancy. */
+  priorDoseLimit: v.optional(v.number()),
+  /** The age range, end exclusive, of the first dose (or of today, before the first dose). */
+  minStartAge: optionalDuration,
+  maxStartAge: optionalDuration,
+  /** The `maxAge` of every rule that has none. */
+  maxAge: optionalDuration,
+  /** From this age an unstarted series is information, not a due dose. */
+  informationFromAge: optionalDuration,
+  /** Chosen before the first dose whatever the age, instead of choosing by start age. */
+  isDefault: optionalFlag,
+  isCatchUp: optionalFlag,
+  /** Chosen only if the given doses complete it. */
+  isEvaluationOnly: optionalFlag,
+  /** A vaccine without a CVX code does not count. */
+  isProductSpecific: optionalFlag,
+  season: v.optional(seasonSchema),
+  rules: v.pipe(v.array(scheduleRuleSchema), v.minLength(1)),
+});
+
+export const sourceSchema = v.object({
+  id: v.string(),
+  name: v.string(),
+  /** `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. */
+  date: v.string(),
+  url: v.optional(v.string()),
+  isModelLabelled: optionalFlag,
+});
+
+/** A vaccine that may apply to some people. It is never due. */
+const informationRuleSchema = v.object({
+  ...audienceFields,
+  diseaseIds: strings,
+  vaccineId: v.string(),
+  reason: v.picklist(INFORMATION_REASONS),
+  minAge: optionalDuration,
+  maxAge: optionalDuration,
+  sourceId: v.string(),
+});
+
+/** Makes the routine doses of some diseases required. The first matching entry applies. */
+const requirementRuleSchema = v.object({
+  ...audienceFields,
+  diseaseIds: strings,
+  /** `reported` is a secondary table's claim, shown as "reported as required". */
+  kind: v.picklist(REQUIREMENT_KINDS),
+  /** The name of the law or authority. */
+  authority: v.string(),
+  /** Doses from this age on are not required. */
+  maxAge: optionalDuration,
+  sourceId: v.string(),
+});
+
+const ruleSetFields = {
+  sources: v.array(sourceSchema),
+  /** Among equally good alternatives the earlier series is chosen. */
+  series: v.array(seriesSchema),
+  information: v.optional(v.array(informationRuleSchema)),
+  requirements: v.optional(v.array(requirementRuleSchema)),
+};
+
+/** The first source is the one shown for the schedule as a whole. */
+export const countryScheduleSchema = v.object({
+  ...ruleSetFields,
+  /** The year in which a disease's doses, from `fromDoseNumber` on, entered the programme. */
+  introductions: v.optional(
+    v.array(
+      v.object({ diseaseIds: strings, year: v.number(), fromDoseNumber: v.optional(v.number()) }),
+    ),
+  ),
+  /** Birth cohorts that are presumed immune, optionally only if born in `birthCountry`. */
+  immunities: v.optional(
+    v.array(
+      v.object({
+        diseaseIds: strings,
+        bornBefore: calendarDate,
+        birthCountry: v.optional(v.string()),
+      }),
+    ),
+  ),
+  /**
+   * Replaces the catalogue's list of live vaccines that need spacing. Two doses of one group have
+   * the grace period.
+   */
+  liveVaccineGroups: v.optional(v.array(v.object({ cvxCodes: strings, hasGrace: v.boolean() }))),
+});
+
+export const petSchedulesSchema = v.object(ruleSetFields);
+
+export type CountrySchedule = v.InferOutput<typeof countryScheduleSchema>;
+export type PetSchedules = v.InferOutput<typeof petSchedulesSchema>;
+export type Series = v.InferOutput<typeof seriesSchema>;
+export type ScheduleRule = v.InferOutput<typeof scheduleRuleSchema>;
+export type Interval = v.InferOutput<typeof intervalSchema>;
+export type ConditionalSkip = v.InferOutput<typeof conditionalSkipSchema>;
+export type SkipCondition = v.InferOutput<typeof skipConditionSchema>;
+export type AllowedVaccines = v.InferOutput<typeof allowedVaccinesSchema>;
+export type Season = v.InferOutput<typeof seasonSchema>;
+export type Source = v.InferOutput<typeof sourceSchema>;
+export type InformationRule = v.InferOutput<typeof informationRuleSchema>;
+export type RequirementRule = v.InferOutput<typeof requirementRuleSchema>;
+export type Audience = Pick<Series, keyof typeof audienceFields>;
+export type AgeLimits = Pick<ScheduleRule, keyof typeof ageFields>;
+export type EffectivePeriod = Pick<Interval, keyof typeof effectiveFields>;
