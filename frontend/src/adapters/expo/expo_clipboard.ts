@@ -1,0 +1,10 @@
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
+
+import type { Clipboard } from '@/adapters/clipboard';
+
+export const expoClipboard: Clipboard = {
+  readText: () => getStringAsync(),
+  async writeText(text) {
+    await setStringAsync(text);
+  },
+};

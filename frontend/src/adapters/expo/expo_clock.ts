@@ -1,0 +1,8 @@
+import { getCalendars } from 'expo-localization';
+
+import type { Clock } from '@/adapters/clock';
+
+export const expoClock: Clock = {
+  now: () => Date.now(),
+  getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+};

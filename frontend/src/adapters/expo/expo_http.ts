@@ -1,0 +1,12 @@
+import type { Http } from '@/adapters/http';
+
+export const expoHttp: Http = {
+  fetch: (request) => fetch(request),
+  openSocket(url, handlers) {
+    const socket = new WebSocket(url);
+    socket.onopen = () => handlers.onOpen();
+    socket.onmessage = (event) => handlers.onMessage(String(event.data));
+    socket.onclose = (event) => handlers.onClose(event.code);
+    return socket;
+  },
+};

@@ -1,0 +1,8 @@
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+
+import type { SplashScreen } from '@/adapters/splash_screen';
+
+export function createExpoSplashScreen(): SplashScreen {
+  void preventAutoHideAsync();
+  return { hide };
+}
