@@ -1,0 +1,63 @@
+import type { Country, DateOrder } from '@/domain/catalogue/country_model';
+import { DATE_ORDERS } from '@/domain/catalogue/country_model';
+
+import type { ImportResult } from '../../lib/import_result';
+import { readCsv } from '../../lib/read_csv';
+import { splitList } from '../../lib/split_list';
+
+const SOURCE_FILE = 'schedules/iso_3166_1.csv';
+const KOSOVO_CODE = 'XK';
+const LANGUAGES = ['en', 'es', 'fr', 'de', 'pt', 'ru', 'uk', 'ar', 'hi', 'zh'];
+const DATE_FIELDS = ['day', 'month', 'year'];
+
+type OverrideRow = Record<'code' | 'aliases' | 'date_order', string>;
+
+function getRegionName(code: string, language: string): string {
+  const name = new Intl.DisplayNames(language, { type: 'region', fallback: 'none' }).of(code);
+  if (!name) throw new Error(`CLDR has no name for region ${code} in language ${language}`);
+  return name;
+}
+
+/** Returns the field order of CLDR's numeric date in the main language of the country. */
+function getCldrDateOrder(code: string): string {
+  const { language } = new Intl.Locale(`und-${code}`).maximize();
+  // Without the fallback, a language that CLDR lacks would take the order of the build machine.
+  return new Intl.DateTimeFormat([`${language}-${code}`, 'en-001'])
+    .formatToParts(0)
+    .filter(({ type }) => DATE_FIELDS.includes(type))
+    .map(({ type }) => type[0])
+    .join('');
+}
+
+function parseDateOrder(code: string, value: string): DateOrder {
+  const dateOrder = DATE_ORDERS.find((order) => order === value);
+  if (!dateOrder) throw new Error(`Country ${code} has the unknown date order "${value}"`);
+  return dateOrder;
+}
+
+function buildCountry(code: string, override: OverrideRow | undefined): Country {
+  const names = LANGUAGES.map((language) => [language, getRegionName(code, language)]);
+  return {
+    code,
+    names: { en: getRegionName(code, 'en'), ...Object.fromEntries(names) },
+    aliases: splitList(override?.aliases ?? ''),
+    dateOrder: parseDateOrder(code, override?.date_order || getCldrDateOrder(code)),
+  };
+}
+
+export function importCountryList(sourceDirectory: string): ImportResult {
+  const rows = readCsv<'alpha_2'>(sourceDirectory, SOURCE_FILE);
+  const overrides = readCsv<keyof OverrideRow>(__dirname, 'overrides.csv');
+  const codes = [...new Set([...rows.map((row) => row.alpha_2), KOSOVO_CODE])].sort();
+  const countries = codes.map((code) =>
+    buildCountry(
+      code,
+      overrides.find((override) => override.code === code),
+    ),
+  );
+  const outcomes = rows.map(() => ({ status: 'used' as const }));
+  return {
+    parts: { countries },
+    accounts: [{ sourceFile: SOURCE_FILE, rowCount: rows.length, outcomes }],
+  };
+}

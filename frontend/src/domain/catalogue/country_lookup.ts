@@ -1,0 +1,49 @@
+import type { Country, CountryList } from './country_model';
+import { memoizeByObject } from './memoize_by_object';
+import type { SearchEntry } from './search_entry';
+import { buildSearchEntry, buildSearchText } from './search_entry';
+import { searchEntries, splitQuery } from './text_search';
+
+const getCountriesByCode = memoizeByObject(
+  (countries: CountryList) => new Map(countries.map((country) => [country.code, country])),
+);
+
+const getEntriesByLanguage = memoizeByObject(
+  (_countries: CountryList) => new Map<string, SearchEntry<Country>[]>(),
+);
+
+function getLocalName(country: Country, language: string): string {
+  return country.names[language] ?? country.names.en;
+}
+
+function buildEntries(countries: CountryList, language: string): SearchEntry<Country>[] {
+  const { compare } = new Intl.Collator(language);
+  return countries
+    .map((country) => ({ country, name: getLocalName(country, language) }))
+    .sort((first, second) => compare(first.name, second.name))
+    .map(({ country, name }) =>
+      buildSearchEntry(country, buildSearchText([name, country.names.en, ...country.aliases])),
+    );
+}
+
+export function findCountry(countries: CountryList, code: string): Country | undefined {
+  return getCountriesByCode(countries).get(code);
+}
+
+/** Falls back to the English name, then to `code`. */
+export function getCountryName(countries: CountryList, code: string, language: string): string {
+  const country = findCountry(countries, code);
+  return country ? getLocalName(country, language) : code;
+}
+
+/** An empty `query` returns every country in the alphabetical order of `language`. */
+export function searchCountries(
+  countries: CountryList,
+  query: string,
+  language: string,
+): Country[] {
+  const entriesByLanguage = getEntriesByLanguage(countries);
+  const entries = entriesByLanguage.get(language) ?? buildEntries(countries, language);
+  entriesByLanguage.set(language, entries);
+  return searchEntries(entries, splitQuery(query));
+}
