@@ -1,4 +1,4 @@
-/** Temporary files for the share sheet. Characters that a file name cannot hold are replaced. */
+/** Temporary files for the share sheet. `fileName` has an extension; unsafe characters are replaced. */
 export interface ExportCache {
   /** Writes `text` as UTF-8 and returns the file's URI. */
   writeText(fileName: string, text: string): Promise<string>;

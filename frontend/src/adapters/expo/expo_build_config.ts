@@ -9,7 +9,7 @@ export interface BuildVariables {
   socialLinks?: string;
 }
 
-/** `app.config.ts` validates the values for a release build. */
+/** `plugins/with_release_check.ts` validates the values for a release build. */
 export function parseBuildConfig({
   apiUrl,
   feedbackEmail,

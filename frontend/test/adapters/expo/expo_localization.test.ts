@@ -1,0 +1,22 @@
+import { expoClock } from '@/adapters/expo/expo_clock';
+import { expoLocalization } from '@/adapters/expo/expo_localization';
+
+jest.mock('expo-localization', () => ({
+  getCalendars: () => [{ timeZone: 'Europe/Berlin' }],
+  getLocales: () => [
+    { languageTag: 'uk-DE', regionCode: 'DE' },
+    { languageTag: 'en-GB', regionCode: 'GB' },
+  ],
+}));
+
+it('lists the languages in order of preference', () => {
+  expect(expoLocalization.getLanguageTags()).toEqual(['uk-DE', 'en-GB']);
+});
+
+it('takes the region from the first locale', () => {
+  expect(expoLocalization.getRegionCode()).toBe('DE');
+});
+
+it('takes the time zone from the system calendar', () => {
+  expect(expoClock.getTimeZone()).toBe('Europe/Berlin');
+});
