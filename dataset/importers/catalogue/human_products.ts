@@ -62,7 +62,7 @@ function findProductCvxCode(row: ProductRow, context: ProductContext): string | 
     splitList(row.override?.cvx_code ?? ''),
     splitList(row.cvx_codes),
     [...new Set(tradeNameCodes)],
-    splitList(row.abstract_cvx_codes),
+    splitList(row.abstract_cvx_codes.replaceAll('#', '')),
   ];
   return candidates.find((codes) => codes.length === 1)?.[0];
 }

@@ -30,6 +30,9 @@ export type NuvaComposition = Pick<
 /** Returns undefined for an immune globulin, or a vaccine against a disease that the catalogue omits. */
 export type CompositionReader = (row: NuvaRow) => NuvaComposition | undefined;
 
+/** A row applies to a NUVA valence and its descendants. An `is_live` of `false` prevails. */
+type ValenceOverride = Record<'nuva_code' | 'valence' | 'is_live' | 'route', string>;
+
 /** NUVA lists one valence for each serotype; the 21-valent vaccine has 22, counting 15B and 15C. */
 const PCV_VALENCE_BY_SEROTYPE_COUNT: Record<number, string> = {
   7: 'pcv7',
@@ -42,15 +45,20 @@ const PCV_VALENCE_BY_SEROTYPE_COUNT: Record<number, string> = {
 
 const PASSIVE_VALENCE_NAME = /immunoglobulin|antitoxin|passive/i;
 
-function getRoute({ routes, description }: NuvaRow): Vaccine['route'] {
-  const text = `${routes} ${description}`;
+function isLive(overrides: readonly ValenceOverride[]): boolean {
+  const values = overrides.map((override) => override.is_live);
+  return values.includes('true') && !values.includes('false');
+}
+
+function getRoute(row: NuvaRow, overrides: readonly ValenceOverride[]): Vaccine['route'] {
+  const text = [row.routes, row.description, ...overrides.map(({ route }) => route)].join(' ');
   if (/\boral\b/i.test(text)) return 'oral';
   return /nasal\b/i.test(text) ? 'nasal' : 'injection';
 }
 
 export function createCompositionReader(sourceDirectory: string): CompositionReader {
   const diseaseRows = readDiseaseRows();
-  const overrides = readOverrides<'nuva_code' | 'valence' | 'is_live'>('valences.csv');
+  const overrides = readOverrides<keyof ValenceOverride>('valences.csv');
   const valenceRows = readCsv<'valence_code' | 'name' | 'parent_code'>(
     sourceDirectory,
     'catalogue/human_nuva_valences.csv',
@@ -82,9 +90,9 @@ export function createCompositionReader(sourceDirectory: string): CompositionRea
     return {
       diseaseIds: diseases.map(({ id }) => id),
       valences: pcvValence ? [...valences, pcvValence] : valences,
-      isLive: matches.some((match) => match.is_live === 'true'),
+      isLive: isLive(matches),
       isAntibody,
-      route: getRoute(row),
+      route: getRoute(row, matches),
     };
   };
 }

@@ -19,6 +19,9 @@ const RUSSIAN_NAMES_FILE = 'catalogue/veterinary_russia_unofficial.csv';
 type CompanionRow = Record<'name' | 'species' | 'disease_keys' | 'product_code' | 'basis', string>;
 type OverrideRow = Record<'source_name' | 'name' | 'species' | 'route' | 'merged_into', string>;
 
+/** Only the French register writes brands in capitals; elsewhere capitals are abbreviations. */
+const STARTS_IN_CAPITALS = /^[A-Z]{2}/;
+
 const SOURCE_BY_BASIS: Record<string, VaccineDraft['source']> = {
   web_labels: 'model-labelled',
   russia_unofficial: 'label',
@@ -33,7 +36,9 @@ function createProduct(row: CompanionRow, override: OverrideRow | undefined): Va
     // The source's spelling keeps the id stable when an override changes the displayed name.
     id: getProductId(row.name),
     kind: 'product',
-    name: override?.name || formatProductName(row.name),
+    name:
+      override?.name ||
+      (STARTS_IN_CAPITALS.test(row.name) ? formatProductName(row.name) : row.name),
     target: 'veterinary',
     species: parseSpecies(override?.species || row.species),
     diseaseIds: splitList(row.disease_keys),
@@ -53,7 +58,7 @@ function importCompanionProducts(sourceDirectory: string): DraftImport {
     const spellings = overrides.filter(({ merged_into: name }) => name === row.name);
     addAliases(
       product,
-      spellings.map(({ source_name: name }) => formatProductName(name)),
+      spellings.map(({ source_name: name }) => name),
     );
     return [product];
   });

@@ -1,0 +1,63 @@
+import type { PetSchedules, Series } from '@/domain/schedule/rule_model';
+
+import type { ImportResult, RowOutcome, SourceAccount } from '../../lib/import_result';
+import { readCsv } from '../../lib/read_csv';
+import type { GuidelineRow } from './guideline_row';
+import { GUIDELINES_FILE } from './guideline_row';
+import type { SelectionRow } from './pet_series';
+import { buildSeries, isSelected } from './pet_series';
+import { GUIDELINE_SOURCE_LIST } from './pet_sources';
+import type { RabiesLawRow, RabiesStatusRow } from './rabies';
+import { buildRabiesRequirements, localizeRabiesSeries } from './rabies';
+
+const LAWS_FILE = 'pets/rabies_laws.csv';
+const STATUS_FILE = 'pets/rabies_status.csv';
+
+function buildSelectedSeries(rows: readonly GuidelineRow[], selection: SelectionRow): Series[] {
+  const selectedRows = rows.filter((row) => isSelected(row, selection));
+  if (selectedRows.length === 0) {
+    throw new Error(`No guideline row matches ${selection.species} ${selection.source_diseases}`);
+  }
+  return selectedRows.map((row) => buildSeries(row, selection));
+}
+
+function buildAccount<Row>(
+  sourceFile: string,
+  rows: readonly Row[],
+  isUsed: (row: Row) => boolean,
+): SourceAccount {
+  const outcomes = rows.map((row): RowOutcome => ({
+    status: isUsed(row) ? 'used' : 'informational',
+  }));
+  return { sourceFile, rowCount: rows.length, outcomes };
+}
+
+export function importPets(sourceDirectory: string): ImportResult {
+  const rows = readCsv<keyof GuidelineRow>(sourceDirectory, GUIDELINES_FILE);
+  const selections = readCsv<keyof SelectionRow>(__dirname, 'overrides/series.csv');
+  const laws = readCsv<keyof RabiesLawRow>(sourceDirectory, LAWS_FILE);
+  const statuses = readCsv<keyof RabiesStatusRow>(sourceDirectory, STATUS_FILE);
+  const requirements = buildRabiesRequirements(laws);
+
+  const pets: PetSchedules = {
+    sources: [...GUIDELINE_SOURCE_LIST, ...requirements.map(({ source }) => source)],
+    series: selections
+      .flatMap((selection) => buildSelectedSeries(rows, selection))
+      .flatMap((series) =>
+        series.diseaseIds.includes('rabies')
+          ? localizeRabiesSeries(series, { laws, statuses })
+          : [series],
+      ),
+    requirements: requirements.map(({ requirement }) => requirement),
+  };
+  return {
+    parts: { pets },
+    accounts: [
+      buildAccount(GUIDELINES_FILE, rows, (row) =>
+        selections.some((item) => isSelected(row, item)),
+      ),
+      buildAccount(LAWS_FILE, laws, (law) => law.requirement !== 'not_required'),
+      buildAccount(STATUS_FILE, statuses, () => true),
+    ],
+  };
+}
