@@ -39,7 +39,20 @@ module.exports = defineConfig([
   },
   {
     files: ['frontend/src/**'],
-    rules: restrictImports(TOOLING_IMPORTS, 'The app imports no development or test code.'),
+    rules: {
+      ...restrictImports(TOOLING_IMPORTS, 'The app imports no development or test code.'),
+      'no-restricted-properties': [
+        'error',
+        ...[
+          'toSorted',
+          'groupBy',
+          'fromAsync',
+          'RelativeTimeFormat',
+          'ListFormat',
+          'DisplayNames',
+        ].map((property) => ({ property, message: 'Hermes does not implement it.' })),
+      ],
+    },
   },
   {
     files: ['frontend/src/{store,sync,api,adapters}/**'],

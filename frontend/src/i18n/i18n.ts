@@ -1,0 +1,34 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+
+import { createInstance, type i18n } from 'i18next';
+
+import { FALLBACK_LANGUAGE, type Language } from './languages';
+import { TRANSLATION_LOADERS } from './translations';
+
+const instancesByLanguage = new Map<Language, i18n>();
+
+function createI18n(language: Language): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: language,
+    fallbackLng: FALLBACK_LANGUAGE,
+    resources: Object.fromEntries(
+      [FALLBACK_LANGUAGE, language].map((code) => [
+        code,
+        { translation: TRANSLATION_LOADERS[code]?.() ?? {} },
+      ]),
+    ),
+    initAsync: false,
+    // The output is plain text. Code that builds HTML escapes it.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}
+
+/** Returns the instance that translates into `language`, and into English where a key is missing. */
+export function getI18n(language: Language): i18n {
+  const instance = instancesByLanguage.get(language) ?? createI18n(language);
+  instancesByLanguage.set(language, instance);
+  return instance;
+}

@@ -1,0 +1,49 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
+import Svg, { Circle } from 'react-native-svg';
+
+import { useTheme } from '../theme/theme';
+
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+const STROKE_WIDTH = 3;
+
+interface ProgressRingProps {
+  size: number;
+  /** From 0 to 1. */
+  progress: number;
+}
+
+/** Fills its parent. Reanimated skips the transition when the system asks for reduced motion. */
+export function ProgressRing({ size, progress }: ProgressRingProps): ReactElement {
+  const { colors, tones } = useTheme();
+  const centre = size / 2;
+  const radius = centre - STROKE_WIDTH / 2;
+  const circumference = 2 * Math.PI * radius;
+  const shownProgress = useSharedValue(progress);
+  const animatedProps = useAnimatedProps(() => ({
+    strokeDashoffset: circumference * (1 - shownProgress.get()),
+  }));
+
+  useEffect(() => {
+    shownProgress.set(withTiming(progress, { duration: 600 }));
+  }, [progress, shownProgress]);
+
+  const circle = { cx: centre, cy: centre, r: radius, fill: 'none', strokeWidth: STROKE_WIDTH };
+  return (
+    <Svg width={size} height={size} style={styles.ring}>
+      <Circle {...circle} stroke={colors.divider} />
+      <AnimatedCircle
+        {...circle}
+        stroke={tones.completed.stripe}
+        strokeDasharray={[circumference, circumference]}
+        animatedProps={animatedProps}
+      />
+    </Svg>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+});
