@@ -1,0 +1,20 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { HomePage } from '@/presentation/home/pages/home_page';
+import type { TabRoutes } from '@/presentation/navigation/route_types';
+
+import { TabBar } from './tab_bar';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="Home" component={HomePage} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,92 @@
+import { useFormik } from 'formik';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as yup from 'yup';
+
+import { useAdapters } from '@/adapters/adapters_context';
+import { findCountry } from '@/domain/catalogue/country_lookup';
+import { LIMITS } from '@/domain/records/limits';
+import { createId } from '@/domain/records/record_ids';
+import { useDataset } from '@/store/hooks/schedule_hooks';
+import { useServices } from '@/store/services_context';
+
+import { Button } from '../../components/button';
+import { CountryField } from '../../components/country_picker';
+import { IconIllustration } from '../../components/illustrations/icon_illustration';
+import { Screen } from '../../components/screen';
+import { Column } from '../../components/stack';
+import { TextField } from '../../components/text_field';
+import { bindTextField, getFieldError } from '../../hooks/form_fields';
+import { useActionRunner } from '../../hooks/use_action_runner';
+import { useDiscardGuard } from '../../hooks/use_discard_guard';
+import type { PageProps } from '../../navigation/route_types';
+
+function useDeviceCountryCode(): string {
+  const regionCode = useAdapters().localization.getRegionCode() ?? '';
+  return findCountry(useDataset().getCountryList(), regionCode)?.code ?? '';
+}
+
+export function NewFamilyPage({ navigation }: PageProps<'NewFamily'>): ReactElement {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { runAction, isRunning } = useActionRunner();
+  const [familyId] = useState(createId);
+  const [isCreated, setIsCreated] = useState(false);
+
+  const form = useFormik({
+    initialValues: { name: '', country: useDeviceCountryCode() },
+    validationSchema: yup.object({
+      name: yup
+        .string()
+        .trim()
+        .required(t('onboarding.newFamily.nameRequired'))
+        .max(LIMITS.nameLength, t('common.tooLong', { count: LIMITS.nameLength })),
+      country: yup.string().required(t('onboarding.newFamily.countryRequired')),
+    }),
+    onSubmit: ({ name, country }) =>
+      runAction(async () => {
+        await services.families.create({ id: familyId, name: name.trim(), country });
+        setIsCreated(true);
+      }),
+  });
+  const { discardDialog } = useDiscardGuard(form.dirty && !isCreated);
+
+  // The main routes exist only after the navigator has rendered with the first family.
+  useEffect(() => {
+    if (isCreated) {
+      navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: 'ProfileForm' }] });
+    }
+  }, [isCreated, navigation]);
+
+  return (
+    <Screen
+      title={t('onboarding.newFamily.title')}
+      footer={
+        <Button
+          label={t('onboarding.newFamily.submit')}
+          isLoading={isRunning}
+          onPress={form.submitForm}
+        />
+      }
+    >
+      <Column style={{ alignItems: 'center' }}>
+        <IconIllustration icon="home-heart" />
+      </Column>
+      <TextField
+        {...bindTextField(form, 'name')}
+        label={t('onboarding.newFamily.name')}
+        placeholder={t('onboarding.newFamily.namePlaceholder')}
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+      <CountryField
+        label={t('onboarding.newFamily.country')}
+        hint={t('onboarding.newFamily.countryHint')}
+        value={form.values.country}
+        error={getFieldError(form, 'country')}
+        onChange={(country) => void form.setFieldValue('country', country)}
+      />
+      {discardDialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+
+import { App } from '@/app/app';
+import { navigationRef } from '@/presentation/navigation/navigation_ref';
+import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
+
+import { createSignedInDevice } from './test_device';
+
+/** Renders the whole app on a test device and returns the user who operates it. */
+export async function renderApp({ adapters, services }) {
+  render(<App adapters={adapters} services={services} />);
+  await act(() => services.start());
+  return userEvent.setup();
+}
+
+/** Renders the app on Home, signed in as the owner of a family with the given `records`. */
+export async function renderSignedInApp({ adapters = createFakeAdapters(), ...options } = {}) {
+  const device = await createSignedInDevice({ adapters, ...options });
+  const user = await renderApp(device);
+  return { ...device, adapters, user };
+}
+
+/** Opens a page directly, for tests that are not about the way there. */
+export async function openPage(name, params = undefined) {
+  await act(async () => navigationRef.navigate(name, params));
+}
+
+export async function pressButton(user, name) {
+  await user.press(await screen.findByRole('button', { name }));
+}
+
+/** Opens the date field whose label matches `fieldName` and picks `date`, as `YYYY-MM-DD`. */
+export async function pickDate(user, fieldName, date) {
+  await pressButton(user, fieldName);
+  const input = screen.getByLabelText('Date picker');
+  await user.clear(input);
+  await user.type(input, date, { submitEditing: true });
+}
