@@ -89,3 +89,8 @@ export function getWeekday(date: CalendarDate): number {
   const epochWeekday = 4;
   return (((toDayNumber(date) + epochWeekday) % 7) + 7) % 7;
 }
+
+/** A comparator for ascending order. */
+export function compareDates(first: CalendarDate, second: CalendarDate): number {
+  return first < second ? -1 : Number(first > second);
+}

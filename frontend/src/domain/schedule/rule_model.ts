@@ -100,6 +100,8 @@ const scheduleRuleSchema = v.object({
    */
   isBooster: optionalFlag,
   isCatchUp: optionalFlag,
+  /** Someone vaccinated on time never needs this dose, so descriptions leave it out. */
+  isSupplemental: optionalFlag,
   /** A booster that repeats for life, this long after the previous dose. */
   boosterInterval: optionalDuration,
   /** One dose in each `season` of the series. */

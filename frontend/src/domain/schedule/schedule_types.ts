@@ -50,7 +50,7 @@ interface ScheduleEntry {
   vaccineId: string | null;
   /** 0 for a dose zero. A seasonal or pregnancy dose counts within its occurrence. */
   doseNumber: number;
-  /** The "m" of "dose n of m". Null for a dose zero, a seasonal dose and a booster for life. */
+  /** The "m" of "dose n of m". Null for a dose zero, a recurring dose or a series that lapsed. */
   doseCount: number | null;
   isBooster: boolean;
   isSeasonal: boolean;
@@ -85,11 +85,19 @@ interface ScheduleEntry {
   warning: DoseWarning | null;
 }
 
+/** What a skip record refers to. */
+export interface SkipTarget {
+  diseaseId: string;
+  /** A birth dose is 0 and is not counted, so that the other numbers do not depend on it. */
+  doseNumber: number;
+  /** The parallel track, season, pregnancy or trip; null in the main series. */
+  occurrence: string | null;
+}
+
 /** One dose of one series against one disease. */
 export interface ScheduleItem extends ScheduleEntry {
   diseaseId: string;
-  /** The `occurrence` of a skip record for this item: its track, season, pregnancy or trip. */
-  occurrence: string | null;
+  skipTarget: SkipTarget;
   /** The record behind a skipped or reported item. */
   skip: Skip | null;
 }

@@ -1,0 +1,103 @@
+import type { Dataset } from '@/domain/dataset/dataset';
+import type { CalendarDate } from '@/domain/dates/calendar_date';
+import type { Dose, ProfileRecords } from '@/domain/records/record_types';
+
+import { computeSchedule } from './compute_schedule';
+import { selectDoseNumber } from './schedule_rows';
+import type { DoseEvaluation, SkipTarget } from './schedule_types';
+
+/** Sorts after every UUID. */
+const NEW_DOSE_ID = 'new';
+
+export interface DoseDraft extends Pick<Dose, 'vaccineId' | 'diseaseIds' | 'dateGiven'> {
+  /** The id of the stored dose that the draft replaces. */
+  id?: string;
+}
+
+export interface DoseCheck extends DoseEvaluation {
+  /** The number to pre-fill. */
+  doseNumber: number;
+  /** The draft's position in the series of each disease that has one. */
+  skipTargets: SkipTarget[];
+}
+
+export interface MissingDoses {
+  diseaseId: string;
+  doseNumbers: number[];
+  /** One for each of `doseNumbers`, to record the dose as given on an unknown date. */
+  targets: SkipTarget[];
+}
+
+/**
+ * A new dose is numbered so that it sorts after the stored doses of its day, and otherwise lowest,
+ * so that it can replace any undated dose that its date fits.
+ */
+function getDraftDoseNumber({ doses }: ProfileRecords, draft: DoseDraft): number {
+  const storedDose = doses.find(({ id }) => id === draft.id);
+  const sameDayDoses = doses.filter(({ dateGiven }) => dateGiven === draft.dateGiven);
+  return storedDose?.doseNumber ?? Math.max(0, ...sameDayDoses.map((dose) => dose.doseNumber));
+}
+
+function createDraftDose(records: ProfileRecords, draft: DoseDraft): Dose {
+  const { profile } = records;
+  return {
+    id: draft.id ?? NEW_DOSE_ID,
+    profileId: profile.id,
+    vaccineId: draft.vaccineId,
+    diseaseIds: draft.diseaseIds,
+    dateGiven: draft.dateGiven,
+    doseNumber: getDraftDoseNumber(records, draft),
+    customVaccineName: null,
+    validUntil: null,
+    lot: null,
+    clinic: null,
+    notes: null,
+    source: 'manual',
+    attachmentId: null,
+    intervalWarning: false,
+    createdBy: null,
+    updatedAt: profile.updatedAt,
+    deleted: false,
+  };
+}
+
+/** Evaluates a dose as the schedule will once it is saved. */
+export function checkDose(
+  records: ProfileRecords,
+  dataset: Dataset,
+  today: CalendarDate,
+  draft: DoseDraft,
+): DoseCheck {
+  const dose = createDraftDose(records, draft);
+  const doses = [...records.doses.filter(({ id }) => id !== dose.id), dose];
+  const schedule = computeSchedule({ ...records, doses }, dataset, today);
+  const { diseases = [], warning = null } = schedule.doseEvaluations.get(dose.id) ?? {};
+  const scheduledDiseases = diseases.filter(({ outcome }) => outcome !== 'extra');
+  const numberedDiseases = scheduledDiseases.length > 0 ? scheduledDiseases : diseases;
+  return {
+    diseases,
+    warning,
+    doseNumber: selectDoseNumber(numberedDiseases.map(({ doseNumber }) => doseNumber)),
+    skipTargets: schedule.items
+      .filter(({ doseId }) => doseId === dose.id)
+      .map(({ skipTarget }) => skipTarget),
+  };
+}
+
+/** Lists the doses that are not recorded but must precede a dose numbered `enteredDoseNumber`. */
+export function listMissingEarlierDoses(
+  check: DoseCheck,
+  enteredDoseNumber: number,
+): MissingDoses[] {
+  if (enteredDoseNumber <= check.doseNumber) return [];
+  return check.diseases.flatMap(({ diseaseId, doseNumber }) => {
+    const target = check.skipTargets.find((candidate) => candidate.diseaseId === diseaseId);
+    if (!target || doseNumber >= enteredDoseNumber) return [];
+    const offsets = Array.from({ length: enteredDoseNumber - doseNumber }, (_, offset) => offset);
+    return {
+      diseaseId,
+      doseNumbers: offsets.map((offset) => doseNumber + offset),
+      targets: offsets.map((offset) => ({ ...target, doseNumber: target.doseNumber + offset })),
+    };
+  });
+}

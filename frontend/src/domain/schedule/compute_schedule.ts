@@ -1,0 +1,107 @@
+import { sortDiseaseIds } from '@/domain/catalogue/catalogue_lookup';
+import type { Catalogue } from '@/domain/catalogue/catalogue_model';
+import type { Dataset } from '@/domain/dataset/dataset';
+import type { CalendarDate } from '@/domain/dates/calendar_date';
+import type { ProfileRecords } from '@/domain/records/record_types';
+
+import { summarizeDiseases } from './disease_summaries';
+import { findRepeatedDose, listDoseEvaluations } from './dose_evaluations';
+import { attributeDoses } from './engine/attribute_doses';
+import { projectTrack, type TrackProjection } from './engine/project';
+import { reconcileTracks } from './engine/reconcile_tracks';
+import { createSubject } from './engine/subject';
+import { listRuleTracks, listTravelTracks } from './engine/tracks';
+import { applyExemptions } from './exemptions';
+import { groupBy } from './group_by';
+import { listInformation, listQuestions } from './information';
+import type { CountrySchedule } from './rule_model';
+import { selectRules } from './rule_selection';
+import { createTrackItems, type ItemContext } from './schedule_items';
+import { countRows, mergeItems } from './schedule_rows';
+import type { Schedule, ScheduleItem, TravelSeries } from './schedule_types';
+
+interface ScheduleInput {
+  records: ProfileRecords;
+  rules: CountrySchedule;
+  catalogue: Catalogue;
+  today: CalendarDate;
+}
+
+function createItems(
+  context: ItemContext,
+  projections: readonly TrackProjection[],
+): ScheduleItem[] {
+  const byDisease = groupBy(projections, ({ track }) => track.diseaseId);
+  return sortDiseaseIds(context.catalogue, [...byDisease.keys()])
+    .flatMap((diseaseId) => byDisease.get(diseaseId) ?? [])
+    .flatMap((projection) => createTrackItems(context, projection));
+}
+
+function listCompleteDiseaseIds(projections: readonly TrackProjection[]): Set<string> {
+  const completeProjections = projections.filter(
+    ({ progress, isAgedOut }) =>
+      !isAgedOut && progress?.history.some(({ outcome }) => outcome === 'valid'),
+  );
+  return new Set(completeProjections.map(({ track }) => track.diseaseId));
+}
+
+function applyRules(
+  input: ScheduleInput,
+  travelSeries: readonly TravelSeries[],
+): Omit<Schedule, 'isFallback'> {
+  const { records, rules, catalogue, today } = input;
+  const subject = createSubject(records, rules, catalogue, today);
+  const tracks = [
+    ...listRuleTracks(subject, records, rules),
+    ...listTravelTracks(subject, records, travelSeries),
+  ];
+  const exemptedTracks = tracks.map((track) =>
+    applyExemptions(projectTrack(track), records, rules),
+  );
+  const projections = reconcileTracks(exemptedTracks.map(({ projection }) => projection));
+
+  const attributions = attributeDoses(projections.flatMap(({ progress }) => progress ?? []));
+  const repeatedDoses = new Set(
+    projections.flatMap((projection) => findRepeatedDose(projection, attributions) ?? []),
+  );
+  const context = { ...input, attributions, repeatedDoses };
+  const items = createItems(context, projections);
+  const rows = mergeItems(items);
+  const trackInformation = exemptedTracks.flatMap(({ information }) => information ?? []);
+  const information = listInformation(rules, records.profile, today, trackInformation);
+  return {
+    items,
+    rows,
+    counts: countRows(rows, catalogue, today),
+    information,
+    diseases: summarizeDiseases(context, items, subject.doses, listCompleteDiseaseIds(projections)),
+    doseEvaluations: listDoseEvaluations(subject.doses, attributions, repeatedDoses),
+    questions: listQuestions(rules, records.profile, information),
+    source: rules.sources[0] ?? null,
+  };
+}
+
+/** Computes a profile's schedule for life, as it stands on `today`. */
+export function computeSchedule(
+  records: ProfileRecords,
+  dataset: Dataset,
+  today: CalendarDate,
+  travelSeries: readonly TravelSeries[] = [],
+): Schedule {
+  const { rules, isFallback } = selectRules(dataset, records.profile);
+  const catalogue = dataset.getCatalogue();
+  return { ...applyRules({ records, rules, catalogue, today }, travelSeries), isFallback };
+}
+
+/** Computes the schedule of `travelSeries` alone, without the national series. */
+export function computeTravelSchedule(
+  records: ProfileRecords,
+  dataset: Dataset,
+  today: CalendarDate,
+  travelSeries: readonly TravelSeries[],
+): Schedule {
+  const { immunities, liveVaccineGroups } = selectRules(dataset, records.profile).rules;
+  const rules = { sources: [], series: [], immunities, liveVaccineGroups };
+  const catalogue = dataset.getCatalogue();
+  return { ...applyRules({ records, rules, catalogue, today }, travelSeries), isFallback: false };
+}

@@ -1,0 +1,59 @@
+import type { DayNumber } from '@/domain/dates/calendar_date';
+
+import type { EvaluatedDose, HistoryDose, SeriesProgress, Track } from './engine_types';
+import { findRoutineSeries } from './evaluate_doses';
+import { addOptionalDuration } from './rule_limits';
+import { findDoseSeasonYear } from './seasons';
+
+/** A dose's evaluation in the one track that speaks for a disease. */
+export interface AttributedDose {
+  evaluated: EvaluatedDose;
+  /** The series as it stood before the dose, in the dose's own season. */
+  progress: SeriesProgress;
+}
+
+/** By dose, then by disease id. */
+export type DoseAttributions = Map<HistoryDose, Map<string, AttributedDose>>;
+
+/** False before the age from which a track's first dose can count, such as an adult track's. */
+export function hasTrackBegun(track: Track, day: DayNumber): boolean {
+  const firstRule = findRoutineSeries(track)?.rules[0];
+  const minAge = firstRule?.absoluteMinAge ?? firstRule?.minAge;
+  return day >= addOptionalDuration(track.originDay, minAge, track.originDay);
+}
+
+/** Tracks come in the order main, other routine, pregnancy, travel. */
+function replacesAttribution(track: Track, next: EvaluatedDose, current: EvaluatedDose): boolean {
+  if (!hasTrackBegun(track, next.dose.day)) return false;
+  if (current.outcome === 'valid') return next.outcome === 'valid' && track.kind === 'pregnancy';
+  return next.outcome === 'valid' || (next.outcome === 'invalid' && track.kind === 'routine');
+}
+
+function getProgressBefore(progress: SeriesProgress, historyIndex: number): SeriesProgress {
+  const { track, series, history } = progress;
+  const day = history[historyIndex]?.dose.day ?? track.subject.today;
+  return {
+    ...progress,
+    track: series.season ? { ...track, seasonYear: findDoseSeasonYear(series.season, day) } : track,
+    history: history.slice(0, historyIndex),
+  };
+}
+
+/** Chooses, for each dose and disease, one of the evaluations that parallel tracks made. */
+export function attributeDoses(selectedSeries: readonly SeriesProgress[]): DoseAttributions {
+  const attributions: DoseAttributions = new Map();
+  for (const progress of selectedSeries) {
+    const { track, history } = progress;
+    history.forEach((evaluated, historyIndex) => {
+      const byDisease = attributions.get(evaluated.dose) ?? new Map<string, AttributedDose>();
+      attributions.set(evaluated.dose, byDisease);
+      const current = byDisease.get(track.diseaseId)?.evaluated;
+      if (current && !replacesAttribution(track, evaluated, current)) return;
+      byDisease.set(track.diseaseId, {
+        evaluated,
+        progress: getProgressBefore(progress, historyIndex),
+      });
+    });
+  }
+  return attributions;
+}

@@ -1,0 +1,109 @@
+import type { DoseOutcome, DoseProblem } from '../schedule_types';
+import {
+  checkAge,
+  checkExtraDoseInterval,
+  checkIntervals,
+  checkLiveSpacing,
+  checkVaccine,
+  selectWorstFinding,
+} from './dose_problems';
+import type {
+  EvaluatedDose,
+  HistoryDose,
+  SeriesProgress,
+  Track,
+  TrackSeries,
+} from './engine_types';
+import { hasConditionalSkip, isRuleOutgrown } from './omitted_rules';
+import { getAgeLimits, getEndDay, hasCvxCode, isDoseOfSeries } from './rule_limits';
+import { appendDose, getRule } from './series_progress';
+import { applyReportedDoses } from './skipped_doses';
+
+interface Verdict {
+  outcome: DoseOutcome;
+  problem: DoseProblem | null;
+  startsInterval: boolean;
+}
+
+/** Equals the number of rules if the series asks for no further dose on that day. */
+function findTargetRuleIndex(progress: SeriesProgress, { day }: HistoryDose): number {
+  let { ruleIndex } = progress;
+  while (
+    ruleIndex < progress.series.rules.length &&
+    (isRuleOutgrown(progress, ruleIndex, day) ||
+      hasConditionalSkip(progress, getRule(progress, ruleIndex), 'evaluation', day))
+  ) {
+    ruleIndex += 1;
+  }
+  return ruleIndex;
+}
+
+function isSameDayDuplicate({ history }: SeriesProgress, dose: HistoryDose): boolean {
+  const last = history.at(-1);
+  return last?.dose.day === dose.day && last.problem?.code !== 'vaccine_not_allowed';
+}
+
+function judgeDose(progress: SeriesProgress, ruleIndex: number, dose: HistoryDose): Verdict {
+  const rule = progress.series.rules[ruleIndex];
+  if (!rule) {
+    const problem = checkExtraDoseInterval(progress, dose)?.problem ?? null;
+    return { outcome: 'extra', problem, startsInterval: true };
+  }
+  if (rule.inadvertentCvxCodes && hasCvxCode(dose, rule.inadvertentCvxCodes)) {
+    return { outcome: 'invalid', problem: { code: 'vaccine_not_allowed' }, startsInterval: false };
+  }
+  if (dose.day >= getEndDay(progress, getAgeLimits(rule, dose.day))) {
+    return { outcome: 'extra', problem: null, startsInterval: false };
+  }
+
+  const ageFinding = checkAge(progress, rule, dose);
+  if (rule.isBooster && ageFinding && !ageFinding.isCounted) {
+    const problem = checkExtraDoseInterval(progress, dose)?.problem ?? null;
+    return { outcome: 'extra', problem, startsInterval: true };
+  }
+  const finding = selectWorstFinding([
+    checkIntervals(progress, rule, dose),
+    ageFinding,
+    checkLiveSpacing(progress, dose),
+    checkVaccine(progress, rule, dose),
+  ]);
+  return {
+    outcome: finding && !finding.isCounted ? 'invalid' : 'valid',
+    problem: finding?.problem ?? null,
+    startsInterval: true,
+  };
+}
+
+export function evaluateDose(progress: SeriesProgress, dose: HistoryDose): SeriesProgress {
+  const isDuplicate = isSameDayDuplicate(progress, dose);
+  const ruleIndex = isDuplicate ? progress.ruleIndex : findTargetRuleIndex(progress, dose);
+  const verdict: Verdict = isDuplicate
+    ? { outcome: 'invalid', problem: { code: 'same_day' }, startsInterval: false }
+    : judgeDose(progress, ruleIndex, dose);
+  const evaluated: EvaluatedDose = { dose, ruleIndex, skip: null, ...verdict };
+  return appendDose(progress, evaluated);
+}
+
+/** The series that someone vaccinated on time follows. */
+export function findRoutineSeries({ series }: Track): TrackSeries | undefined {
+  return (
+    series.find(({ isDefault }) => isDefault) ??
+    series.find(({ minStartAge }) => !minStartAge) ??
+    series[0]
+  );
+}
+
+/** Step 1: evaluates the track's doses, in date order, against one series. */
+export function evaluateDoses(track: Track, series: TrackSeries): SeriesProgress {
+  // A reported dose counts as given on time, so it cannot start a late-start series.
+  const isRoutine = track.skips.length > 0 && series === findRoutineSeries(track);
+  const addReportedDoses = (progress: SeriesProgress, nextDose?: HistoryDose): SeriesProgress =>
+    isRoutine || progress.history.length > 0 ? applyReportedDoses(progress, nextDose) : progress;
+
+  let progress: SeriesProgress = { track, series, ruleIndex: 0, history: [] };
+  for (const dose of track.doses) {
+    if (isDoseOfSeries(series, dose))
+      progress = evaluateDose(addReportedDoses(progress, dose), dose);
+  }
+  return addReportedDoses(progress);
+}

@@ -1,0 +1,134 @@
+import type { DayNumber } from '@/domain/dates/calendar_date';
+import type { Skip } from '@/domain/records/record_types';
+
+import type { DoseForecast, SeriesProgress, Track } from './engine_types';
+import { evaluateDose, evaluateDoses } from './evaluate_doses';
+import { forecastNextDose } from './forecast';
+import { isBirthDoseRule, isRecurringRule } from './rule_limits';
+import { findOpenSeasonYear, getSeasonEndDay } from './seasons';
+import { selectSeries } from './select_series';
+import { assumeDose, createAssumedDose, listValidDoses } from './series_progress';
+import { findSkippedDose } from './skipped_doses';
+
+/** A dose that is open or skipped. */
+export interface PlannedDose {
+  /** The series before this dose. */
+  progress: SeriesProgress;
+  forecast: DoseForecast;
+  skip: Skip | null;
+  /** The day on which the dose is expected: its due date, or today if that has passed. */
+  plannedDay: DayNumber;
+  isProjected: boolean;
+}
+
+export interface TrackProjection {
+  track: Track;
+  /** The selected series after the given doses; undefined if no series applies. */
+  progress: SeriesProgress | undefined;
+  plannedDoses: PlannedDose[];
+  /** True if the open doses follow a late-start series, or a series shortened by a late start. */
+  isCatchUp: boolean;
+  /** True if the series ends, by age, before its last dose. */
+  isAgedOut: boolean;
+}
+
+function getSeasonLastDay({ track, series }: SeriesProgress): DayNumber {
+  return series.season && track.seasonYear !== null
+    ? getSeasonEndDay(series.season, track.seasonYear)
+    : Infinity;
+}
+
+/** A first dose decides which series the later ones follow: a late start needs fewer. */
+function assumeOpenDose(
+  alternatives: readonly SeriesProgress[],
+  dose: PlannedDose,
+): SeriesProgress {
+  const { progress, forecast, plannedDay } = dose;
+  const assumed = assumeDose(progress, forecast, plannedDay, null);
+  if (listValidDoses(progress).length > 0 || !progress.series.isDefault) return assumed;
+
+  const firstDose = createAssumedDose(progress, forecast.rule, plannedDay);
+  const started = alternatives.map((other) =>
+    other.series === progress.series ? assumed : evaluateDose(other, firstDose),
+  );
+  return selectSeries(started, plannedDay) ?? assumed;
+}
+
+function omitsPrimaryDose({ progress, forecast }: PlannedDose): boolean {
+  return progress.series.rules
+    .slice(progress.ruleIndex, forecast.ruleIndex)
+    .some((rule) => rule.skipFromAge && !rule.isBooster && !isBirthDoseRule(rule));
+}
+
+function projectSeries(
+  alternatives: readonly SeriesProgress[],
+  selected: SeriesProgress,
+): TrackProjection {
+  const { track } = selected;
+  const plannedDoses: PlannedDose[] = [];
+  let progress = selected;
+  let day = track.subject.today;
+  let isProjected = false;
+  let isAgedOut = false;
+
+  for (;;) {
+    const skipped = findSkippedDose(progress, track.skips);
+    if (skipped) {
+      const { forecast, skip, assumedDay } = skipped;
+      plannedDoses.push({ progress, forecast, skip, plannedDay: assumedDay, isProjected });
+      progress = assumeDose(progress, forecast, assumedDay, skip);
+      continue;
+    }
+    const forecast = forecastNextDose(progress, day);
+    isAgedOut = forecast.status === 'aged_out';
+    if (forecast.status !== 'open' || forecast.dueDay > getSeasonLastDay(progress)) break;
+
+    day = Math.max(forecast.dueDay, isProjected ? day + 1 : day);
+    const openDose = { progress, forecast, skip: null, plannedDay: day, isProjected };
+    plannedDoses.push(openDose);
+    if (isRecurringRule(forecast.rule)) break;
+    progress = assumeOpenDose(alternatives, openDose);
+    isProjected = true;
+  }
+
+  const isCatchUp =
+    track.seasonYear === null &&
+    (!!progress.series.isCatchUp || plannedDoses.some(omitsPrimaryDose));
+  return { track, progress: selected, plannedDoses, isCatchUp, isAgedOut };
+}
+
+export function evaluateAlternatives(track: Track): SeriesProgress[] {
+  return track.series.map((series) => evaluateDoses(track, series));
+}
+
+function projectSeason(track: Track): TrackProjection {
+  const alternatives = evaluateAlternatives(track);
+  const selected = selectSeries(alternatives, track.subject.today);
+  return selected
+    ? projectSeries(alternatives, selected)
+    : { track, progress: undefined, plannedDoses: [], isCatchUp: false, isAgedOut: true };
+}
+
+/** The year of the next season in which the series can have a dose. */
+function findNextSeasonYear(progress: SeriesProgress): number | null {
+  const { season } = progress.series;
+  if (!season) return null;
+  const forecast = forecastNextDose(progress, progress.track.subject.today);
+  const dueDay = forecast.status === 'open' ? forecast.dueDay : -Infinity;
+  return findOpenSeasonYear(season, Math.max(dueDay, getSeasonLastDay(progress) + 1));
+}
+
+/**
+ * Steps 3 and 4: forecasts the next dose of a track and projects the later ones from it. If the
+ * current season has no open dose, the next season's follow.
+ */
+export function projectTrack(track: Track): TrackProjection {
+  const projection = projectSeason(track);
+  const hasOpenDose = projection.plannedDoses.some(({ skip }) => !skip);
+  const seasonYear =
+    projection.progress && !hasOpenDose ? findNextSeasonYear(projection.progress) : null;
+  if (seasonYear === null) return projection;
+
+  const { plannedDoses } = projectSeason({ ...track, seasonYear });
+  return { ...projection, plannedDoses: [...projection.plannedDoses, ...plannedDoses] };
+}

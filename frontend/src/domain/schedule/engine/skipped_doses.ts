@@ -1,0 +1,116 @@
+import { type DayNumber, toDayNumber } from '@/domain/dates/calendar_date';
+import { addDurationToDay } from '@/domain/dates/duration';
+import type { Skip } from '@/domain/records/record_types';
+
+import type { DoseForecast, HistoryDose, SeriesProgress, Track } from './engine_types';
+import { forecastNextDose } from './forecast';
+import { assumeDose, getSkipDoseNumber } from './series_progress';
+
+export const TRAVEL_OCCURRENCE_PREFIX = 'trip:';
+
+export interface SkippedDose {
+  skip: Skip;
+  forecast: DoseForecast;
+  /** The day from which the following dose counts. */
+  assumedDay: DayNumber;
+}
+
+/** The `occurrence` of the skip records for the doses of `track`. */
+export function getSkipOccurrence({ occurrence, seasonYear }: Track): string | null {
+  if (seasonYear === null) return occurrence;
+  return occurrence === null ? String(seasonYear) : `${occurrence}:${seasonYear}`;
+}
+
+export function isReportedSkip(skip: Skip | null): boolean {
+  return skip?.reason === 'given_date_unknown';
+}
+
+function isSkipOfTrack(track: Track, skip: Skip): boolean {
+  if (skip.occurrence === getSkipOccurrence(track)) return skip.reason !== 'had_disease';
+  // A dose that was reported for the routine series or for another trip also counts for this trip.
+  return (
+    track.kind === 'travel' &&
+    isReportedSkip(skip) &&
+    (skip.occurrence?.startsWith(TRAVEL_OCCURRENCE_PREFIX) ?? true)
+  );
+}
+
+/** A skip of a booster for life refers to its last occurrence up to `skipDay`. */
+function getAssumedDay({ dueDay, rule }: DoseForecast, skipDay: DayNumber): DayNumber {
+  let day = dueDay;
+  while (rule.boosterInterval && addDurationToDay(day, rule.boosterInterval) <= skipDay) {
+    day = addDurationToDay(day, rule.boosterInterval);
+  }
+  return day;
+}
+
+function matchSkip(progress: SeriesProgress, skip: Skip): SkippedDose | undefined {
+  const { track, history } = progress;
+  const { today } = track.subject;
+  const skipDay = Math.min(today, toDayNumber(skip.updatedAt));
+  const lastDoseDay = history.at(-1)?.dose.day ?? track.originDay;
+  // A reported dose was given on time. Any other skip refers to the dose that was open then.
+  const isOnTime = isReportedSkip(skip) && track.seasonYear === null;
+  let forecast = forecastNextDose(
+    progress,
+    isOnTime ? lastDoseDay : Math.max(skipDay, lastDoseDay),
+  );
+  if (forecast.status === 'open' && skip.doseNumber > 0) {
+    const isBirthDose = getSkipDoseNumber(progress, forecast.rule) === 0;
+    if (isBirthDose) forecast = forecastNextDose({ ...progress, ruleIndex: 1 }, lastDoseDay);
+  }
+  if (forecast.status !== 'open') return undefined;
+  if (getSkipDoseNumber(progress, forecast.rule) !== skip.doseNumber) return undefined;
+
+  const assumedDay = getAssumedDay(forecast, skipDay);
+  return {
+    skip,
+    forecast,
+    assumedDay:
+      isReportedSkip(skip) && track.seasonYear === null ? Math.min(assumedDay, today) : assumedDay,
+  };
+}
+
+/** Finds the skip record among `skips` that refers to the next dose of the series. */
+export function findSkippedDose(
+  progress: SeriesProgress,
+  skips: readonly Skip[],
+): SkippedDose | undefined {
+  const { track, history } = progress;
+  for (const skip of skips) {
+    const isCandidate =
+      skip.doseNumber <= history.length + 1 &&
+      isSkipOfTrack(track, skip) &&
+      !history.some((evaluated) => evaluated.skip === skip);
+    const skippedDose = isCandidate ? matchSkip(progress, skip) : undefined;
+    if (skippedDose) return skippedDose;
+  }
+  return undefined;
+}
+
+/**
+ * True if `dose` is the reported dose itself, logged later with its date: its number is no higher,
+ * and its date is nearer to that dose's due date than to the following one's.
+ */
+function isSameDose(progress: SeriesProgress, reported: SkippedDose, dose: HistoryDose): boolean {
+  if (dose.enteredDoseNumber > Math.max(reported.skip.doseNumber, 1)) return false;
+  const { assumedDay, forecast } = reported;
+  const following = forecastNextDose(assumeDose(progress, forecast, assumedDay, null), assumedDay);
+  const followingDay =
+    following.status === 'open' ? following.dueDay : addDurationToDay(assumedDay, 'P1Y');
+  return dose.day < (assumedDay + followingDay) / 2;
+}
+
+/** Advances the series over the doses reported as given, undated, before `nextDose`. */
+export function applyReportedDoses(
+  progress: SeriesProgress,
+  nextDose: HistoryDose | undefined,
+): SeriesProgress {
+  // The skips of a season apply to that season alone, which the projection handles.
+  if (progress.track.skips.length === 0 || progress.track.seasonYear !== null) return progress;
+  const reported = findSkippedDose(progress, progress.track.skips.filter(isReportedSkip));
+  if (!reported || (nextDose && isSameDose(progress, reported, nextDose))) return progress;
+
+  const day = Math.min(reported.assumedDay, nextDose ? nextDose.day - 1 : Infinity);
+  return applyReportedDoses(assumeDose(progress, reported.forecast, day, reported.skip), nextDose);
+}

@@ -1,0 +1,63 @@
+import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
+import type { Catalogue, Vaccine } from '@/domain/catalogue/catalogue_model';
+import { type CalendarDate, compareDates, toDayNumber } from '@/domain/dates/calendar_date';
+import type { Dose, ProfileRecords } from '@/domain/records/record_types';
+
+import { isInjectedLiveVaccine } from '../live_vaccines';
+import type { CountrySchedule } from '../rule_model';
+import type { HistoryDose, LiveGroup, Subject } from './engine_types';
+
+function findLiveGroup(vaccine: Vaccine | undefined, rules: CountrySchedule): LiveGroup | null {
+  // Puppies and kittens get live vaccines two to four weeks apart, so spacing is for people only.
+  if (!vaccine?.isLive || vaccine.target !== 'human') return null;
+  const group = rules.liveVaccineGroups?.find(({ cvxCodes }) =>
+    vaccine.equivalentCvxCodes.some((code) => cvxCodes.includes(code)),
+  );
+  if (group) return { id: group.cvxCodes.join(), hasGrace: group.hasGrace };
+  return isInjectedLiveVaccine(vaccine) ? { id: vaccine.diseaseIds.join(), hasGrace: true } : null;
+}
+
+/**
+ * A total order that does not depend on the order of entry. Of two doses on one day, the vaccine
+ * against more diseases comes first and counts.
+ */
+function compareDoses(first: Dose, second: Dose): number {
+  return (
+    compareDates(first.dateGiven, second.dateGiven) ||
+    second.diseaseIds.length - first.diseaseIds.length ||
+    first.doseNumber - second.doseNumber ||
+    (first.id < second.id ? -1 : 1)
+  );
+}
+
+export function createSubject(
+  records: ProfileRecords,
+  rules: CountrySchedule,
+  catalogue: Catalogue,
+  today: CalendarDate,
+): Subject {
+  const findOptionalVaccine = (vaccineId: string | null): Vaccine | undefined =>
+    vaccineId === null ? undefined : findVaccine(catalogue, vaccineId);
+
+  const doses = [...records.doses].sort(compareDoses).map((dose): HistoryDose => {
+    const vaccine = findOptionalVaccine(dose.vaccineId);
+    return {
+      id: dose.id,
+      vaccineId: dose.vaccineId,
+      diseaseIds: dose.diseaseIds,
+      enteredDoseNumber: dose.doseNumber,
+      day: toDayNumber(dose.dateGiven),
+      validUntilDay: dose.validUntil === null ? null : toDayNumber(dose.validUntil),
+      cvxCodes: vaccine?.equivalentCvxCodes ?? [],
+      valences: vaccine?.valences ?? [],
+      liveGroup: findLiveGroup(vaccine, rules),
+    };
+  });
+  return {
+    birthDay: toDayNumber(records.profile.birthDate),
+    today: toDayNumber(today),
+    doses,
+    liveDoses: doses.filter(({ liveGroup }) => liveGroup),
+    needsLiveSpacing: (vaccineId) => findLiveGroup(findOptionalVaccine(vaccineId), rules) !== null,
+  };
+}

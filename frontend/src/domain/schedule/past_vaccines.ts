@@ -1,0 +1,111 @@
+import type { Dataset } from '@/domain/dataset/dataset';
+import { type CalendarDate, compareDates, getDateParts } from '@/domain/dates/calendar_date';
+import { addDuration } from '@/domain/dates/duration';
+import type { ProfileRecords } from '@/domain/records/record_types';
+
+import { computeSchedule } from './compute_schedule';
+import type { CountrySchedule } from './rule_model';
+import { selectRules } from './rule_selection';
+import { mergeItems } from './schedule_rows';
+import type { Schedule, ScheduleItem, ScheduleRow, SkipTarget } from './schedule_types';
+
+const ADULT_AGE = 'P18Y';
+/** A profile this old may have had vaccines that its schedule no longer lists. */
+const HISTORY_AGE = 'P6M';
+
+export interface PastVaccine extends Pick<
+  ScheduleRow,
+  'key' | 'vaccineId' | 'diseaseIds' | 'doseNumber' | 'doseCount' | 'isBooster' | 'dueDate'
+> {
+  /** What to record for an undated dose. Diseases whose dose is recorded are left out. */
+  targets: SkipTarget[];
+  /** True for a childhood dose that the programme offered to this birth cohort. */
+  wasOffered: boolean;
+  isRecorded: boolean;
+}
+
+function wasInProgramme({ introductions }: CountrySchedule, item: ScheduleItem): boolean {
+  return !introductions?.some(
+    ({ diseaseIds, year, fromDoseNumber }) =>
+      diseaseIds.includes(item.diseaseId) &&
+      item.doseNumber >= (fromDoseNumber ?? 0) &&
+      getDateParts(item.dueDate).year < year,
+  );
+}
+
+/** The doses that were due before `today` for someone who had each one on time. */
+function listOnTimeItems(
+  records: ProfileRecords,
+  dataset: Dataset,
+  today: CalendarDate,
+): ScheduleItem[] {
+  const profile = { ...records.profile, diedOn: null, hasWeakenedImmunity: false };
+  const emptyRecords = { ...records, profile, doses: [], skips: [], pregnancies: [] };
+  return computeSchedule(emptyRecords, dataset, profile.birthDate)
+    .items.filter(({ dueDate, isSeasonal }) => dueDate <= today && !isSeasonal)
+    .map((item) => ({ ...item, status: 'completed' }));
+}
+
+/** Lists the checklist for "Add past vaccines", by the schedule of the country of childhood. */
+export function listPastVaccines(
+  records: ProfileRecords,
+  dataset: Dataset,
+  today: CalendarDate,
+  countryCode: string = records.profile.country,
+): PastVaccine[] {
+  const childhoodRecords = { ...records, profile: { ...records.profile, country: countryCode } };
+  const { rules } = selectRules(dataset, childhoodRecords.profile);
+  const adultDate = addDuration(records.profile.birthDate, ADULT_AGE);
+  const wasOffered = (item: ScheduleItem): boolean =>
+    item.dueDate < adultDate &&
+    !(item.isBooster && item.doseCount === null) &&
+    wasInProgramme(rules, item);
+
+  const recordedItems = computeSchedule(childhoodRecords, dataset, today).items.filter(
+    ({ status, warning }) => status === 'completed' && warning?.isCounted !== false,
+  );
+  const isRecorded = ({ skipTarget }: ScheduleItem): boolean =>
+    recordedItems.some(
+      (item) =>
+        item.diseaseId === skipTarget.diseaseId &&
+        item.skipTarget.doseNumber === skipTarget.doseNumber &&
+        item.skipTarget.occurrence === skipTarget.occurrence,
+    );
+
+  // Today's 6-in-1 splits into the diseases that this cohort was offered and those it was not.
+  const items = listOnTimeItems(childhoodRecords, dataset, today);
+  const rows = [
+    ...mergeItems(items.filter(wasOffered)),
+    ...mergeItems(items.filter((item) => !wasOffered(item))),
+  ];
+  return rows
+    .map((row) => ({
+      key: row.key,
+      vaccineId: row.vaccineId,
+      diseaseIds: row.diseaseIds,
+      doseNumber: row.doseNumber,
+      doseCount: row.doseCount,
+      isBooster: row.isBooster,
+      dueDate: row.dueDate,
+      targets: row.items.filter((item) => !isRecorded(item)).map(({ skipTarget }) => skipTarget),
+      wasOffered: row.items.every(wasOffered),
+      isRecorded: row.items.every(isRecorded),
+    }))
+    .sort((first, second) => compareDates(first.dueDate, second.dueDate));
+}
+
+/** True until the history is reviewed, for a profile that is older than its first doses. */
+export function shouldOfferPastVaccines(
+  { profile }: ProfileRecords,
+  schedule: Schedule,
+  today: CalendarDate,
+): boolean {
+  if (profile.isHistoryReviewed || profile.diedOn !== null) return false;
+  const hasPastDose = schedule.rows.some(
+    ({ status, dueDate }) => status === 'overdue' || (status === 'due' && dueDate < today),
+  );
+  return (
+    hasPastDose ||
+    (schedule.rows.length > 0 && addDuration(profile.birthDate, HISTORY_AGE) <= today)
+  );
+}

@@ -1,0 +1,207 @@
+import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
+import type { Catalogue } from '@/domain/catalogue/catalogue_model';
+import { type CalendarDate, type DayNumber, toCalendarDate } from '@/domain/dates/calendar_date';
+import { addDurationToDay } from '@/domain/dates/duration';
+import type { ProfileRecords } from '@/domain/records/record_types';
+
+import { createWarning, findRepeatedDose } from './dose_evaluations';
+import type { AttributedDose, DoseAttributions } from './engine/attribute_doses';
+import type { DoseDates, EvaluatedDose, SeriesProgress, Track } from './engine/engine_types';
+import { computeDoseDates } from './engine/forecast';
+import type { PlannedDose, TrackProjection } from './engine/project';
+import { getVaccineId, isBoosterRule, isWithinAges } from './engine/rule_limits';
+import { getSeasonEndDay } from './engine/seasons';
+import { getNextDoseNumber, getRule, getSkipDoseNumber } from './engine/series_progress';
+import { getSkipOccurrence, isReportedSkip } from './engine/skipped_doses';
+import { getItemStatus, getOverdueDate } from './item_status';
+import { getAskDoctorReason } from './live_vaccines';
+import type { CountrySchedule, ScheduleRule } from './rule_model';
+import { findSource, isInAudience } from './rule_selection';
+import type { ItemCategory, Requirement, ScheduleItem } from './schedule_types';
+
+/** An open dose that was due this long ago reads "No record" instead of "late". */
+const NO_RECORD_AGE = 'P2Y';
+
+export interface ItemContext {
+  records: ProfileRecords;
+  rules: CountrySchedule;
+  catalogue: Catalogue;
+  today: CalendarDate;
+  attributions: DoseAttributions;
+  repeatedDoses: ReadonlySet<EvaluatedDose>;
+}
+
+/** A dose of a series, given or planned for `day`. */
+interface SeriesDose {
+  progress: SeriesProgress;
+  rule: ScheduleRule;
+  dates: DoseDates;
+  day: DayNumber;
+  isCatchUp: boolean;
+}
+
+function findRequirement(context: ItemContext, track: Track, day: DayNumber): Requirement | null {
+  if (track.kind !== 'routine') return null;
+  const rule = context.rules.requirements?.find(
+    (candidate) =>
+      candidate.diseaseIds.includes(track.diseaseId) &&
+      isInAudience(candidate, context.records.profile) &&
+      isWithinAges(day, track.originDay, undefined, candidate.maxAge),
+  );
+  const source = rule && findSource(context.rules.sources, rule.sourceId);
+  return rule && source ? { kind: rule.kind, authority: rule.authority, source } : null;
+}
+
+function getCategory(dose: SeriesDose, requirement: Requirement | null): ItemCategory {
+  const { progress, rule, isCatchUp } = dose;
+  if (progress.track.kind === 'travel') return 'travel';
+  if (rule.isCatchUp ?? (isCatchUp && !rule.boosterInterval)) return 'catch_up';
+  return requirement ? 'required' : 'recommended';
+}
+
+/** A seasonal dose without a past-due date stays due until its season ends. */
+function getWindowEndDay({ progress, dates }: SeriesDose): DayNumber | null {
+  const { series, track } = progress;
+  if (dates.pastDueDay !== null)
+    return dates.pastDueDay > dates.dueDay ? dates.pastDueDay - 1 : null;
+  return series.season && track.seasonYear !== null
+    ? Math.max(dates.dueDay, getSeasonEndDay(series.season, track.seasonYear))
+    : null;
+}
+
+/** Creates the item as a completed dose without a record; the callers fill in the rest. */
+function createItem(context: ItemContext, dose: SeriesDose): ScheduleItem {
+  const { progress, rule, dates, day } = dose;
+  const { track, series } = progress;
+  const { diseaseId } = track;
+  const occurrence = getSkipOccurrence(track);
+  const skipTarget = { diseaseId, doseNumber: getSkipDoseNumber(progress, rule), occurrence };
+  const requirement = findRequirement(context, track, day);
+  const dueDate = toCalendarDate(dates.dueDay);
+  const windowEndDay = getWindowEndDay(dose);
+  const windowEnd = windowEndDay === null ? null : toCalendarDate(windowEndDay);
+  const isTripDeadline = track.kind === 'travel' && dates.dueReason.code === 'age';
+  return {
+    key: `${diseaseId}:${occurrence ?? 'main'}:${skipTarget.doseNumber}`,
+    diseaseId,
+    vaccineId: getVaccineId(progress, rule, day),
+    doseNumber: getNextDoseNumber(progress, rule),
+    doseCount: null,
+    isBooster: isBoosterRule(rule),
+    isSeasonal: series.season !== undefined,
+    isPregnancy: track.kind === 'pregnancy',
+    status: 'completed',
+    category: getCategory(dose, requirement),
+    requirement,
+    dueDate,
+    windowEnd,
+    overdueDate: getOverdueDate({ dueDate, windowEnd }),
+    earliestDate: toCalendarDate(dates.earliestDay),
+    lastAllowedDate: Number.isFinite(dates.endDay) ? toCalendarDate(dates.endDay - 1) : null,
+    dueReason: isTripDeadline ? { code: 'travel' } : dates.dueReason,
+    source: findSource(track.sources, series.sourceId),
+    isProjected: false,
+    isNoRecord: false,
+    askDoctorReason: null,
+    severeReactionDoseId: null,
+    repeatReason: null,
+    doseId: null,
+    dateGiven: null,
+    isReported: false,
+    warning: null,
+    skipTarget,
+    skip: null,
+  };
+}
+
+function createGivenItem(context: ItemContext, attributed: AttributedDose): ScheduleItem {
+  const { evaluated, progress } = attributed;
+  const { dose, skip } = evaluated;
+  const rule = getRule(progress, evaluated.ruleIndex);
+  const dates = computeDoseDates(progress, rule, dose.day - 1);
+  const isCatchUp = !!progress.series.isCatchUp;
+  const item = createItem(context, { progress, rule, dates, day: dose.day, isCatchUp });
+  if (dose.id === null) return Object.assign(item, { isReported: true, skip });
+  return Object.assign(item, {
+    key: `${item.diseaseId}:dose:${dose.id}`,
+    vaccineId: dose.vaccineId,
+    doseId: dose.id,
+    dateGiven: toCalendarDate(dose.day),
+    warning: createWarning(evaluated, item.diseaseId, context.repeatedDoses),
+  });
+}
+
+function findSevereReactionDoseId({ records }: ItemContext, track: Track): string | null {
+  const dose = track.subject.doses.findLast(
+    ({ id, diseaseIds }) =>
+      diseaseIds.includes(track.diseaseId) &&
+      records.reactions.some(({ doseId, severity }) => doseId === id && severity === 'severe'),
+  );
+  return dose?.id ?? null;
+}
+
+function createPlannedItem(
+  context: ItemContext,
+  projection: TrackProjection,
+  { progress, forecast, skip, plannedDay, isProjected }: PlannedDose,
+): ScheduleItem {
+  const { track, isCatchUp } = projection;
+  const dates = isProjected && !skip ? { ...forecast, dueDay: plannedDay } : forecast;
+  const { rule } = forecast;
+  const item = createItem(context, { progress, rule, dates, day: plannedDay, isCatchUp });
+  if (isReportedSkip(skip)) return Object.assign(item, { isReported: true, skip });
+  if (skip) return Object.assign(item, { status: 'skipped', skip });
+
+  item.status = getItemStatus(item, context.today);
+  item.isProjected = isProjected;
+  if (item.vaccineId !== null && findVaccine(context.catalogue, item.vaccineId)?.isLive) {
+    item.askDoctorReason = getAskDoctorReason(context.records, toCalendarDate(plannedDay));
+  }
+  if (isProjected) return item;
+  return Object.assign(item, {
+    isNoRecord:
+      item.status === 'overdue' &&
+      addDurationToDay(dates.dueDay, NO_RECORD_AGE) <= track.subject.today,
+    severeReactionDoseId: findSevereReactionDoseId(context, track),
+    repeatReason: findRepeatedDose(projection, context.attributions)?.problem ?? null,
+  });
+}
+
+/** A dose has an item if a rule asks for it or if it carries a warning. */
+function listGivenDoses(context: ItemContext, { progress }: TrackProjection): AttributedDose[] {
+  if (!progress) return [];
+  return progress.history.flatMap((evaluated) => {
+    const attributed = context.attributions.get(evaluated.dose)?.get(progress.track.diseaseId);
+    const hasItem = evaluated.outcome !== 'extra' || evaluated.problem !== null;
+    return attributed?.evaluated === evaluated && hasItem ? [attributed] : [];
+  });
+}
+
+function hasFixedPosition(rule: ScheduleRule, item: ScheduleItem): boolean {
+  const isOpenEnded = rule.boosterInterval ?? (rule.isRecurring && rule.isBooster);
+  return !isOpenEnded && !rule.isDoseZero && !item.isSeasonal;
+}
+
+export function createTrackItems(
+  context: ItemContext,
+  projection: TrackProjection,
+): ScheduleItem[] {
+  const entries = [
+    ...listGivenDoses(context, projection).map((attributed) => ({
+      item: createGivenItem(context, attributed),
+      rule: getRule(attributed.progress, attributed.evaluated.ruleIndex),
+    })),
+    ...projection.plannedDoses.map((dose) => ({
+      item: createPlannedItem(context, projection, dose),
+      rule: dose.forecast.rule,
+    })),
+  ];
+  const numberedItems = entries
+    .filter(({ item, rule }) => hasFixedPosition(rule, item) && item.warning?.isCounted !== false)
+    .map(({ item }) => item);
+  if (!projection.isAgedOut) {
+    const doseCount = Math.max(...numberedItems.map(({ doseNumber }) => doseNumber));
+    for (const item of numberedItems) item.doseCount = doseCount;
+  }
+  return entries.map(({ item }) => item);
+}

@@ -1,0 +1,86 @@
+import type { Dataset } from '@/domain/dataset/dataset';
+import type { Duration } from '@/domain/dates/duration';
+import type { Sex } from '@/domain/records/record_types';
+
+import { isBoosterRule } from './engine/rule_limits';
+import type { ScheduleRule, Series, Source } from './rule_model';
+import { findSource, isForResidence, type Residence, selectRules } from './rule_selection';
+
+export interface DoseDescription {
+  doseNumber: number;
+  isBooster: boolean;
+  /** The recommended age; the time since the start of the pregnancy in a pregnancy series. */
+  age: Duration | null;
+  /** The recommended time since the previous dose. */
+  interval: Duration | null;
+  minInterval: Duration | null;
+  repeatUntilAge: Duration | null;
+}
+
+export interface SeriesDescription {
+  key: string;
+  vaccineId: string;
+  source: Source | null;
+  isCatchUp: boolean;
+  isPregnancy: boolean;
+  isSeasonal: boolean;
+  sexes: readonly Sex[] | null;
+  condition: string | null;
+  doses: DoseDescription[];
+  boosterInterval: Duration | null;
+}
+
+function describeDoses({ rules }: Series): DoseDescription[] {
+  const isListed = (rule: ScheduleRule, index: number): boolean =>
+    !rule.isSupplemental &&
+    !rule.isCatchUp &&
+    !rule.boosterInterval &&
+    (index === 0 || !rule.repeatsEachSeason);
+  const firstDoseNumber = rules[0]?.isDoseZero ? 0 : 1;
+  return rules.filter(isListed).map((rule, index) => ({
+    doseNumber: firstDoseNumber + index,
+    isBooster: isBoosterRule(rule),
+    age: rule.recommendedAge ?? null,
+    interval: rule.recommendedInterval ?? null,
+    minInterval: index === 0 ? null : (rule.minInterval ?? null),
+    repeatUntilAge: rule.repeatUntilAge ?? null,
+  }));
+}
+
+/** Of alternatives that have a default, only the default is described. So is only the newest cohort. */
+function isDescribed(series: Series, allSeries: readonly Series[]): boolean {
+  const alternatives = allSeries.filter(
+    (other) => other.track === series.track && other.isPregnancy === series.isPregnancy,
+  );
+  const defaultSeries = alternatives.find(({ isDefault }) => isDefault);
+  if (defaultSeries) return series === defaultSeries;
+  if (series.bornUntil && alternatives.some(({ bornUntil }) => !bornUntil)) return false;
+  return !series.isEvaluationOnly && (!series.isProductSpecific || series === alternatives[0]);
+}
+
+/** Describes the series against one disease that apply where `residence` lives. */
+export function describeSeries(
+  dataset: Dataset,
+  diseaseId: string,
+  residence: Residence,
+): SeriesDescription[] {
+  const { rules } = selectRules(dataset, residence);
+  const allSeries = rules.series.filter(
+    (series) => series.diseaseIds.includes(diseaseId) && isForResidence(series, residence),
+  );
+  return allSeries
+    .filter((series) => isDescribed(series, allSeries))
+    .map((series, index) => ({
+      key: `${diseaseId}:${index}`,
+      vaccineId: series.vaccineId,
+      source: findSource(rules.sources, series.sourceId),
+      isCatchUp: !!series.isCatchUp,
+      isPregnancy: !!series.isPregnancy,
+      isSeasonal: series.season !== undefined,
+      // A default series has a counterpart for the other sex.
+      sexes: series.isDefault ? null : (series.sexes ?? null),
+      condition: series.condition ?? null,
+      doses: describeDoses(series),
+      boosterInterval: series.rules.find((rule) => rule.boosterInterval)?.boosterInterval ?? null,
+    }));
+}
