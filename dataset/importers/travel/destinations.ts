@@ -10,6 +10,7 @@ import {
 } from '@/domain/travel/travel_model';
 
 import type { RowOutcome, SourceAccount } from '../../lib/import_result';
+import { splitList } from '../../lib/split_list';
 import { accountForRows, COMPILATION_DATE, isModelLabelled, readTable, USED } from './source_table';
 
 type DestinationRow = Record<
@@ -26,7 +27,6 @@ type EntryRuleRow = Record<
   | 'certificate_rule'
   | 'min_age_months'
   | 'max_age_years'
-  | 'transit_hours_threshold'
   | 'origin_country_codes'
   | 'exempt_origin_country_codes'
   | 'condition'
@@ -47,10 +47,6 @@ const YELLOW_FEVER_ADVICE: Record<string, Pick<Recommendation, 'level' | 'condit
 
 function parseCondition(text: string): AdviceCondition | undefined {
   return text === '' ? undefined : v.parse(v.picklist(ADVICE_CONDITIONS), text);
-}
-
-function parseCountryCodes(text: string): string[] {
-  return text === '' ? [] : text.split(' ');
 }
 
 function getRecommendationOutcome(row: RecommendationRow): RowOutcome {
@@ -83,8 +79,8 @@ function toOrigins(row: EntryRuleRow): CertificateRule['origins'] {
   );
   return {
     includesRiskCountries: rule === 'from_risk_countries',
-    countries: parseCountryCodes(row.origin_country_codes),
-    exemptCountries: parseCountryCodes(row.exempt_origin_country_codes),
+    countries: splitList(row.origin_country_codes, ' '),
+    exemptCountries: splitList(row.exempt_origin_country_codes, ' '),
   };
 }
 
@@ -96,7 +92,6 @@ function toYellowFeverCertificates(row?: EntryRuleRow): CertificateRule[] {
       origins: toOrigins(row),
       minAge: row.min_age_months ? `P${row.min_age_months}M` : undefined,
       ageLimit: row.max_age_years ? `P${Number(row.max_age_years) + 1}Y` : undefined,
-      transitHours: row.transit_hours_threshold ? Number(row.transit_hours_threshold) : undefined,
       condition: parseCondition(row.condition),
       date: row.source_date || COMPILATION_DATE,
       isModelLabelled: isModelLabelled(row) || undefined,

@@ -8,6 +8,7 @@ import {
 import type { ScheduleRule } from '@/domain/schedule/rule_model';
 import type { Regimen } from '@/domain/travel/travel_model';
 
+import { splitList } from '../../lib/split_list';
 import type { RegimenOptions, ScheduleRow, VaccinePredicate } from './regimen_options';
 import { COMPILATION_DATE, isModelLabelled } from './source_table';
 
@@ -75,15 +76,19 @@ function toFirstBoosterRules(row: ScheduleRow, intervals: string[]): ScheduleRul
 }
 
 function toRules(row: ScheduleRow, options: RegimenOptions): ScheduleRule[] {
-  const intervals = row.intervals ? row.intervals.split(';') : [];
+  const intervals = splitList(row.intervals, ';');
   if (intervals.length !== Number(row.dose_count) - 1) {
     throw new Error(
       `${row.disease} has dose_count ${row.dose_count} and intervals "${row.intervals}"`,
     );
   }
+  const finalDoseAge = row.condition === 'final_dose_from_age_12_months' ? 'P12M' : undefined;
   return [
     { minAge: options.countedFromAge ?? (row.min_age || undefined) },
-    ...intervals.map((interval, index) => toDoseRule(interval, options.countedIntervals?.[index])),
+    ...intervals.map((interval, index) => ({
+      ...toDoseRule(interval, options.countedIntervals?.[index]),
+      minAge: index === intervals.length - 1 ? finalDoseAge : undefined,
+    })),
     ...toFirstBoosterRules(row, intervals),
     ...(row.booster_interval ? [{ isBooster: true, boosterInterval: row.booster_interval }] : []),
   ];

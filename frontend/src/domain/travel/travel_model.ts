@@ -87,8 +87,6 @@ const certificateRuleSchema = v.object({
   minAge: v.optional(duration),
   /** Exclusive. */
   ageLimit: v.optional(duration),
-  /** A longer airport transit counts as a visit; 0 means any transit. */
-  transitHours: v.optional(v.number()),
   condition: optionalCondition,
   date: v.string(),
   isModelLabelled: optionalFlag,

@@ -1,0 +1,128 @@
+import { getAge } from '@/domain/dates/age';
+import { estimateDayCount } from '@/domain/dates/duration';
+import { computeSchedule } from '@/domain/schedule/compute_schedule';
+import { groupBy } from '@/domain/schedule/group_by';
+import type { Schedule } from '@/domain/schedule/schedule_types';
+
+import { outlineCourse, selectCourse } from './course_selection';
+import { spaceLiveVaccines } from './live_spacing';
+import { countReportedDoses, getDiseaseIds, type TravelContext } from './regimen_course';
+import { assessRoutineStatus } from './routine_gaps';
+import type { Regimen } from './travel_model';
+import type { Timing, TravelGoal, TravelItem } from './travel_types';
+import { compareLevels, isTripCondition, listTripGoals } from './trip_goals';
+
+const ADULT_AGE_YEARS = 18;
+
+const IMMUNE: Timing = { status: 'covered', validUntil: null, isLifelong: true, isImmune: true };
+
+function getOptInKey(goal: TravelGoal, { records }: TravelContext): string | null {
+  const condition = goal.reasons[0]?.condition ?? null;
+  if (isTripCondition(condition)) return condition;
+  return goal.level === 'some_travellers' ? `${records.profile.id}/${goal.diseaseKey}` : null;
+}
+
+/** An item without doses. Each kind of result overrides the fields that it knows. */
+function createItem(
+  goal: TravelGoal,
+  regimen: Regimen,
+  timing: Timing,
+  context: TravelContext,
+): TravelItem {
+  const { diseaseKey, level, reasons } = goal;
+  const diseaseIds = getDiseaseIds(context.dataset, diseaseKey);
+  const optInKey = getOptInKey(goal, context);
+  return {
+    key: diseaseKey,
+    diseaseKey,
+    diseaseIds,
+    vaccineId: regimen.vaccineId,
+    level,
+    reasons,
+    timing,
+    leadDays: regimen.leadDays,
+    givenDoseCount: 0,
+    hasReportedDose: countReportedDoses(context.records, diseaseIds) > 0,
+    regimen: null,
+    scheduleSource: null,
+    outline: null,
+    optInKey,
+    isSelected: optInKey === null || context.trip.conditions.includes(optInKey),
+    spacedDiseaseKeys: [],
+    petEntry: null,
+  };
+}
+
+function isImmune(goal: TravelGoal, regimens: Regimen[], { records }: TravelContext): boolean {
+  if (goal.purpose === 'certificate') return false;
+  return (
+    records.skips.some(
+      ({ diseaseId, reason }) => diseaseId === goal.diseaseKey && reason === 'had_disease',
+    ) ||
+    regimens.some(({ immuneIfBornBefore = '' }) => records.profile.birthDate < immuneIfBornBefore)
+  );
+}
+
+/** `nationalSchedule` is null for an adult, whose routine vaccines follow the travel regimens. */
+function assessGoal(
+  goal: TravelGoal,
+  nationalSchedule: Schedule | null,
+  context: TravelContext,
+): TravelItem | undefined {
+  const regimens = context.dataset
+    .getTravelRules()
+    .regimens.filter(
+      (each) => each.diseaseKey === goal.diseaseKey && each.purpose === goal.purpose,
+    );
+  const [youngestRegimen] = regimens
+    .filter(({ isOffered }) => isOffered)
+    .sort((first, second) => estimateDayCount(first.minAge) - estimateDayCount(second.minAge));
+  if (!youngestRegimen) return undefined;
+  if (isImmune(goal, regimens, context)) return createItem(goal, youngestRegimen, IMMUNE, context);
+
+  const selected = selectCourse(regimens, context);
+  const hasInfantDose = selected?.course.regimen.endsAtAgeLimit;
+  const routineStatus =
+    goal.purpose === 'routine' && nationalSchedule && !hasInfantDose
+      ? assessRoutineStatus(goal.diseaseKey, youngestRegimen.leadDays, nationalSchedule, context)
+      : undefined;
+  if (routineStatus) {
+    const item = createItem(goal, youngestRegimen, routineStatus.timing, context);
+    return { ...item, ...routineStatus, vaccineId: routineStatus.vaccineId ?? item.vaccineId };
+  }
+  if (selected) {
+    const { regimen, doseDays } = selected.course;
+    return {
+      ...createItem(goal, regimen, selected.timing, context),
+      regimen,
+      scheduleSource: regimen.source,
+      givenDoseCount: doseDays.length,
+      outline: outlineCourse(selected, context),
+    };
+  }
+  // A vaccine that the age rules out is mentioned only if most travellers need it.
+  const timing: Timing = { status: 'too_young', minAge: youngestRegimen.minAge };
+  return compareLevels(goal.level, 'most_travellers') <= 0
+    ? createItem(goal, youngestRegimen, timing, context)
+    : undefined;
+}
+
+/** Of one disease's items, the most important that is not met, with the reasons of them all. */
+function mergeItems(items: [TravelItem, ...TravelItem[]]): TravelItem {
+  const item = items.find(({ timing }) => timing.status !== 'covered') ?? items[0];
+  const otherReasons = items.filter((other) => other !== item).flatMap(({ reasons }) => reasons);
+  return { ...item, reasons: [...item.reasons, ...otherReasons] };
+}
+
+export function assessPerson(context: TravelContext): TravelItem[] {
+  const { records, trip, dataset, today } = context;
+  const isChild = getAge(records.profile.birthDate, today).years < ADULT_AGE_YEARS;
+  const nationalSchedule = isChild ? computeSchedule(records, dataset, today) : null;
+  const goalItems = listTripGoals(records.profile, trip, dataset.getTravelRules()).flatMap(
+    (goal) => assessGoal(goal, nationalSchedule, context) ?? [],
+  );
+  const items = [...groupBy(goalItems, ({ diseaseKey }) => diseaseKey).values()].map(mergeItems);
+  return spaceLiveVaccines(items, context).sort((first, second) =>
+    compareLevels(first.level, second.level),
+  );
+}

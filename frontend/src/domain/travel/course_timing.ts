@@ -1,0 +1,141 @@
+import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
+import type { DayNumber } from '@/domain/dates/calendar_date';
+import { addDurationToDay, type Duration } from '@/domain/dates/duration';
+import { addOptionalDuration } from '@/domain/schedule/engine/rule_limits';
+import { getAskDoctorReason, LIVE_VACCINE_SPACING_DAYS } from '@/domain/schedule/live_vaccines';
+import type { ScheduleRule } from '@/domain/schedule/rule_model';
+
+import { createCoveredTiming, createPlannedTiming, findLastStartDay } from './dose_plan';
+import { type Course, getLapseDay, getNextRule, type TravelContext } from './regimen_course';
+import type { Timing } from './travel_types';
+
+function getInterval(rule?: ScheduleRule): Duration {
+  return rule?.recommendedInterval ?? rule?.minInterval ?? 'P0D';
+}
+
+function getAgeLimitDay({ regimen }: Course, { subject }: TravelContext): DayNumber {
+  return addOptionalDuration(subject.birthDay, regimen.ageLimit, Infinity);
+}
+
+/** False if the traveller's age, or the regimen's kind, rules the course out. */
+export function isCourseApplicable(course: Course, context: TravelContext): boolean {
+  const { regimen, doseDays } = course;
+  const { subject, departureDay } = context;
+  const ageLimitDay = getAgeLimitDay(course, context);
+  if (regimen.endsAtAgeLimit && departureDay >= ageLimitDay) return false;
+  if (doseDays.length > 0) return (doseDays[0] ?? subject.today) < ageLimitDay;
+
+  const firstDay = addDurationToDay(subject.birthDay, regimen.minAge);
+  return regimen.isOffered && firstDay <= departureDay && subject.today < ageLimitDay;
+}
+
+/** The timing of a course that needs no further dose before departure. */
+function findCompletedTiming(course: Course, context: TravelContext): Timing | undefined {
+  const { regimen, doseDays } = course;
+  const { departureDay, subject } = context;
+  const periods = doseDays
+    .map((day, index) => ({
+      startDay: day === null ? -Infinity : day + regimen.leadDays,
+      lapseDay: getLapseDay(regimen, index + 1, day),
+    }))
+    .slice(regimen.dosesBeforeTravel - 1)
+    .filter(({ lapseDay }) => departureDay < lapseDay);
+  if (periods.length === 0) return undefined;
+
+  const readyDay = Math.min(...periods.map(({ startDay }) => startDay));
+  if (readyDay <= departureDay) {
+    const lapseDay = Math.max(...periods.map((period) => period.lapseDay));
+    return createCoveredTiming(lapseDay, regimen.isLifelong);
+  }
+  const lastStartDay = departureDay - regimen.leadDays;
+  return createPlannedTiming(
+    { remainingDoseCount: 0, earliestDay: subject.today, lastStartDay, readyDay },
+    departureDay,
+  );
+}
+
+/** A live vaccine can still join one that was given today. */
+function getLiveSpacingEndDay({ regimen }: Course, { subject }: TravelContext): DayNumber {
+  const earlierDose = subject.liveDoses.findLast(({ day }) => day < subject.today);
+  return earlierDose && subject.needsLiveSpacing(regimen.vaccineId)
+    ? earlierDose.day + LIVE_VACCINE_SPACING_DAYS
+    : -Infinity;
+}
+
+/** Moves `day` past the 28 days that follow a live vaccine given today. */
+function avoidTodaysLiveDose(
+  day: DayNumber,
+  course: Course,
+  { subject }: TravelContext,
+): DayNumber {
+  return day > subject.today && hasLiveDoseToday(course, subject)
+    ? Math.max(day, subject.today + LIVE_VACCINE_SPACING_DAYS)
+    : day;
+}
+
+function hasLiveDoseToday({ regimen }: Course, subject: TravelContext['subject']): boolean {
+  return (
+    subject.liveDoses.at(-1)?.day === subject.today && subject.needsLiveSpacing(regimen.vaccineId)
+  );
+}
+
+function getEarliestDay(course: Course, context: TravelContext): DayNumber {
+  const { regimen, doseDays } = course;
+  const { birthDay, today } = context.subject;
+  const nextRule = getNextRule(regimen, doseDays.length);
+  const lastDay = doseDays.at(-1) ?? null;
+  const day = Math.max(
+    today,
+    addDurationToDay(birthDay, regimen.minAge),
+    addOptionalDuration(birthDay, nextRule?.minAge, -Infinity),
+    lastDay === null ? -Infinity : addDurationToDay(lastDay, getInterval(nextRule)),
+    getLiveSpacingEndDay(course, context),
+  );
+  return avoidTodaysLiveDose(day, course, context);
+}
+
+/** The last day for the next dose that the course allows, whatever the departure date. */
+function getLastAllowedDay(course: Course, context: TravelContext): DayNumber {
+  const { regimen, doseDays } = course;
+  if (doseDays.length === 0) return getAgeLimitDay(course, context) - 1;
+  return regimen.restartsAfterLapse
+    ? getLapseDay(regimen, doseDays.length, doseDays.at(-1) ?? null)
+    : Infinity;
+}
+
+function planRemainingDoses(course: Course, context: TravelContext): Timing {
+  const { regimen, doseDays } = course;
+  const { subject, departureDay, dataset, records, today } = context;
+  const laterRules = regimen.rules.slice(doseDays.length + 1, regimen.dosesBeforeTravel);
+  const earliestDay = getEarliestDay(course, context);
+  const finalDoseDay = laterRules.reduce(
+    (day, rule) =>
+      Math.max(
+        addDurationToDay(day, getInterval(rule)),
+        addOptionalDuration(subject.birthDay, rule.minAge, -Infinity),
+      ),
+    earliestDay,
+  );
+  const lastStartDay = Math.min(
+    findLastStartDay(departureDay - regimen.leadDays, laterRules.map(getInterval)),
+    getLastAllowedDay(course, context),
+  );
+  const isBlockedAfterToday = avoidTodaysLiveDose(lastStartDay, course, context) > lastStartDay;
+  const timing = createPlannedTiming(
+    {
+      remainingDoseCount: laterRules.length + 1,
+      earliestDay,
+      lastStartDay: isBlockedAfterToday ? subject.today : lastStartDay,
+      readyDay: finalDoseDay + regimen.leadDays,
+    },
+    departureDay,
+  );
+
+  const isLive = findVaccine(dataset.getCatalogue(), regimen.vaccineId)?.isLive;
+  const reason = isLive ? getAskDoctorReason(records, today) : null;
+  return reason ? { status: 'ask_doctor', plan: timing.plan, reason } : timing;
+}
+
+export function getCourseTiming(course: Course, context: TravelContext): Timing {
+  return findCompletedTiming(course, context) ?? planRemainingDoses(course, context);
+}

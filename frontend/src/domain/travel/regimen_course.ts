@@ -1,0 +1,152 @@
+import { type CalendarDate, type DayNumber, toDayNumber } from '@/domain/dates/calendar_date';
+import { addDurationToDay } from '@/domain/dates/duration';
+import type { Dataset } from '@/domain/dataset/dataset';
+import type { ProfileRecords } from '@/domain/records/record_types';
+import type { HistoryDose, Subject } from '@/domain/schedule/engine/engine_types';
+import { evaluateDoses } from '@/domain/schedule/engine/evaluate_doses';
+import { createSubject } from '@/domain/schedule/engine/subject';
+import { listTravelTracks } from '@/domain/schedule/engine/tracks';
+import type { ScheduleRule } from '@/domain/schedule/rule_model';
+import { selectRules } from '@/domain/schedule/rule_selection';
+
+import type { Regimen } from './travel_model';
+import type { Trip } from './travel_types';
+
+/** The inputs that the assessment of every vaccine shares. */
+export interface TravelContext {
+  records: ProfileRecords;
+  dataset: Dataset;
+  subject: Subject;
+  trip: Trip;
+  today: CalendarDate;
+  departureDay: DayNumber;
+}
+
+/** A traveller's progress in one regimen. */
+export interface Course {
+  regimen: Regimen;
+  /** The days of the doses that count, oldest first. Null stands for a reported, undated dose. */
+  doseDays: (DayNumber | null)[];
+  /** True if the regimen ignores a dose on record: another product, or a lapsed course. */
+  ignoresDoses: boolean;
+}
+
+export function createTravelContext(
+  records: ProfileRecords,
+  trip: Trip,
+  dataset: Dataset,
+  today: CalendarDate,
+): TravelContext {
+  const { rules } = selectRules(dataset, records.profile);
+  const subject = createSubject(records, rules, dataset.getCatalogue(), today);
+  return { records, dataset, subject, trip, today, departureDay: toDayNumber(trip.departure) };
+}
+
+export function getDiseaseIds(dataset: Dataset, diseaseKey: string): string[] {
+  return dataset.getTravelRules().diseaseGroups[diseaseKey] ?? [diseaseKey];
+}
+
+export function countReportedDoses({ skips }: ProfileRecords, diseaseIds: string[]): number {
+  const reported = skips.filter(
+    ({ diseaseId, reason }) => diseaseId === diseaseIds[0] && reason === 'given_date_unknown',
+  );
+  return new Set(reported.map(({ doseNumber }) => doseNumber)).size;
+}
+
+/** The rule of the dose that follows `doseCount` doses. Undefined if the regimen is complete. */
+export function getNextRule({ rules }: Regimen, doseCount: number): ScheduleRule | undefined {
+  const lastRule = rules.at(-1);
+  return rules[doseCount] ?? (lastRule?.boosterInterval ? lastRule : undefined);
+}
+
+/**
+ * The first day without protection after dose number `doseCount`, which was given on `doseDay`.
+ * An undated dose gives no time-limited protection.
+ */
+export function getLapseDay(
+  regimen: Regimen,
+  doseCount: number,
+  doseDay: DayNumber | null,
+): DayNumber {
+  const nextRule = getNextRule(regimen, doseCount);
+  const validity = nextRule?.boosterInterval ?? nextRule?.pastDueInterval;
+  if (!validity) return Infinity;
+  return doseDay === null ? -Infinity : addDurationToDay(doseDay, validity);
+}
+
+function isCountedVaccine(regimen: Regimen, { vaccineId }: HistoryDose): boolean {
+  if (vaccineId === null) return !regimen.countedVaccineIds;
+  return (
+    (regimen.countedVaccineIds?.includes(vaccineId) ?? true) &&
+    !regimen.excludedVaccineIds?.includes(vaccineId)
+  );
+}
+
+/** Keeps the doses since the last lapse. None remain if the course lapses before it is needed. */
+function dropLapsedDoses(
+  regimen: Regimen,
+  doseDays: Course['doseDays'],
+  context: TravelContext,
+): Course['doseDays'] {
+  let currentDays: Course['doseDays'] = [];
+  const hasLapsedOn = (day: DayNumber): boolean =>
+    currentDays.length > 0 &&
+    day > getLapseDay(regimen, currentDays.length, currentDays.at(-1) ?? null);
+
+  for (const day of doseDays) {
+    currentDays = hasLapsedOn(day ?? Infinity) ? [day] : [...currentDays, day];
+  }
+  const isComplete = currentDays.length >= regimen.dosesBeforeTravel;
+  return hasLapsedOn(isComplete ? context.departureDay + 1 : context.subject.today)
+    ? []
+    : currentDays;
+}
+
+/** Has the schedule engine evaluate `doses`, and the reported doses in `records`. */
+function evaluateDoseDays(
+  regimen: Regimen,
+  doses: HistoryDose[],
+  records: ProfileRecords,
+  context: TravelContext,
+): Course['doseDays'] {
+  const { vaccineId, rules, source, purpose } = regimen;
+  const diseaseIds = getDiseaseIds(context.dataset, regimen.diseaseKey).slice(0, 1);
+  const series = { diseaseIds, vaccineId, rules, sourceId: source.id };
+  // A certificate is valid even if the dose followed another live vaccine too soon.
+  const liveDoses = purpose === 'certificate' ? [] : context.subject.liveDoses;
+  const subject = { ...context.subject, doses, liveDoses };
+  return listTravelTracks(subject, records, [{ tripId: '', series, source }])
+    .flatMap((track) => track.series.flatMap((each) => evaluateDoses(track, each).history))
+    .filter(({ outcome }) => outcome !== 'invalid')
+    .map(({ dose }) => (dose.id === null ? null : dose.day));
+}
+
+export function evaluateCourse(regimen: Regimen, context: TravelContext): Course {
+  const { records, subject, dataset } = context;
+  const diseaseIds = getDiseaseIds(dataset, regimen.diseaseKey);
+  const allDoses = subject.doses.filter((dose) =>
+    diseaseIds.some((diseaseId) => dose.diseaseIds.includes(diseaseId)),
+  );
+  const hasReportedDose = countReportedDoses(records, diseaseIds) > 0;
+  if (allDoses.length === 0 && !hasReportedDose) {
+    return { regimen, doseDays: [], ignoresDoses: false };
+  }
+
+  const doses = allDoses.filter(
+    (dose) =>
+      isCountedVaccine(regimen, dose) &&
+      diseaseIds.every((diseaseId) => dose.diseaseIds.includes(diseaseId)),
+  );
+  // A reported dose names neither a date nor a product.
+  const countsReported = regimen.purpose !== 'certificate' && !regimen.countedVaccineIds;
+  const countedRecords = countsReported ? records : { ...records, skips: [] };
+  const evaluatedDays = evaluateDoseDays(regimen, doses, countedRecords, context);
+  const doseDays = regimen.restartsAfterLapse
+    ? dropLapsedDoses(regimen, evaluatedDays, context)
+    : evaluatedDays;
+  const ignoresDoses =
+    doses.length < allDoses.length ||
+    doseDays.length < evaluatedDays.length ||
+    (hasReportedDose && !countsReported);
+  return { regimen, doseDays, ignoresDoses };
+}

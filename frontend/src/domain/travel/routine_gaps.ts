@@ -1,0 +1,83 @@
+import { countDaysBetween, toDayNumber } from '@/domain/dates/calendar_date';
+import { isOpenStatus } from '@/domain/schedule/item_status';
+import type { Schedule, ScheduleItem } from '@/domain/schedule/schedule_types';
+
+import { createCoveredTiming, createPlannedTiming } from './dose_plan';
+import type { TravelContext } from './regimen_course';
+import type { Timing, TravelItem } from './travel_types';
+
+export type RoutineStatus = Pick<TravelItem, 'timing' | 'givenDoseCount' | 'scheduleSource'> & {
+  vaccineId: string | null;
+};
+
+/** The doses due by departure and, for a child who is behind, the rest of the backlog. */
+function listGapItems(
+  nextItem: ScheduleItem,
+  openItems: ScheduleItem[],
+  { trip }: TravelContext,
+): ScheduleItem[] {
+  const isBehind = nextItem.status === 'overdue';
+  const trackItems = openItems.filter(({ occurrence }) => occurrence === nextItem.occurrence);
+  const endIndex = trackItems.findIndex(
+    (item) =>
+      item.dueDate > trip.departure &&
+      (!isBehind || item.isBooster || item.dueReason.code === 'age'),
+  );
+  return endIndex === -1 ? trackItems : trackItems.slice(0, endIndex);
+}
+
+function planGap(
+  nextItem: ScheduleItem,
+  gapItems: ScheduleItem[],
+  leadDays: number,
+  { subject, today, departureDay }: TravelContext,
+): Timing {
+  const startDate = nextItem.dueDate > today ? nextItem.dueDate : today;
+  const lastDueDate = gapItems.at(-1)?.dueDate ?? startDate;
+  const dayCount = Math.max(countDaysBetween(startDate, lastDueDate), 0) + leadDays;
+  const earliestDay = Math.max(subject.today, toDayNumber(nextItem.earliestDate));
+  const timing = createPlannedTiming(
+    {
+      remainingDoseCount: gapItems.length,
+      earliestDay,
+      lastStartDay: departureDay - dayCount,
+      readyDay: earliestDay + dayCount,
+    },
+    departureDay,
+  );
+  const reason = nextItem.askDoctorReason;
+  return reason ? { status: 'ask_doctor', plan: timing.plan, reason } : timing;
+}
+
+/**
+ * Judges a child's routine vaccine by the national `schedule`.
+ * Returns undefined if that has no dose against `diseaseId` that is given or due by departure.
+ */
+export function assessRoutineStatus(
+  diseaseId: string,
+  leadDays: number,
+  schedule: Schedule,
+  context: TravelContext,
+): RoutineStatus | undefined {
+  const items = schedule.items.filter((item) => item.diseaseId === diseaseId && !item.isPregnancy);
+  const givenItems = items.filter(({ status }) => status === 'completed');
+  const openItems = items
+    .filter(({ status }) => isOpenStatus(status))
+    .sort((first, second) => countDaysBetween(second.dueDate, first.dueDate));
+  const [nextItem] = openItems;
+  const shared = {
+    givenDoseCount: givenItems.length,
+    scheduleSource: items[0]?.source ?? null,
+    vaccineId: nextItem?.vaccineId ?? null,
+  };
+
+  if (nextItem && nextItem.dueDate <= context.trip.departure) {
+    const gapItems = listGapItems(nextItem, openItems, context);
+    return { ...shared, timing: planGap(nextItem, gapItems, leadDays, context) };
+  }
+  if (givenItems.length === 0) return undefined;
+  return {
+    ...shared,
+    timing: createCoveredTiming(nextItem ? toDayNumber(nextItem.dueDate) : Infinity),
+  };
+}
