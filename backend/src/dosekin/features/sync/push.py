@@ -1,0 +1,95 @@
+from collections.abc import Mapping, Sequence
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dosekin.core import limits
+from dosekin.core.clock import get_current_time
+from dosekin.core.errors import ApiError, ErrorCode
+from dosekin.features.families.access import lock_family_as_member
+from dosekin.features.families.models import FamilyRow
+from dosekin.features.families.revisions import publish_family_change
+from dosekin.features.families.schemas import Role
+from dosekin.features.sync import writes
+from dosekin.features.sync.changes import ParsedChange, parse_change
+from dosekin.features.sync.merge import ChangeMerger, Outcome
+from dosekin.features.sync.record_types import RECORD_DEFINITIONS
+from dosekin.features.sync.schemas import (
+    Change,
+    ChangeResult,
+    ChangeStatus,
+    RejectionCode,
+    SyncForbiddenResponse,
+)
+from dosekin.features.sync.snapshot import Snapshot, load_snapshot
+
+APPLY_ORDER = {record_type: index for index, record_type in enumerate(RECORD_DEFINITIONS)}
+
+
+class ViewerPushError(ApiError):
+    def __init__(self, results: list[ChangeResult]) -> None:
+        super().__init__(ErrorCode.ROLE_FORBIDDEN, "A viewer cannot push changes.")
+        self.body = SyncForbiddenResponse(code=self.code, message=self.detail, results=results)
+
+
+async def push_changes(
+    db: AsyncSession, session_id: UUID, family_id: UUID, changes: Sequence[Change]
+) -> list[ChangeResult]:
+    """Apply `changes` under the family's lock and return their results in request order."""
+    if len(changes) > limits.CHANGES_PER_SYNC_REQUEST:
+        raise ApiError(
+            ErrorCode.TOO_MANY_CHANGES,
+            f"changes has {len(changes)} items; the limit is {limits.CHANGES_PER_SYNC_REQUEST}.",
+        )
+    parsed_by_index = {
+        index: parsed for index, change in enumerate(changes) if (parsed := parse_change(change))
+    }
+    family, access = await lock_family_as_member(db, session_id, family_id)
+    snapshot = await load_snapshot(db, family_id, list(parsed_by_index.values()))
+    if access.role is Role.VIEWER:
+        outcomes = dict.fromkeys(range(len(changes)), Outcome(ChangeStatus.REJECTED))
+    else:
+        outcomes = await apply_changes(db, family, access.user_id, snapshot, parsed_by_index)
+    results = [
+        build_result(change, outcomes.get(index), parsed_by_index.get(index), snapshot)
+        for index, change in enumerate(changes)
+    ]
+    if access.role is Role.VIEWER:
+        raise ViewerPushError(results)
+    return results
+
+
+async def apply_changes(
+    db: AsyncSession,
+    family: FamilyRow,
+    user_id: UUID,
+    snapshot: Snapshot,
+    parsed_by_index: Mapping[int, ParsedChange],
+) -> dict[int, Outcome]:
+    merger = ChangeMerger(snapshot, family, user_id, get_current_time())
+    parents_first = sorted(parsed_by_index.items(), key=lambda item: APPLY_ORDER[item[1].key.type])
+    outcomes = {index: merger.apply_change(parsed) for index, parsed in parents_first}
+    if merger.written_records:
+        recreated_keys = merger.written_records.keys() & snapshot.erased_timestamps.keys()
+        await writes.delete_tombstones(db, family.id, recreated_keys)
+        await writes.save_records(db, family.id, merger.written_records)
+        await writes.save_receipts(db, family.id, merger.written_change_ids)
+        await publish_family_change(db, family)
+    return outcomes
+
+
+def build_result(
+    change: Change, outcome: Outcome | None, parsed: ParsedChange | None, snapshot: Snapshot
+) -> ChangeResult:
+    """`outcome` is None for a change whose type or id could not be parsed."""
+    if outcome is None:
+        field = "id" if change.type in RECORD_DEFINITIONS else "type"
+        outcome = Outcome(ChangeStatus.REJECTED, RejectionCode.INVALID_RECORD, field)
+    stored = snapshot.records.get(parsed.key) if parsed else None
+    return ChangeResult(
+        change_id=change.change_id,
+        status=outcome.status,
+        code=outcome.code,
+        field=outcome.field,
+        current={"type": change.type, "record": stored.record} if stored else None,
+    )
