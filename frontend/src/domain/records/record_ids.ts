@@ -1,0 +1,5 @@
+import { v4 as createUuid } from 'uuid';
+
+export function createId(): string {
+  return createUuid();
+}

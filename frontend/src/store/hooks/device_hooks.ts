@@ -1,0 +1,24 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { ATTACHMENTS, type Attachment } from '@/store/attachments';
+import type { DeviceValue } from '@/store/device_values';
+import type { Preferences } from '@/store/preferences';
+import { useServices } from '@/store/services_context';
+
+export function usePreferences(): Preferences {
+  return useStore(useServices().preferences.store);
+}
+
+export function useDeviceValue<Value>(definition: DeviceValue<Value>): Value {
+  const { deviceValues } = useServices();
+  return useStore(
+    deviceValues.store,
+    useShallow(() => deviceValues.get(definition)),
+  );
+}
+
+/** Undefined if the photo is on another device. */
+export function useAttachment(attachmentId: string | null): Attachment | undefined {
+  return useDeviceValue(ATTACHMENTS).find(({ id }) => id === attachmentId);
+}

@@ -1,0 +1,128 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { memoizeByObject } from '@/domain/catalogue/memoize_by_object';
+import { LIMITS } from '@/domain/records/limits';
+import type {
+  Family,
+  Profile,
+  ProfileRecords,
+  RecordType,
+  TravelPlan,
+} from '@/domain/records/record_types';
+
+import {
+  FAMILY_PARTITION_ID,
+  groupRecords,
+  isPending,
+  type Partition,
+  type RecordsByType,
+  type Replica,
+} from './replica';
+import type { FamilySummary, Member, RejectionCode, SyncedRecord } from './replica_schemas';
+
+export interface DeletedProfile {
+  profile: Profile;
+  /** ISO 8601 instant after which the profile cannot be restored. */
+  erasesAt: string;
+}
+
+export interface RejectedChange {
+  type: RecordType;
+  record: SyncedRecord;
+  code: RejectionCode;
+}
+
+/** What the screens read of one family. An update keeps the identity of unchanged values. */
+export interface FamilyView {
+  summary: FamilySummary;
+  members: readonly Member[];
+  profiles: readonly ProfileRecords[];
+  deletedProfiles: readonly DeletedProfile[];
+  travelPlans: readonly TravelPlan[];
+  rejectedChanges: readonly RejectedChange[];
+  /** Edits and re-uploads that the server has not answered. */
+  pendingCount: number;
+  lastSyncedAt: number | null;
+}
+
+interface PartitionView {
+  family: Family | undefined;
+  travelPlans: TravelPlan[];
+  profiles: ProfileRecords[];
+  deletedProfiles: DeletedProfile[];
+  rejectedChanges: RejectedChange[];
+  pendingCount: number;
+}
+
+const RETENTION_MS = LIMITS.deletedProfileRetentionDays * 24 * 60 * 60 * 1000;
+
+function listLive<Item extends SyncedRecord>(records: Item[]): Item[] {
+  return records.filter((record) => !record.deleted);
+}
+
+function buildProfileRecords(profile: Profile, records: RecordsByType): ProfileRecords {
+  const doses = listLive(records.dose);
+  const doseIds = new Set(doses.map((dose) => dose.id));
+  return {
+    profile,
+    doses,
+    skips: listLive(records.skip),
+    reactions: listLive(records.reaction).filter((reaction) => doseIds.has(reaction.doseId)),
+    countryChanges: listLive(records.countryChange),
+    pregnancies: listLive(records.pregnancy),
+    appointments: listLive(records.appointment),
+  };
+}
+
+function buildDeletedProfile(profile: Profile): DeletedProfile {
+  const erasesAt = new Date(Date.parse(profile.updatedAt) + RETENTION_MS).toISOString();
+  return { profile, erasesAt };
+}
+
+function buildPartitionView(partition: Partition): PartitionView {
+  const entries = [...partition.values()];
+  const records = groupRecords(entries);
+  return {
+    family: records.family[0],
+    travelPlans: listLive(records.travelPlan),
+    profiles: listLive(records.profile).map((profile) => buildProfileRecords(profile, records)),
+    deletedProfiles: records.profile.filter((profile) => profile.deleted).map(buildDeletedProfile),
+    rejectedChanges: entries.flatMap(({ type, change }) =>
+      change?.rejectionCode ? [{ type, record: change.record, code: change.rejectionCode }] : [],
+    ),
+    pendingCount: entries.filter((entry) => isPending(entry) || entry.needsUpload).length,
+  };
+}
+
+const getPartitionView = memoizeByObject(buildPartitionView);
+
+function compareByCreation({ profile: a }: ProfileRecords, { profile: b }: ProfileRecords): number {
+  return a.createdAt + a.id < b.createdAt + b.id ? -1 : 1;
+}
+
+function reuseIfEqual<Value>(value: Value, previousValue: Value | undefined): Value {
+  return previousValue !== undefined && shallow(value, previousValue) ? previousValue : value;
+}
+
+export function buildFamilyView(
+  { metadata, partitions }: Replica,
+  previousView?: FamilyView,
+): FamilyView {
+  const views = [...partitions.values()].map(getPartitionView);
+  const familyPartition = partitions.get(FAMILY_PARTITION_ID);
+  const familyView = familyPartition && getPartitionView(familyPartition);
+  const { name, country } = familyView?.family ?? metadata.summary;
+  const profiles = views.flatMap((view) => view.profiles).sort(compareByCreation);
+  const deletedProfiles = views.flatMap((view) => view.deletedProfiles);
+  const rejectedChanges = views.flatMap((view) => view.rejectedChanges);
+  return {
+    summary: reuseIfEqual({ ...metadata.summary, name, country }, previousView?.summary),
+    members: metadata.members,
+    profiles: reuseIfEqual(profiles, previousView?.profiles),
+    deletedProfiles: reuseIfEqual(deletedProfiles, previousView?.deletedProfiles),
+    travelPlans: reuseIfEqual(familyView?.travelPlans ?? [], previousView?.travelPlans),
+    rejectedChanges: reuseIfEqual(rejectedChanges, previousView?.rejectedChanges),
+    pendingCount: views.reduce((count, view) => count + view.pendingCount, 0),
+    lastSyncedAt: metadata.lastSyncedAt,
+  };
+}

@@ -1,0 +1,67 @@
+import type { RecordOfType, RecordType } from '@/domain/records/record_types';
+
+import { getEntryKey, getPartitionId, getVisibleRecord, type Partitions } from './replica';
+import type { RecordEntry } from './replica_schemas';
+
+/** Applies edits to immutable partitions, copying each partition on its first write. */
+export class PartitionEditor {
+  private readonly copies = new Map<string, Map<string, RecordEntry>>();
+  private result: Partitions;
+
+  constructor(original: Partitions) {
+    this.result = original;
+  }
+
+  /** The edited partitions; the original object if nothing was written. */
+  get partitions(): Partitions {
+    return this.result;
+  }
+
+  /** Searches every partition unless `partitionId` is given. */
+  findEntry(type: RecordType, id: string, partitionId?: string): RecordEntry | undefined {
+    const key = getEntryKey({ type, id });
+    if (partitionId !== undefined) {
+      return this.result.get(partitionId)?.get(key);
+    }
+    return [...this.result.values()].find((partition) => partition.has(key))?.get(key);
+  }
+
+  findRecord<Type extends RecordType>(
+    type: Type,
+    id: string,
+    partitionId?: string,
+  ): RecordOfType<Type> | undefined {
+    const entry = this.findEntry(type, id, partitionId);
+    return entry && (getVisibleRecord(entry) as RecordOfType<Type>);
+  }
+
+  add(entry: RecordEntry): void {
+    this.getWritablePartition(entry).set(getEntryKey(entry), entry);
+  }
+
+  /** Removes `entry` if the update leaves it without any version. */
+  update(entry: RecordEntry, changes: Partial<RecordEntry>): void {
+    const updatedEntry = { ...entry, ...changes };
+    if (updatedEntry.change === null && updatedEntry.serverRecord === null) {
+      this.getWritablePartition(entry).delete(getEntryKey(entry));
+    } else {
+      this.add(updatedEntry);
+    }
+  }
+
+  removePartition(partitionId: string): void {
+    this.copies.delete(partitionId);
+    this.result = new Map([...this.result].filter(([id]) => id !== partitionId));
+  }
+
+  private getWritablePartition(entry: RecordEntry): Map<string, RecordEntry> {
+    const partitionId = getPartitionId(entry.type, getVisibleRecord(entry));
+    let copy = this.copies.get(partitionId);
+    if (copy === undefined) {
+      copy = new Map(this.result.get(partitionId));
+      this.copies.set(partitionId, copy);
+      this.result = new Map(this.result).set(partitionId, copy);
+    }
+    return copy;
+  }
+}

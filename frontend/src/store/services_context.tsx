@@ -1,0 +1,22 @@
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+
+import type { Services } from './services';
+
+const ServicesContext = createContext<Services | null>(null);
+
+interface ServicesProviderProps {
+  services: Services;
+  children: ReactNode;
+}
+
+export function ServicesProvider({ services, children }: ServicesProviderProps): ReactElement {
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+}
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (services === null) {
+    throw new Error('useServices was called outside ServicesProvider');
+  }
+  return services;
+}

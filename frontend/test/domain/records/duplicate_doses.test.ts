@@ -1,0 +1,95 @@
+import { bundledDataset } from '@/dataset/bundled_dataset';
+import {
+  findDuplicateDoses,
+  mergeDoses,
+  moveOrphanedReactions,
+} from '@/domain/records/duplicate_doses';
+import { buildDose, buildId, buildReaction } from '@test/builders/record_builders';
+
+const catalogue = bundledDataset.getCatalogue();
+const firstDose = buildDose({ id: buildId(11), vaccineId: 'generic_mmr' });
+const secondDose = buildDose({ id: buildId(12), vaccineId: 'generic_mmr' });
+
+describe('findDuplicateDoses', () => {
+  it('groups doses of one vaccine on one day, lowest id first', () => {
+    expect(findDuplicateDoses([secondDose, firstDose], catalogue)).toEqual([
+      [firstDose, secondDose],
+    ]);
+  });
+
+  it('matches a brand with its generic entry', () => {
+    const brand = catalogue.vaccines.find(({ genericId }) => genericId === 'generic_mmr')!;
+    const brandDose = { ...secondDose, vaccineId: brand.id };
+
+    expect(findDuplicateDoses([firstDose, brandDose], catalogue)).toHaveLength(1);
+  });
+
+  it('matches custom vaccine names in any letter case', () => {
+    const doses = ['Hepatitis B', 'hepatitis b'].map((name) =>
+      buildDose({ customVaccineName: name }),
+    );
+
+    expect(findDuplicateDoses(doses, catalogue)).toHaveLength(1);
+  });
+
+  it('keeps doses of different days apart', () => {
+    const laterDose = { ...secondDose, dateGiven: '2026-01-02' };
+
+    expect(findDuplicateDoses([firstDose, laterDose], catalogue)).toEqual([]);
+  });
+
+  it('keeps oral and injected polio vaccine of one day apart', () => {
+    const doses = ['generic_opv', 'generic_ipv'].map((vaccineId) =>
+      buildDose({ vaccineId, diseaseIds: ['polio'] }),
+    );
+
+    expect(findDuplicateDoses(doses, catalogue)).toEqual([]);
+  });
+});
+
+describe('mergeDoses', () => {
+  it('keeps the dose with the lowest id and deletes the other', () => {
+    expect(mergeDoses([secondDose, firstDose], []).dose).toEqual([
+      firstDose,
+      { ...secondDose, deleted: true },
+    ]);
+  });
+
+  it("moves the deleted dose's reactions to the survivor", () => {
+    const reaction = buildReaction({ doseId: secondDose.id });
+
+    expect(mergeDoses([firstDose, secondDose], [reaction]).reaction).toEqual([
+      { ...reaction, doseId: firstDose.id },
+    ]);
+  });
+
+  it('gives the survivor the details and notes of both', () => {
+    const doses = [
+      { ...firstDose, clinic: 'City clinic', notes: 'Left arm' },
+      { ...secondDose, lot: 'A12', notes: 'Cried a little' },
+    ];
+
+    expect(mergeDoses(doses, []).dose[0]).toMatchObject({
+      clinic: 'City clinic',
+      lot: 'A12',
+      notes: 'Left arm\nCried a little',
+    });
+  });
+});
+
+describe('moveOrphanedReactions', () => {
+  const deletedDose = { ...secondDose, deleted: true };
+  const reaction = buildReaction({ doseId: deletedDose.id });
+
+  it('moves a reaction of a merged-away dose to the survivor', () => {
+    expect(moveOrphanedReactions([firstDose, deletedDose], [reaction])).toEqual([
+      { ...reaction, doseId: firstDose.id },
+    ]);
+  });
+
+  it('leaves a reaction whose deleted dose had no duplicate', () => {
+    const otherDose = buildDose({ dateGiven: '2026-05-01' });
+
+    expect(moveOrphanedReactions([otherDose, deletedDose], [reaction])).toEqual([]);
+  });
+});

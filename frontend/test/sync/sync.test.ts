@@ -1,0 +1,290 @@
+import { LIMITS } from '@/domain/records/limits';
+import { buildDose, buildId, buildProfile, buildReaction } from '@test/builders/record_builders';
+import { InMemoryServer } from '@test/fakes/server/in_memory_server';
+import {
+  getFirstProfile,
+  getUserId,
+  getView,
+  listDoses,
+  listNoticeCodes,
+  listProfileNames,
+} from '@test/support/device_state';
+import { dropResponse, interceptNextRequest } from '@test/support/request_faults';
+import {
+  addMemberDevice,
+  createSignedInDevice,
+  syncDevices,
+  type TestDevice,
+} from '@test/support/test_device';
+
+const HOUR_MS = 60 * 60 * 1000;
+const profile = buildProfile();
+
+async function createSharedFamily(records = {}) {
+  const owner = await createSignedInDevice({ records: { profile: [profile], ...records } });
+  return { owner, member: await addMemberDevice(owner), server: owner.server };
+}
+
+function renameProfile(device: TestDevice, name: string): Promise<void> {
+  return device.services.records.save({ profile: [{ ...profile, name }] });
+}
+
+function advanceClocks(devices: TestDevice[], milliseconds: number): void {
+  devices.forEach((device) => device.adapters.clock.advanceBy(milliseconds));
+}
+
+async function reconnectAndSync(...devices: TestDevice[]): Promise<void> {
+  for (const device of devices) {
+    device.setOnline(true);
+    await device.services.sync.waitUntilIdle();
+  }
+  await syncDevices(...devices);
+}
+
+describe('pushing and pulling', () => {
+  it('delivers an offline dose to the other device after a reconnect', async () => {
+    const { owner, member } = await createSharedFamily();
+    member.setOnline(false);
+    await member.services.records.save({ dose: [buildDose({ lot: 'A12' })] });
+
+    await reconnectAndSync(member, owner);
+
+    expect(listDoses(owner)).toMatchObject([{ lot: 'A12' }]);
+    expect(getView(member).pendingCount).toBe(0);
+  });
+
+  it('pushes more changes than one request holds, and pulls them in pages', async () => {
+    const doses = Array.from({ length: 2 * LIMITS.changesPerSyncRequest + 100 }, () => buildDose());
+
+    const { member } = await createSharedFamily({ dose: doses });
+
+    expect(listDoses(member)).toHaveLength(doses.length);
+  });
+
+  it('splits changes that exceed the size of one request', async () => {
+    const doses = Array.from({ length: 400 }, () => buildDose({ notes: 'ज'.repeat(2000) }));
+
+    const { member } = await createSharedFamily({ dose: doses });
+
+    expect(listDoses(member)).toHaveLength(doses.length);
+  });
+
+  it('resumes a pull that was interrupted between pages', async () => {
+    const server = new InMemoryServer({ pageSize: 2, hasLiveUpdates: false });
+    const owner = await createSignedInDevice({ server, records: { profile: [profile] } });
+    const member = await addMemberDevice(owner);
+    await owner.services.records.save({ dose: Array.from({ length: 5 }, () => buildDose()) });
+    await owner.services.sync.waitUntilIdle();
+    interceptNextRequest(member, '/sync', (sendRequest) => {
+      interceptNextRequest(member, '/sync', dropResponse);
+      return sendRequest();
+    });
+    await member.services.sync.syncNow();
+    expect(listDoses(member)).toHaveLength(2);
+
+    await member.restart();
+
+    expect(listDoses(member)).toHaveLength(5);
+  });
+
+  it("does not undo another member's edit when a lost response is retried", async () => {
+    const { owner, member } = await createSharedFamily();
+    member.setOnline(false);
+    await renameProfile(member, 'First');
+    await member.services.sync.waitUntilIdle();
+    interceptNextRequest(member, '/sync', async (sendRequest) => {
+      await sendRequest();
+      member.setOnline(false);
+      return sendRequest();
+    });
+    await reconnectAndSync(member, owner);
+    await renameProfile(owner, 'Second');
+
+    await reconnectAndSync(owner, member);
+
+    expect([owner, member].flatMap(listProfileNames)).toEqual(['Second', 'Second']);
+  });
+
+  it('keeps an edit that is made while its record is in flight', async () => {
+    const { owner, member } = await createSharedFamily();
+    interceptNextRequest(member, '/sync', async (sendRequest) => {
+      const response = await sendRequest();
+      await renameProfile(member, 'Second');
+      return response;
+    });
+
+    await renameProfile(member, 'First');
+    await syncDevices(member, owner);
+
+    expect(listProfileNames(owner)).toEqual(['Second']);
+  });
+
+  it('skips a record type that only a newer app knows', async () => {
+    const { member } = await createSharedFamily();
+    interceptNextRequest(member, '/sync', async (sendRequest) => {
+      const page = await (await sendRequest()).json();
+      const records = [
+        { type: 'allergy', record: { id: buildId() } },
+        { type: 'dose', record: buildDose() },
+      ];
+      return new Response(JSON.stringify({ ...page, records }));
+    });
+
+    await member.services.sync.syncNow();
+
+    expect(listDoses(member)).toHaveLength(1);
+  });
+});
+
+describe('conflicts', () => {
+  it('lets the later edit win, although it arrives first', async () => {
+    const { owner, member } = await createSharedFamily();
+    member.setOnline(false);
+    await renameProfile(member, 'Earlier');
+    advanceClocks([owner, member], HOUR_MS);
+    await renameProfile(owner, 'Later');
+
+    await reconnectAndSync(owner, member);
+
+    expect([owner, member].flatMap(listProfileNames)).toEqual(['Later', 'Later']);
+  });
+
+  it('lets the later edit win on a device whose clock is a day behind', async () => {
+    const { owner, member } = await createSharedFamily();
+    member.adapters.clock.advanceBy(-24 * HOUR_MS);
+    await member.services.sync.syncNow();
+    member.setOnline(false);
+    await member.restart();
+    advanceClocks([owner, member], HOUR_MS);
+    await renameProfile(owner, 'Earlier');
+    advanceClocks([owner, member], HOUR_MS);
+    await renameProfile(member, 'Later');
+
+    await reconnectAndSync(owner, member);
+
+    expect(listProfileNames(owner)).toEqual(['Later']);
+  });
+
+  it('does not revive a deleted profile through a stale edit', async () => {
+    const { owner, member } = await createSharedFamily();
+    member.setOnline(false);
+    await owner.services.records.delete('profile', profile.id);
+    advanceClocks([owner, member], HOUR_MS);
+    await renameProfile(member, 'Stale');
+
+    await reconnectAndSync(owner, member);
+
+    expect([owner, member].flatMap(listProfileNames)).toEqual([]);
+  });
+
+  it('shows a dose that arrived after the delete once the profile is restored', async () => {
+    const { owner, member } = await createSharedFamily();
+    member.setOnline(false);
+    await owner.services.records.delete('profile', profile.id);
+    await member.services.records.save({ dose: [buildDose()] });
+    await reconnectAndSync(owner, member);
+
+    await owner.services.records.restoreProfile(profile.id);
+    await syncDevices(owner, member);
+
+    expect([owner, member].map((device) => listDoses(device).length)).toEqual([1, 1]);
+  });
+
+  it('keeps a reaction that was added offline to a dose that another member merged away', async () => {
+    const [survivor, duplicate] = [buildDose(), buildDose()];
+    const { owner, member } = await createSharedFamily({ dose: [survivor, duplicate] });
+    member.setOnline(false);
+    await member.services.records.save({ reaction: [buildReaction({ doseId: duplicate.id })] });
+    await owner.services.records.mergeDoses([duplicate.id, survivor.id]);
+
+    await reconnectAndSync(owner, member);
+
+    expect(getFirstProfile(owner)).toMatchObject({
+      doses: [{ id: survivor.id }],
+      reactions: [{ doseId: survivor.id }],
+    });
+  });
+});
+
+describe('refused changes', () => {
+  const invalidDose = buildDose({ lot: 'x'.repeat(LIMITS.shortTextLength + 1) });
+
+  it("restores the server's version of a demoted member's edit, with a notice", async () => {
+    const { owner, member } = await createSharedFamily();
+    member.setOnline(false);
+    await renameProfile(member, 'Refused');
+    await member.services.records.save({ dose: [buildDose()] });
+    await owner.services.members.changeRole(getUserId(member), 'viewer');
+
+    await reconnectAndSync(member);
+
+    expect(getFirstProfile(member)).toMatchObject({ profile: { name: profile.name }, doses: [] });
+    expect(listNoticeCodes(member)).toEqual(['change_discarded']);
+  });
+
+  it('keeps an invalid record visible with its reason', async () => {
+    const { owner } = await createSharedFamily({ dose: [invalidDose] });
+
+    expect(listDoses(owner)).toHaveLength(1);
+    expect(getView(owner).rejectedChanges).toMatchObject([
+      { type: 'dose', code: 'invalid_record' },
+    ]);
+  });
+
+  it('does not let an invalid record block the others', async () => {
+    const validDose = buildDose();
+
+    const { member } = await createSharedFamily({ dose: [invalidDose, validDose] });
+
+    expect(listDoses(member)).toMatchObject([{ id: validDose.id }]);
+  });
+
+  it('sends a corrected record, and the records that waited for it', async () => {
+    const reaction = buildReaction({ doseId: invalidDose.id });
+    const { owner, member } = await createSharedFamily({
+      dose: [invalidDose],
+      reaction: [reaction],
+    });
+
+    await owner.services.records.save({ dose: [{ ...invalidDose, lot: 'A12' }] });
+    await syncDevices(owner, member);
+
+    expect(getFirstProfile(member).reactions).toMatchObject([{ id: reaction.id }]);
+  });
+
+  it('removes a rejected record that the user discards', async () => {
+    const { owner } = await createSharedFamily({ dose: [invalidDose] });
+
+    await owner.services.records.discardRejectedChange(invalidDose.id);
+
+    expect(listDoses(owner)).toEqual([]);
+  });
+});
+
+describe('erasure after 30 days', () => {
+  async function deleteProfileAndWait(dayCount: number) {
+    const { owner, member, server } = await createSharedFamily({ dose: [buildDose()] });
+    await member.services.attachments.add(profile.id, 'file:///cache/card.jpg');
+    await owner.services.records.delete('profile', profile.id);
+    await syncDevices(owner, member);
+    advanceClocks([owner, member], dayCount * 24 * HOUR_MS);
+    server.runRetentionJob();
+    await member.restart();
+    return member;
+  }
+
+  it('keeps the records and photos until then', async () => {
+    const { services } = await deleteProfileAndWait(29);
+
+    expect(services.records.listAll().dose).toHaveLength(1);
+    expect(services.attachments.list()).toHaveLength(1);
+  });
+
+  it('erases the records and photos, and keeps only the id', async () => {
+    const { services, adapters } = await deleteProfileAndWait(30);
+
+    expect(services.records.listAll()).toMatchObject({ profile: [], dose: [] });
+    expect(adapters.files.contents.size).toBe(0);
+    expect(services.records.isErased(profile.id)).toBe(true);
+  });
+});
