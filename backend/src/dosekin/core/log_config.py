@@ -8,7 +8,7 @@ class RedactingFormatter(logging.Formatter):
 
     def formatException(self, ei: Any) -> str:  # noqa: N802
         error_type, _error, error_traceback = ei
-        return "".join(traceback.format_tb(error_traceback)) + error_type.__qualname__
+        return "".join([*traceback.format_tb(error_traceback), error_type.__qualname__])
 
 
 LOG_CONFIG: dict[str, Any] = {
