@@ -80,9 +80,7 @@ function parseOptionalList(cell: string): string[] | undefined {
 
 export function buildSeries(row: GuidelineRow, selection: SelectionRow): Series {
   const startAges = getStartAges(row, selection);
-  const primaryRules = buildPrimaryRules(row, startAges.minStartAge ?? DEFAULT_FIRST_DOSE_AGE).map(
-    (rule) => (row.life_stage === 'adult' ? { ...rule, isCatchUp: true } : rule),
-  );
+  const primaryRules = buildPrimaryRules(row, startAges.minStartAge ?? DEFAULT_FIRST_DOSE_AGE);
   return {
     species: parsePetSpecies(row.species),
     diseaseIds: splitList(selection.disease_ids),
@@ -92,6 +90,7 @@ export function buildSeries(row: GuidelineRow, selection: SelectionRow): Series 
     countries: parseOptionalList(selection.countries),
     excludedCountries: parseOptionalList(selection.excluded_countries),
     ...startAges,
+    isCatchUp: row.life_stage === 'adult' || undefined,
     rules: [...primaryRules, ...buildSelectedBoosters(row, selection)],
   };
 }

@@ -1,0 +1,123 @@
+import { useFormik } from 'formik';
+import type { TFunction } from 'i18next';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import * as yup from 'yup';
+
+import { searchDiseases } from '@/domain/catalogue/catalogue_search';
+import type { Recipient } from '@/domain/catalogue/vaccine_filter';
+import { LIMITS } from '@/domain/records/limits';
+import { useDataset } from '@/store/hooks/schedule_hooks';
+
+import { Button } from '../../components/button';
+import { Divider } from '../../components/card';
+import { Field } from '../../components/field';
+import { ChoiceRow } from '../../components/list_row';
+import { Column } from '../../components/stack';
+import { Text } from '../../components/text';
+import { SearchField, TextField } from '../../components/text_field';
+import { bindTextField, getFieldError } from '../../hooks/form_fields';
+import { SPACING } from '../../theme/metrics';
+import { useCatalogueNames } from '../use_catalogue_names';
+import { useCatalogueTerms } from '../use_catalogue_terms';
+import type { VaccineChoice } from '../vaccine_choice';
+
+interface CustomVaccineValues {
+  name: string;
+  diseaseIds: string[];
+}
+
+interface CustomVaccineFormProps {
+  recipient: Recipient;
+  initialValues: CustomVaccineValues;
+  onSubmit: (choice: VaccineChoice) => void;
+}
+
+function createSchema(t: TFunction, { species }: Recipient): yup.Schema {
+  // The catalogue cannot list the diseases of every species.
+  const minDiseaseCount = species === 'other' ? 0 : 1;
+  return yup.object({
+    name: yup
+      .string()
+      .trim()
+      .required(t('catalogue.picker.nameRequired'))
+      .max(LIMITS.shortTextLength, t('common.tooLong', { count: LIMITS.shortTextLength })),
+    diseaseIds: yup.array().min(minDiseaseCount, t('catalogue.picker.diseasesRequired')),
+  });
+}
+
+/** Describes a vaccine that the catalogue lacks by its name and diseases. */
+export function CustomVaccineForm(props: CustomVaccineFormProps): ReactElement {
+  const { recipient, initialValues, onSubmit } = props;
+  const { t } = useTranslation();
+  const { getDiseaseName, formatDiseaseList } = useCatalogueNames();
+  const terms = useCatalogueTerms();
+  const [query, setQuery] = useState('');
+  const diseases = searchDiseases(useDataset().getCatalogue(), query, { recipient, terms });
+  const form = useFormik({
+    initialValues,
+    validationSchema: createSchema(t, recipient),
+    onSubmit: ({ name, diseaseIds }) =>
+      onSubmit({ vaccineId: null, customVaccineName: name.trim(), diseaseIds }),
+  });
+  const selectedIds = form.values.diseaseIds;
+
+  function toggleDisease(diseaseId: string): void {
+    const otherIds = selectedIds.filter((id) => id !== diseaseId);
+    const nextIds = selectedIds.includes(diseaseId) ? otherIds : [...otherIds, diseaseId];
+    void form.setFieldValue('diseaseIds', nextIds);
+  }
+
+  const fields = (
+    <Column gap="md">
+      <TextField
+        label={t('catalogue.picker.name')}
+        autoCorrect={false}
+        {...bindTextField(form, 'name')}
+      />
+      <Field
+        label={t('catalogue.picker.diseases')}
+        hint={formatDiseaseList(selectedIds)}
+        error={getFieldError(form, 'diseaseIds')}
+      >
+        <SearchField
+          label={t('catalogue.picker.searchDiseases')}
+          value={query}
+          onChangeText={setQuery}
+        />
+      </Field>
+    </Column>
+  );
+  return (
+    <>
+      <FlatList
+        data={diseases}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={fields}
+        ItemSeparatorComponent={Divider}
+        renderItem={({ item: { id } }) => (
+          <ChoiceRow
+            role="checkbox"
+            title={getDiseaseName(id)}
+            isChecked={selectedIds.includes(id)}
+            onPress={() => toggleDisease(id)}
+          />
+        )}
+        ListEmptyComponent={
+          <Text variant="secondary" align="center" style={styles.empty}>
+            {t('catalogue.noDiseaseFound')}
+          </Text>
+        }
+      />
+      <Button
+        label={t('catalogue.picker.useVaccine')}
+        icon="check"
+        onPress={() => void form.submitForm()}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ empty: { padding: SPACING.xl } });

@@ -1,0 +1,119 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import { Badge } from '../../components/badge';
+import { Button } from '../../components/button';
+import { Divider } from '../../components/card';
+import { EmptyState } from '../../components/empty_state';
+import { Sheet } from '../../components/sheet';
+import { SearchField } from '../../components/text_field';
+import { type SearchProfile, useVaccineSearch } from '../use_vaccine_search';
+import { toVaccineChoice, type VaccineChoice } from '../vaccine_choice';
+import { CustomVaccineForm } from './custom_vaccine_form';
+import { VaccineRow } from './vaccine_row';
+
+interface VaccineSearchProps {
+  profile: SearchProfile;
+  initialQuery: string;
+  onSelect: (choice: VaccineChoice) => void;
+  onEnterByName: (name: string) => void;
+}
+
+function VaccineSearch(props: VaccineSearchProps): ReactElement {
+  const { profile, initialQuery, onSelect, onEnterByName } = props;
+  const { t } = useTranslation();
+  const [query, setQuery] = useState(initialQuery);
+  const { vaccines, dueVaccineIds } = useVaccineSearch(profile, query);
+  return (
+    <>
+      <SearchField label={t('catalogue.picker.search')} value={query} onChangeText={setQuery} />
+      <FlatList
+        // A new query starts at the top of its results.
+        key={query}
+        data={vaccines}
+        keyExtractor={({ id }) => id}
+        initialNumToRender={12}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ItemSeparatorComponent={Divider}
+        renderItem={({ item }) => (
+          <VaccineRow
+            vaccine={item}
+            trailing={
+              dueVaccineIds.includes(item.id) && (
+                <Badge label={t('catalogue.picker.due')} tone="due" />
+              )
+            }
+            onPress={() => onSelect(toVaccineChoice(item))}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            illustration="text-search"
+            title={t('catalogue.noVaccineFound')}
+            message={t('catalogue.noResultHint')}
+          />
+        }
+      />
+      <Button
+        variant="link"
+        icon="pencil-outline"
+        label={t('catalogue.picker.enterByName')}
+        onPress={() => onEnterByName(query.trim())}
+      />
+    </>
+  );
+}
+
+interface VaccinePickerProps {
+  profile: SearchProfile;
+  /** Text to search for at once, such as a name that an import did not recognise. */
+  initialQuery?: string;
+  /** The current choice. A custom vaccine's name and diseases are kept for editing. */
+  value?: VaccineChoice | null;
+  onSelect: (choice: VaccineChoice) => void;
+  onClose: () => void;
+}
+
+/** A searchable sheet that closes on a choice. */
+export function VaccinePicker(props: VaccinePickerProps): ReactElement {
+  const { profile, initialQuery = '', value, onSelect, onClose } = props;
+  const { t } = useTranslation();
+  const [customName, setCustomName] = useState<string | null>(null);
+  const customValue = value?.customVaccineName ? value : null;
+
+  function selectVaccine(choice: VaccineChoice): void {
+    onClose();
+    onSelect(choice);
+  }
+
+  if (customName === null) {
+    return (
+      <Sheet isFullHeight title={t('catalogue.picker.title')} onClose={onClose}>
+        <VaccineSearch
+          profile={profile}
+          initialQuery={initialQuery}
+          onSelect={selectVaccine}
+          onEnterByName={setCustomName}
+        />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      isFullHeight
+      title={t('catalogue.picker.customTitle')}
+      onClose={() => setCustomName(null)}
+    >
+      <CustomVaccineForm
+        recipient={profile}
+        initialValues={{
+          name: customName || (customValue?.customVaccineName ?? ''),
+          diseaseIds: customValue?.diseaseIds ?? [],
+        }}
+        onSubmit={selectVaccine}
+      />
+    </Sheet>
+  );
+}

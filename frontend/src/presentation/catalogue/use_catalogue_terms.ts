@@ -1,0 +1,24 @@
+import type { i18n } from 'i18next';
+
+import { type CatalogueTerms, NO_TERMS } from '@/domain/catalogue/catalogue_terms';
+import { memoizeByObject } from '@/domain/catalogue/memoize_by_object';
+import { useFormatter } from '@/i18n/formatter_context';
+import { getI18n } from '@/i18n/i18n';
+import { FALLBACK_LANGUAGE, type Language } from '@/i18n/languages';
+
+const readTerms = memoizeByObject((instance: i18n): CatalogueTerms => {
+  const { diseases = {}, vaccines = {} }: Partial<CatalogueTerms> = instance.getResourceBundle(
+    instance.language,
+    'translation',
+  );
+  return { diseases, vaccines };
+});
+
+/** Returns the same object for each call with one language, so that its search index is built once. */
+export function getCatalogueTerms(language: Language): CatalogueTerms {
+  return language === FALLBACK_LANGUAGE ? NO_TERMS : readTerms(getI18n(language));
+}
+
+export function useCatalogueTerms(): CatalogueTerms {
+  return getCatalogueTerms(useFormatter().language);
+}
