@@ -68,7 +68,7 @@ function applyRules(
   const items = createItems(context, projections);
   const rows = mergeItems(items);
   const trackInformation = exemptedTracks.flatMap(({ information }) => information ?? []);
-  const information = listInformation(rules, records.profile, today, trackInformation);
+  const information = listInformation(rules, records.profile, today, { items, trackInformation });
   return {
     items,
     rows,

@@ -1,4 +1,5 @@
 import { type CalendarDate, toDayNumber } from '@/domain/dates/calendar_date';
+import { addDuration } from '@/domain/dates/duration';
 import type { Profile } from '@/domain/records/record_types';
 
 import { isWithinAges } from './engine/rule_limits';
@@ -6,7 +7,7 @@ import { findCohortImmunity } from './exemptions';
 import { groupBy } from './group_by';
 import type { CountrySchedule, Series } from './rule_model';
 import { findSource, isForResidence, isInAudience, isInCohort } from './rule_selection';
-import type { InformationItem, ScheduleQuestion } from './schedule_types';
+import type { InformationItem, ScheduleItem, ScheduleQuestion } from './schedule_types';
 
 type Information = Omit<InformationItem, 'key'>;
 
@@ -67,18 +68,24 @@ function listSexLimitedInformation(
     }));
 }
 
-/** Lists the vaccines that may apply, one item for each vaccine and reason. */
+/** Lists the vaccines that may apply and are not on the schedule for now, by vaccine and reason. */
 export function listInformation(
   rules: CountrySchedule,
   profile: Profile,
   today: CalendarDate,
-  trackInformation: readonly Information[],
+  { items, trackInformation }: { items: readonly ScheduleItem[]; trackInformation: Information[] },
 ): InformationItem[] {
   if (profile.diedOn !== null) return [];
+  const horizonDate = addDuration(today, 'P1Y');
+  const scheduledDiseaseIds = new Set(
+    items.filter(({ dueDate }) => dueDate <= horizonDate).map(({ diseaseId }) => diseaseId),
+  );
   const entries = [
     ...trackInformation,
     ...listSexLimitedInformation(rules, profile, today),
-    ...listRuleInformation(rules, profile, today),
+    ...listRuleInformation(rules, profile, today).filter(({ diseaseIds }) =>
+      diseaseIds.some((diseaseId) => !scheduledDiseaseIds.has(diseaseId)),
+    ),
   ];
   const groups = groupBy(entries, ({ vaccineId, reason }) => `${vaccineId}:${reason}`);
   return [...groups].map(([key, group]) => ({

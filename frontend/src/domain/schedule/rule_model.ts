@@ -81,6 +81,8 @@ const conditionalSkipSchema = v.object({
 
 const allowedVaccinesSchema = v.object({
   cvxCodes: strings,
+  /** Narrows the codes to these brands. */
+  vaccineIds: optionalStrings,
   fromAge: optionalDuration,
   untilAge: optionalDuration,
 });
@@ -121,8 +123,6 @@ const scheduleRuleSchema = v.object({
   allowedVaccines: v.optional(v.array(allowedVaccinesSchema)),
   /** Vaccines that are invalid for this dose and do not start an interval. */
   inadvertentCvxCodes: optionalStrings,
-  /** The CVX code assumed for a projected or undated dose. */
-  assumedCvxCode: v.optional(v.string()),
   /** In a combination vaccine, this dose does not wait for the other diseases' intervals. */
   hasIntervalPriority: optionalFlag,
 });
@@ -155,11 +155,11 @@ export const seriesSchema = v.object({
   sourceId: v.string(),
   /** The generic vaccine that is given, unless a rule names another. */
   vaccineId: v.string(),
-  /** Replaces every rule's vaccine for a dose planned at or after `fromAge`. */
+  /** Replaces the vaccine of a dose that is meant for a younger age but planned from `fromAge` on. */
   lateVaccine: v.optional(v.object({ fromAge: duration, vaccineId: v.string() })),
   /** The series ignores doses of vaccines that have one of these valences. */
   excludedValences: optionalStrings,
-  /** Applies only if the profile's `conditions` include this opt-in. */
+  /** An opt-in of the profile's `conditions`. It replaces the track's series that have none. */
   condition: v.optional(v.string()),
   /** Runs once in each pregnancy, and its ages count from the start of the pregnancy. */
   isPregnancy: optionalFlag,

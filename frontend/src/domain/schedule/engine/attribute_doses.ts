@@ -1,4 +1,5 @@
 import type { DayNumber } from '@/domain/dates/calendar_date';
+import { addDurationToDay } from '@/domain/dates/duration';
 
 import type { EvaluatedDose, HistoryDose, SeriesProgress, Track } from './engine_types';
 import { findRoutineSeries } from './evaluate_doses';
@@ -20,6 +21,11 @@ export function hasTrackBegun(track: Track, day: DayNumber): boolean {
   const firstRule = findRoutineSeries(track)?.rules[0];
   const minAge = firstRule?.absoluteMinAge ?? firstRule?.minAge;
   return day >= addOptionalDuration(track.originDay, minAge, track.originDay);
+}
+
+/** True for a dose over a year before the track begins: it belongs to another schedule. */
+function isUnrelatedDose(track: Track, { dose, outcome }: EvaluatedDose): boolean {
+  return outcome !== 'valid' && !hasTrackBegun(track, addDurationToDay(dose.day, 'P1Y'));
 }
 
 /** Tracks come in the order main, other routine, pregnancy, travel. */
@@ -45,6 +51,7 @@ export function attributeDoses(selectedSeries: readonly SeriesProgress[]): DoseA
   for (const progress of selectedSeries) {
     const { track, history } = progress;
     history.forEach((evaluated, historyIndex) => {
+      if (isUnrelatedDose(track, evaluated)) return;
       const byDisease = attributions.get(evaluated.dose) ?? new Map<string, AttributedDose>();
       attributions.set(evaluated.dose, byDisease);
       const current = byDisease.get(track.diseaseId)?.evaluated;

@@ -153,8 +153,9 @@ export function checkVaccine(
     dose.cvxCodes.length === 0
       ? !series.isProductSpecific
       : allowedVaccines.some(
-          ({ cvxCodes, fromAge, untilAge }) =>
+          ({ cvxCodes, vaccineIds, fromAge, untilAge }) =>
             hasCvxCode(dose, cvxCodes) &&
+            (vaccineIds?.some((id) => id === dose.vaccineId) ?? true) &&
             isWithinAges(dose.day, track.originDay, fromAge, untilAge),
         );
   return isAllowed ? null : { problem: { code: 'vaccine_not_allowed' }, isCounted: false };

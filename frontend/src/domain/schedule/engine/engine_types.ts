@@ -38,6 +38,7 @@ export interface Subject {
   /** Oldest first. */
   doses: readonly HistoryDose[];
   liveDoses: readonly HistoryDose[];
+  getCvxCodes(vaccineId: string | null): readonly string[];
   needsLiveSpacing(vaccineId: string | null): boolean;
 }
 

@@ -1,5 +1,6 @@
 import type { DayNumber } from '@/domain/dates/calendar_date';
 
+import { groupBy } from '../group_by';
 import { LIVE_VACCINE_SPACING_DAYS } from '../live_vaccines';
 import type { PlannedDose, TrackProjection } from './project';
 import { getVaccineId } from './rule_limits';
@@ -16,27 +17,42 @@ function getOpenDay(projection: TrackProjection): DayNumber {
   return findOpenDose(projection)?.plannedDay ?? Infinity;
 }
 
-/**
- * A trip adds no dose that another track asks for as early, and a pregnancy dose stands for a
- * routine dose on the same day.
- */
+/** A trip adds no dose that another track, or an earlier trip, asks for as early. */
+function removeCoveredTravelDoses(
+  projection: TrackProjection,
+  sameDiseaseProjections: readonly TrackProjection[],
+): TrackProjection {
+  const earliestDay = Math.min(...sameDiseaseProjections.map(getOpenDay));
+  const earliest = sameDiseaseProjections.find((other) => getOpenDay(other) === earliestDay);
+  return earliest === projection ? projection : withoutOpenDoses(projection);
+}
+
+/** While a pregnancy series has an open dose, it stands for the routine doses of those months. */
+function removeDosesDuringPregnancy(
+  projection: TrackProjection,
+  sameDiseaseProjections: readonly TrackProjection[],
+): TrackProjection {
+  const pregnancy = sameDiseaseProjections.find(
+    (other) => other.track.kind === 'pregnancy' && findOpenDose(other),
+  );
+  return pregnancy && getOpenDay(projection) < pregnancy.track.endDay
+    ? withoutOpenDoses(projection)
+    : projection;
+}
+
 function removeDuplicateDoses(projections: readonly TrackProjection[]): TrackProjection[] {
-  if (projections.every(({ track }) => track.kind === 'routine')) return [...projections];
-  return projections.map((projection, index) => {
-    const { kind, diseaseId } = projection.track;
-    const openDay = getOpenDay(projection);
-    const isReplacedBy = (other: TrackProjection, otherIndex: number): boolean => {
-      if (other.track.diseaseId !== diseaseId) return false;
-      const otherDay = getOpenDay(other);
-      if (kind === 'travel')
-        return otherDay < openDay || (otherDay === openDay && otherIndex < index);
-      return kind === 'routine' && other.track.kind === 'pregnancy' && otherDay === openDay;
-    };
-    if (!projections.some(isReplacedBy)) return projection;
-    if (kind === 'travel') return withoutOpenDoses(projection);
-    const openDose = findOpenDose(projection);
-    const plannedDoses = projection.plannedDoses.filter((dose) => dose !== openDose);
-    return { ...projection, plannedDoses };
+  const byDisease = groupBy(projections, ({ track }) => track.diseaseId);
+  return [...byDisease.values()].flatMap((group) => {
+    const remaining = group.map((projection) =>
+      projection.track.kind === 'routine'
+        ? removeDosesDuringPregnancy(projection, group)
+        : projection,
+    );
+    return remaining.map((projection) =>
+      projection.track.kind === 'travel'
+        ? removeCoveredTravelDoses(projection, remaining)
+        : projection,
+    );
   });
 }
 

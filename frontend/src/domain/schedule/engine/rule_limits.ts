@@ -102,7 +102,11 @@ export function getVaccineId(
   day: DayNumber,
 ): string | null {
   const { lateVaccine } = series;
-  return lateVaccine && day >= addDurationToDay(track.originDay, lateVaccine.fromAge)
-    ? lateVaccine.vaccineId
-    : (rule.vaccineId ?? series.vaccineId);
+  const ruleVaccineId = rule.vaccineId ?? series.vaccineId;
+  if (!lateVaccine) return ruleVaccineId;
+  const lateDay = addDurationToDay(track.originDay, lateVaccine.fromAge);
+  const isEarlyRule = rule.recommendedAge
+    ? addDurationToDay(track.originDay, rule.recommendedAge) < lateDay
+    : !rule.vaccineId;
+  return isEarlyRule && day >= lateDay ? lateVaccine.vaccineId : ruleVaccineId;
 }

@@ -29,14 +29,15 @@ export function createAssumedDose(
   rule: ScheduleRule,
   day: DayNumber,
 ): HistoryDose {
+  const vaccineId = getVaccineId(progress, rule, day);
   return {
     id: null,
-    vaccineId: getVaccineId(progress, rule, day),
+    vaccineId,
     diseaseIds: [progress.track.diseaseId],
     enteredDoseNumber: 0,
     day,
     validUntilDay: null,
-    cvxCodes: rule.assumedCvxCode ? [rule.assumedCvxCode] : [],
+    cvxCodes: progress.track.subject.getCvxCodes(vaccineId),
     valences: [],
     liveGroup: null,
   };

@@ -58,6 +58,7 @@ export function createSubject(
     today: toDayNumber(today),
     doses,
     liveDoses: doses.filter(({ liveGroup }) => liveGroup),
+    getCvxCodes: (vaccineId) => findOptionalVaccine(vaccineId)?.equivalentCvxCodes ?? [],
     needsLiveSpacing: (vaccineId) => findLiveGroup(findOptionalVaccine(vaccineId), rules) !== null,
   };
 }

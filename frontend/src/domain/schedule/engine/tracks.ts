@@ -26,12 +26,14 @@ function createTracks(
   const groups = groupBy(entries, ({ diseaseId, occurrence }) => `${diseaseId}/${occurrence}`);
   return [...groups.values()].map((group): Track => {
     const [{ diseaseId, occurrence }] = group;
-    const season = group.find(({ series }) => series.season)?.series.season;
+    const allSeries = group.map(({ series }) => series);
+    const optedInSeries = allSeries.filter(({ condition }) => condition);
+    const season = allSeries.find((series) => series.season)?.season;
     return {
       kind,
       diseaseId,
       occurrence,
-      series: group.map((entry) => entry.series),
+      series: optedInSeries.length > 0 ? optedInSeries : allSeries,
       sources,
       subject,
       originDay: subject.birthDay,

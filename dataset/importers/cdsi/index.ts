@@ -1,0 +1,159 @@
+import type { Catalogue } from '@/domain/catalogue/catalogue_model';
+import type {
+  CountrySchedule,
+  RequirementRule,
+  Series,
+  Source,
+} from '@/domain/schedule/rule_model';
+
+import type { ImportResult, RowOutcome } from '../../lib/import_result';
+import { buildCatalogue } from '../catalogue/build_catalogue';
+import { readIntroductions } from '../who/introductions';
+import { ANTIGEN_SETTINGS, type AntigenSettings } from './antigens';
+import { convertDate, getKnownValue } from './cdsi_notation';
+import { buildLiveVaccineGroups } from './live_groups';
+import {
+  CDSI_SOURCE_ID,
+  convertPregnancySeries,
+  convertSeries,
+  isPregnancySeries,
+  TRACKS,
+} from './series';
+import {
+  type CdsiAntigen,
+  type CdsiSeries,
+  readAntigens,
+  readLiveConflicts,
+} from './supporting_data';
+
+export const CDSI_COUNTRY_CODE = 'US';
+
+const CDSI_SOURCE: Source = {
+  id: CDSI_SOURCE_ID,
+  name: 'CDC Clinical Decision Support for Immunization (CDSi) 4.66',
+  date: '2026-10-09',
+  url: 'https://www.cdc.gov/iis/cdsi/',
+};
+
+const MANDATE_SOURCE: Source = {
+  id: 'mandates',
+  name: 'Weets et al., Vaccine 54 (2025) 127121',
+  date: '2025-04',
+};
+
+/** The USA row of `mandate_diseases.csv`. Each state has its own law, hence `reported`. */
+const SCHOOL_REQUIREMENT: RequirementRule = {
+  diseaseIds: [
+    'diphtheria',
+    'tetanus',
+    'pertussis',
+    'polio',
+    'measles',
+    'mumps',
+    'rubella',
+    'hib',
+    'varicella',
+  ],
+  kind: 'reported',
+  authority: 'State school-entry laws',
+  maxAge: 'P18Y',
+  sourceId: MANDATE_SOURCE.id,
+};
+
+/** Model-labelled: the years of the first licences, which WHO's table does not go back to. */
+const EARLY_INTRODUCTIONS = [
+  { diseaseIds: ['polio'], year: 1955 },
+  { diseaseIds: ['measles'], year: 1963 },
+];
+
+const BIRTH_COUNTRIES = { 'U.S.': CDSI_COUNTRY_CODE };
+
+function isRoutineSeries({ seriesType, selectSeries }: CdsiSeries): boolean {
+  return seriesType !== 'Risk' && selectSeries.seriesGroup in TRACKS;
+}
+
+function getOutcome(series: CdsiSeries, settings: AntigenSettings | null): RowOutcome {
+  if (!settings) return { status: 'excluded', reason: 'travel, outbreak or occupational vaccine' };
+  if (isRoutineSeries(series) || isPregnancySeries(series)) return { status: 'used' };
+  return settings.riskGroup
+    ? { status: 'informational' }
+    : { status: 'excluded', reason: 'adapts a routine series to a medical condition' };
+}
+
+function getSettings({ series }: CdsiAntigen): AntigenSettings | null {
+  return getKnownValue(ANTIGEN_SETTINGS, series[0]?.targetDisease);
+}
+
+function listSeries(
+  antigen: CdsiAntigen,
+  settings: AntigenSettings,
+  catalogue: Catalogue,
+): Series[] {
+  const getPreference = ({ selectSeries }: CdsiSeries): number =>
+    Number(selectSeries.seriesPreference ?? 0);
+  return [
+    ...antigen.series
+      .filter(isRoutineSeries)
+      .sort((first, second) => getPreference(first) - getPreference(second))
+      .map((series) => convertSeries(series, settings, catalogue)),
+    ...antigen.series
+      .filter(isPregnancySeries)
+      .map((series) => convertPregnancySeries(series, settings)),
+  ];
+}
+
+function listImmunities(
+  { immunity }: CdsiAntigen,
+  { diseaseIds }: AntigenSettings,
+): NonNullable<CountrySchedule['immunities']> {
+  if (!immunity?.dateOfBirth) return [];
+  const { immunityBirthDate, birthCountry } = immunity.dateOfBirth;
+  return [
+    {
+      diseaseIds,
+      bornBefore: convertDate(immunityBirthDate),
+      birthCountry: birthCountry && getKnownValue(BIRTH_COUNTRIES, birthCountry),
+    },
+  ];
+}
+
+function listIntroductions(sourceDirectory: string): CountrySchedule['introductions'] {
+  const reported = readIntroductions(sourceDirectory).introductionsByCountry.get('USA') ?? [];
+  return [
+    ...EARLY_INTRODUCTIONS,
+    ...reported.map(({ diseaseId, ...entry }) => ({ diseaseIds: [diseaseId], ...entry })),
+  ];
+}
+
+/** Builds the United States schedule. Each series of the supporting data counts as one row. */
+export function importCdsi(sourceDirectory: string): ImportResult {
+  const { catalogue } = buildCatalogue(sourceDirectory);
+  const antigens = readAntigens(sourceDirectory);
+  const routineAntigens = antigens.flatMap((antigen) => {
+    const settings = getSettings(antigen);
+    return settings ? [{ antigen, settings }] : [];
+  });
+  const schedule: CountrySchedule = {
+    sources: [CDSI_SOURCE, MANDATE_SOURCE],
+    series: routineAntigens.flatMap(({ antigen, settings }) =>
+      listSeries(antigen, settings, catalogue),
+    ),
+    information: routineAntigens.flatMap(({ settings: { riskGroup, diseaseIds } }) =>
+      riskGroup ? { ...riskGroup, diseaseIds, reason: 'risk_group', sourceId: CDSI_SOURCE_ID } : [],
+    ),
+    requirements: [SCHOOL_REQUIREMENT],
+    introductions: listIntroductions(sourceDirectory),
+    immunities: routineAntigens.flatMap(({ antigen, settings }) =>
+      listImmunities(antigen, settings),
+    ),
+    liveVaccineGroups: buildLiveVaccineGroups(readLiveConflicts(sourceDirectory)),
+  };
+  return {
+    parts: { [`schedules/${CDSI_COUNTRY_CODE}`]: schedule },
+    accounts: antigens.map((antigen) => ({
+      sourceFile: antigen.sourceFile,
+      rowCount: antigen.series.length,
+      outcomes: antigen.series.map((series) => getOutcome(series, getSettings(antigen))),
+    })),
+  };
+}
