@@ -1,0 +1,117 @@
+import type { Duration } from '@/domain/dates/duration';
+import type { ScheduleRule, Series } from '@/domain/schedule/rule_model';
+
+import { type DiseaseLimits, type LateStart, SCHOOL_AGE } from './disease_limits';
+import { buildRules } from './dose_rules';
+import { getLongest, getShortest, isShorter, sumDurations } from './durations';
+import type { PlannedDose } from './planned_doses';
+import type { NationalLimits } from './programme';
+import { RECOMMENDATIONS_SOURCE, selectSourceId } from './sources';
+
+/** The doses that a country gives in sequence against one disease. */
+export interface Course {
+  diseaseId: string;
+  doses: PlannedDose[];
+  limits: DiseaseLimits;
+  nationalLimits: NationalLimits;
+}
+
+export function getFirstDose({ diseaseId, doses }: Course): PlannedDose {
+  if (!doses[0]) throw new Error(`the course against "${diseaseId}" has no dose`);
+  return doses[0];
+}
+
+/** `limit`, extended so that each of `doses` can be a year late. Infant doses never extend it. */
+function extendLimit(limit: Duration, doses: readonly PlannedDose[]): Duration {
+  const windowEnds = doses
+    .filter((dose) => !isShorter(dose.age, 'P12M'))
+    .map(({ age, timing }) => (timing.kind === 'age' && timing.until) || sumDurations(age, 'P1Y'));
+  return getLongest(limit, ...windowEnds.map((windowEnd) => sumDurations(windowEnd, 'P1Y')));
+}
+
+function getAgeLimits(course: Course): Pick<Series, 'maxStartAge' | 'maxAge'> {
+  const { doses, limits, nationalLimits } = course;
+  const { maxStartAge, maxAge } = limits;
+  return {
+    maxStartAge:
+      nationalLimits.maxStartAge ?? (maxStartAge && extendLimit(maxStartAge, doses.slice(0, 1))),
+    maxAge: nationalLimits.maxAge ?? (maxAge && extendLimit(maxAge, doses)),
+  };
+}
+
+export function buildRoutineSeries(course: Course): Series {
+  const { diseaseId, doses, limits, nationalLimits } = course;
+  const { vaccine } = getFirstDose(course);
+  const ageLimits = getAgeLimits(course);
+  const reachesSchoolAge = !ageLimits.maxAge || isShorter(SCHOOL_AGE, ageLimits.maxAge);
+  const vaccineId = reachesSchoolAge ? limits.schoolAgeVaccineId : undefined;
+  const hasOtherVaccine = doses.some((dose) => dose.vaccine.id !== vaccineId);
+  return {
+    diseaseIds: [diseaseId],
+    sourceId: selectSourceId(doses),
+    vaccineId: vaccine.id,
+    lateVaccine: vaccineId && hasOtherVaccine ? { fromAge: SCHOOL_AGE, vaccineId } : undefined,
+    ...ageLimits,
+    rules: buildRules(doses, { ...limits, minAge: nationalLimits.minAge ?? limits.minAge }),
+  };
+}
+
+/** The doses after the first of a late course. A longer interval is advice, not a minimum. */
+export function buildIntervalRules(intervals: readonly Duration[]): ScheduleRule[] {
+  return intervals.map((interval) =>
+    interval === 'P4W'
+      ? { minInterval: 'P4W' }
+      : { minInterval: 'P4W', recommendedInterval: interval },
+  );
+}
+
+/** The late starts that begin within the series' ages and shorten it or change its vaccine. */
+function listLateStarts(course: Course, routine: Series): LateStart[] {
+  const { singleDoseAge } = course.nationalLimits;
+  const lastStartAge = routine.maxStartAge ?? routine.maxAge;
+  const lateStarts = (course.limits.lateStarts ?? []).filter(
+    ({ fromAge, intervals, vaccineId }) =>
+      (!singleDoseAge || isShorter(fromAge, singleDoseAge)) &&
+      (vaccineId !== undefined || intervals.length + 1 < course.doses.length) &&
+      isShorter(getFirstDose(course).age, fromAge),
+  );
+  if (singleDoseAge) lateStarts.push({ fromAge: singleDoseAge, intervals: [] });
+  return lateStarts.filter(({ fromAge }) => !lastStartAge || isShorter(fromAge, lastStartAge));
+}
+
+function buildLateSeries(course: Course, routine: Series, lateStart: LateStart): Series {
+  const { fromAge, intervals, vaccineId } = lateStart;
+  // A dose of the routine vaccine keeps the routine age, so that a combination stays one row.
+  const isSeparateShot = vaccineId !== undefined || !isShorter(fromAge, SCHOOL_AGE);
+  const { recommendedAge, pastDueAge } = routine.rules[0] ?? {};
+  const isNational = fromAge === course.nationalLimits.singleDoseAge;
+  return {
+    diseaseIds: routine.diseaseIds,
+    sourceId: isNational ? routine.sourceId : RECOMMENDATIONS_SOURCE.id,
+    vaccineId: vaccineId ?? routine.vaccineId,
+    minStartAge: fromAge,
+    maxAge: routine.maxAge,
+    isCatchUp: true,
+    rules: [
+      isSeparateShot ? { recommendedAge: fromAge } : { recommendedAge, pastDueAge },
+      ...buildIntervalRules(intervals),
+    ],
+  };
+}
+
+/** `routine` and its late-start alternatives, which divide the start ages between them. */
+export function addLateSeries(course: Course, routine: Series): Series[] {
+  const lateSeries = listLateStarts(course, routine).map((lateStart) =>
+    buildLateSeries(course, routine, lateStart),
+  );
+  return [routine, ...lateSeries].map((series, index) => {
+    const limits = [lateSeries[index]?.minStartAge, routine.maxStartAge].flatMap(
+      (age) => age ?? [],
+    );
+    return { ...series, maxStartAge: limits.length > 0 ? getShortest(...limits) : undefined };
+  });
+}
+
+export function buildCourseSeries(course: Course): Series[] {
+  return addLateSeries(course, buildRoutineSeries(course));
+}

@@ -1,0 +1,89 @@
+import { groupBy } from '@/domain/schedule/group_by';
+import type { CountrySchedule } from '@/domain/schedule/rule_model';
+
+import type { ImportResult, RowOutcome } from '../../lib/import_result';
+import { readCsv } from '../../lib/read_csv';
+import { buildCatalogue } from '../catalogue/build_catalogue';
+import { buildProgramme, type CountryInput } from './build_programme';
+import { buildSchedule } from './build_schedule';
+import { type CountryOverride, readOverrides, runForSchedule } from './country_overrides';
+import { readIntroductions } from './introductions';
+import { readMandates } from './mandates';
+import { readCountryCodes, SCHEDULE_FILE, type TableRow } from './schedule_table';
+import { getDefaultSeason } from './seasons';
+import { accountForChanges, accountForRecommendations } from './supplement_accounts';
+
+const SHARED_CODE_REASON = 'the island shares its ISO code with Bonaire';
+const EXCLUSION_REASONS: Record<string, string> = {
+  USA: "the United States' schedule comes from CDC's rules",
+  SAB: SHARED_CODE_REASON,
+  STA: SHARED_CODE_REASON,
+};
+const NO_OVERRIDE: CountryOverride = { sources: [], corrections: [] };
+
+function getRowOutcome(row: TableRow, outcomes: Map<TableRow, RowOutcome>): RowOutcome {
+  const reason = EXCLUSION_REASONS[row.ISO_3_CODE];
+  const outcome = reason ? { status: 'excluded' as const, reason } : outcomes.get(row);
+  if (!outcome) throw new Error(`ISO_3_CODE "${row.ISO_3_CODE}" has no alpha-2 code`);
+  return outcome;
+}
+
+/** A territory has the other country's rows and corrections, followed by its own corrections. */
+function resolveTerritory(input: CountryInput, inputs: Map<string, CountryInput>): CountryInput {
+  const { follows, sources, corrections } = input.override;
+  if (!follows) return input;
+  const followed = inputs.get(follows);
+  if (!followed) throw new Error(`follows "${follows}" names no schedule`);
+  const override = {
+    sources: [...followed.override.sources, ...sources],
+    corrections: [...followed.override.corrections, ...corrections],
+  };
+  return { ...followed, override };
+}
+
+/** Builds `schedules/<alpha-2>` for every country but the US, and `schedules/international`. */
+export function importWho(sourceDirectory: string): ImportResult {
+  const { catalogue } = buildCatalogue(sourceDirectory);
+  const countryCodes = readCountryCodes(sourceDirectory);
+  const overrides = readOverrides();
+  const introductions = readIntroductions(sourceDirectory);
+  const mandates = readMandates(sourceDirectory);
+  const rows: TableRow[] = readCsv(sourceDirectory, SCHEDULE_FILE);
+  const rowsByCountry = groupBy(rows, (row) => row.ISO_3_CODE);
+
+  const inputs = new Map<string, CountryInput>();
+  for (const [alpha3Code, code] of [...countryCodes, ['', 'international'] as const]) {
+    const countryRows = EXCLUSION_REASONS[alpha3Code] ? undefined : rowsByCountry.get(alpha3Code);
+    if (!countryRows && !overrides.has(code)) continue;
+    inputs.set(code, {
+      rows: countryRows ?? [],
+      override: overrides.get(code) ?? NO_OVERRIDE,
+      introductions: introductions.introductionsByCountry.get(alpha3Code) ?? [],
+      requirements: mandates.requirementsByCountry.get(alpha3Code) ?? [],
+      season: getDefaultSeason(code),
+    });
+  }
+
+  const parts: Record<string, CountrySchedule> = {};
+  const outcomes = new Map<TableRow, RowOutcome>();
+  for (const [code, input] of inputs) {
+    runForSchedule(code, () => {
+      const result = buildProgramme(catalogue, resolveTerritory(input, inputs));
+      parts[`schedules/${code}`] = buildSchedule(result.programme);
+      if (!input.override.follows)
+        result.outcomes.forEach((value, row) => outcomes.set(row, value));
+    });
+  }
+
+  const rowOutcomes = rows.map((row) => getRowOutcome(row, outcomes));
+  return {
+    parts,
+    accounts: [
+      { sourceFile: SCHEDULE_FILE, rowCount: rows.length, outcomes: rowOutcomes },
+      accountForChanges(sourceDirectory, (code) => overrides.get(countryCodes.get(code) ?? '')),
+      accountForRecommendations(sourceDirectory),
+      introductions.account,
+      ...mandates.accounts,
+    ],
+  };
+}

@@ -1,0 +1,131 @@
+import { groupBy } from '@/domain/schedule/group_by';
+import type { CountrySchedule } from '@/domain/schedule/rule_model';
+
+import type { RowOutcome, SourceAccount } from '../../lib/import_result';
+import { readCsv } from '../../lib/read_csv';
+import type { Introduction, Programme } from './programme';
+
+const INTRODUCTION_FILE = 'schedules/who_vaccine_introduction.csv';
+
+type IntroductionRow = Record<'ISO_3_CODE' | 'DESCRIPTION' | 'INTRO' | 'FIRST_YEAR', string>;
+
+const MENINGOCOCCAL_IDS = ['a', 'b', 'c', 'w', 'x', 'y'].map((group) => `meningococcal_${group}`);
+
+/** The diseases of each `DESCRIPTION`; none where it does not date a childhood series. */
+const DISEASE_IDS: Record<string, string[]> = {
+  'COVID-19 vaccine': [],
+  'HPV (Human papillomavirus) vaccine': ['hpv'],
+  'HepB birth dose': [],
+  'Hepatitis A vaccine': ['hepatitis_a'],
+  'Hepatitis B vaccine': ['hepatitis_b'],
+  'Hib (Haemophilus influenzae type B) vaccine': ['hib'],
+  'IPV (Inactivated polio vaccine)': [],
+  'IPV (Inactivated polio vaccine) 2nd dose': [],
+  'Japanese Encephalitis': ['japanese_encephalitis'],
+  'Malaria vaccine': ['malaria'],
+  'Measles-containing vaccine 2nd dose': ['measles'],
+  'Meningococcal meningitis vaccines (any strain)': MENINGOCOCCAL_IDS,
+  'Mumps vaccine': ['mumps'],
+  'PCV (Pneumococcal conjugate vaccine)': ['pneumococcal'],
+  'PPV (Pneumococcal polysaccharide vaccine)': [],
+  'RSV (Respiratory syncytial virus) immunization strategy': [],
+  'Rotavirus vaccine': ['rotavirus'],
+  'Rubella vaccine': ['rubella'],
+  'Seasonal Influenza vaccine': [],
+  'Typhoid conjugate vaccine': ['typhoid'],
+  'Varicella vaccine': ['varicella'],
+  'YF (Yellow fever) vaccine': ['yellow_fever'],
+  'aP (acellular pertussis) vaccine': [],
+};
+
+/** Model-labelled: no programme gave these vaccines routinely before the year. */
+const EARLIEST_YEARS: Record<string, number> = {
+  polio: 1955,
+  measles: 1963,
+  meningococcal_b: 2015,
+  meningococcal_w: 2005,
+  meningococcal_y: 2005,
+};
+
+/** Older than WHO's table, and assumed to have been offered to everyone alive. */
+const UNDATED_DISEASE_IDS = ['tuberculosis', 'diphtheria', 'tetanus', 'pertussis'];
+const SPARSELY_REPORTED_DISEASE_IDS = ['polio', 'measles'];
+
+function getDiseaseIds({ DESCRIPTION }: IntroductionRow): string[] {
+  const diseaseIds = DISEASE_IDS[DESCRIPTION];
+  if (!diseaseIds) throw new Error(`introduction DESCRIPTION "${DESCRIPTION}" is unknown`);
+  return diseaseIds;
+}
+
+function getOutcome(row: IntroductionRow): RowOutcome {
+  if (getDiseaseIds(row).length === 0) {
+    return { status: 'excluded', reason: 'does not date a childhood series' };
+  }
+  return row.INTRO === 'Yes'
+    ? { status: 'used' }
+    : { status: 'excluded', reason: 'not in the national programme in those years' };
+}
+
+function listIntroductions(countryRows: IntroductionRow[]): Introduction[] {
+  const introductions = countryRows
+    .filter((row) => row.INTRO === 'Yes')
+    .sort((first, second) => Number(first.FIRST_YEAR) - Number(second.FIRST_YEAR))
+    .flatMap((row) =>
+      getDiseaseIds(row).map((diseaseId) => ({
+        diseaseId,
+        year: Math.max(Number(row.FIRST_YEAR), EARLIEST_YEARS[diseaseId] ?? 0),
+        fromDoseNumber: diseaseId === 'measles' ? 2 : undefined,
+      })),
+    );
+  const byDisease = groupBy(introductions, ({ diseaseId }) => diseaseId);
+  return [...byDisease.values()].flatMap((years) => years.slice(0, 1));
+}
+
+/** Each disease's first year in the national programme, by alpha-3 code. */
+export function readIntroductions(sourceDirectory: string): {
+  introductionsByCountry: Map<string, Introduction[]>;
+  account: SourceAccount;
+} {
+  const rows: IntroductionRow[] = readCsv(sourceDirectory, INTRODUCTION_FILE);
+  const rowsByCountry = groupBy(rows, (row) => row.ISO_3_CODE);
+  return {
+    introductionsByCountry: new Map(
+      [...rowsByCountry].map(([code, countryRows]) => [code, listIntroductions(countryRows)]),
+    ),
+    account: {
+      sourceFile: INTRODUCTION_FILE,
+      rowCount: rows.length,
+      outcomes: rows.map(getOutcome),
+    },
+  };
+}
+
+function listDiseaseIntroductions(programme: Programme, diseaseId: string): Introduction[] {
+  if (UNDATED_DISEASE_IDS.includes(diseaseId)) return [];
+  const reported = programme.introductions.filter((entry) => entry.diseaseId === diseaseId);
+  if (SPARSELY_REPORTED_DISEASE_IDS.includes(diseaseId)) {
+    return [{ diseaseId, year: EARLIEST_YEARS[diseaseId] ?? 0 }, ...reported];
+  }
+  // With no reported year, the vaccine is only known to be offered now.
+  return reported.length > 0 ? reported : [{ diseaseId, year: getSourceYear(programme) }];
+}
+
+export function getSourceYear({ sources }: Programme): number {
+  return Number(sources[0]?.date.slice(0, 4));
+}
+
+/** The years that decide what "had all childhood vaccines" covers for a birth cohort. */
+export function buildIntroductions(
+  programme: Programme,
+  diseaseIds: string[],
+): CountrySchedule['introductions'] {
+  const introductions = diseaseIds.flatMap((id) => listDiseaseIntroductions(programme, id));
+  const groups = groupBy(introductions, ({ year, fromDoseNumber }) => `${year} ${fromDoseNumber}`);
+  return [...groups.values()].flatMap((group) =>
+    group.slice(0, 1).map(({ year, fromDoseNumber }) => ({
+      diseaseIds: group.map(({ diseaseId }) => diseaseId),
+      year,
+      fromDoseNumber,
+    })),
+  );
+}

@@ -1,0 +1,70 @@
+import type { Duration } from '@/domain/dates/duration';
+import type { ScheduleRule, Series } from '@/domain/schedule/rule_model';
+
+import { coversDisease, type Programme, type ProgrammeEntry, selectEntries } from './programme';
+import { ANNUAL_DISEASE_IDS } from './seasonal_series';
+import { LIFETIME_DOSE_COUNT } from './tetanus_series';
+
+interface WeekRange {
+  from: Duration;
+  until: Duration;
+}
+
+/** Where the table names no weeks: ranges that lie within those of the countries that do. */
+const PERTUSSIS_WEEKS: WeekRange = { from: 'P27W', until: 'P37W' };
+const RSV_WEEKS: WeekRange = { from: 'P32W', until: 'P37W' };
+const FIRST_VISIT_WEEKS: WeekRange = { from: 'P12W', until: 'P33W' };
+const ANY_WEEK: WeekRange = { from: 'P4W', until: 'P42W' };
+
+/** With this many earlier tetanus doses, WHO gives one dose in a pregnancy instead of two. */
+const SINGLE_DOSE_PRIOR_COUNT = 4;
+const ADULT_FORMULATION_IDS: Record<string, string> = { generic_dtap: 'generic_tdap' };
+
+function buildFirstRule({ timings: [first] }: ProgrammeEntry, defaults: WeekRange): ScheduleRule {
+  const { from, until = defaults.until } = first?.kind === 'age' ? first : defaults;
+  return { recommendedAge: from, pastDueAge: until };
+}
+
+function buildSeries(entry: ProgrammeEntry, defaults: WeekRange): Series {
+  return {
+    diseaseIds: [...entry.vaccine.diseaseIds],
+    sourceId: entry.sourceId,
+    vaccineId: ADULT_FORMULATION_IDS[entry.vaccine.id] ?? entry.vaccine.id,
+    isPregnancy: true,
+    season: entry.season,
+    rules: [buildFirstRule(entry, defaults)],
+  };
+}
+
+/**
+ * Two listed doses are given in every pregnancy. A longer list is a lifetime course, and a single
+ * dose is given as needed; both end once the woman is protected for life.
+ */
+function buildTetanusSeries(entry: ProgrammeEntry): Series[] {
+  const singleDose = buildSeries(entry, FIRST_VISIT_WEEKS);
+  const limitedSingleDose = { ...singleDose, priorDoseLimit: LIFETIME_DOSE_COUNT };
+  if (entry.timings.length === 1) return [limitedSingleDose];
+
+  const secondRule = { minInterval: 'P4W', pastDueAge: 'P38W' };
+  const twoDoses = { ...singleDose, rules: [...singleDose.rules, secondRule] };
+  if (entry.timings.length === 2) return [twoDoses];
+  return [{ ...twoDoses, priorDoseLimit: SINGLE_DOSE_PRIOR_COUNT }, limitedSingleDose];
+}
+
+function findEntry(entries: ProgrammeEntry[], diseaseId: string): ProgrammeEntry[] {
+  return entries.filter((entry) => coversDisease(entry, diseaseId)).slice(0, 1);
+}
+
+export function buildPregnancySeries(programme: Programme): Series[] {
+  const entries = selectEntries(programme.entries, 'pregnancy');
+  const pertussisEntries = findEntry(entries, 'pertussis');
+  const hasTdap = pertussisEntries.some((entry) => coversDisease(entry, 'tetanus'));
+  return [
+    ...pertussisEntries.map((entry) => buildSeries(entry, PERTUSSIS_WEEKS)),
+    ...(hasTdap ? [] : findEntry(entries, 'tetanus').flatMap(buildTetanusSeries)),
+    ...findEntry(entries, 'rsv').map((entry) => buildSeries(entry, RSV_WEEKS)),
+    ...ANNUAL_DISEASE_IDS.flatMap((diseaseId) => findEntry(entries, diseaseId)).map((entry) =>
+      buildSeries({ ...entry, season: entry.season ?? programme.season }, ANY_WEEK),
+    ),
+  ];
+}
