@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
-import { API_URL, PREVIEW_PORT, PREVIEW_URL } from './support/addresses';
+import { API_PORT, API_URL, MAILBOX_PORT, PREVIEW_PORT, PREVIEW_URL } from './support/addresses';
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 
@@ -28,6 +28,23 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath },
   },
+  webServer: [
+    {
+      command: `poetry run python -m dev --throwaway --port ${API_PORT} --inbox-port ${MAILBOX_PORT}`,
+      cwd: path.join(__dirname, '../backend'),
+      url: `${API_URL}/health`,
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
+      reuseExistingServer: Boolean(process.env.E2E_API_PORT),
+    },
+    {
+      command: `npx expo export dev --platform web && npx expo serve dev --port ${PREVIEW_PORT}`,
+      cwd: path.join(__dirname, '../frontend'),
+      env: { EXPO_OFFLINE: '1' },
+      url: PREVIEW_URL,
+      timeout: 600_000,
+      reuseExistingServer: Boolean(process.env.E2E_PREVIEW_PORT),
+    },
+  ],
   projects: [
     { name: 'journeys', testDir: 'journeys' },
     defineScreenProject('light', { deviceScaleFactor: 2 }, { scansAccessibility: true }),

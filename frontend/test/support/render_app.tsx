@@ -17,7 +17,8 @@ export async function renderApp({ adapters, services }) {
 export async function renderSignedInApp({ adapters = createFakeAdapters(), ...options } = {}) {
   const device = await createSignedInDevice({ adapters, ...options });
   const user = await renderApp(device);
-  return { ...device, adapters, user };
+  const { services, server } = device;
+  return { device, services, server, adapters, user, setOnline: device.setOnline.bind(device) };
 }
 
 /** Opens a page directly, for tests that are not about the way there. */

@@ -41,7 +41,7 @@ export const useFieldStyles = createStylesHook(({ colors, tones, fonts, isRtl })
   padded: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
   focused: { borderColor: colors.link, boxShadow: `0 0 0 1px ${colors.link}` },
   warning: { borderColor: tones.due.stripe },
-  invalid: { borderColor: colors.danger },
+  invalid: { borderColor: colors.danger, boxShadow: 'none' },
   input: {
     ...fonts.regular,
     flex: 1,
