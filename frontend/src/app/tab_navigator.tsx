@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { CataloguePage } from '@/presentation/catalogue/pages/catalogue_page';
 import { HomePage } from '@/presentation/home/pages/home_page';
 import type { TabRoutes } from '@/presentation/navigation/route_types';
 
@@ -15,6 +16,7 @@ export function TabNavigator(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Home" component={HomePage} />
+      <Tabs.Screen name="Catalogue" component={CataloguePage} />
     </Tabs.Navigator>
   );
 }

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Vaccine } from '@/domain/catalogue/catalogue_model';
 
-import { IconCircle } from '../../components/icon';
 import { ListRow } from '../../components/list_row';
-import { getVaccineIcon } from '../catalogue_icons';
+import { listVaccineAudiences } from '../audiences';
 import { useCatalogueNames } from '../use_catalogue_names';
+import { EntryIcon, ROUTE_ICONS } from './entry_icon';
 
 interface VaccineRowProps {
   vaccine: Vaccine;
@@ -23,10 +23,14 @@ export function VaccineRow({ vaccine, trailing, onPress }: VaccineRowProps): Rea
     vaccine.kind === 'generic' && t('catalogue.anyBrand'),
     diseaseList !== name && diseaseList,
   ];
-  const tone = vaccine.target === 'human' ? 'upcoming' : 'due';
   return (
     <ListRow
-      leading={<IconCircle name={getVaccineIcon(vaccine)} size={36} tone={tone} />}
+      leading={
+        <EntryIcon
+          audiences={listVaccineAudiences(vaccine)}
+          humanIcon={ROUTE_ICONS[vaccine.route]}
+        />
+      }
       title={name}
       subtitle={subtitleParts.filter(Boolean).join(' · ')}
       trailing={trailing}

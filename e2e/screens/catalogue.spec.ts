@@ -1,0 +1,56 @@
+import { createFamily } from '../support/api';
+import { test } from '../support/fixtures';
+
+async function openCatalogue(app) {
+  await app.signIn((await createFamily()).email);
+  await app.openTab('catalogue');
+}
+
+async function openVaccine(app, name) {
+  await app.fill(app.t('catalogue.search'), name);
+  await app.page.getByRole('button', { name }).first().click();
+}
+
+async function scrollToText(app, text) {
+  const heading = app.page.getByText(text, { exact: true }).last();
+  await heading.evaluate((element) => element.scrollIntoView());
+}
+
+test('catalogue lists', async ({ app, captureScreen }) => {
+  await openCatalogue(app);
+  await captureScreen('catalogue_vaccines');
+
+  await app.press(app.t('catalogue.tabs.diseases'), 'tab');
+  await app.press(app.t('catalogue.filter.veterinary'), 'radio');
+  await captureScreen('catalogue_diseases');
+
+  await app.fill(app.t('catalogue.search'), 'qqqq');
+  await captureScreen('catalogue_no_results');
+});
+
+test('vaccine pages', async ({ app, captureScreen }) => {
+  await openCatalogue(app);
+  await openVaccine(app, 'Infanrix hexa');
+  await captureScreen('catalogue_vaccine');
+  await scrollToText(app, app.t('catalogue.schedule.title'));
+  await captureScreen('catalogue_vaccine_schedule');
+  await scrollToText(app, app.t('catalogue.vaccine.about'));
+  await captureScreen('catalogue_vaccine_facts');
+
+  await app.press(app.t('common.back'));
+  await openVaccine(app, 'Stamaril');
+  await captureScreen('catalogue_travel_vaccine');
+
+  await app.press(app.t('common.back'));
+  await openVaccine(app, 'Nobivac DHP');
+  await scrollToText(app, app.t('catalogue.schedule.title'));
+  await captureScreen('catalogue_pet_vaccine');
+});
+
+test('disease page', async ({ app, captureScreen }) => {
+  await openCatalogue(app);
+  await app.press(app.t('catalogue.tabs.diseases'), 'tab');
+  await app.fill(app.t('catalogue.search'), 'rabies');
+  await app.press(app.t('diseases.rabies.name'));
+  await captureScreen('catalogue_disease');
+});
