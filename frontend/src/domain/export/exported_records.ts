@@ -1,0 +1,26 @@
+import type { ExportedRecords } from '@/domain/export/export_file';
+import type { ProfileRecords, TravelPlan } from '@/domain/records/record_types';
+
+/** Collects a family's records, without references to a deleted profile or dose. */
+export function collectExportedRecords(
+  profiles: readonly ProfileRecords[],
+  travelPlans: readonly TravelPlan[],
+): ExportedRecords {
+  const profileIds = new Set(profiles.map(({ profile }) => profile.id));
+  const doses = profiles.flatMap((records) => records.doses);
+  const doseIds = new Set(doses.map(({ id }) => id));
+  return {
+    profile: profiles.map(({ profile }) => profile),
+    dose: doses,
+    skip: profiles.flatMap(({ skips }) => skips),
+    reaction: profiles
+      .flatMap(({ reactions }) => reactions)
+      .filter(({ doseId }) => doseIds.has(doseId)),
+    countryChange: profiles.flatMap(({ countryChanges }) => countryChanges),
+    pregnancy: profiles.flatMap(({ pregnancies }) => pregnancies),
+    appointment: profiles.flatMap(({ appointments }) => appointments),
+    travelPlan: travelPlans
+      .map((plan) => ({ ...plan, profileIds: plan.profileIds.filter((id) => profileIds.has(id)) }))
+      .filter((plan) => plan.profileIds.length > 0),
+  };
+}

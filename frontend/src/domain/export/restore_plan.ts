@@ -1,0 +1,110 @@
+import { v5 as deriveUuid } from 'uuid';
+
+import type { ExportedPhoto, ExportedRecords, ExportFile } from '@/domain/export/export_file';
+import { getSkipId } from '@/domain/schedule/skips';
+
+/** The family into which an export is restored. */
+export interface RestoreTarget {
+  familyId: string;
+  userId: string | null;
+  /** The ids of the family's records that are not deleted, and of the photos on this device. */
+  presentIds: ReadonlySet<string>;
+  /** True for the id of a profile that was erased for good, which can never be used again. */
+  isErased(profileId: string): boolean;
+}
+
+export interface RestorePlan {
+  isSameFamily: boolean;
+  records: ExportedRecords;
+  photos: ExportedPhoto[];
+}
+
+/**
+ * Returns what `target` lacks of `file`. The same family keeps the ids; another family gets ids
+ * that derive from its own, so that restoring a file twice adds nothing there either.
+ */
+export function planRestore(file: ExportFile, target: RestoreTarget): RestorePlan {
+  const { records, photos } = assignIds(file, target);
+
+  function selectMissing<Item extends { id: string }>(items: readonly Item[]): Item[] {
+    return items.filter(({ id }) => !target.presentIds.has(id));
+  }
+
+  return {
+    isSameFamily: file.family.id === target.familyId,
+    records: {
+      profile: selectMissing(records.profile),
+      dose: selectMissing(records.dose),
+      skip: selectMissing(records.skip),
+      reaction: selectMissing(records.reaction),
+      countryChange: selectMissing(records.countryChange),
+      pregnancy: selectMissing(records.pregnancy),
+      appointment: selectMissing(records.appointment),
+      travelPlan: selectMissing(records.travelPlan),
+    },
+    photos: selectMissing(photos),
+  };
+}
+
+export function countRecords(records: ExportedRecords): number {
+  return Object.values(records).reduce((sum, { length }) => sum + length, 0);
+}
+
+function assignIds(
+  { family, records, photos }: ExportFile,
+  target: RestoreTarget,
+): Pick<RestorePlan, 'records' | 'photos'> {
+  const isSameFamily = family.id === target.familyId;
+  const profileIds = new Map(records.profile.map(({ id }) => [id, findUsableProfileId(id)]));
+
+  function getFamilyRecordId(id: string): string {
+    return isSameFamily ? id : deriveUuid(id, target.familyId);
+  }
+
+  function findUsableProfileId(exportedId: string): string {
+    let id = getFamilyRecordId(exportedId);
+    while (target.isErased(id)) id = deriveUuid(id, target.familyId);
+    return id;
+  }
+
+  function getProfileId(exportedId: string): string {
+    return profileIds.get(exportedId) ?? exportedId;
+  }
+
+  function getProfileRecordId(id: string, exportedProfileId: string): string {
+    const profileId = getProfileId(exportedProfileId);
+    return profileId === exportedProfileId ? id : deriveUuid(id, profileId);
+  }
+
+  function moveToProfile<Item extends { id: string; profileId: string }>(item: Item): Item {
+    const { id, profileId } = item;
+    return { ...item, id: getProfileRecordId(id, profileId), profileId: getProfileId(profileId) };
+  }
+
+  return {
+    records: {
+      profile: records.profile.map((profile) => ({ ...profile, id: getProfileId(profile.id) })),
+      dose: records.dose.map((dose) => ({
+        ...moveToProfile(dose),
+        attachmentId: dose.attachmentId && getProfileRecordId(dose.attachmentId, dose.profileId),
+        createdBy: isSameFamily ? dose.createdBy : target.userId,
+      })),
+      skip: records.skip
+        .map(moveToProfile)
+        .map((skip) => ({ ...skip, id: getSkipId(skip.profileId, skip) })),
+      reaction: records.reaction.map((reaction) => ({
+        ...moveToProfile(reaction),
+        doseId: getProfileRecordId(reaction.doseId, reaction.profileId),
+      })),
+      countryChange: records.countryChange.map(moveToProfile),
+      pregnancy: records.pregnancy.map(moveToProfile),
+      appointment: records.appointment.map(moveToProfile),
+      travelPlan: records.travelPlan.map((plan) => ({
+        ...plan,
+        id: getFamilyRecordId(plan.id),
+        profileIds: plan.profileIds.map(getProfileId),
+      })),
+    },
+    photos: photos.map(moveToProfile),
+  };
+}

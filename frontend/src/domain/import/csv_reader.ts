@@ -1,0 +1,79 @@
+import { assignColumnRoles, type CsvColumn } from '@/domain/import/csv_columns';
+import type { ColumnRole } from '@/domain/import/csv_headers';
+import { readCsvTable, type CellClassifier, type CsvRow } from '@/domain/import/csv_table';
+import { expandSerialDate } from '@/domain/import/serial_date';
+import {
+  isNotGivenStatus,
+  type SourcePatient,
+  type SourceRecord,
+} from '@/domain/import/source_record';
+
+const TOTAL_PATTERN = /^(?:total|sum|summe|gesamt|итого|всего|усього|合计):?$/i;
+const PLACEHOLDER_PATTERN = /^(?:[-–—]+|n\/?a|none|null)$/i;
+const AMOUNT_PATTERN = /ml|[µmu]c?g|\d[.,]\d/i;
+const DOSE_NUMBER_PATTERN = /^\D*(\d\d?)(?!\d)/;
+
+/** Reads a spreadsheet with one row per dose, or with one row per vaccine and a column per dose. */
+export function readCsv(text: string, classifier: CellClassifier): SourceRecord[] {
+  const table = readCsvTable(text, classifier);
+  if (table.rows.length === 0) return [];
+  const columns = assignColumnRoles(table, classifier);
+  let patient: SourcePatient = { name: '', birthDateText: '' };
+  return table.rows.flatMap((row) => {
+    patient = readPatient(row, columns, patient);
+    return readRow(row, columns, patient);
+  });
+}
+
+function getCell(row: CsvRow, column: CsvColumn): string {
+  const cell = row[column.index] ?? '';
+  return PLACEHOLDER_PATTERN.test(cell) ? '' : cell;
+}
+
+function getCells(row: CsvRow, columns: readonly CsvColumn[], role: ColumnRole): string[] {
+  return columns.flatMap((column) => (column.role === role && getCell(row, column)) || []);
+}
+
+/** People write a name once, above or beside that person's rows. */
+function readPatient(
+  row: CsvRow,
+  columns: readonly CsvColumn[],
+  previous: SourcePatient,
+): SourcePatient {
+  const name = getCells(row, columns, 'patient').join(' ') || previous.name;
+  const birthDateText =
+    getCells(row, columns, 'birthDate')[0] ??
+    (name === previous.name ? previous.birthDateText : '');
+  return { name, birthDateText: expandSerialDate(birthDateText) };
+}
+
+function readRow(
+  row: CsvRow,
+  columns: readonly CsvColumn[],
+  patient: SourcePatient,
+): SourceRecord[] {
+  const record: SourceRecord = {
+    patient,
+    vaccineTexts: getCells(row, columns, 'vaccine'),
+    codes: getCells(row, columns, 'cvx').map((code) => ({ system: 'cvx', code })),
+    vaccineId: null,
+    diseaseIds: [],
+    dateText: '',
+    doseNumber: readDoseNumber(getCells(row, columns, 'dose')[0] ?? ''),
+    lot: getCells(row, columns, 'lot')[0] ?? '',
+    clinic: getCells(row, columns, 'clinic').join(', '),
+    notes: getCells(row, columns, 'notes').join('\n'),
+    wasGiven: !getCells(row, columns, 'status').some(isNotGivenStatus),
+  };
+  const dateTexts = getCells(row, columns, 'date');
+  if (dateTexts.length === 0) {
+    const namesVaccine = record.vaccineTexts.some((name) => !TOTAL_PATTERN.test(name));
+    return namesVaccine || record.codes.length > 0 ? [record] : [];
+  }
+  return dateTexts.map((dateText) => ({ ...record, dateText: expandSerialDate(dateText) }));
+}
+
+/** Reads `2`, `2nd` or `Dose 2 of 3`; a volume such as `0.5 ml` or `1 mL` is no dose number. */
+function readDoseNumber(cell: string): number | null {
+  return AMOUNT_PATTERN.test(cell) ? null : Number(DOSE_NUMBER_PATTERN.exec(cell)?.[1]) || null;
+}

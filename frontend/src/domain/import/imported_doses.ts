@@ -1,0 +1,60 @@
+import type { Dataset } from '@/domain/dataset/dataset';
+import type { CalendarDate } from '@/domain/dates/calendar_date';
+import type { DraftRow } from '@/domain/import/import_draft';
+import type { ReviewedRow } from '@/domain/import/row_review';
+import type { Dose, ProfileRecords } from '@/domain/records/record_types';
+import { getDoseNumber } from '@/domain/schedule/check_dose';
+import { computeSchedule } from '@/domain/schedule/compute_schedule';
+
+export interface DoseContext {
+  records: ProfileRecords;
+  dataset: Dataset;
+  today: CalendarDate;
+  source: Dose['source'];
+  userId: string | null;
+}
+
+/**
+ * Returns a dose for each ready row. The schedule engine evaluates them together with the recorded
+ * doses, so that numbers and interval warnings do not depend on the order of the rows.
+ */
+export function createImportedDoses(rows: readonly ReviewedRow[], context: DoseContext): Dose[] {
+  const { records, dataset, today } = context;
+  const readyRows = rows.flatMap(({ row, status, date }) =>
+    status === 'ready' && date !== null ? [{ row, dose: createDose(row, date, context) }] : [],
+  );
+  const doses = [...records.doses, ...readyRows.map(({ dose }) => dose)];
+  const { doseEvaluations } = computeSchedule({ ...records, doses }, dataset, today);
+  return readyRows.map(({ row, dose }) => {
+    const evaluation = doseEvaluations.get(dose.id);
+    return {
+      ...dose,
+      doseNumber: row.doseNumber ?? getDoseNumber(evaluation?.diseases ?? []),
+      intervalWarning: Boolean(evaluation?.warning),
+    };
+  });
+}
+
+function createDose(row: DraftRow, dateGiven: CalendarDate, context: DoseContext): Dose {
+  return {
+    id: row.id,
+    // The store stamps the time when it saves the dose.
+    updatedAt: '',
+    deleted: false,
+    profileId: context.records.profile.id,
+    vaccineId: row.vaccineId,
+    customVaccineName: row.vaccineId === null ? row.vaccineText : null,
+    diseaseIds: row.diseaseIds,
+    // The lowest number lets the dose replace any undated one that its date fits.
+    doseNumber: row.doseNumber ?? 0,
+    dateGiven,
+    validUntil: null,
+    lot: row.lot || null,
+    clinic: row.clinic || null,
+    notes: row.notes || null,
+    source: context.source,
+    attachmentId: row.attachmentId,
+    intervalWarning: false,
+    createdBy: context.userId,
+  };
+}

@@ -1,0 +1,34 @@
+import type { VaccineCode } from '@/domain/catalogue/catalogue_lookup';
+import { normalizeText } from '@/domain/catalogue/normalize_text';
+
+/** Whom a file names. Either field is empty if the file does not state it. */
+export interface SourcePatient {
+  name: string;
+  birthDateText: string;
+}
+
+/** One vaccination as a file states it, before the catalogue and the date parser have read it. */
+export interface SourceRecord {
+  patient: SourcePatient;
+  /** The names given to the vaccine, such as a type and a brand; none is empty. */
+  vaccineTexts: string[];
+  codes: VaccineCode[];
+  /** Only Dosekin's own FHIR export states the catalogue id and the disease ids. */
+  vaccineId: string | null;
+  diseaseIds: string[];
+  dateText: string;
+  doseNumber: number | null;
+  lot: string;
+  clinic: string;
+  notes: string;
+  /** False if the file marks the vaccination as not done or entered in error. */
+  wasGiven: boolean;
+}
+
+const NOT_GIVEN_STATUS_PATTERN =
+  /^(?:no|false|not ?(?:done|given|administered)|entered in error|refused|declined|cancell?ed|planned|scheduled)$/;
+
+/** True for FHIR's `not-done` and `entered-in-error`, and for their equivalents in a spreadsheet. */
+export function isNotGivenStatus(status: string): boolean {
+  return NOT_GIVEN_STATUS_PATTERN.test(normalizeText(status));
+}

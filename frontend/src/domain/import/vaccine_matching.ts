@@ -1,0 +1,76 @@
+import {
+  findDisease,
+  findVaccine,
+  findVaccineByCode,
+  hasSameDiseases,
+} from '@/domain/catalogue/catalogue_lookup';
+import type { Catalogue, Vaccine } from '@/domain/catalogue/catalogue_model';
+import type { CatalogueTerms } from '@/domain/catalogue/catalogue_terms';
+import { isVaccineFor, type Recipient } from '@/domain/catalogue/vaccine_filter';
+import { findVaccinesByName } from '@/domain/catalogue/vaccine_name_match';
+import type { RowVaccine } from '@/domain/import/import_draft';
+import type { SourceRecord } from '@/domain/import/source_record';
+import { LIMITS } from '@/domain/records/limits';
+
+export interface MatchContext {
+  catalogue: Catalogue;
+  recipient: Recipient;
+  /** The names in the app's language; English names always match. */
+  terms?: CatalogueTerms;
+}
+
+/** A name with a second one in parentheses: "MMR (Priorix)". */
+const PARENTHESIZED_NAME_PATTERN = /^([^()]+)\(([^()]+)\)$/;
+
+/** Returns the vaccine that `name` identifies beyond doubt. A name with a typo identifies none. */
+export function matchVaccineName(name: string, context: MatchContext): Vaccine | undefined {
+  if (name.length > LIMITS.shortTextLength) return undefined;
+  const matches = findVaccinesByName(context.catalogue, name, context);
+  if (matches.length > 0) {
+    return haveSameDiseases(matches) ? matches[0] : undefined;
+  }
+  const parts = PARENTHESIZED_NAME_PATTERN.exec(name)?.slice(1) ?? [];
+  const partMatches = parts.flatMap((part) => matchVaccineName(part, context) ?? []);
+  return partMatches.length === parts.length && haveSameDiseases(partMatches)
+    ? selectMostSpecific(partMatches)
+    : undefined;
+}
+
+/** Identifies the vaccine of `record` by its codes, then by its names. */
+export function identifyVaccine(record: SourceRecord, context: MatchContext): RowVaccine {
+  const vaccineText = record.vaccineTexts[0] ?? record.codes[0]?.code ?? '';
+  if (isCustomVaccine(record, context.catalogue)) {
+    return { vaccineText, vaccineId: null, diseaseIds: record.diseaseIds };
+  }
+  const vaccine =
+    matchVaccineCodes(record, context) ??
+    selectMostSpecific(
+      record.vaccineTexts.flatMap((name) => matchVaccineName(name, context) ?? []),
+    );
+  return { vaccineText, vaccineId: vaccine?.id ?? null, diseaseIds: vaccine?.diseaseIds ?? [] };
+}
+
+function isCustomVaccine(record: SourceRecord, catalogue: Catalogue): boolean {
+  const { vaccineId, vaccineTexts, diseaseIds } = record;
+  const hasKnownDiseases =
+    diseaseIds.length > 0 && diseaseIds.every((id) => findDisease(catalogue, id));
+  return vaccineId === null && vaccineTexts.length > 0 && hasKnownDiseases;
+}
+
+function matchVaccineCodes(
+  { vaccineId, codes }: SourceRecord,
+  { catalogue, recipient }: MatchContext,
+): Vaccine | undefined {
+  return [
+    vaccineId === null ? undefined : findVaccine(catalogue, vaccineId),
+    ...codes.map(({ system, code }) => findVaccineByCode(catalogue, system, code)),
+  ].find((vaccine) => vaccine && isVaccineFor(vaccine, recipient));
+}
+
+function haveSameDiseases([first, ...others]: readonly Vaccine[]): boolean {
+  return others.every((other) => first && hasSameDiseases(first.diseaseIds, other.diseaseIds));
+}
+
+function selectMostSpecific(vaccines: readonly Vaccine[]): Vaccine | undefined {
+  return vaccines.find(({ kind }) => kind === 'product') ?? vaccines[0];
+}

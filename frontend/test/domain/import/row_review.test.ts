@@ -1,0 +1,197 @@
+import { bundledDataset } from '@/dataset/bundled_dataset';
+import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
+import {
+  createDraftRow,
+  setRowDate,
+  setRowVaccine,
+  type DraftRow,
+} from '@/domain/import/import_draft';
+import { createImportedDoses } from '@/domain/import/imported_doses';
+import { proposeRows } from '@/domain/import/proposed_rows';
+import { reviewRows } from '@/domain/import/row_review';
+import type { Dose } from '@/domain/records/record_types';
+import {
+  buildDose,
+  buildId,
+  buildProfile,
+  buildProfileRecords,
+} from '@test/builders/record_builders';
+
+const catalogue = bundledDataset.getCatalogue();
+const today = '2027-01-10';
+const profile = buildProfile({ birthDate: '2026-01-01', country: 'IN' });
+
+function buildRow(vaccineId: string, dateText: string, overrides: Partial<DraftRow> = {}) {
+  const { diseaseIds } = findVaccine(catalogue, vaccineId)!;
+  return createDraftRow({ id: buildId(), vaccineId, diseaseIds, dateText, ...overrides });
+}
+
+function review(rows: DraftRow[], recordedDoses: Dose[] = []) {
+  return reviewRows(
+    { rows, dateOrder: 'dmy' },
+    { catalogue, today, birthDate: profile.birthDate, recordedDoses },
+  );
+}
+
+function listStatuses(rows: DraftRow[], recordedDoses: Dose[] = []) {
+  return review(rows, recordedDoses).map(({ status }) => status);
+}
+
+function buildContext(doses: Dose[] = []) {
+  const records = buildProfileRecords({ profile, doses });
+  const source = 'paper_import' as const;
+  return {
+    records,
+    dataset: bundledDataset,
+    today,
+    source,
+    userId: null,
+    createRowId: () => buildId(),
+  };
+}
+
+function createDoses(rows: DraftRow[], recordedDoses: Dose[] = []) {
+  return createImportedDoses(review(rows, recordedDoses), buildContext(recordedDoses));
+}
+
+describe('reviewRows', () => {
+  it.each([
+    ['31.12.25', 'before_birth'],
+    ['11.01.27', 'in_future'],
+    ['32.01.26', 'invalid_date'],
+  ])('refuses the date %s as %s', (dateText, dateProblem) => {
+    expect(review([buildRow('generic_bcg', dateText)])).toMatchObject([
+      { status: 'incomplete', dateProblem },
+    ]);
+  });
+
+  it('marks every row as a duplicate on a second import', () => {
+    const rows = [buildRow('generic_bcg', '2.1.26'), buildRow('generic_mmr', '5.10.26')];
+
+    expect(listStatuses(rows, createDoses(rows))).toEqual(['duplicate', 'duplicate']);
+  });
+
+  it('marks a component of a recorded combination as a duplicate', () => {
+    const recordedDoses = createDoses([buildRow('generic_mmr', '5.10.26')]);
+
+    expect(listStatuses([buildRow('generic_measles', '5.10.26')], recordedDoses)).toEqual([
+      'duplicate',
+    ]);
+  });
+
+  it('counts a row that the list repeats once', () => {
+    const rows = [buildRow('generic_bcg', '2.1.26'), buildRow('generic_bcg', '2 Jan 2026')];
+
+    expect(listStatuses(rows)).toEqual(['ready', 'duplicate']);
+  });
+
+  it('keeps oral and injected polio of one day', () => {
+    const rows = [buildRow('generic_opv', '12.2.26'), buildRow('generic_ipv', '12.2.26')];
+
+    expect(listStatuses(rows)).toEqual(['ready', 'ready']);
+  });
+
+  it('asks to shorten a note over the limit', () => {
+    const row = buildRow('generic_bcg', '2.1.26', { notes: 'x'.repeat(2001) });
+
+    expect(review([row])).toMatchObject([{ status: 'incomplete', hasOverlongText: true }]);
+  });
+});
+
+describe('createImportedDoses', () => {
+  it('numbers doses by date, after the recorded ones', () => {
+    const recordedDoses = [
+      buildDose({
+        vaccineId: 'generic_rotavirus',
+        diseaseIds: ['rotavirus'],
+        dateGiven: '2026-02-12',
+      }),
+    ];
+    const rows = [
+      buildRow('generic_rotavirus', '12.4.26'),
+      buildRow('generic_rotavirus', '12.3.26'),
+    ];
+
+    expect(createDoses(rows, recordedDoses).map(({ doseNumber }) => doseNumber)).toEqual([3, 2]);
+  });
+
+  it('keeps a number that the user entered', () => {
+    expect(
+      createDoses([buildRow('generic_mmr', '5.10.26', { doseNumber: 2 })])[0]?.doseNumber,
+    ).toBe(2);
+  });
+
+  it('flags a dose under the minimum interval', () => {
+    const rows = [
+      buildRow('generic_rotavirus', '12.2.26'),
+      buildRow('generic_rotavirus', '17.2.26'),
+    ];
+
+    expect(createDoses(rows).map(({ intervalWarning }) => intervalWarning)).toEqual([false, true]);
+  });
+});
+
+describe('proposeRows', () => {
+  it('proposes rows that cannot be saved before they have a date', () => {
+    expect(new Set(listStatuses(proposeRows([], [], buildContext())))).toEqual(
+      new Set(['proposed']),
+    );
+  });
+
+  it('proposes nothing twice', () => {
+    expect(proposeRows(proposeRows([], [], buildContext()), [], buildContext())).toEqual([]);
+  });
+
+  it('omits a dose that a row already holds', () => {
+    const rows = [buildRow('generic_bcg', '2.1.26')];
+
+    const proposedRows = proposeRows(rows, createDoses(rows), buildContext());
+
+    expect(proposedRows.map(({ vaccineId }) => vaccineId)).not.toContain('generic_bcg');
+  });
+});
+
+describe('setRowDate', () => {
+  const rows = ['2026-02-12', '2026-02-12', '2026-02-12', '2026-03-12'].map(
+    (scheduledDate, index) => createDraftRow({ id: `row-${index}`, scheduledDate }),
+  );
+
+  it('fills the other rows of the same visit', () => {
+    const editedRows = setRowDate(setRowDate(rows, 'row-0', '1'), 'row-0', '14.2.26');
+
+    expect(editedRows.map(({ dateText }) => dateText)).toEqual([
+      '14.2.26',
+      '14.2.26',
+      '14.2.26',
+      '',
+    ]);
+  });
+
+  it('changes only the row that leaves its visit', () => {
+    const editedRows = setRowDate(setRowDate(rows, 'row-0', '14.2.26'), 'row-1', '21.2.26');
+
+    expect(editedRows.map(({ dateText }) => dateText)).toEqual([
+      '14.2.26',
+      '21.2.26',
+      '14.2.26',
+      '',
+    ]);
+  });
+});
+
+describe('setRowVaccine', () => {
+  it('answers for every row with the same unknown name', () => {
+    const rows = ['Priorx', 'Other', 'Priorx'].map((vaccineText, index) =>
+      createDraftRow({ id: `row-${index}`, vaccineText }),
+    );
+    const vaccine = { vaccineText: '', vaccineId: 'generic_mmr', diseaseIds: ['measles'] };
+
+    const editedRows = setRowVaccine(rows, 'row-0', vaccine, 'Priorx');
+
+    expect(editedRows.map(({ vaccineId }) => vaccineId)).toEqual([
+      'generic_mmr',
+      null,
+      'generic_mmr',
+    ]);
+  });
+});
