@@ -1,0 +1,110 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  EXPORT_FILE_BYTE_LIMIT,
+  readExportFile,
+  type ExportFile,
+} from '@/domain/export/export_file';
+import { countRecords, planRestore, type RestorePlan } from '@/domain/export/restore_plan';
+import { useFormatter } from '@/i18n/formatter_context';
+import { useUser } from '@/store/hooks/session_hooks';
+import type { FamilySummary } from '@/store/replica/replica_schemas';
+import { useServices } from '@/store/services_context';
+
+import { Banner } from '../../components/banner';
+import { Button } from '../../components/button';
+import { ConfirmDialog } from '../../components/confirm_dialog';
+import { useToast } from '../../components/toast';
+import { useActionRunner } from '../../hooks/use_action_runner';
+import { useFileReader } from '../../import/hooks/use_file_reader';
+import { BackupCard } from './backup_card';
+
+export function RestoreSection({ family }: { family: FamilySummary }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const showToast = useToast();
+  const { records, attachments } = useServices();
+  const userId = useUser()?.id ?? null;
+  const { runAction, isRunning } = useActionRunner();
+  const [pending, setPending] = useState<{ file: ExportFile; plan: RestorePlan } | null>(null);
+
+  function planAgainstFamily(file: ExportFile): RestorePlan {
+    const liveRecords = Object.values(records.listAll())
+      .flat()
+      .filter(({ deleted }) => !deleted);
+    return planRestore(file, {
+      familyId: family.id,
+      userId,
+      presentIds: new Set([...liveRecords, ...attachments.list()].map(({ id }) => id)),
+      isErased: (profileId) => records.isErased(profileId),
+    });
+  }
+
+  const { chooseFile, isReading, refusal } = useFileReader(EXPORT_FILE_BYTE_LIMIT, (bytes) => {
+    const file = readExportFile(bytes);
+    const plan = planAgainstFamily(file);
+    if (countRecords(plan.records) + plan.photos.length > 0) {
+      setPending({ file, plan });
+    } else {
+      showToast(t('export.backup.nothingMissing'), 'info');
+    }
+  });
+
+  async function restoreFile(file: ExportFile): Promise<void> {
+    // A sync may have brought newer records while the dialog was open.
+    const plan = planAgainstFamily(file);
+    await records.save(plan.records, { restoresProfiles: true });
+    for (const photo of plan.photos) {
+      await attachments.addFromBase64(photo);
+    }
+    setPending(null);
+    showToast(t('export.backup.restored'));
+  }
+
+  function describePlan(file: ExportFile, plan: RestorePlan): string {
+    const { profile, dose } = plan.records;
+    const counts = [
+      ['profiles', profile.length],
+      ['doses', dose.length],
+      ['others', countRecords(plan.records) - profile.length - dose.length],
+      ['photos', plan.photos.length],
+    ] as const;
+    const introduction = plan.isSameFamily
+      ? t('export.backup.confirmSameFamily')
+      : t('export.backup.confirmOtherFamily', { source: file.family.name, family: family.name });
+    const lines = counts
+      .filter(([, number]) => number > 0)
+      .map(([name, number]) => t(`export.backup.counts.${name}`, { number }));
+    return [introduction, '', ...lines].join('\n');
+  }
+
+  return (
+    <BackupCard
+      icon="backup-restore"
+      title={t('export.backup.restoreTitle')}
+      message={t('export.backup.restoreMessage')}
+    >
+      {refusal && <Banner variant="error" title={t('export.backup.refused')} message={refusal} />}
+      <Button
+        variant="secondary"
+        label={t('export.backup.restore')}
+        isLoading={isReading}
+        onPress={chooseFile}
+      />
+      {pending && (
+        <ConfirmDialog
+          icon="backup-restore"
+          title={t('export.backup.confirmTitle', {
+            date: formatter.formatDate(pending.file.exportedOn),
+          })}
+          message={describePlan(pending.file, pending.plan)}
+          confirmLabel={t('export.backup.confirm')}
+          isLoading={isRunning}
+          onConfirm={() => void runAction(() => restoreFile(pending.file))}
+          onCancel={() => setPending(null)}
+        />
+      )}
+    </BackupCard>
+  );
+}

@@ -1,0 +1,44 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/button';
+import { ConfirmDialog } from '../../components/confirm_dialog';
+import { Column } from '../../components/stack';
+import { Text } from '../../components/text';
+import { useActionRunner } from '../../hooks/use_action_runner';
+
+interface DraftFooterProps {
+  onImportDigital: () => void;
+  onDiscard: () => Promise<void>;
+}
+
+export function DraftFooter({ onImportDigital, onDiscard }: DraftFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const { runAction, isRunning } = useActionRunner();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <Column>
+      <Text variant="caption" align="center">
+        {t('import.paper.draftKept')}
+      </Text>
+      <Button
+        variant="dangerLink"
+        label={t('import.paper.discard')}
+        onPress={() => setIsConfirming(true)}
+      />
+      <Button variant="link" label={t('import.paper.digital')} onPress={onImportDigital} />
+      {isConfirming && (
+        <ConfirmDialog
+          isDestructive
+          icon="trash-can-outline"
+          title={t('import.paper.discardTitle')}
+          message={t('import.paper.discardMessage')}
+          confirmLabel={t('common.discard.confirm')}
+          isLoading={isRunning}
+          onConfirm={() => void runAction(onDiscard)}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </Column>
+  );
+}

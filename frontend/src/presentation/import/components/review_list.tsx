@@ -1,0 +1,84 @@
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import type { ReviewedRow } from '@/domain/import/row_review';
+
+import { Column } from '../../components/stack';
+import { PAGE_MARGIN, SPACING } from '../../theme/metrics';
+import type { ImportReview } from '../hooks/use_import_review';
+import { RowEditor } from './row_editor';
+import { RowSummary } from './row_summary';
+
+/** The time that the list gets to lay out a row before it scrolls to it. */
+const SCROLL_DELAY_MS = 80;
+/** A childhood card fits, so that moving to its next row never waits for virtualisation. */
+const INITIAL_ROW_COUNT = 40;
+
+interface ReviewListProps {
+  review: ImportReview;
+  isKeyboardOpen: boolean;
+  header: ReactNode;
+  footer: ReactNode;
+}
+
+export function ReviewList({
+  review,
+  isKeyboardOpen,
+  header,
+  footer,
+}: ReviewListProps): ReactElement {
+  const { reviewedRows, activeRowId, records } = review;
+  const list = useRef<FlatList<ReviewedRow>>(null);
+  const scrollTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const activeIndex = reviewedRows.findIndex(({ row }) => row.id === activeRowId);
+  const dosesById = new Map(review.doses.map((dose) => [dose.id, dose]));
+
+  function scheduleScroll(index: number): void {
+    scrollTimer.current = setTimeout(
+      () => list.current?.scrollToIndex({ index, viewPosition: 1, viewOffset: -SPACING.sm }),
+      SCROLL_DELAY_MS,
+    );
+  }
+
+  useEffect(() => {
+    if (activeIndex >= 0) scheduleScroll(activeIndex);
+    return () => clearTimeout(scrollTimer.current);
+  }, [activeIndex, isKeyboardOpen]);
+
+  return (
+    <FlatList
+      ref={list}
+      data={reviewedRows}
+      extraData={activeRowId}
+      keyExtractor={({ row }) => row.id}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      removeClippedSubviews={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={<Column gap="sm">{header}</Column>}
+      ListFooterComponent={<Column>{footer}</Column>}
+      onScrollToIndexFailed={({ index, averageItemLength }) => {
+        list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
+        if (averageItemLength > 0) scheduleScroll(index);
+      }}
+      renderItem={({ item }) =>
+        item.row.id === activeRowId ? (
+          <RowEditor review={review} reviewedRow={item} />
+        ) : (
+          <RowSummary
+            reviewedRow={item}
+            dose={dosesById.get(item.row.id)}
+            birthDate={records.profile.birthDate}
+            onPress={() => review.activateRow(item.row.id)}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 3 },
+  content: { gap: SPACING.sm, paddingHorizontal: PAGE_MARGIN, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,123 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAdapters } from '@/adapters/adapters_context';
+import type { Dose } from '@/domain/records/record_types';
+import { useServices } from '@/store/services_context';
+
+import { Banner } from '../../components/banner';
+import { Button } from '../../components/button';
+import { ConfirmDialog } from '../../components/confirm_dialog';
+import type { HeaderProps } from '../../components/header';
+import { Screen } from '../../components/screen';
+import { Row } from '../../components/stack';
+import { useToast } from '../../components/toast';
+import { useActionRunner } from '../../hooks/use_action_runner';
+import type { ImportReview } from '../hooks/use_import_review';
+import { useIsKeyboardOpen } from '../hooks/use_is_keyboard_open';
+import { ReviewList } from './review_list';
+
+interface ReviewScreenProps extends Pick<HeaderProps, 'title' | 'action'> {
+  review: ImportReview;
+  /** Shares the height with the list, so that both stay in view above the keyboard. */
+  viewer?: ReactNode;
+  listHeader: ReactNode;
+  listFooter?: ReactNode;
+  onSaved: (doses: readonly Dose[]) => Promise<void> | void;
+}
+
+/** The list in which the user checks the rows of any import and saves them as doses. */
+export function ReviewScreen(props: ReviewScreenProps): ReactElement {
+  const { review, viewer, listHeader, listFooter, onSaved, ...header } = props;
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { haptics } = useAdapters();
+  const { records } = useServices();
+  const { runAction, isRunning } = useActionRunner();
+  const isKeyboardOpen = useIsKeyboardOpen();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const count = review.doses.length;
+  const isAllRecorded =
+    review.reviewedRows.length > 0 &&
+    review.reviewedRows.every(({ status }) => status === 'duplicate');
+
+  async function saveDoses(): Promise<void> {
+    setIsConfirming(false);
+    // A row that was typed before any photo was taken belongs to the first page.
+    const firstPageId = review.draft.pages[0]?.attachmentId ?? null;
+    const doses = review.doses.map((dose) => ({
+      ...dose,
+      attachmentId: dose.attachmentId ?? firstPageId,
+    }));
+    if (count > 0) {
+      await records.save({ dose: doses });
+      haptics.play('success');
+      showToast(t('import.review.saved', { count }));
+    }
+    await onSaved(doses);
+  }
+
+  const buttons = (
+    <Row>
+      <Button
+        variant="secondary"
+        icon="plus"
+        label={t('import.review.addRow')}
+        onPress={() => review.addRows()}
+        style={styles.button}
+      />
+      <Button
+        label={
+          count > 0
+            ? t('import.review.save', { count })
+            : t(isAllRecorded ? 'common.done' : 'common.save')
+        }
+        isDisabled={count === 0 && !isAllRecorded}
+        isLoading={isRunning}
+        onPress={() =>
+          review.unfinishedRows.length > 0 ? setIsConfirming(true) : void runAction(saveDoses)
+        }
+        style={styles.button}
+      />
+    </Row>
+  );
+
+  return (
+    <Screen {...header} leading="close" isScrollable={false} footer={!isKeyboardOpen && buttons}>
+      {viewer ? <View style={styles.viewer}>{viewer}</View> : null}
+      <ReviewList
+        review={review}
+        isKeyboardOpen={isKeyboardOpen}
+        header={
+          <>
+            {isAllRecorded && !isRunning && (
+              <Banner variant="success" message={t('import.review.allRecorded')} />
+            )}
+            {listHeader}
+          </>
+        }
+        footer={listFooter}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          icon="playlist-edit"
+          title={t('import.review.unfinishedTitle', { count: review.unfinishedRows.length })}
+          message={t('import.review.unfinishedMessage')}
+          confirmLabel={t('import.review.saveFinished')}
+          cancelLabel={t('common.discard.cancel')}
+          onConfirm={() => void runAction(saveDoses)}
+          onCancel={() => {
+            setIsConfirming(false);
+            review.activateRow(review.unfinishedRows[0]?.row.id ?? null);
+          }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1.7 },
+  button: { flex: 1, alignSelf: 'stretch' },
+});

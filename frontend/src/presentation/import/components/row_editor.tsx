@@ -1,0 +1,135 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type TextInput, View } from 'react-native';
+
+import { isBlankRow, updateRow, type DraftRow } from '@/domain/import/import_draft';
+import { needsInput, type ReviewedRow } from '@/domain/import/row_review';
+import { LIMITS } from '@/domain/records/limits';
+
+import { Button } from '../../components/button';
+import { Card } from '../../components/card';
+import { Row } from '../../components/stack';
+import { TextField } from '../../components/text_field';
+import { SPACING } from '../../theme/metrics';
+import { createStylesHook, useTheme } from '../../theme/theme';
+import type { ImportReview } from '../hooks/use_import_review';
+import { RowDateInput } from './row_date_input';
+import { RowVaccineInput } from './row_vaccine_input';
+
+const DETAIL_LIMITS = {
+  lot: LIMITS.shortTextLength,
+  clinic: LIMITS.shortTextLength,
+  notes: LIMITS.noteLength,
+};
+const DETAIL_NAMES = ['lot', 'clinic', 'notes'] as const;
+
+interface RowEditorProps {
+  review: ImportReview;
+  reviewedRow: ReviewedRow;
+}
+
+/** Returns what "Next row" does, or null if no row follows. */
+function getAdvanceAction(review: ImportReview, reviewedRow: ReviewedRow): (() => void) | null {
+  const laterRows = review.reviewedRows.slice(review.reviewedRows.indexOf(reviewedRow) + 1);
+  const nextRow = laterRows.find(needsInput);
+  if (nextRow) return () => review.activateRow(nextRow.row.id);
+  const { row } = reviewedRow;
+  const isTypingCard =
+    review.source === 'paper_import' &&
+    laterRows.length === 0 &&
+    !row.scheduledDate &&
+    !isBlankRow(row);
+  return isTypingCard ? () => review.addRows() : null;
+}
+
+export function RowEditor({ review, reviewedRow }: RowEditorProps): ReactElement {
+  const { row } = reviewedRow;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const dateInput = useRef<TextInput>(null);
+  // Only a file supplies these fields; they stay while the user empties them.
+  const [detailNames] = useState(() => DETAIL_NAMES.filter((name) => row[name] !== ''));
+  const computedNumber = review.doses.find(({ id }) => id === row.id)?.doseNumber;
+  const advance = getAdvanceAction(review, reviewedRow);
+
+  function editRow(fields: Partial<DraftRow>): void {
+    review.editRows((rows) => updateRow(rows, row.id, fields));
+  }
+
+  function closeEditor(): void {
+    Keyboard.dismiss();
+    review.activateRow(null);
+  }
+
+  function removeRow(): void {
+    review.editRows((rows) => rows.filter(({ id }) => id !== row.id));
+    closeEditor();
+  }
+
+  return (
+    <Card style={styles.card}>
+      <RowVaccineInput review={review} row={row} onSubmit={() => dateInput.current?.focus()} />
+      <RowDateInput
+        review={review}
+        reviewedRow={reviewedRow}
+        inputRef={dateInput}
+        onSubmit={advance ?? closeEditor}
+      >
+        <View style={styles.doseNumber}>
+          <TextField
+            label={t('import.editor.dose')}
+            value={String(row.doseNumber ?? '')}
+            placeholder={String(computedNumber ?? '')}
+            placeholderTextColor={colors.text}
+            keyboardType="number-pad"
+            maxLength={String(LIMITS.doseNumber).length}
+            onChangeText={(text) =>
+              editRow({ doseNumber: /^\d+$/.test(text) ? Number(text) : null })
+            }
+          />
+        </View>
+      </RowDateInput>
+      {detailNames.map((name) => (
+        <TextField
+          key={name}
+          label={t(`import.editor.${name}`)}
+          value={row[name]}
+          multiline={name === 'notes'}
+          error={
+            row[name].length > DETAIL_LIMITS[name]
+              ? t('common.tooLong', { count: DETAIL_LIMITS[name] })
+              : undefined
+          }
+          onChangeText={(text) => editRow({ [name]: text })}
+        />
+      ))}
+      <Row isWrapping style={styles.actions}>
+        <Button
+          variant="dangerLink"
+          icon="trash-can-outline"
+          label={t('import.editor.removeRow')}
+          onPress={removeRow}
+        />
+        <Button
+          variant="link"
+          icon={advance ? 'arrow-down' : 'check'}
+          label={t(advance ? 'import.editor.nextRow' : 'common.done')}
+          onPress={advance ?? closeEditor}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  card: {
+    gap: SPACING.xs,
+    padding: SPACING.md,
+    paddingBottom: 0,
+    borderColor: colors.accent,
+    borderWidth: 1,
+  },
+  doseNumber: { width: '26%' },
+  actions: { justifyContent: 'space-between' },
+}));

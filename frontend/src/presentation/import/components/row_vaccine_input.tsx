@@ -1,0 +1,126 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
+import type { Vaccine } from '@/domain/catalogue/catalogue_model';
+import { hasVaccine, setRowVaccine, updateRow, type DraftRow } from '@/domain/import/import_draft';
+import { matchVaccineName } from '@/domain/import/vaccine_matching';
+import { LIMITS } from '@/domain/records/limits';
+import { useDataset } from '@/store/hooks/schedule_hooks';
+
+import { VaccinePicker } from '../../catalogue/components/vaccine_picker';
+import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
+import { useCatalogueTerms } from '../../catalogue/use_catalogue_terms';
+import { useVaccineSearch } from '../../catalogue/use_vaccine_search';
+import { toVaccineChoice, type VaccineChoice } from '../../catalogue/vaccine_choice';
+import { IconButton } from '../../components/button';
+import { Column } from '../../components/stack';
+import { TextField } from '../../components/text_field';
+import type { ImportReview } from '../hooks/use_import_review';
+import { SuggestionChips, type Suggestion } from './suggestion_chips';
+
+const SUGGESTION_COUNT = 6;
+
+interface RowVaccineInputProps {
+  review: ImportReview;
+  row: DraftRow;
+  onSubmit: () => void;
+}
+
+/** An exact name identifies the vaccine as it is typed; anything else only brings up suggestions. */
+export function RowVaccineInput({ review, row, onSubmit }: RowVaccineInputProps): ReactElement {
+  const { profile } = review.records;
+  const { t } = useTranslation();
+  const catalogue = useDataset().getCatalogue();
+  const terms = useCatalogueTerms();
+  const { getVaccineName, formatDiseaseList } = useCatalogueNames();
+  const query = row.vaccineText.slice(0, LIMITS.shortTextLength);
+  const searchResults = useVaccineSearch(profile, query).vaccines;
+  const [unknownName] = useState(hasVaccine(row) ? '' : row.vaccineText);
+  const [isTyping, setIsTyping] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function typeName(vaccineText: string): void {
+    const match = matchVaccineName(vaccineText, { catalogue, recipient: profile, terms });
+    const vaccine = {
+      vaccineText,
+      vaccineId: match?.id ?? null,
+      diseaseIds: match?.diseaseIds ?? [],
+    };
+    setIsTyping(true);
+    review.editRows((rows) => updateRow(rows, row.id, vaccine));
+  }
+
+  function chooseVaccine({ vaccineId, customVaccineName, diseaseIds }: VaccineChoice): void {
+    const vaccine = { vaccineText: customVaccineName ?? '', vaccineId, diseaseIds };
+    setIsTyping(false);
+    review.editRows((rows) => setRowVaccine(rows, row.id, vaccine, unknownName));
+    onSubmit();
+  }
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  }
+
+  function suggestVaccine(vaccine: Vaccine): Suggestion {
+    const genericId = vaccine.kind === 'product' ? vaccine.genericId : null;
+    const label = [vaccine.id, genericId]
+      .flatMap((id) => (id ? getVaccineName(id) : []))
+      .join(' · ');
+    return { key: vaccine.id, label, onPress: () => chooseVaccine(toVaccineChoice(vaccine)) };
+  }
+
+  function listSuggestions(): Suggestion[] {
+    if (hasVaccine(row) && !isTyping) return [];
+    if (query.trim() === '') {
+      const usedIds = new Set(review.doses.flatMap(({ vaccineId }) => vaccineId ?? []).reverse());
+      return [...usedIds].flatMap((id) => findVaccine(catalogue, id) ?? []).map(suggestVaccine);
+    }
+    return [
+      ...searchResults.slice(0, SUGGESTION_COUNT).map(suggestVaccine),
+      { key: 'picker', label: t('import.editor.notListed'), onPress: openPicker },
+    ];
+  }
+
+  const isNameOverlong = row.vaccineId === null && query !== row.vaccineText;
+  return (
+    <Column>
+      <TextField
+        label={t('import.editor.vaccine')}
+        placeholder={t('import.editor.vaccinePlaceholder')}
+        value={row.vaccineText || (row.vaccineId ? getVaccineName(row.vaccineId) : '')}
+        hint={hasVaccine(row) ? formatDiseaseList(row.diseaseIds) : undefined}
+        error={isNameOverlong ? t('common.tooLong', { count: LIMITS.shortTextLength }) : undefined}
+        autoFocus={!hasVaccine(row) && row.vaccineText === ''}
+        autoCorrect={false}
+        selectTextOnFocus={hasVaccine(row) && !isTyping}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onChangeText={typeName}
+        onSubmitEditing={() => {
+          setIsTyping(false);
+          onSubmit();
+        }}
+        trailing={
+          <IconButton
+            label={t('import.editor.browse')}
+            icon="magnify"
+            color="secondary"
+            onPress={openPicker}
+          />
+        }
+      />
+      <SuggestionChips suggestions={listSuggestions()} />
+      {isPickerOpen && (
+        <VaccinePicker
+          profile={profile}
+          initialQuery={query}
+          onSelect={chooseVaccine}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Column>
+  );
+}
