@@ -4,6 +4,7 @@ export const LIMITS = {
   shortTextLength: 120,
   noteLength: 2000,
   doseNumber: 99,
+  listLength: 250,
   profilesPerFamily: 100,
   membersPerFamily: 50,
   recordsPerProfile: 2000,

@@ -43,6 +43,7 @@ function createItem(
     leadDays: regimen.leadDays,
     givenDoseCount: 0,
     hasReportedDose: countReportedDoses(context.records, diseaseIds) > 0,
+    reliesOnReportedDose: false,
     regimen: null,
     scheduleSource: null,
     outline: null,
@@ -97,6 +98,7 @@ function assessGoal(
       regimen,
       scheduleSource: regimen.source,
       givenDoseCount: doseDays.length,
+      reliesOnReportedDose: doseDays.at(-1) === null,
       outline: outlineCourse(selected, context),
     };
   }

@@ -67,7 +67,7 @@ function outlineDoses(
   };
 }
 
-function assessEntry(stop: Stop, context: TravelContext): TravelItem {
+function assessEntry(stop: Stop, index: number, context: TravelContext): TravelItem {
   const { records, dataset } = context;
   const { countryCode } = stop;
   const rules = dataset.getTravelRules();
@@ -84,7 +84,7 @@ function assessEntry(stop: Stop, context: TravelContext): TravelItem {
   const source = ruleSets[0]?.source;
   const level = 'required';
   return {
-    key: countryCode,
+    key: `${index}/${countryCode}`,
     diseaseKey: 'rabies',
     diseaseIds: DISEASE_IDS,
     vaccineId: 'generic_pet_rabies',
@@ -94,6 +94,7 @@ function assessEntry(stop: Stop, context: TravelContext): TravelItem {
     leadDays: 0,
     givenDoseCount: course.doses.length,
     hasReportedDose: countReportedDoses(records, DISEASE_IDS) > 0,
+    reliesOnReportedDose: false,
     regimen: null,
     scheduleSource: source ?? null,
     outline: outlineDoses(course, timing, limits, context),
@@ -111,5 +112,5 @@ function assessEntry(stop: Stop, context: TravelContext): TravelItem {
 
 export function assessPet(context: TravelContext): TravelItem[] {
   const stops = listStops(context.records.profile, context.trip.countries);
-  return stops.map((stop) => assessEntry(stop, context));
+  return stops.map((stop, index) => assessEntry(stop, index, context));
 }

@@ -62,20 +62,17 @@ function getLiveSpacingEndDay({ regimen }: Course, { subject }: TravelContext): 
     : -Infinity;
 }
 
-/** Moves `day` past the 28 days that follow a live vaccine given today. */
-function avoidTodaysLiveDose(
+/** True if `day` is in the 28 days after a live vaccine given today, in which the course must wait. */
+function isBlockedByTodaysDose(
   day: DayNumber,
-  course: Course,
+  { regimen }: Course,
   { subject }: TravelContext,
-): DayNumber {
-  return day > subject.today && hasLiveDoseToday(course, subject)
-    ? Math.max(day, subject.today + LIVE_VACCINE_SPACING_DAYS)
-    : day;
-}
-
-function hasLiveDoseToday({ regimen }: Course, subject: TravelContext['subject']): boolean {
+): boolean {
   return (
-    subject.liveDoses.at(-1)?.day === subject.today && subject.needsLiveSpacing(regimen.vaccineId)
+    day > subject.today &&
+    day < subject.today + LIVE_VACCINE_SPACING_DAYS &&
+    subject.liveDoses.at(-1)?.day === subject.today &&
+    subject.needsLiveSpacing(regimen.vaccineId)
   );
 }
 
@@ -91,7 +88,7 @@ function getEarliestDay(course: Course, context: TravelContext): DayNumber {
     lastDay === null ? -Infinity : addDurationToDay(lastDay, getInterval(nextRule)),
     getLiveSpacingEndDay(course, context),
   );
-  return avoidTodaysLiveDose(day, course, context);
+  return isBlockedByTodaysDose(day, course, context) ? today + LIVE_VACCINE_SPACING_DAYS : day;
 }
 
 /** The last day for the next dose that the course allows, whatever the departure date. */
@@ -120,12 +117,13 @@ function planRemainingDoses(course: Course, context: TravelContext): Timing {
     findLastStartDay(departureDay - regimen.leadDays, laterRules.map(getInterval)),
     getLastAllowedDay(course, context),
   );
-  const isBlockedAfterToday = avoidTodaysLiveDose(lastStartDay, course, context) > lastStartDay;
   const timing = createPlannedTiming(
     {
       remainingDoseCount: laterRules.length + 1,
       earliestDay,
-      lastStartDay: isBlockedAfterToday ? subject.today : lastStartDay,
+      lastStartDay: isBlockedByTodaysDose(lastStartDay, course, context)
+        ? subject.today
+        : lastStartDay,
       readyDay: finalDoseDay + regimen.leadDays,
     },
     departureDay,

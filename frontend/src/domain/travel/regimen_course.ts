@@ -138,7 +138,7 @@ export function evaluateCourse(regimen: Regimen, context: TravelContext): Course
       diseaseIds.every((diseaseId) => dose.diseaseIds.includes(diseaseId)),
   );
   // A reported dose names neither a date nor a product.
-  const countsReported = regimen.purpose !== 'certificate' && !regimen.countedVaccineIds;
+  const countsReported = !regimen.needsDoseDate && !regimen.countedVaccineIds;
   const countedRecords = countsReported ? records : { ...records, skips: [] };
   const evaluatedDays = evaluateDoseDays(regimen, doses, countedRecords, context);
   const doseDays = regimen.restartsAfterLapse

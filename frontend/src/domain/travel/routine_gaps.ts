@@ -6,7 +6,10 @@ import { createCoveredTiming, createPlannedTiming } from './dose_plan';
 import type { TravelContext } from './regimen_course';
 import type { Timing, TravelItem } from './travel_types';
 
-export type RoutineStatus = Pick<TravelItem, 'timing' | 'givenDoseCount' | 'scheduleSource'> & {
+export type RoutineStatus = Pick<
+  TravelItem,
+  'timing' | 'givenDoseCount' | 'reliesOnReportedDose' | 'scheduleSource'
+> & {
   vaccineId: string | null;
 };
 
@@ -17,7 +20,9 @@ function listGapItems(
   { trip }: TravelContext,
 ): ScheduleItem[] {
   const isBehind = nextItem.status === 'overdue';
-  const trackItems = openItems.filter(({ occurrence }) => occurrence === nextItem.occurrence);
+  const trackItems = openItems.filter(
+    ({ skipTarget }) => skipTarget.occurrence === nextItem.skipTarget.occurrence,
+  );
   const endIndex = trackItems.findIndex(
     (item) =>
       item.dueDate > trip.departure &&
@@ -67,6 +72,7 @@ export function assessRoutineStatus(
   const [nextItem] = openItems;
   const shared = {
     givenDoseCount: givenItems.length,
+    reliesOnReportedDose: givenItems.at(-1)?.isReported ?? false,
     scheduleSource: items[0]?.source ?? null,
     vaccineId: nextItem?.vaccineId ?? null,
   };

@@ -128,6 +128,8 @@ const regimenSchema = v.object({
   leadDays: v.number(),
   /** After the protection has ended, the regimen starts again from its first dose. */
   restartsAfterLapse: optionalFlag,
+  /** A dose that is reported without a date doesn't count. */
+  needsDoseDate: optionalFlag,
   isLifelong: optionalFlag,
   immuneIfBornBefore: v.optional(v.string()),
   note: v.optional(v.picklist(REGIMEN_NOTES)),

@@ -1,75 +1,75 @@
-import {
-  addDays,
-  type CalendarDate,
-  countDaysBetween,
-  toDayNumber,
-} from '@/domain/dates/calendar_date';
-import type { Duration } from '@/domain/dates/duration';
-import { toLocalDate } from '@/domain/dates/local_time';
 import type { Dataset } from '@/domain/dataset/dataset';
+import { type CalendarDate, type DayNumber, toDayNumber } from '@/domain/dates/calendar_date';
+import { toLocalDate } from '@/domain/dates/local_time';
 import type { ProfileRecords, TravelPlan } from '@/domain/records/record_types';
 import type { ScheduleRule } from '@/domain/schedule/rule_model';
 import type { TravelSeries } from '@/domain/schedule/schedule_types';
 
 import { assessTraveller } from './assess_traveller';
 import { getPlan } from './dose_plan';
-import type { DosePlan, SeriesOutline, TravelItem } from './travel_types';
+import type { SeriesOutline, TravelItem } from './travel_types';
 
 /** A first dose or booster is due this long before the last day to start. */
 const DUE_WINDOW_DAYS = 28;
 
-interface PlanDates {
-  birthDate: CalendarDate;
-  createdOn: CalendarDate;
-  departure: CalendarDate;
-  today: CalendarDate;
+interface PlanContext {
+  items: TravelItem[];
+  birthDay: DayNumber;
+  creationDay: DayNumber;
+  departureDay: DayNumber;
+  today: DayNumber;
 }
 
-/** The engine has no absolute dates, so a deadline becomes the age in days on that date. */
-function addDeadline(rule: ScheduleRule, plan: DosePlan, dates: PlanDates): ScheduleRule {
-  const { birthDate, createdOn, departure } = dates;
-  const toAge = (date: CalendarDate): Duration => `P${countDaysBetween(birthDate, date)}D`;
-  const wasInTime = plan.lastStartDate >= createdOn;
-  const windowStart = addDays(plan.lastStartDate, -DUE_WINDOW_DAYS);
+/** Infinity for an item that needs no dose before departure. */
+function getLastStartDay({ timing }: TravelItem): DayNumber {
+  const plan = getPlan(timing);
+  return plan && plan.remainingDoseCount > 0 ? toDayNumber(plan.lastStartDate) : Infinity;
+}
+
+/** Injected live vaccines are due on one day. */
+function getDueDay(item: TravelItem, { items, creationDay }: PlanContext): DayNumber {
+  const spacedItems = items.filter(({ diseaseKey }) => item.spacedDiseaseKeys.includes(diseaseKey));
+  const lastStartDay = Math.min(...[item, ...spacedItems].map(getLastStartDay));
+  return Math.max(lastStartDay - DUE_WINDOW_DAYS, creationDay);
+}
+
+/** Rules have no absolute dates, so a date becomes the age in days on that date. */
+function addDeadline(rule: ScheduleRule, item: TravelItem, context: PlanContext): ScheduleRule {
+  const { birthDay, creationDay, departureDay } = context;
+  const lastStartDay = getLastStartDay(item);
+  if (lastStartDay === Infinity) return rule;
+
   const continuesSeries = rule.minInterval !== undefined && !rule.isBooster;
+  const dueDay = continuesSeries ? creationDay : getDueDay(item, context);
+  const windowEndDay = lastStartDay >= creationDay ? lastStartDay : departureDay;
   return {
     ...rule,
-    recommendedAge: toAge(continuesSeries || windowStart < createdOn ? createdOn : windowStart),
-    pastDueAge: toAge(addDays(wasInTime ? plan.lastStartDate : departure, 1)),
+    recommendedAge: `P${dueDay - birthDay}D`,
+    pastDueAge: `P${windowEndDay + 1 - birthDay}D`,
   };
 }
 
 /** Returns no rules if the trip adds nothing to the schedule for `item`. */
-function listRules(item: TravelItem, outline: SeriesOutline, dates: PlanDates): ScheduleRule[] {
+function listRules(item: TravelItem, outline: SeriesOutline, context: PlanContext): ScheduleRule[] {
   const { givenRules, remainingRules, lastDoseDate } = outline;
   const [nextRule, ...laterRules] = remainingRules;
-  const plan = getPlan(item.timing);
-  const isStartedForTrip = lastDoseDate !== null && lastDoseDate >= dates.createdOn;
-  const isBeforeDeparture = dates.today <= dates.departure;
+  const isStarted = lastDoseDate !== null && toDayNumber(lastDoseDate) >= context.creationDay;
+  if (!item.isSelected && !isStarted) return [];
 
-  if (isBeforeDeparture && (item.isSelected || isStartedForTrip) && nextRule) {
-    const needsDeadline = plan && plan.remainingDoseCount > 0;
-    const firstRule = needsDeadline ? addDeadline(nextRule, plan, dates) : nextRule;
-    return [...givenRules, firstRule, ...laterRules];
+  if (nextRule && context.today <= context.departureDay) {
+    return [...givenRules, addDeadline(nextRule, item, context), ...laterRules];
   }
-  const isCovering = item.isSelected && item.timing.status === 'covered' && nextRule;
   const primaryRules = remainingRules.filter(({ isBooster }) => !isBooster);
-  return isStartedForTrip || isCovering ? [...givenRules, ...primaryRules] : [];
-}
-
-function getLastStartDay({ timing }: TravelItem): number {
-  const plan = getPlan(timing);
-  return plan ? toDayNumber(plan.lastStartDate) : 0;
+  const isPartlyComplete = item.timing.status === 'covered' && primaryRules.length > 0;
+  return isStarted || isPartlyComplete ? [...givenRules, ...primaryRules] : [];
 }
 
 /** A pet has one rabies item for each destination. The earliest deadline stands for them all. */
-function listScheduledItems(items: TravelItem[]): TravelItem[] {
-  const outlined = items
-    .filter(({ outline }) => outline)
+function isFirstOfDisease(item: TravelItem, items: TravelItem[]): boolean {
+  const [firstItem] = items
+    .filter(({ diseaseKey, outline }) => outline && diseaseKey === item.diseaseKey)
     .sort((first, second) => getLastStartDay(first) - getLastStartDay(second));
-  return outlined.filter(
-    (item) => item === outlined.find(({ diseaseKey }) => diseaseKey === item.diseaseKey),
-  );
+  return item === firstItem;
 }
 
 function listPlanSeries(
@@ -78,20 +78,22 @@ function listPlanSeries(
   dataset: Dataset,
   today: CalendarDate,
 ): TravelSeries[] {
-  const dates: PlanDates = {
-    birthDate: records.profile.birthDate,
-    createdOn: toLocalDate(Date.parse(plan.createdAt)),
-    departure: plan.departure,
-    today,
+  const items = assessTraveller(records, plan, dataset, today);
+  const context: PlanContext = {
+    items,
+    birthDay: toDayNumber(records.profile.birthDate),
+    creationDay: toDayNumber(toLocalDate(Date.parse(plan.createdAt))),
+    departureDay: toDayNumber(plan.departure),
+    today: toDayNumber(today),
   };
-  return listScheduledItems(assessTraveller(records, plan, dataset, today)).flatMap((item) => {
+  return items.flatMap((item) => {
     const { outline, scheduleSource, diseaseIds, vaccineId } = item;
-    const rules = outline ? listRules(item, outline, dates) : [];
-    if (!scheduleSource || rules.length === 0) return [];
+    if (!outline || !scheduleSource || !isFirstOfDisease(item, items)) return [];
+    const rules = listRules(item, outline, context);
     // The engine finds a source by id, and each vaccine of a trip has its own.
     const source = { ...(item.reasons[0]?.source ?? scheduleSource), id: `${plan.id}/${item.key}` };
     const series = { diseaseIds, vaccineId, rules, sourceId: source.id };
-    return [{ tripId: plan.id, series, source }];
+    return rules.length > 0 ? [{ tripId: plan.id, series, source }] : [];
   });
 }
 

@@ -84,6 +84,8 @@ export interface TravelItem {
   givenDoseCount: number;
   /** True if a dose against the disease is reported as given without a date. */
   hasReportedDose: boolean;
+  /** True if the latest dose that counts is such a dose. */
+  reliesOnReportedDose: boolean;
   /** Null if the national schedule or a pet entry rule sets the doses. */
   regimen: Regimen | null;
   scheduleSource: Source | null;

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { assessTraveller } from '@/domain/travel/assess_traveller';
+import { findNextDeadline } from '@/domain/travel/item_groups';
+import { useCanEdit } from '@/store/hooks/family_hooks';
+import { useProfiles } from '@/store/hooks/record_hooks';
+import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
+
+import { Banner } from '../../components/banner';
+import { ChipGroup } from '../../components/chip';
+import { EmptyState } from '../../components/empty_state';
+import { SectionHeader } from '../../components/section_header';
+import { toggleEntry, type TripForm } from '../use_trip_form';
+import { TravellerSelector } from './traveller_selector';
+import { TripAdvice } from './trip_advice';
+import { TripCard } from './trip_card';
+
+interface TripBodyProps {
+  form: TripForm;
+  isReadOnly: boolean;
+}
+
+function TripSetup({ form }: { form: TripForm }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canEdit = useCanEdit();
+  return (
+    <>
+      <SectionHeader title={t('travel.trip.travellers')} />
+      <TravellerSelector
+        form={form}
+        onAdd={canEdit ? () => navigation.navigate('ProfileForm') : undefined}
+      />
+      <EmptyState
+        illustration="airplane-takeoff"
+        title={t('travel.trip.emptyTitle')}
+        message={t('travel.trip.emptyMessage')}
+      />
+    </>
+  );
+}
+
+/** The trip's card and, once the trip is described, the advice for one traveller at a time. */
+export function TripBody({ form, isReadOnly }: TripBodyProps): ReactElement {
+  const { t } = useTranslation();
+  const dataset = useDataset();
+  const today = useToday();
+  const trip = form.values;
+  const travellers = useProfiles().filter(({ profile }) => trip.profileIds.includes(profile.id));
+  const [shownId, setShownId] = useState<string | null>(null);
+  const shown = travellers.find(({ profile }) => profile.id === shownId) ?? travellers[0];
+
+  const isDescribed = shown !== undefined && trip.countries.length > 0 && trip.departure !== '';
+  const isUpcoming = isDescribed && trip.departure >= today;
+  const items = useMemo(
+    () => (isUpcoming ? assessTraveller(shown, trip, dataset, today) : []),
+    [isUpcoming, shown, trip, dataset, today],
+  );
+  const toggleOptIn = (optInKey: string): void =>
+    void form.setFieldValue('conditions', toggleEntry(trip.conditions, optInKey));
+
+  return (
+    <>
+      <TripCard
+        form={form}
+        travellers={travellers.map(({ profile }) => profile)}
+        deadline={findNextDeadline(items)}
+        isReadOnly={isReadOnly}
+      />
+      {!isDescribed && !isReadOnly && <TripSetup form={form} />}
+      {isDescribed && !isUpcoming && <Banner message={t('travel.trip.departedMessage')} />}
+      {isUpcoming && travellers.length > 1 && (
+        <ChipGroup
+          isScrollable
+          label={t('travel.trip.showFor')}
+          options={travellers.map(({ profile }) => ({ value: profile.id, label: profile.name }))}
+          value={shown.profile.id}
+          onChange={setShownId}
+        />
+      )}
+      {isUpcoming && (
+        <TripAdvice
+          trip={trip}
+          profile={shown.profile}
+          items={items}
+          onToggleOptIn={isReadOnly ? undefined : toggleOptIn}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,129 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAdapters } from '@/adapters/adapters_context';
+import { createId } from '@/domain/records/record_ids';
+import type { Profile, TravelPlan } from '@/domain/records/record_types';
+import { useCanEdit } from '@/store/hooks/family_hooks';
+import { useProfiles, useTravelPlans } from '@/store/hooks/record_hooks';
+import { useServices } from '@/store/services_context';
+
+import { Banner } from '../../components/banner';
+import { Button } from '../../components/button';
+import { ConfirmDialog } from '../../components/confirm_dialog';
+import { NotFoundScreen } from '../../components/not_found_screen';
+import { Screen } from '../../components/screen';
+import { useToast } from '../../components/toast';
+import { useActionRunner } from '../../hooks/use_action_runner';
+import { useDiscardGuard } from '../../hooks/use_discard_guard';
+import type { PageProps } from '../../navigation/route_types';
+import { TripBody } from '../components/trip_body';
+import { type TripValues, useTripForm } from '../use_trip_form';
+
+interface TripEditorProps {
+  /** Absent for a new trip. */
+  plan?: TravelPlan;
+  initialValues: TripValues;
+}
+
+/** A new trip is for `profileId`, or else for every person in the family. */
+function getInitialValues(profiles: Profile[], plan?: TravelPlan, profileId?: string): TripValues {
+  const isTraveller = ({ id, kind, diedOn }: Profile): boolean => {
+    if (plan) return plan.profileIds.includes(id);
+    return profileId ? id === profileId : kind === 'human' && diedOn === null;
+  };
+  return {
+    profileIds: profiles.filter(isTraveller).map(({ id }) => id),
+    countries: plan?.countries ?? [],
+    departure: plan?.departure ?? '',
+    conditions: plan?.conditions ?? [],
+  };
+}
+
+function TripEditor({ plan, initialValues }: TripEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const services = useServices();
+  const { clock } = useAdapters();
+  const showToast = useToast();
+  const canEdit = useCanEdit();
+  const { runAction, isRunning } = useActionRunner();
+  const [isDeleting, setIsDeleting] = useState(false);
+  const isReadOnly = plan !== undefined && !canEdit;
+
+  const form = useTripForm({ initialValues, isReadOnly, onSubmit: saveTrip });
+  const { discardDialog, allowLeaving } = useDiscardGuard(form.dirty && canEdit);
+  const [error] = form.submitCount > 0 ? Object.values(form.errors).flat() : [];
+
+  function leavePage(message: string): void {
+    showToast(message);
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  function saveTrip(values: TripValues): Promise<void> {
+    return runAction(async () => {
+      const id = plan?.id ?? createId();
+      const createdAt = plan?.createdAt ?? new Date(clock.now()).toISOString();
+      await services.records.save({ travelPlan: [{ ...values, id, createdAt }] });
+      leavePage(t('travel.trip.saved'));
+    });
+  }
+
+  function deleteTrip(planId: string): Promise<void> {
+    return runAction(async () => {
+      await services.records.delete('travelPlan', planId);
+      leavePage(t('travel.trip.deleted'));
+    });
+  }
+
+  const deleteAction = {
+    label: t('travel.trip.delete'),
+    icon: 'trash-can-outline',
+    onPress: () => setIsDeleting(true),
+  } as const;
+  const footer = (
+    <>
+      {error && <Banner variant="error" message={error} />}
+      <Button
+        icon={plan ? 'check' : 'bell-outline'}
+        label={t(plan ? 'travel.trip.saveChanges' : 'travel.trip.save')}
+        isLoading={isRunning}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+  return (
+    <Screen
+      title={t('travel.title')}
+      action={plan && canEdit ? deleteAction : undefined}
+      footer={canEdit && (!plan || form.dirty) && footer}
+    >
+      {!canEdit && <Banner icon="eye-outline" message={t('travel.trip.viewOnly')} />}
+      <TripBody form={form} isReadOnly={isReadOnly} />
+      {discardDialog}
+      {plan && isDeleting && (
+        <ConfirmDialog
+          isDestructive
+          icon="trash-can-outline"
+          title={t('travel.trip.deleteTitle')}
+          message={t('travel.trip.deleteMessage')}
+          confirmLabel={t('common.delete')}
+          isLoading={isRunning}
+          onConfirm={() => void deleteTrip(plan.id)}
+          onCancel={() => setIsDeleting(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function TravelPage({ route }: PageProps<'Travel'>): ReactElement {
+  const { t } = useTranslation();
+  const { planId, profileId } = route.params;
+  const profiles = useProfiles().map(({ profile }) => profile);
+  const plan = useTravelPlans().find(({ id }) => id === planId);
+  if (planId && !plan) return <NotFoundScreen title={t('travel.title')} />;
+  return <TripEditor plan={plan} initialValues={getInitialValues(profiles, plan, profileId)} />;
+}
