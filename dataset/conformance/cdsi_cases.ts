@@ -39,13 +39,13 @@ export function readCases(casesPath: string): CdsiCase[] {
 
 /** The records that the app would hold for the case's patient. */
 export function createCaseRecords(testCase: CdsiCase, catalogue: Catalogue): ProfileRecords {
-  const doses = testCase.doses.map(({ cvx, mvx, date }) => {
+  const doses = testCase.doses.map(({ cvx, mvx, date }, index) => {
     const brandId = BRAND_VACCINE_IDS[`${cvx}/${mvx}`];
     const vaccine = brandId
       ? findVaccine(catalogue, brandId)
       : findVaccineByCode(catalogue, 'cvx', cvx);
     if (!vaccine) throw new Error(`CVX code ${cvx} of case ${testCase.id} is not in the catalogue`);
-    return { vaccine, dateGiven: date };
+    return { vaccine, dateGiven: date, doseNumber: index + 1 };
   });
   const { id, birthDate, sex } = testCase;
   return createCommandRecords(

@@ -1,7 +1,7 @@
 import type { Dataset } from '@/domain/dataset/dataset';
 import type { ProfileRecords } from '@/domain/records/record_types';
 import { hasTrackBegun } from '@/domain/schedule/engine/attribute_doses';
-import type { Forecast, HistoryDose, SeriesProgress } from '@/domain/schedule/engine/engine_types';
+import type { Forecast, SeriesProgress } from '@/domain/schedule/engine/engine_types';
 import { forecastNextDose } from '@/domain/schedule/engine/forecast';
 import { evaluateAlternatives } from '@/domain/schedule/engine/project';
 import { selectSeries } from '@/domain/schedule/engine/select_series';
@@ -9,6 +9,7 @@ import { createSubject } from '@/domain/schedule/engine/subject';
 import { listRuleTracks } from '@/domain/schedule/engine/tracks';
 import { findCohortImmunity, isImmunityConfirmed } from '@/domain/schedule/exemptions';
 import { selectRules } from '@/domain/schedule/rule_selection';
+import type { DoseOutcome } from '@/domain/schedule/schedule_types';
 
 import { getKnownValue } from '../importers/cdsi/cdsi_notation';
 import { type CdsiCase, createCaseRecords } from './cdsi_cases';
@@ -54,16 +55,17 @@ export function assessDiseases(
 
 /** A dose of another vaccine group has the status that it has there. */
 function getDoseStatus(
-  dose: Pick<HistoryDose, 'id' | 'diseaseIds'>,
+  doseId: string,
   groupDiseaseIds: readonly string[],
   assessments: Map<string, DiseaseAssessment>,
 ): string {
-  const sharedDiseaseIds = dose.diseaseIds.filter((id) => groupDiseaseIds.includes(id));
-  const outcomes = (sharedDiseaseIds.length > 0 ? sharedDiseaseIds : dose.diseaseIds).map(
-    (diseaseId) =>
-      assessments.get(diseaseId)?.progress.history.find((past) => past.dose.id === dose.id)
-        ?.outcome,
-  );
+  const listOutcomes = (diseaseIds: readonly string[]): DoseOutcome[] =>
+    diseaseIds
+      .flatMap((diseaseId) => assessments.get(diseaseId)?.progress.history ?? [])
+      .filter(({ dose }) => dose.id === doseId)
+      .map(({ outcome }) => outcome);
+  const groupOutcomes = listOutcomes(groupDiseaseIds);
+  const outcomes = groupOutcomes.length > 0 ? groupOutcomes : listOutcomes([...assessments.keys()]);
   if (outcomes.includes('invalid')) return 'Not Valid';
   return outcomes.includes('valid') ? 'Valid' : 'Extraneous';
 }
@@ -73,7 +75,7 @@ function computeResult(testCase: CdsiCase, dataset: Dataset): CaseResult {
   const records = createCaseRecords(testCase, dataset.getCatalogue());
   const assessments = assessDiseases(records, dataset, testCase.assessmentDate);
   const doseStatuses = records.doses.map((dose) =>
-    getDoseStatus(dose, group.diseaseIds, assessments),
+    getDoseStatus(dose.id, group.diseaseIds, assessments),
   );
 
   const { rules } = selectRules(dataset, records.profile);

@@ -10,7 +10,7 @@ import type { ImportResult, RowOutcome } from '../../lib/import_result';
 import { buildCatalogue } from '../catalogue/build_catalogue';
 import { readIntroductions } from '../who/introductions';
 import { ANTIGEN_SETTINGS, type AntigenSettings } from './antigens';
-import { convertDate, getKnownValue } from './cdsi_notation';
+import { convertDate, convertDuration, getKnownValue } from './cdsi_notation';
 import { buildLiveVaccineGroups } from './live_groups';
 import {
   CDSI_SOURCE_ID,
@@ -21,9 +21,10 @@ import {
 } from './series';
 import {
   type CdsiAntigen,
+  type CdsiScheduleData,
   type CdsiSeries,
   readAntigens,
-  readLiveConflicts,
+  readScheduleData,
 } from './supporting_data';
 
 export const CDSI_COUNTRY_CODE = 'US';
@@ -117,8 +118,24 @@ function listImmunities(
   ];
 }
 
-function listIntroductions(sourceDirectory: string): CountrySchedule['introductions'] {
-  const reported = readIntroductions(sourceDirectory).introductionsByCountry.get('USA') ?? [];
+function listSubstitutions({
+  cvxToAntigenMap,
+}: CdsiScheduleData): CountrySchedule['substitutions'] {
+  return cvxToAntigenMap.cvxMap.flatMap(({ cvx, association }) =>
+    association.flatMap(({ antigen, associationEndAge }) => {
+      if (!associationEndAge) return [];
+      const diseaseIds = getKnownValue(ANTIGEN_SETTINGS, antigen)?.diseaseIds ?? [];
+      return { cvxCode: cvx, diseaseIds, untilAge: convertDuration(associationEndAge) };
+    }),
+  );
+}
+
+function listIntroductions(
+  sourceDirectory: string,
+  catalogue: Catalogue,
+): CountrySchedule['introductions'] {
+  const reported =
+    readIntroductions(sourceDirectory, catalogue).introductionsByCountry.get('USA') ?? [];
   return [
     ...EARLY_INTRODUCTIONS,
     ...reported.map(({ diseaseId, ...entry }) => ({ diseaseIds: [diseaseId], ...entry })),
@@ -129,6 +146,7 @@ function listIntroductions(sourceDirectory: string): CountrySchedule['introducti
 export function importCdsi(sourceDirectory: string): ImportResult {
   const { catalogue } = buildCatalogue(sourceDirectory);
   const antigens = readAntigens(sourceDirectory);
+  const scheduleData = readScheduleData(sourceDirectory);
   const routineAntigens = antigens.flatMap((antigen) => {
     const settings = getSettings(antigen);
     return settings ? [{ antigen, settings }] : [];
@@ -142,11 +160,12 @@ export function importCdsi(sourceDirectory: string): ImportResult {
       riskGroup ? { ...riskGroup, diseaseIds, reason: 'risk_group', sourceId: CDSI_SOURCE_ID } : [],
     ),
     requirements: [SCHOOL_REQUIREMENT],
-    introductions: listIntroductions(sourceDirectory),
+    introductions: listIntroductions(sourceDirectory, catalogue),
     immunities: routineAntigens.flatMap(({ antigen, settings }) =>
       listImmunities(antigen, settings),
     ),
-    liveVaccineGroups: buildLiveVaccineGroups(readLiveConflicts(sourceDirectory)),
+    substitutions: listSubstitutions(scheduleData),
+    liveVaccineGroups: buildLiveVaccineGroups(scheduleData.liveVirusConflicts.liveVirusConflict),
   };
   return {
     parts: { [`schedules/${CDSI_COUNTRY_CODE}`]: schedule },

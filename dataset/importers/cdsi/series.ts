@@ -88,6 +88,8 @@ export function convertSeries(
   const [vaccineId] = settings.vaccineIds;
   const isDefault = selectSeries.defaultSeries === 'Yes';
   const isCatchUp = !isDefault && CATCH_UP_NAME_PATTERN.test(source.seriesName);
+  const needsProduct = (dose: CdsiDose): boolean =>
+    !isDefault && !findListedVaccineId(catalogue, settings.vaccineIds, dose.allowableVaccine);
   const plainRules = seriesDose.map(convertDose);
   const rules = seriesDose.map((dose, index): ScheduleRule => {
     const rule = convertDose(dose);
@@ -113,7 +115,7 @@ export function convertSeries(
     isDefault: isDefault || undefined,
     isCatchUp: isCatchUp || undefined,
     isEvaluationOnly: source.seriesType === 'Evaluation Only' || undefined,
-    isProductSpecific: (!isDefault && !isCatchUp) || undefined,
+    isProductSpecific: seriesDose.some(needsProduct) || undefined,
     season: convertSeason(source),
     rules,
   };

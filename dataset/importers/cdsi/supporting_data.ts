@@ -101,8 +101,15 @@ export interface CdsiLiveConflict {
   conflictEndInterval: string;
 }
 
+export interface CdsiScheduleData {
+  liveVirusConflicts: { liveVirusConflict: CdsiLiveConflict[] };
+  cvxToAntigenMap: {
+    cvxMap: { cvx: string; association: { antigen: string; associationEndAge?: string }[] }[];
+  };
+}
+
 const LIST_PATH_PATTERN =
-  /\.(series|requiredGender|seriesDose|seriesDose\.(age|interval)|\w+Vaccine|conditionalSkip|set|condition)$/;
+  /\.(series|requiredGender|seriesDose|seriesDose\.(age|interval)|\w+Vaccine|conditionalSkip|set|condition|association)$/;
 
 const parser = new XMLParser({
   parseTagValue: false,
@@ -135,9 +142,7 @@ export function readAntigens(sourceDirectory: string): CdsiAntigen[] {
     }));
 }
 
-export function readLiveConflicts(sourceDirectory: string): CdsiLiveConflict[] {
-  return readXml<{
-    scheduleSupportingData: { liveVirusConflicts: { liveVirusConflict: CdsiLiveConflict[] } };
-  }>(sourceDirectory, SCHEDULE_FILE_NAME).scheduleSupportingData.liveVirusConflicts
-    .liveVirusConflict;
+export function readScheduleData(sourceDirectory: string): CdsiScheduleData {
+  return readXml<{ scheduleSupportingData: CdsiScheduleData }>(sourceDirectory, SCHEDULE_FILE_NAME)
+    .scheduleSupportingData;
 }

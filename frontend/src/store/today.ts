@@ -49,6 +49,7 @@ export class Today {
 
   private readClock(): TodayState {
     const { clock } = this.adapters;
-    return { today: toLocalDate(clock.now()), timeZone: clock.getTimeZone() };
+    const timeZone = clock.getTimeZone();
+    return { today: toLocalDate(clock.now(), timeZone), timeZone };
   }
 }

@@ -13,34 +13,36 @@ export interface DateParts {
 
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
-// The conversions count years from 1 March, which puts the leap day at the end of a year.
+// The conversions count years from 1 March, which puts the leap day at the end of a year. They are
+// the engine's hottest code, so they divide with `| 0`, which is exact for years after 0.
 const DAYS_FROM_YEAR_ZERO_TO_EPOCH = 719468;
 const AVERAGE_DAYS_PER_YEAR = 365.2425;
 const DAYS_PER_FIVE_MONTHS = 153;
 
 function countDaysBeforeYear(year: number): number {
-  return year * 365 + Math.floor(year / 4) - Math.floor(year / 100) + Math.floor(year / 400);
+  return year * 365 + ((year / 4) | 0) - ((year / 100) | 0) + ((year / 400) | 0);
 }
 
 function countDaysBeforeMonth(monthsSinceMarch: number): number {
-  return Math.floor((DAYS_PER_FIVE_MONTHS * monthsSinceMarch + 2) / 5);
+  return ((DAYS_PER_FIVE_MONTHS * monthsSinceMarch + 2) / 5) | 0;
 }
 
 /** `month` may lie outside 1 to 12, and `day` beyond the month's end: both carry over. */
 export function partsToDayNumber(year: number, month: number, day: number): DayNumber {
   const monthCount = year * 12 + month - 3;
-  const marchYear = Math.floor(monthCount / 12);
-  const dayOfYear = countDaysBeforeMonth(monthCount - marchYear * 12) + day - 1;
-  return countDaysBeforeYear(marchYear) + dayOfYear - DAYS_FROM_YEAR_ZERO_TO_EPOCH;
+  const dayOfYear = countDaysBeforeMonth(monthCount % 12) + day - 1;
+  return countDaysBeforeYear((monthCount / 12) | 0) + dayOfYear - DAYS_FROM_YEAR_ZERO_TO_EPOCH;
 }
 
 export function dayNumberToParts(dayNumber: DayNumber): DateParts {
   const dayCount = dayNumber + DAYS_FROM_YEAR_ZERO_TO_EPOCH;
-  const estimatedYear = Math.floor((dayCount + 2) / AVERAGE_DAYS_PER_YEAR);
-  const marchYear =
-    countDaysBeforeYear(estimatedYear) > dayCount ? estimatedYear - 1 : estimatedYear;
-  const dayOfYear = dayCount - countDaysBeforeYear(marchYear);
-  const monthsSinceMarch = Math.floor((5 * dayOfYear + 2) / DAYS_PER_FIVE_MONTHS);
+  let marchYear = ((dayCount + 2) / AVERAGE_DAYS_PER_YEAR) | 0;
+  let dayOfYear = dayCount - countDaysBeforeYear(marchYear);
+  if (dayOfYear < 0) {
+    marchYear -= 1;
+    dayOfYear = dayCount - countDaysBeforeYear(marchYear);
+  }
+  const monthsSinceMarch = ((5 * dayOfYear + 2) / DAYS_PER_FIVE_MONTHS) | 0;
   return {
     year: monthsSinceMarch < 10 ? marchYear : marchYear + 1,
     month: ((monthsSinceMarch + 2) % 12) + 1,
@@ -57,7 +59,7 @@ export function getDateParts(date: CalendarDate): DateParts {
 }
 
 export function formatDateParts({ year, month, day }: DateParts): CalendarDate {
-  const paddedYear = String(year).padStart(4, '0');
+  const paddedYear = year < 1000 ? String(year).padStart(4, '0') : year;
   return `${paddedYear}-${month < 10 ? '0' : ''}${month}-${day < 10 ? '0' : ''}${day}`;
 }
 

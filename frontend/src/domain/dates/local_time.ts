@@ -1,17 +1,51 @@
-import { type CalendarDate, formatDateParts, getDateParts } from './calendar_date';
+import { type CalendarDate, partsToDayNumber, toCalendarDate, toDayNumber } from './calendar_date';
 
-/** The date of `instant` (a Date or epoch milliseconds) in the device's time zone. */
-export function toLocalDate(instant: Date | number): CalendarDate {
-  const localTime = new Date(instant);
-  return formatDateParts({
-    year: localTime.getFullYear(),
-    month: localTime.getMonth() + 1,
-    day: localTime.getDate(),
-  });
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+
+const formatsByTimeZone = new Map<string | undefined, Intl.DateTimeFormat>();
+
+function getFormat(timeZone: string | undefined): Intl.DateTimeFormat {
+  const format =
+    formatsByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+      hour12: false,
+    });
+  formatsByTimeZone.set(timeZone, format);
+  return format;
 }
 
-/** Epoch milliseconds of a wall-clock time on `date` in the device's time zone. */
-export function toLocalInstant(date: CalendarDate, hour = 0, minute = 0): number {
-  const { year, month, day } = getDateParts(date);
-  return new Date(year, month - 1, day, hour, minute).getTime();
+/**
+ * The wall-clock time at `instant`, to the minute, as milliseconds since 1970-01-01 00:00. Hermes
+ * caches the offset that Date's local getters use, so they are wrong after a change of time zone.
+ */
+function getWallClockTime(instant: number, timeZone: string | undefined): number {
+  const fields = getFormat(timeZone).format(instant).match(/\d+/g) ?? [];
+  const [month = 0, day = 0, year = 0, hour = 0, minute = 0] = fields.map(Number);
+  // This format writes the hour after midnight as 24.
+  return partsToDayNumber(year, month, day) * DAY_MS + ((hour % 24) * 60 + minute) * MINUTE_MS;
+}
+
+/** The date of `instant` (a Date or epoch milliseconds) in an IANA zone, by default the system's. */
+export function toLocalDate(instant: Date | number, timeZone?: string): CalendarDate {
+  return toCalendarDate(Math.floor(getWallClockTime(Number(instant), timeZone) / DAY_MS));
+}
+
+/** Epoch milliseconds of a wall-clock time on `date` in an IANA zone, by default the system's. */
+export function toLocalInstant(
+  date: CalendarDate,
+  hour = 0,
+  minute = 0,
+  timeZone?: string,
+): number {
+  const wallClockTime = toDayNumber(date) * DAY_MS + (hour * 60 + minute) * MINUTE_MS;
+  const getOffset = (instant: number): number => getWallClockTime(instant, timeZone) - instant;
+  // The second lookup corrects the first where the offset changes between the two instants.
+  return wallClockTime - getOffset(wallClockTime - getOffset(wallClockTime));
 }

@@ -4,9 +4,8 @@ import type { Dose, ProfileRecords } from '@/domain/records/record_types';
 
 import { computeSchedule } from './compute_schedule';
 import { selectDoseNumber } from './schedule_rows';
-import type { DoseEvaluation, SkipTarget } from './schedule_types';
+import type { DiseaseEvaluation, DoseEvaluation, SkipTarget } from './schedule_types';
 
-/** Sorts after every UUID. */
 const NEW_DOSE_ID = 'new';
 
 export interface DoseDraft extends Pick<Dose, 'vaccineId' | 'diseaseIds' | 'dateGiven'> {
@@ -34,8 +33,11 @@ export interface MissingDoses {
  */
 function getDraftDoseNumber({ doses }: ProfileRecords, draft: DoseDraft): number {
   const storedDose = doses.find(({ id }) => id === draft.id);
-  const sameDayDoses = doses.filter(({ dateGiven }) => dateGiven === draft.dateGiven);
-  return storedDose?.doseNumber ?? Math.max(0, ...sameDayDoses.map((dose) => dose.doseNumber));
+  const sameDayDoses = doses.filter(
+    ({ dateGiven, diseaseIds }) =>
+      dateGiven === draft.dateGiven && diseaseIds.some((id) => draft.diseaseIds.includes(id)),
+  );
+  return storedDose?.doseNumber ?? Math.max(0, ...sameDayDoses.map((dose) => dose.doseNumber + 1));
 }
 
 function createDraftDose(records: ProfileRecords, draft: DoseDraft): Dose {
@@ -61,6 +63,13 @@ function createDraftDose(records: ProfileRecords, draft: DoseDraft): Dose {
   };
 }
 
+/** The one number for a dose that can have a different position in each disease's series. */
+export function getDoseNumber(diseases: readonly DiseaseEvaluation[]): number {
+  const scheduledDiseases = diseases.filter(({ outcome }) => outcome !== 'extra');
+  const numberedDiseases = scheduledDiseases.length > 0 ? scheduledDiseases : diseases;
+  return selectDoseNumber(numberedDiseases.map(({ doseNumber }) => doseNumber));
+}
+
 /** Evaluates a dose as the schedule will once it is saved. */
 export function checkDose(
   records: ProfileRecords,
@@ -72,12 +81,10 @@ export function checkDose(
   const doses = [...records.doses.filter(({ id }) => id !== dose.id), dose];
   const schedule = computeSchedule({ ...records, doses }, dataset, today);
   const { diseases = [], warning = null } = schedule.doseEvaluations.get(dose.id) ?? {};
-  const scheduledDiseases = diseases.filter(({ outcome }) => outcome !== 'extra');
-  const numberedDiseases = scheduledDiseases.length > 0 ? scheduledDiseases : diseases;
   return {
     diseases,
     warning,
-    doseNumber: selectDoseNumber(numberedDiseases.map(({ doseNumber }) => doseNumber)),
+    doseNumber: getDoseNumber(diseases),
     skipTargets: schedule.items
       .filter(({ doseId }) => doseId === dose.id)
       .map(({ skipTarget }) => skipTarget),

@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate } from '@/domain/dates/calendar_date';
+import { type CalendarDate, type DayNumber, toDayNumber } from '@/domain/dates/calendar_date';
 
 import type { ItemStatus } from './schedule_types';
 
@@ -16,11 +16,12 @@ export function isOpenStatus(status: ItemStatus): status is OpenStatus {
   return status !== 'completed' && status !== 'skipped';
 }
 
-export function getOverdueDate({ dueDate, windowEnd }: DueWindow): CalendarDate {
-  return windowEnd === null ? addDays(dueDate, DEFAULT_WINDOW_DAYS + 1) : addDays(windowEnd, 1);
+export function getOverdueDay(dueDay: DayNumber, windowEndDay: DayNumber | null): DayNumber {
+  return (windowEndDay ?? dueDay + DEFAULT_WINDOW_DAYS) + 1;
 }
 
-export function getItemStatus(window: DueWindow, today: CalendarDate): OpenStatus {
-  if (today < window.dueDate) return 'upcoming';
-  return today < getOverdueDate(window) ? 'due' : 'overdue';
+export function getItemStatus({ dueDate, windowEnd }: DueWindow, today: CalendarDate): OpenStatus {
+  if (today < dueDate) return 'upcoming';
+  const windowEndDay = windowEnd === null ? null : toDayNumber(windowEnd);
+  return toDayNumber(today) < getOverdueDay(toDayNumber(dueDate), windowEndDay) ? 'due' : 'overdue';
 }

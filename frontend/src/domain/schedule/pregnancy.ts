@@ -1,9 +1,9 @@
 import { type CalendarDate, type DayNumber, toDayNumber } from '@/domain/dates/calendar_date';
 import type { Pregnancy } from '@/domain/records/record_types';
 
-const PREGNANCY_DAYS = 280;
+export const PREGNANCY_DAYS = 280;
 /** A pregnancy without an end date is taken to be over this long after its due date. */
-const POST_TERM_DAYS = 14;
+export const POST_TERM_DAYS = 14;
 
 /** `endDay` is the first day after the pregnancy. */
 export function getPregnancyDays(pregnancy: Pregnancy): { startDay: DayNumber; endDay: DayNumber } {

@@ -243,10 +243,11 @@ export const countryScheduleSchema = v.object({
       }),
     ),
   ),
-  /**
-   * Replaces the catalogue's list of live vaccines that need spacing. Two doses of one group have
-   * the grace period.
-   */
+  /** Before `untilAge`, a vaccine counts for these diseases instead of its own. */
+  substitutions: v.optional(
+    v.array(v.object({ cvxCode: v.string(), diseaseIds: strings, untilAge: duration })),
+  ),
+  /** Live vaccines that need spacing besides the injected ones, and where the grace period applies. */
   liveVaccineGroups: v.optional(v.array(v.object({ cvxCodes: strings, hasGrace: v.boolean() }))),
 });
 

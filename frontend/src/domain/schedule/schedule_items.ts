@@ -13,7 +13,7 @@ import { getVaccineId, isBoosterRule, isWithinAges } from './engine/rule_limits'
 import { getSeasonEndDay } from './engine/seasons';
 import { getNextDoseNumber, getRule, getSkipDoseNumber } from './engine/series_progress';
 import { getSkipOccurrence, isReportedSkip } from './engine/skipped_doses';
-import { getItemStatus, getOverdueDate } from './item_status';
+import { getItemStatus, getOverdueDay } from './item_status';
 import { getAskDoctorReason } from './live_vaccines';
 import type { CountrySchedule, ScheduleRule } from './rule_model';
 import { findSource, isInAudience } from './rule_selection';
@@ -52,10 +52,15 @@ function findRequirement(context: ItemContext, track: Track, day: DayNumber): Re
   return rule && source ? { kind: rule.kind, authority: rule.authority, source } : null;
 }
 
+/** A late start does not make the later doses catch-up doses once they fall at their usual age. */
+function isCatchUpDose({ progress, rule, dates, isCatchUp }: SeriesDose): boolean {
+  const isAtUsualAge = dates.dueReason.code === 'age' && progress.history.length > 0;
+  return rule.isCatchUp ?? (isCatchUp && !rule.boosterInterval && !isAtUsualAge);
+}
+
 function getCategory(dose: SeriesDose, requirement: Requirement | null): ItemCategory {
-  const { progress, rule, isCatchUp } = dose;
-  if (progress.track.kind === 'travel') return 'travel';
-  if (rule.isCatchUp ?? (isCatchUp && !rule.boosterInterval)) return 'catch_up';
+  if (dose.progress.track.kind === 'travel') return 'travel';
+  if (isCatchUpDose(dose)) return 'catch_up';
   return requirement ? 'required' : 'recommended';
 }
 
@@ -79,7 +84,6 @@ function createItem(context: ItemContext, dose: SeriesDose): ScheduleItem {
   const requirement = findRequirement(context, track, day);
   const dueDate = toCalendarDate(dates.dueDay);
   const windowEndDay = getWindowEndDay(dose);
-  const windowEnd = windowEndDay === null ? null : toCalendarDate(windowEndDay);
   const isTripDeadline = track.kind === 'travel' && dates.dueReason.code === 'age';
   return {
     key: `${diseaseId}:${occurrence ?? 'main'}:${skipTarget.doseNumber}`,
@@ -94,9 +98,9 @@ function createItem(context: ItemContext, dose: SeriesDose): ScheduleItem {
     category: getCategory(dose, requirement),
     requirement,
     dueDate,
-    windowEnd,
-    overdueDate: getOverdueDate({ dueDate, windowEnd }),
-    earliestDate: toCalendarDate(dates.earliestDay),
+    windowEnd: windowEndDay === null ? null : toCalendarDate(windowEndDay),
+    overdueDate: toCalendarDate(getOverdueDay(dates.dueDay, windowEndDay)),
+    earliestDate: dates.earliestDay === dates.dueDay ? dueDate : toCalendarDate(dates.earliestDay),
     lastAllowedDate: Number.isFinite(dates.endDay) ? toCalendarDate(dates.endDay - 1) : null,
     dueReason: isTripDeadline ? { code: 'travel' } : dates.dueReason,
     source: findSource(track.sources, series.sourceId),

@@ -8,8 +8,13 @@ import type { ItemCategory, ScheduleCounts, ScheduleItem, ScheduleRow } from './
 
 const DUE_SOON_DAYS = 30;
 
-/** A row takes the first of these that one of its items has. */
-const CATEGORY_PRECEDENCE: readonly ItemCategory[] = ['required', 'catch_up', 'recommended'];
+/** A row takes the category of lowest rank among its items. */
+const CATEGORY_RANKS: Record<ItemCategory, number> = {
+  required: 0,
+  catch_up: 1,
+  recommended: 2,
+  travel: 3,
+};
 
 /** The most frequent number, and the lowest of several: the one a vaccination card shows. */
 export function selectDoseNumber(doseNumbers: readonly number[]): number {
@@ -28,40 +33,67 @@ function getMergeKey(item: ScheduleItem): string {
   return `${item.vaccineId}/${item.status}/${date}/${item.skip?.reason}`;
 }
 
-function selectEarliest(dates: readonly (CalendarDate | null)[]): CalendarDate | null {
-  return dates.filter((date) => date !== null).sort()[0] ?? null;
+/** Lists the fields because an object spread takes several times as long without a JIT compiler. */
+function createSingleRow(item: ScheduleItem): ScheduleRow {
+  return {
+    key: item.key,
+    vaccineId: item.vaccineId,
+    doseNumber: item.doseNumber,
+    doseCount: item.doseCount,
+    isBooster: item.isBooster,
+    isSeasonal: item.isSeasonal,
+    isPregnancy: item.isPregnancy,
+    status: item.status,
+    category: item.category,
+    requirement: item.requirement,
+    dueDate: item.dueDate,
+    windowEnd: item.windowEnd,
+    overdueDate: item.overdueDate,
+    earliestDate: item.earliestDate,
+    lastAllowedDate: item.lastAllowedDate,
+    dueReason: item.dueReason,
+    source: item.source,
+    isProjected: item.isProjected,
+    isNoRecord: item.isNoRecord,
+    askDoctorReason: item.askDoctorReason,
+    severeReactionDoseId: item.severeReactionDoseId,
+    repeatReason: item.repeatReason,
+    doseId: item.doseId,
+    dateGiven: item.dateGiven,
+    isReported: item.isReported,
+    warning: item.warning,
+    diseaseIds: [item.diseaseId],
+    items: [item],
+  };
 }
 
+/** A row shows the item with its dose number, and the limits and cautions of all its items. */
 function createRow(items: [ScheduleItem, ...ScheduleItem[]]): ScheduleRow {
   const [firstItem] = items;
-  const doseNumber = selectDoseNumber(items.map((item) => item.doseNumber));
-  const leadItem = items.find((item) => item.doseNumber === doseNumber) ?? firstItem;
-  const { diseaseId, skipTarget, skip, ...entry } = leadItem;
-  if (items.length === 1) return { ...entry, diseaseIds: [diseaseId], items };
+  if (items.length === 1) return createSingleRow(firstItem);
 
-  const findValue = <Key extends keyof ScheduleItem>(key: Key): ScheduleItem[Key] =>
-    items.find((item) => item[key])?.[key] ?? leadItem[key];
-  return {
-    ...entry,
-    key: firstItem.key,
-    diseaseIds: items.map((item) => item.diseaseId),
-    items,
-    category:
-      CATEGORY_PRECEDENCE.find((category) => items.some((item) => item.category === category)) ??
-      leadItem.category,
-    requirement: findValue('requirement'),
-    earliestDate:
-      items
-        .map((item) => item.earliestDate)
-        .sort()
-        .at(-1) ?? entry.earliestDate,
-    lastAllowedDate: selectEarliest(items.map((item) => item.lastAllowedDate)),
-    isPregnancy: findValue('isPregnancy'),
-    isProjected: items.every((item) => item.isProjected),
-    severeReactionDoseId: findValue('severeReactionDoseId'),
-    repeatReason: findValue('repeatReason'),
-    warning: mergeWarnings(items.map((item) => item.warning)),
-  };
+  const doseNumber = selectDoseNumber(items.map((item) => item.doseNumber));
+  const row = createSingleRow(items.find((item) => item.doseNumber === doseNumber) ?? firstItem);
+  row.key = firstItem.key;
+  row.items = items;
+  row.diseaseIds = items.map(({ diseaseId }) => diseaseId);
+  row.warning = mergeWarnings(items.map(({ warning }) => warning));
+  for (const item of items) {
+    if (CATEGORY_RANKS[item.category] < CATEGORY_RANKS[row.category]) row.category = item.category;
+    if (item.earliestDate > row.earliestDate) row.earliestDate = item.earliestDate;
+    if (
+      item.lastAllowedDate &&
+      (!row.lastAllowedDate || item.lastAllowedDate < row.lastAllowedDate)
+    ) {
+      row.lastAllowedDate = item.lastAllowedDate;
+    }
+    row.requirement ??= item.requirement;
+    row.severeReactionDoseId ??= item.severeReactionDoseId;
+    row.repeatReason ??= item.repeatReason;
+    row.isPregnancy ||= item.isPregnancy;
+    row.isProjected &&= item.isProjected;
+  }
+  return row;
 }
 
 function getSortDate(row: ScheduleRow): CalendarDate {

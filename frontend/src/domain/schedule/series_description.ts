@@ -30,7 +30,7 @@ export interface SeriesDescription {
   boosterInterval: Duration | null;
 }
 
-function describeDoses({ rules }: Series): DoseDescription[] {
+function describeDoses(rules: readonly ScheduleRule[]): DoseDescription[] {
   const isListed = (rule: ScheduleRule, index: number): boolean =>
     !rule.isSupplemental &&
     !rule.isCatchUp &&
@@ -45,6 +45,26 @@ function describeDoses({ rules }: Series): DoseDescription[] {
     minInterval: index === 0 ? null : (rule.minInterval ?? null),
     repeatUntilAge: rule.repeatUntilAge ?? null,
   }));
+}
+
+export function describeOneSeries(
+  series: Pick<Series, 'vaccineId' | 'rules'> & Partial<Series>,
+  source: Source | null,
+  key: string,
+): SeriesDescription {
+  return {
+    key,
+    vaccineId: series.rules[0]?.vaccineId ?? series.vaccineId,
+    source,
+    isCatchUp: !!series.isCatchUp,
+    isPregnancy: !!series.isPregnancy,
+    isSeasonal: series.season !== undefined,
+    // A default series has a counterpart for the other sex.
+    sexes: series.isDefault ? null : (series.sexes ?? null),
+    condition: series.condition ?? null,
+    doses: describeDoses(series.rules),
+    boosterInterval: series.rules.find((rule) => rule.boosterInterval)?.boosterInterval ?? null,
+  };
 }
 
 /** Of alternatives that have a default, only the default is described. So is only the newest cohort. */
@@ -70,17 +90,11 @@ export function describeSeries(
   );
   return allSeries
     .filter((series) => isDescribed(series, allSeries))
-    .map((series, index) => ({
-      key: `${diseaseId}:${index}`,
-      vaccineId: series.vaccineId,
-      source: findSource(rules.sources, series.sourceId),
-      isCatchUp: !!series.isCatchUp,
-      isPregnancy: !!series.isPregnancy,
-      isSeasonal: series.season !== undefined,
-      // A default series has a counterpart for the other sex.
-      sexes: series.isDefault ? null : (series.sexes ?? null),
-      condition: series.condition ?? null,
-      doses: describeDoses(series),
-      boosterInterval: series.rules.find((rule) => rule.boosterInterval)?.boosterInterval ?? null,
-    }));
+    .map((series, index) =>
+      describeOneSeries(
+        series,
+        findSource(rules.sources, series.sourceId),
+        `${diseaseId}:${index}`,
+      ),
+    );
 }

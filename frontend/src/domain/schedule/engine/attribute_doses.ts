@@ -36,10 +36,11 @@ function replacesAttribution(track: Track, next: EvaluatedDose, current: Evaluat
 }
 
 function getProgressBefore(progress: SeriesProgress, historyIndex: number): SeriesProgress {
-  const { track, series, history } = progress;
+  const { track, series, ruleIndex, history } = progress;
   const day = history[historyIndex]?.dose.day ?? track.subject.today;
   return {
-    ...progress,
+    series,
+    ruleIndex,
     track: series.season ? { ...track, seasonYear: findDoseSeasonYear(series.season, day) } : track,
     history: history.slice(0, historyIndex),
   };

@@ -7,13 +7,7 @@ import {
   checkVaccine,
   selectWorstFinding,
 } from './dose_problems';
-import type {
-  EvaluatedDose,
-  HistoryDose,
-  SeriesProgress,
-  Track,
-  TrackSeries,
-} from './engine_types';
+import type { HistoryDose, SeriesProgress, Track, TrackSeries } from './engine_types';
 import { hasConditionalSkip, isRuleOutgrown } from './omitted_rules';
 import { getAgeLimits, getEndDay, hasCvxCode, isDoseOfSeries } from './rule_limits';
 import { appendDose, getRule } from './series_progress';
@@ -38,9 +32,12 @@ function findTargetRuleIndex(progress: SeriesProgress, { day }: HistoryDose): nu
   return ruleIndex;
 }
 
-function isSameDayDuplicate({ history }: SeriesProgress, dose: HistoryDose): boolean {
-  const last = history.at(-1);
-  return last?.dose.day === dose.day && last.problem?.code !== 'vaccine_not_allowed';
+/** Two doses on one day count once, unless the series asks for two different products in turn. */
+function isSameDayDuplicate(progress: SeriesProgress, dose: HistoryDose): boolean {
+  const last = progress.history.at(-1);
+  if (last?.dose.day !== dose.day || last.problem?.code === 'vaccine_not_allowed') return false;
+  const rule = getRule(progress, progress.ruleIndex);
+  return !checkVaccine(progress, rule, last.dose) || !!checkVaccine(progress, rule, dose);
 }
 
 function judgeDose(progress: SeriesProgress, ruleIndex: number, dose: HistoryDose): Verdict {
@@ -77,11 +74,10 @@ function judgeDose(progress: SeriesProgress, ruleIndex: number, dose: HistoryDos
 export function evaluateDose(progress: SeriesProgress, dose: HistoryDose): SeriesProgress {
   const isDuplicate = isSameDayDuplicate(progress, dose);
   const ruleIndex = isDuplicate ? progress.ruleIndex : findTargetRuleIndex(progress, dose);
-  const verdict: Verdict = isDuplicate
+  const { outcome, problem, startsInterval }: Verdict = isDuplicate
     ? { outcome: 'invalid', problem: { code: 'same_day' }, startsInterval: false }
     : judgeDose(progress, ruleIndex, dose);
-  const evaluated: EvaluatedDose = { dose, ruleIndex, skip: null, ...verdict };
-  return appendDose(progress, evaluated);
+  return appendDose(progress, { dose, ruleIndex, outcome, problem, startsInterval, skip: null });
 }
 
 /** The series that someone vaccinated on time follows. */

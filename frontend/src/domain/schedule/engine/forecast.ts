@@ -34,59 +34,70 @@ function createAgeBound({ track }: SeriesProgress, age: Duration): Bound {
   return createBound(track.kind === 'pregnancy' ? 'pregnancy' : 'age', track.originDay, age);
 }
 
-/** On a tie the earlier bound in the list wins. */
-function selectLatestBound(bounds: readonly Bound[]): Bound {
-  return bounds.reduce((latest, bound) => (bound.day > latest.day ? bound : latest));
+/** On a tie `current` stays. */
+function selectLater(current: Bound | undefined, candidate: Bound): Bound {
+  return current && current.day >= candidate.day ? current : candidate;
 }
 
-/** The bounds that do not depend on the rule's ages and intervals. */
-function listExternalBounds(progress: SeriesProgress, rule: ScheduleRule, day: DayNumber): Bound[] {
+/** Delays `earliest` for the last dose, the season's start and the spacing of live vaccines. */
+function applyExternalBounds(
+  progress: SeriesProgress,
+  rule: ScheduleRule,
+  day: DayNumber,
+  earliest: Bound,
+): Bound {
   const { track, series, history } = progress;
-  const bounds: Bound[] = [];
-  const lastDose = history.at(-1)?.dose;
-  if (lastDose) bounds.push(createBound('minimum_interval', lastDose.day, 'P0D'));
+  const lastDoseDay = history.at(-1)?.dose.day ?? -Infinity;
+  let bound =
+    lastDoseDay > earliest.day ? createBound('minimum_interval', lastDoseDay, 'P0D') : earliest;
   if (series.season && track.seasonYear !== null) {
     const seasonStartDay = getSeasonStartDay(series.season, track.seasonYear);
-    bounds.push({ day: seasonStartDay, reason: { code: 'season' } });
+    bound = selectLater(bound, { day: seasonStartDay, reason: { code: 'season' } });
   }
   const lastLiveDose = track.subject.liveDoses.findLast((dose) => dose.day <= day);
-  if (lastLiveDose && track.subject.needsLiveSpacing(getVaccineId(progress, rule, day))) {
-    const conflictEndDay = lastLiveDose.day + LIVE_VACCINE_SPACING_DAYS;
-    bounds.push({ day: conflictEndDay, reason: { code: 'live_vaccine' } });
-  }
-  return bounds;
+  const conflictEndDay = (lastLiveDose?.day ?? -Infinity) + LIVE_VACCINE_SPACING_DAYS;
+  return conflictEndDay > bound.day &&
+    track.subject.needsLiveSpacing(getVaccineId(progress, rule, day))
+    ? { day: conflictEndDay, reason: { code: 'live_vaccine' } }
+    : bound;
 }
 
 function computeRuleDates(progress: SeriesProgress, rule: ScheduleRule, day: DayNumber): DoseDates {
   const ages = getAgeLimits(rule, day);
-  const minimums = [createAgeBound(progress, ages.minAge ?? 'P0D')];
-  const recommendations = ages.recommendedAge
-    ? [createAgeBound(progress, ages.recommendedAge)]
-    : [];
-  const pastDueDays: DayNumber[] = [];
+  let earliest = createAgeBound(progress, ages.minAge ?? 'P0D');
+  let recommended = ages.recommendedAge ? createAgeBound(progress, ages.recommendedAge) : undefined;
+  let pastDueDay = ages.pastDueAge ? createAgeBound(progress, ages.pastDueAge).day : null;
 
   for (const interval of listIntervals(rule, day)) {
     const startDay = findIntervalStart(progress, interval, day)?.day;
     if (startDay === undefined) continue;
     const { minInterval, recommendedInterval, pastDueInterval } = interval;
-    if (minInterval) minimums.push(createBound('minimum_interval', startDay, minInterval));
-    if (recommendedInterval) {
-      recommendations.push(createBound('interval', startDay, recommendedInterval));
+    if (minInterval) {
+      earliest = selectLater(earliest, createBound('minimum_interval', startDay, minInterval));
     }
-    if (pastDueInterval) pastDueDays.push(addDurationToDay(startDay, pastDueInterval));
-  }
-  const previousDay = findPreviousDose(progress)?.dose.day;
-  if (rule.boosterInterval && previousDay !== undefined) {
-    recommendations.push(createBound('booster', previousDay, rule.boosterInterval));
+    if (recommendedInterval) {
+      recommended = selectLater(
+        recommended,
+        createBound('interval', startDay, recommendedInterval),
+      );
+    }
+    if (interval === rule && rule.boosterInterval) {
+      recommended = selectLater(
+        recommended,
+        createBound('booster', startDay, rule.boosterInterval),
+      );
+    }
+    if (pastDueInterval && !ages.pastDueAge) {
+      pastDueDay = Math.max(pastDueDay ?? -Infinity, addDurationToDay(startDay, pastDueInterval));
+    }
   }
 
-  const earliest = selectLatestBound([...minimums, ...listExternalBounds(progress, rule, day)]);
-  const due = selectLatestBound([...recommendations, earliest]);
-  const limitDays = ages.pastDueAge ? [createAgeBound(progress, ages.pastDueAge).day] : pastDueDays;
+  earliest = applyExternalBounds(progress, rule, day, earliest);
+  const due = selectLater(recommended, earliest);
   return {
     earliestDay: earliest.day,
     dueDay: due.day,
-    pastDueDay: limitDays.length > 0 ? Math.max(earliest.day, ...limitDays) : null,
+    pastDueDay: pastDueDay === null ? null : Math.max(earliest.day, pastDueDay),
     endDay: Math.min(getEndDay(progress, ages), progress.track.endDay),
     dueReason: due.reason,
   };
@@ -122,9 +133,11 @@ export function forecastNextDose(progress: SeriesProgress, day: DayNumber): Fore
     if (firstDay > day && hasConditionalSkip(progress, rule, 'forecast', firstDay)) continue;
     if (isRuleOutgrown(progress, ruleIndex, Math.max(day, dates.dueDay))) continue;
 
-    return firstDay >= dates.endDay
-      ? { status: 'aged_out' }
-      : { status: 'open', rule, ruleIndex, ...dates };
+    if (firstDay >= dates.endDay) return { status: 'aged_out' };
+    // The usual interval gives way where it would pass the age limit.
+    const { earliestDay, pastDueDay, endDay, dueReason } = dates;
+    const dueDay = dates.dueDay < endDay ? dates.dueDay : earliestDay;
+    return { status: 'open', rule, ruleIndex, earliestDay, dueDay, pastDueDay, endDay, dueReason };
   }
   return { status: 'complete' };
 }

@@ -4,10 +4,11 @@ import type { Skip } from '@/domain/records/record_types';
 import type { ScheduleRule } from '../rule_model';
 import type { DoseForecast, EvaluatedDose, HistoryDose, SeriesProgress } from './engine_types';
 import { addOptionalDuration, getVaccineId, isBirthDoseRule, isRecurringRule } from './rule_limits';
-import { getSeasonCountingDay } from './seasons';
+import { getSeasonStartDay } from './seasons';
 
+/** A dose beyond the end of the series is listed under its last rule. */
 export function getRule({ series }: SeriesProgress, ruleIndex: number): ScheduleRule {
-  const rule = series.rules[Math.min(ruleIndex, series.rules.length - 1)];
+  const rule = series.rules[ruleIndex] ?? series.rules.at(-1);
   if (!rule) throw new Error(`series for ${series.diseaseIds.join()} has no rules`);
   return rule;
 }
@@ -65,16 +66,18 @@ export function listValidDoses({ history }: SeriesProgress): EvaluatedDose[] {
   return history.filter(({ outcome }) => outcome === 'valid');
 }
 
-/** The number of the dose that follows `progress`. A seasonal dose counts within its season. */
+/** The number of the dose that follows `progress`. A seasonal dose counts from its season's start. */
 export function getNextDoseNumber(progress: SeriesProgress, rule: ScheduleRule): number {
   if (rule.isDoseZero) return 0;
   const { season } = progress.series;
   const { seasonYear } = progress.track;
-  const fromDay = season && seasonYear ? getSeasonCountingDay(season, seasonYear) : -Infinity;
-  const countedDoses = listValidDoses(progress).filter(
-    ({ dose, ruleIndex }) => dose.day >= fromDay && !getRule(progress, ruleIndex).isDoseZero,
-  );
-  return countedDoses.length + 1;
+  const fromDay = season && seasonYear ? getSeasonStartDay(season, seasonYear) : -Infinity;
+  let doseNumber = 1;
+  for (const { outcome, dose, ruleIndex } of progress.history) {
+    const isCounted = outcome === 'valid' && dose.day >= fromDay;
+    if (isCounted && !progress.series.rules[ruleIndex]?.isDoseZero) doseNumber += 1;
+  }
+  return doseNumber;
 }
 
 /** The `doseNumber` of a skip record for the dose that follows `progress`. */

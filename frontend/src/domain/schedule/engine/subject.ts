@@ -1,6 +1,7 @@
 import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import type { Catalogue, Vaccine } from '@/domain/catalogue/catalogue_model';
 import { type CalendarDate, compareDates, toDayNumber } from '@/domain/dates/calendar_date';
+import { addDuration } from '@/domain/dates/duration';
 import type { Dose, ProfileRecords } from '@/domain/records/record_types';
 
 import { isInjectedLiveVaccine } from '../live_vaccines';
@@ -17,17 +18,28 @@ function findLiveGroup(vaccine: Vaccine | undefined, rules: CountrySchedule): Li
   return isInjectedLiveVaccine(vaccine) ? { id: vaccine.diseaseIds.join(), hasGrace: true } : null;
 }
 
-/**
- * A total order that does not depend on the order of entry. Of two doses on one day, the vaccine
- * against more diseases comes first and counts.
- */
+/** A total order that does not depend on the order of entry. */
 function compareDoses(first: Dose, second: Dose): number {
+  const getName = ({ vaccineId, id }: Dose): string => `${vaccineId}/${id}`;
   return (
     compareDates(first.dateGiven, second.dateGiven) ||
-    second.diseaseIds.length - first.diseaseIds.length ||
     first.doseNumber - second.doseNumber ||
-    (first.id < second.id ? -1 : 1)
+    (getName(first) < getName(second) ? -1 : 1)
   );
+}
+
+/** The dose's own diseases, unless the rules count its vaccine for others at that age. */
+function getCountedDiseaseIds(
+  dose: Dose,
+  cvxCodes: readonly string[],
+  rules: CountrySchedule,
+  birthDate: CalendarDate,
+): readonly string[] {
+  const substitution = rules.substitutions?.find(
+    ({ cvxCode, untilAge }) =>
+      cvxCodes.includes(cvxCode) && dose.dateGiven < addDuration(birthDate, untilAge),
+  );
+  return substitution?.diseaseIds ?? dose.diseaseIds;
 }
 
 export function createSubject(
@@ -41,14 +53,15 @@ export function createSubject(
 
   const doses = [...records.doses].sort(compareDoses).map((dose): HistoryDose => {
     const vaccine = findOptionalVaccine(dose.vaccineId);
+    const cvxCodes = vaccine?.equivalentCvxCodes ?? [];
     return {
       id: dose.id,
       vaccineId: dose.vaccineId,
-      diseaseIds: dose.diseaseIds,
+      diseaseIds: getCountedDiseaseIds(dose, cvxCodes, rules, records.profile.birthDate),
       enteredDoseNumber: dose.doseNumber,
       day: toDayNumber(dose.dateGiven),
       validUntilDay: dose.validUntil === null ? null : toDayNumber(dose.validUntil),
-      cvxCodes: vaccine?.equivalentCvxCodes ?? [],
+      cvxCodes,
       valences: vaccine?.valences ?? [],
       liveGroup: findLiveGroup(vaccine, rules),
     };
