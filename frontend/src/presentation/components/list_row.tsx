@@ -42,10 +42,13 @@ function RowContent(props: RowContentProps): ReactElement {
 interface ListRowProps extends RowContentProps {
   /** Replaces the chevron of a pressable row. It must not be a control if `onPress` is set. */
   trailing?: ReactNode;
+  /** What a screen reader announces for `trailing` in a pressable row. */
+  trailingLabel?: string;
   onPress?: () => void;
 }
 
-export function ListRow({ trailing, onPress, ...content }: ListRowProps): ReactElement {
+export function ListRow(props: ListRowProps): ReactElement {
+  const { trailing, trailingLabel, onPress, ...content } = props;
   const { colors } = useTheme();
   if (!onPress) {
     return (
@@ -57,7 +60,7 @@ export function ListRow({ trailing, onPress, ...content }: ListRowProps): ReactE
   }
   return (
     <Touchable
-      label={joinLabelParts(content.title, content.subtitle, content.value)}
+      label={joinLabelParts(content.title, content.subtitle, content.value, trailingLabel)}
       onPress={() => onPress()}
       style={styles.row}
     >
