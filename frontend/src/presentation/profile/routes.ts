@@ -1,4 +1,9 @@
 import type { Pages } from '../navigation/route_types';
+import { ChangeCountryPage } from './pages/change_country_page';
+import { PastVaccinesPage } from './pages/past_vaccines_page';
+import { ProfileFormPage } from './pages/profile_form_page';
+import { ProfilePage } from './pages/profile_page';
+import { SkipDosePage } from './pages/skip_dose_page';
 
 export type ProfileRoutes = {
   /** `rowKey` opens the detail of that schedule row. */
@@ -6,6 +11,13 @@ export type ProfileRoutes = {
   ProfileForm: { profileId: string } | undefined;
   PastVaccines: { profileId: string };
   ChangeCountry: { profileId: string };
+  SkipDose: { profileId: string; rowKey: string };
 };
 
-export const PROFILE_PAGES: Pages<ProfileRoutes> = {};
+export const PROFILE_PAGES: Pages<ProfileRoutes> = {
+  Profile: ProfilePage,
+  ProfileForm: ProfileFormPage,
+  PastVaccines: PastVaccinesPage,
+  ChangeCountry: ChangeCountryPage,
+  SkipDose: SkipDosePage,
+};

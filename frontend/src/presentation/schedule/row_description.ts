@@ -8,10 +8,8 @@ import type { Formatter } from '@/i18n/formatter';
 import type { BadgeProps } from '../components/badge';
 import type { Tone } from '../theme/palette';
 
-type DosePosition = Pick<
-  ScheduleRow,
-  'doseNumber' | 'doseCount' | 'isBooster' | 'isSeasonal' | 'isPregnancy'
->;
+type DosePosition = Pick<ScheduleRow, 'doseNumber' | 'doseCount' | 'isBooster'> &
+  Partial<Pick<ScheduleRow, 'isSeasonal' | 'isPregnancy'>>;
 
 /** "Dose 2 of 3", "Booster" */
 export function describeDosePosition(t: TFunction, position: DosePosition): string {
@@ -38,7 +36,9 @@ export function describeRowStatus(
 ): RowStatusDescription {
   const { t } = formatter;
   if (row.status === 'skipped') {
-    return { tone: 'neutral', status: t('schedule.status.skipped') };
+    const reason = row.items[0]?.skip?.reason;
+    const statusDetail = reason && t(`schedule.skipReasons.${reason}`);
+    return { tone: 'neutral', status: t('schedule.status.skipped'), statusDetail };
   }
   if (row.status !== 'completed') {
     return describeOpenStatus(row, formatter, today);
@@ -117,4 +117,10 @@ export function listWarningBadges(t: TFunction, row: ScheduleRow): BadgeProps[] 
     badges.push({ label: t('schedule.badge.severeReaction'), tone: 'overdue', icon: 'alert' });
   }
   return badges;
+}
+
+/** The badges of a row in its profile's schedule. A given dose's warning replaces its category. */
+export function listRowBadges(t: TFunction, row: ScheduleRow): BadgeProps[] {
+  const warningBadges = listWarningBadges(t, row);
+  return row.warning ? warningBadges : [describeCategory(t, row.category), ...warningBadges];
 }

@@ -1,0 +1,55 @@
+import { useFormik } from 'formik';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ProfileRecords } from '@/domain/records/record_types';
+import { useFormatter } from '@/i18n/formatter_context';
+import { useToday } from '@/store/hooks/schedule_hooks';
+
+import { Button } from '../../components/button';
+import { DateField } from '../../components/date_field';
+import { Sheet } from '../../components/sheet';
+import { Text } from '../../components/text';
+import { getFieldError } from '../../hooks/form_fields';
+import { createDateRangeSchema } from '../date_range';
+import { useProfileUpdate } from '../use_profile_update';
+
+interface DeathSheetProps {
+  records: ProfileRecords;
+  onClose: () => void;
+}
+
+export function DeathSheet({
+  records: { profile, doses },
+  onClose,
+}: DeathSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { updateProfile, isSaving } = useProfileUpdate(profile);
+  const lastDoseDate = doses
+    .map(({ dateGiven }) => dateGiven)
+    .sort()
+    .at(-1);
+  const range = { minimum: lastDoseDate ?? profile.birthDate, maximum: today };
+  const form = useFormik({
+    initialValues: { date: today },
+    validationSchema: createDateRangeSchema(useFormatter(), range),
+    onSubmit: ({ date }) => updateProfile({ diedOn: date }, onClose),
+  });
+  return (
+    <Sheet
+      title={t('profile.died.title', { name: profile.name })}
+      footer={<Button label={t('common.save')} isLoading={isSaving} onPress={form.submitForm} />}
+      onClose={onClose}
+    >
+      <Text color="secondary">{t('profile.died.intro')}</Text>
+      <DateField
+        {...range}
+        label={t('profile.died.date')}
+        value={form.values.date}
+        error={getFieldError(form, 'date')}
+        onChange={(date) => void form.setFieldValue('date', date)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getAge } from '@/domain/dates/age';
+import type { CalendarDate } from '@/domain/dates/calendar_date';
+import type { Profile } from '@/domain/records/record_types';
+import { groupBy } from '@/domain/schedule/group_by';
+import type { PastVaccine } from '@/domain/schedule/past_vaccines';
+import { useFormatter } from '@/i18n/formatter_context';
+import { useToday } from '@/store/hooks/schedule_hooks';
+
+import { CardList } from '../../components/card';
+import { ChoiceRow } from '../../components/list_row';
+import { SectionHeader } from '../../components/section_header';
+import { Column } from '../../components/stack';
+import type { PastVaccineSelection } from '../past_vaccine_records';
+import { PastVaccineRow } from './past_vaccine_row';
+
+const ADULT_AGE_YEARS = 18;
+
+interface ChecklistProps {
+  profile: Profile;
+  vaccines: readonly PastVaccine[];
+  selection: PastVaccineSelection;
+  onChange: (selection: PastVaccineSelection) => void;
+}
+
+/** Ticks or clears every vaccine that the birth cohort was offered. Entered dates are kept. */
+function SelectAllRow(props: ChecklistProps): ReactElement | null {
+  const { profile, vaccines, selection, onChange } = props;
+  const { t } = useTranslation();
+  const isAdult = getAge(profile.birthDate, useToday()).years >= ADULT_AGE_YEARS;
+  const offeredKeys = vaccines
+    .filter(({ wasOffered, isRecorded }) => wasOffered && !isRecorded)
+    .map(({ key }) => key);
+  if (offeredKeys.length === 0) return null;
+
+  const isChecked = offeredKeys.every((key) => selection.has(key));
+  const isPet = profile.kind === 'pet';
+  const humanLabelKey = isAdult ? 'adult' : 'child';
+
+  function toggleAll(): void {
+    const entries = isChecked
+      ? [...selection].filter(([key, dateGiven]) => dateGiven || !offeredKeys.includes(key))
+      : [...offeredKeys.map((key) => [key, null] as const), ...selection];
+    onChange(new Map(entries));
+  }
+
+  return (
+    <CardList>
+      <ChoiceRow
+        role="checkbox"
+        icon="check-all"
+        title={t(`profile.pastVaccines.all.${isPet ? 'pet' : humanLabelKey}`)}
+        subtitle={t(isPet ? 'profile.pastVaccines.petAllHint' : 'profile.pastVaccines.allHint')}
+        isChecked={isChecked}
+        onPress={toggleAll}
+      />
+    </CardList>
+  );
+}
+
+export function PastVaccineChecklist(props: ChecklistProps): ReactElement {
+  const { profile, vaccines, selection, onChange } = props;
+  const formatter = useFormatter();
+  const vaccinesByAge = groupBy(vaccines, ({ dueDate }) =>
+    formatter.formatAgeAtEvent(profile.birthDate, dueDate),
+  );
+
+  function changeVaccine(key: string, dateGiven: CalendarDate | null | undefined): void {
+    const otherEntries = [...selection].filter(([otherKey]) => otherKey !== key);
+    onChange(new Map(dateGiven === undefined ? otherEntries : [...otherEntries, [key, dateGiven]]));
+  }
+
+  return (
+    <>
+      <SelectAllRow {...props} />
+      {[...vaccinesByAge].map(([age, ageVaccines]) => (
+        <Column key={age} gap="xs">
+          <SectionHeader title={age} />
+          <CardList>
+            {ageVaccines.map((vaccine) => (
+              <PastVaccineRow
+                key={vaccine.key}
+                vaccine={vaccine}
+                birthDate={profile.birthDate}
+                dateGiven={selection.get(vaccine.key)}
+                onChange={(dateGiven) => changeVaccine(vaccine.key, dateGiven)}
+              />
+            ))}
+          </CardList>
+        </Column>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { findGenericVaccine, findVaccine } from '@/domain/catalogue/catalogue_lookup';
+import type { Dataset } from '@/domain/dataset/dataset';
+import type { CalendarDate } from '@/domain/dates/calendar_date';
+import { createId } from '@/domain/records/record_ids';
+import type { ProfileRecords } from '@/domain/records/record_types';
+import { checkDose } from '@/domain/schedule/check_dose';
+import type { PastVaccine } from '@/domain/schedule/past_vaccines';
+import { createSkipFields } from '@/domain/schedule/skips';
+import type { RecordBatch, RecordDraft } from '@/store/records';
+
+/** The date given of each ticked vaccine by its key, or null if the date is unknown. */
+export type PastVaccineSelection = ReadonlyMap<string, CalendarDate | null>;
+
+export interface PastVaccineContext {
+  records: ProfileRecords;
+  dataset: Dataset;
+  today: CalendarDate;
+  userId: string | null;
+  formatDiseaseList: (diseaseIds: string[]) => string;
+}
+
+/** The schedule's vaccine, unless it covers more diseases than the dose did. */
+function findVaccineId(
+  { dataset, records }: PastVaccineContext,
+  vaccineId: string | null,
+  diseaseIds: readonly string[],
+): string | null {
+  const catalogue = dataset.getCatalogue();
+  const vaccine = vaccineId === null ? undefined : findVaccine(catalogue, vaccineId);
+  if (vaccine?.diseaseIds.length === diseaseIds.length) return vaccine.id;
+  const target = records.profile.kind === 'pet' ? 'veterinary' : 'human';
+  return findGenericVaccine(catalogue, diseaseIds, target)?.id ?? null;
+}
+
+function createDose(
+  context: PastVaccineContext,
+  vaccine: PastVaccine,
+  dateGiven: CalendarDate,
+): RecordDraft<'dose'> {
+  const { records, dataset, today } = context;
+  const diseaseIds = vaccine.targets.map(({ diseaseId }) => diseaseId);
+  const vaccineId = findVaccineId(context, vaccine.vaccineId, diseaseIds);
+  const { warning } = checkDose(records, dataset, today, { vaccineId, diseaseIds, dateGiven });
+  return {
+    id: createId(),
+    profileId: records.profile.id,
+    vaccineId,
+    customVaccineName: vaccineId ? null : context.formatDiseaseList(diseaseIds),
+    diseaseIds,
+    doseNumber: vaccine.doseNumber,
+    dateGiven,
+    validUntil: null,
+    lot: null,
+    clinic: null,
+    notes: null,
+    source: 'manual',
+    attachmentId: null,
+    intervalWarning: warning !== null,
+    createdBy: context.userId,
+  };
+}
+
+/** A ticked vaccine with a date becomes a dose, and one without is reported as given. */
+export function createPastVaccineBatch(
+  context: PastVaccineContext,
+  vaccines: readonly PastVaccine[],
+  selection: PastVaccineSelection,
+): RecordBatch {
+  const { profile } = context.records;
+  return {
+    profile: [{ ...profile, isHistoryReviewed: true }],
+    dose: vaccines.flatMap((vaccine) => {
+      const dateGiven = selection.get(vaccine.key);
+      return dateGiven ? createDose(context, vaccine, dateGiven) : [];
+    }),
+    skip: vaccines
+      .filter(({ key }) => selection.get(key) === null)
+      .flatMap(({ targets }) => targets)
+      .map((target) => createSkipFields(profile.id, target, 'given_date_unknown')),
+  };
+}

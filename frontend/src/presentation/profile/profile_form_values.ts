@@ -1,0 +1,90 @@
+import * as yup from 'yup';
+
+import type { CalendarDate } from '@/domain/dates/calendar_date';
+import { LIMITS } from '@/domain/records/limits';
+import type { Dose, Profile } from '@/domain/records/record_types';
+import { validateBirthDate } from '@/domain/schedule/date_validation';
+import type { Formatter } from '@/i18n/formatter';
+
+import { AVATAR_COLORS } from '../theme/palette';
+
+export type ProfileFormValues = Pick<
+  Profile,
+  | 'kind'
+  | 'name'
+  | 'birthDate'
+  | 'isBirthDateEstimated'
+  | 'sex'
+  | 'species'
+  | 'country'
+  | 'birthCountry'
+  | 'hasWeakenedImmunity'
+  | 'avatarColorIndex'
+>;
+
+/** `profileCount` rotates the avatar colours within a family. */
+export function createInitialValues(country: string, profileCount: number): ProfileFormValues {
+  return {
+    kind: 'human',
+    name: '',
+    birthDate: '',
+    isBirthDateEstimated: false,
+    sex: 'unknown',
+    species: null,
+    country,
+    birthCountry: null,
+    hasWeakenedImmunity: false,
+    avatarColorIndex: profileCount % AVATAR_COLORS.length,
+  };
+}
+
+/** Picks the edited fields, and resets those that the form hides for the chosen `kind`. */
+export function normalizeValues(values: ProfileFormValues): ProfileFormValues {
+  const isPet = values.kind === 'pet';
+  return {
+    kind: values.kind,
+    name: values.name.trim(),
+    birthDate: values.birthDate,
+    isBirthDateEstimated: isPet && values.isBirthDateEstimated,
+    sex: values.sex,
+    species: isPet ? values.species : null,
+    country: values.country,
+    birthCountry: values.birthCountry,
+    hasWeakenedImmunity: !isPet && values.hasWeakenedImmunity,
+    avatarColorIndex: values.avatarColorIndex,
+  };
+}
+
+export function createProfileSchema(
+  formatter: Formatter,
+  doses: readonly Dose[],
+  today: CalendarDate,
+): yup.AnyObjectSchema {
+  const { t } = formatter;
+  return yup.object({
+    name: yup
+      .string()
+      .trim()
+      .required(t('profile.form.nameRequired'))
+      .max(LIMITS.nameLength, t('common.tooLong', { count: LIMITS.nameLength })),
+    species: yup
+      .string()
+      .nullable()
+      .when('kind', {
+        is: 'pet',
+        then: (schema) => schema.required(t('profile.form.speciesRequired')),
+      }),
+    birthDate: yup.string().test((birthDate = '', { createError }) => {
+      const error = validateBirthDate(birthDate, doses, today);
+      if (!error) return true;
+      const message =
+        error.code === 'after_dose'
+          ? t('profile.form.birthDateErrors.after_dose', {
+              birthDate: formatter.formatDate(birthDate),
+              dateGiven: formatter.formatDate(error.dateGiven),
+            })
+          : t(`profile.form.birthDateErrors.${error.code}`);
+      return createError({ message });
+    }),
+  });
+}

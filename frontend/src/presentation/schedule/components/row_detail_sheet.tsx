@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ProfileRecords } from '@/domain/records/record_types';
+import { isOpenStatus } from '@/domain/schedule/item_status';
+import type { ScheduleRow } from '@/domain/schedule/schedule_types';
+import { useFormatter } from '@/i18n/formatter_context';
+import { useCanEdit } from '@/store/hooks/family_hooks';
+import { useToday } from '@/store/hooks/schedule_hooks';
+
+import { Button } from '../../components/button';
+import { Sheet } from '../../components/sheet';
+import { StatusRow } from '../../components/status_row';
+import { describeCategory, describeDosePosition, describeRowStatus } from '../row_description';
+import { useRowTitle } from '../use_row_title';
+import { OpenRowActions, type RowPageName, SkippedRowActions } from './row_actions';
+import { RowFacts } from './row_facts';
+import { RowNotices } from './row_notices';
+
+interface RowDetailSheetProps {
+  records: ProfileRecords;
+  row: ScheduleRow;
+  onClose: () => void;
+}
+
+export function RowDetailSheet({ records, row, onClose }: RowDetailSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canEdit = useCanEdit();
+  const profileId = records.profile.id;
+
+  function openPage(pageName: RowPageName): void {
+    onClose();
+    navigation.navigate(pageName, { profileId, rowKey: row.key });
+  }
+
+  function openDose(doseId: string): void {
+    onClose();
+    navigation.navigate('DoseDetail', { profileId, doseId });
+  }
+
+  function renderActions(): ReactElement | null {
+    const { doseId } = row;
+    if (doseId) {
+      return <Button label={t('schedule.detail.viewDose')} onPress={() => openDose(doseId)} />;
+    }
+    if (!canEdit) return null;
+    return isOpenStatus(row.status) ? (
+      <OpenRowActions onOpenPage={openPage} />
+    ) : (
+      <SkippedRowActions row={row} onOpenPage={openPage} onClose={onClose} />
+    );
+  }
+
+  return (
+    <Sheet title={useRowTitle(records.doses)(row)} footer={renderActions()} onClose={onClose}>
+      <StatusRow
+        {...describeRowStatus(row, useFormatter(), useToday())}
+        title={describeDosePosition(t, row)}
+        badges={[describeCategory(t, row.category)]}
+      />
+      <RowNotices row={row} onOpenDose={openDose} />
+      <RowFacts row={row} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAdapters } from '@/adapters/adapters_context';
+import type { Source } from '@/domain/schedule/rule_model';
+import { useFormatter } from '@/i18n/formatter_context';
+
+import { Icon } from '../../components/icon';
+import { ListRow } from '../../components/list_row';
+import { useToast } from '../../components/toast';
+import { formatSource } from '../row_explanation';
+
+/** Names a source with its date, and opens its web page if it has one. */
+export function SourceRow({ source }: { source: Source }): ReactElement {
+  const { t } = useTranslation();
+  const { links } = useAdapters();
+  const showToast = useToast();
+  const citation = formatSource(useFormatter(), source);
+  const { url, isModelLabelled } = source;
+
+  async function openWebPage(pageUrl: string): Promise<void> {
+    if (!(await links.openWebPage(pageUrl))) showToast(t('schedule.source.openFailed'), 'error');
+  }
+
+  return (
+    <ListRow
+      title={t('schedule.source.title')}
+      subtitle={isModelLabelled ? `${citation}\n${t('schedule.source.unverified')}` : citation}
+      trailing={url ? <Icon name="open-in-new" size={18} /> : null}
+      onPress={url ? () => void openWebPage(url) : undefined}
+    />
+  );
+}
