@@ -112,6 +112,15 @@ describe('refusals', () => {
     });
   });
 
+  it('refuses a record that no sync request could carry', async () => {
+    const device = await createOfflineDevice();
+    const dose = buildDose({ clinic: 'x'.repeat(LIMITS.syncRequestBytes) });
+
+    await expect(device.services.records.save({ dose: [dose] })).rejects.toMatchObject({
+      code: 'invalid_record',
+    });
+  });
+
   it('refuses the profile after the last allowed one', async () => {
     const device = await createOfflineDevice();
     const buildProfiles = (length: number) =>

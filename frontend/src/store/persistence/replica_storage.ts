@@ -99,7 +99,7 @@ export class ReplicaStorage {
     this.hasLostValues = this.chunks.length < manifest.chunks.length;
     const partitions = groupChunks(this.chunks);
     if (this.hasLostValues) {
-      return { metadata: { ...manifest.metadata, cursor: null, lastSyncedAt: null }, partitions };
+      return { metadata: { ...manifest.metadata, cursor: null }, partitions };
     }
     this.savedReplica = { metadata: manifest.metadata, partitions };
     return this.savedReplica;

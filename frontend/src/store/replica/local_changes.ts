@@ -35,6 +35,9 @@ interface StageOptions extends SaveOptions {
   now: number;
 }
 
+/** Far above any valid record, and small enough for one chunk and one sync request. */
+const MAX_RECORD_JSON_LENGTH = 64 * 1024;
+
 /** A record that failed its schema would make its whole chunk unreadable on the next start. */
 function parseDraft(type: RecordType, draft: RecordDraft<RecordType>): SyncedRecord {
   const json = JSON.stringify({ ...draft, updatedAt: '', deleted: draft.deleted ?? false });
@@ -46,6 +49,10 @@ function parseDraft(type: RecordType, draft: RecordDraft<RecordType>): SyncedRec
   const record = result.output;
   if ('notes' in record && [...(record.notes ?? '')].length > LIMITS.noteLength) {
     throw new ServiceError('note_limit');
+  }
+  if (json.length > MAX_RECORD_JSON_LENGTH) {
+    const message = `${type} ${draft.id} is ${json.length} characters long as JSON`;
+    throw new ServiceError('invalid_record', { message });
   }
   return record;
 }

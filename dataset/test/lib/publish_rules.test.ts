@@ -1,0 +1,38 @@
+import { buildRulesDocument } from '@test/builders/rules_document_builder';
+
+import { publishRules } from '../../lib/publish_rules';
+
+function createTarget(response = new Response('{}', { status: 201 })) {
+  const fetch = jest.fn(async (_request: Request) => response);
+  return { apiUrl: 'https://api.dosekin.test/', maintainerToken: 'secret', fetch };
+}
+
+it('uploads the document as a file, with the maintainer token', async () => {
+  const target = createTarget();
+  const document = buildRulesDocument('2030.1');
+
+  await publishRules(document, target);
+
+  const [request] = target.fetch.mock.calls[0]!;
+  const file = (await request.formData()).get('file') as Blob;
+  expect(request.url).toBe('https://api.dosekin.test/rules');
+  expect(request.headers.get('Authorization')).toBe('Bearer secret');
+  expect(JSON.parse(await file.text())).toEqual(document);
+});
+
+it('uploads nothing that the app would refuse', async () => {
+  const target = createTarget();
+
+  await expect(publishRules(buildRulesDocument('2030.1', { pets: {} }), target)).rejects.toThrow(
+    '"pets"',
+  );
+  expect(target.fetch).not.toHaveBeenCalled();
+});
+
+it("reports the server's refusal", async () => {
+  const target = createTarget(new Response('{"code":"rules_version_not_newer"}', { status: 409 }));
+
+  await expect(publishRules(buildRulesDocument('2030.1'), target)).rejects.toThrow(
+    'rules_version_not_newer',
+  );
+});
