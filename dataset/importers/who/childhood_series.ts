@@ -10,7 +10,7 @@ import {
 } from './course_series';
 import { getDiseaseLimits } from './disease_limits';
 import { buildTimingFields } from './dose_rules';
-import { BIRTH, countYears, getLongest, isShorter } from './durations';
+import { ADULT_AGE, BIRTH, countYears, getLongest, isShorter } from './durations';
 import { getSourceYear } from './introductions';
 import { isSameVisit, mergeDoses, planDoses, type PlannedDose } from './planned_doses';
 import {
@@ -31,7 +31,9 @@ import { compareVaccines } from './vaccine_codes';
 const SINGLE_PRODUCT_DISEASE_IDS = ['pneumococcal', 'hpv', 'rotavirus', 'japanese_encephalitis'];
 const MAX_BIRTH_DOSE_AGE = 'P14D';
 const HEPATITIS_B_DOSE_COUNT = 3;
+const TODDLER_AGE = 'P12M';
 const ADOLESCENT_AGE = 'P9Y';
+const ADOLESCENT_TRACK = 'adolescent';
 const ORAL_POLIO_VACCINE_ID = 'generic_opv';
 const TWO_DOSE_ROTAVIRUS = { vaccineId: 'generic_rotavirus_1', cvxCodes: ['119'] };
 
@@ -121,20 +123,33 @@ function buildRotavirusSeries(course: Course, entries: ProgrammeEntry[]): Series
   return [anyBrandSeries, { ...series, ...flags, vaccineId, rules: twoDoseRules }];
 }
 
+/** From the first birthday, one conjugate dose replaces the infant doses. MenB has a late course. */
+function buildMeningococcalChildSeries(course: Course): Series[] {
+  const infantDoseCount = course.doses.filter((dose) => isShorter(dose.age, TODDLER_AGE)).length;
+  if (course.limits.lateStarts || infantDoseCount === course.doses.length) {
+    return buildCourseSeries(course);
+  }
+  const series = buildRoutineSeries(course);
+  const rules = series.rules.map((rule, index) =>
+    index < infantDoseCount ? { ...rule, skipFromAge: TODDLER_AGE } : rule,
+  );
+  return [{ ...series, rules }];
+}
+
 /** An adolescent dose is due whether or not the infant doses were given. */
 function buildMeningococcalSeries(course: Course): Series[] {
   const childDoses = course.doses.filter((dose) => isShorter(dose.age, ADOLESCENT_AGE));
   const adolescentDoses = course.doses.slice(childDoses.length);
-  if (adolescentDoses.length === 0) return buildCourseSeries(course);
+  if (adolescentDoses.length === 0) return buildMeningococcalChildSeries(course);
 
   const adolescentSeries = buildRoutineSeries({
     ...course,
     doses: adolescentDoses,
-    limits: { ...course.limits, minAge: ADOLESCENT_AGE, maxAge: 'P18Y' },
+    limits: { ...course.limits, minAge: ADOLESCENT_AGE, maxAge: ADULT_AGE },
   });
   const childCourse = { ...course, doses: childDoses, nationalLimits: {} };
-  const childSeries = childDoses.length > 0 ? buildCourseSeries(childCourse) : [];
-  return [...childSeries, { ...adolescentSeries, track: 'adolescent' }];
+  const childSeries = childDoses.length > 0 ? buildMeningococcalChildSeries(childCourse) : [];
+  return [...childSeries, { ...adolescentSeries, track: ADOLESCENT_TRACK }];
 }
 
 /** The upper age of the table's catch-up rows, if it exceeds WHO's limit. */
@@ -194,7 +209,8 @@ function findFirstCohort(
   if (nationalLimits?.bornFrom || nationalLimits?.maxAge) return nationalLimits.bornFrom;
   const { isLimitedToCohort } = getDiseaseLimits(diseaseId);
   const introduction = programme.introductions.find((entry) => entry.diseaseId === diseaseId);
-  if (!isLimitedToCohort || !introduction || !first.maxAge) return undefined;
+  const hasCatchUp = selectEntries(programme.entries, 'catch_up', diseaseId).length > 0;
+  if (!isLimitedToCohort || hasCatchUp || !introduction || !first.maxAge) return undefined;
 
   const birthYear = introduction.year - countYears(first.rules[0]?.recommendedAge ?? BIRTH);
   const excludesAnyone = birthYear + countYears(first.maxAge) > getSourceYear(programme);
@@ -208,8 +224,7 @@ export function buildChildhoodSeries(programme: Programme, diseaseId: string): S
     (entries) => buildCohortSeries(programme, diseaseId, entries),
   );
   return allSeries.map((series) => {
-    const firstOfTrack = allSeries.find(({ track }) => track === series.track) ?? series;
-    const bornFrom = series.bornFrom ?? findFirstCohort(programme, diseaseId, firstOfTrack);
-    return { ...series, bornFrom };
+    if (series.bornFrom || series.track === ADOLESCENT_TRACK) return series;
+    return { ...series, bornFrom: findFirstCohort(programme, diseaseId, allSeries[0] ?? series) };
   });
 }

@@ -7,10 +7,11 @@ function removeRepeatedVaccineIds(series: Series): Series {
   const groups = [...groupBy(vaccineIds, (id) => id).values()];
   const [vaccineId = series.vaccineId] =
     groups.sort((first, second) => second.length - first.length)[0] ?? [];
-  const rules = series.rules.map((rule, index) => ({
-    ...rule,
-    vaccineId: vaccineIds[index] === vaccineId ? undefined : vaccineIds[index],
-  }));
+  const rules = series.rules.map((rule, index) => {
+    // `lateVaccine` would replace the vaccine of a recurring booster that names none.
+    const isImplied = vaccineIds[index] === vaccineId && !rule.boosterInterval;
+    return { ...rule, vaccineId: isImplied ? undefined : vaccineIds[index] };
+  });
   return { ...series, vaccineId, rules };
 }
 

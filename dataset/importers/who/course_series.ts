@@ -21,10 +21,10 @@ export function getFirstDose({ diseaseId, doses }: Course): PlannedDose {
   return doses[0];
 }
 
-/** `limit`, extended so that each of `doses` can be a year late. Infant doses never extend it. */
+/** `limit`, extended so that each dose from 2 years on can be given a year after its window. */
 function extendLimit(limit: Duration, doses: readonly PlannedDose[]): Duration {
   const windowEnds = doses
-    .filter((dose) => !isShorter(dose.age, 'P12M'))
+    .filter((dose) => !isShorter(dose.age, 'P2Y'))
     .map(({ age, timing }) => (timing.kind === 'age' && timing.until) || sumDurations(age, 'P1Y'));
   return getLongest(limit, ...windowEnds.map((windowEnd) => sumDurations(windowEnd, 'P1Y')));
 }

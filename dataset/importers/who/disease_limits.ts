@@ -58,8 +58,7 @@ const MENINGOCOCCAL: DiseaseLimits = {
   maxAge: 'P5Y',
   primaryDoseCount: 1,
   boosterInterval: 'P8W',
-  middleDoseSkipAges: ['P12M'],
-  lateStarts: [{ fromAge: 'P12M', intervals: [] }],
+
   isLimitedToCohort: true,
 };
 
@@ -182,7 +181,7 @@ const DISEASE_LIMITS: Record<string, DiseaseLimits> = {
     ...MENINGOCOCCAL,
     maxAge: 'P2Y',
     primaryDoseCount: 2,
-    middleDoseSkipAges: undefined,
+
     lateStarts: [{ fromAge: 'P12M', intervals: ['P8W'] }],
   },
 };

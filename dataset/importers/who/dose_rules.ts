@@ -12,7 +12,7 @@ import {
   isShorter,
   sumDurations,
 } from './durations';
-import { countDaysApart, type PlannedDose } from './planned_doses';
+import { countDaysApart, countMonthsApart, type PlannedDose } from './planned_doses';
 
 const MIN_BOOSTER_AGE = 'P9M';
 /** A booster due after one of these ages does not count before it. */
@@ -39,10 +39,6 @@ export function buildTimingFields({ timing, vaccine }: PlannedDose): ScheduleRul
 
 function buildFirstRule(dose: PlannedDose, { minAge }: DiseaseLimits): ScheduleRule {
   return { ...buildTimingFields(dose), minAge: minAge && getShortest(minAge, dose.age) };
-}
-
-function countMonthsApart(previous: PlannedDose, dose: PlannedDose): number {
-  return countMonths(dose.age) - countMonths(previous.age);
 }
 
 /** The part of a long scheduled gap that a late dose keeps. */

@@ -8,7 +8,7 @@ import {
 export const BIRTH: Duration = 'P0D';
 export const ADULT_AGE: Duration = 'P18Y';
 
-const DAYS_PER_MONTH = estimateDayCount('P100M') / 100;
+export const DAYS_PER_MONTH = 30.4375;
 const MONTHS_PER_YEAR = 12;
 
 export function isShorter(duration: Duration, limit: Duration): boolean {

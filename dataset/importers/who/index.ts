@@ -46,7 +46,7 @@ export function importWho(sourceDirectory: string): ImportResult {
   const { catalogue } = buildCatalogue(sourceDirectory);
   const countryCodes = readCountryCodes(sourceDirectory);
   const overrides = readOverrides();
-  const introductions = readIntroductions(sourceDirectory);
+  const introductions = readIntroductions(sourceDirectory, catalogue);
   const mandates = readMandates(sourceDirectory);
   const rows: TableRow[] = readCsv(sourceDirectory, SCHEDULE_FILE);
   const rowsByCountry = groupBy(rows, (row) => row.ISO_3_CODE);
@@ -82,7 +82,7 @@ export function importWho(sourceDirectory: string): ImportResult {
       { sourceFile: SCHEDULE_FILE, rowCount: rows.length, outcomes: rowOutcomes },
       accountForChanges(sourceDirectory, (code) => overrides.get(countryCodes.get(code) ?? '')),
       accountForRecommendations(sourceDirectory),
-      introductions.account,
+      ...introductions.accounts,
       ...mandates.accounts,
     ],
   };

@@ -1,8 +1,10 @@
+import type { Catalogue } from '@/domain/catalogue/catalogue_model';
 import { groupBy } from '@/domain/schedule/group_by';
 import type { CountrySchedule } from '@/domain/schedule/rule_model';
 
 import type { RowOutcome, SourceAccount } from '../../lib/import_result';
 import { readCsv } from '../../lib/read_csv';
+import { FORMER_TABLE_YEAR, readFormerSerogroups } from './former_serogroups';
 import type { Introduction, Programme } from './programme';
 
 const INTRODUCTION_FILE = 'schedules/who_vaccine_introduction.csv';
@@ -43,8 +45,8 @@ const EARLIEST_YEARS: Record<string, number> = {
   polio: 1955,
   measles: 1963,
   meningococcal_b: 2015,
-  meningococcal_w: 2005,
-  meningococcal_y: 2005,
+  meningococcal_w: 2010,
+  meningococcal_y: 2010,
 };
 
 /** Older than WHO's table, and assumed to have been offered to everyone alive. */
@@ -66,14 +68,24 @@ function getOutcome(row: IntroductionRow): RowOutcome {
     : { status: 'excluded', reason: 'not in the national programme in those years' };
 }
 
-function listIntroductions(countryRows: IntroductionRow[]): Introduction[] {
+/** The table dates all serogroups together; one that was not routine in 2023 is newer than that. */
+function getEarliestYear(diseaseId: string, formerSerogroupIds: string[]): number {
+  const isNewSerogroup =
+    MENINGOCOCCAL_IDS.includes(diseaseId) && !formerSerogroupIds.includes(diseaseId);
+  return isNewSerogroup ? FORMER_TABLE_YEAR + 1 : (EARLIEST_YEARS[diseaseId] ?? 0);
+}
+
+function listIntroductions(
+  countryRows: IntroductionRow[],
+  formerSerogroupIds: string[] = [],
+): Introduction[] {
   const introductions = countryRows
     .filter((row) => row.INTRO === 'Yes')
     .sort((first, second) => Number(first.FIRST_YEAR) - Number(second.FIRST_YEAR))
     .flatMap((row) =>
       getDiseaseIds(row).map((diseaseId) => ({
         diseaseId,
-        year: Math.max(Number(row.FIRST_YEAR), EARLIEST_YEARS[diseaseId] ?? 0),
+        year: Math.max(Number(row.FIRST_YEAR), getEarliestYear(diseaseId, formerSerogroupIds)),
         fromDoseNumber: diseaseId === 'measles' ? 2 : undefined,
       })),
     );
@@ -82,22 +94,21 @@ function listIntroductions(countryRows: IntroductionRow[]): Introduction[] {
 }
 
 /** Each disease's first year in the national programme, by alpha-3 code. */
-export function readIntroductions(sourceDirectory: string): {
-  introductionsByCountry: Map<string, Introduction[]>;
-  account: SourceAccount;
-} {
+export function readIntroductions(
+  sourceDirectory: string,
+  catalogue: Catalogue,
+): { introductionsByCountry: Map<string, Introduction[]>; accounts: SourceAccount[] } {
   const rows: IntroductionRow[] = readCsv(sourceDirectory, INTRODUCTION_FILE);
-  const rowsByCountry = groupBy(rows, (row) => row.ISO_3_CODE);
-  return {
-    introductionsByCountry: new Map(
-      [...rowsByCountry].map(([code, countryRows]) => [code, listIntroductions(countryRows)]),
-    ),
-    account: {
-      sourceFile: INTRODUCTION_FILE,
-      rowCount: rows.length,
-      outcomes: rows.map(getOutcome),
-    },
-  };
+  const former = readFormerSerogroups(sourceDirectory, catalogue);
+  const introductionsByCountry = new Map(
+    [...groupBy(rows, (row) => row.ISO_3_CODE)].map(([code, countryRows]) => [
+      code,
+      listIntroductions(countryRows, former.diseaseIdsByCountry.get(code)),
+    ]),
+  );
+  const outcomes = rows.map(getOutcome);
+  const account = { sourceFile: INTRODUCTION_FILE, rowCount: rows.length, outcomes };
+  return { introductionsByCountry, accounts: [account, former.account] };
 }
 
 function listDiseaseIntroductions(programme: Programme, diseaseId: string): Introduction[] {

@@ -1,7 +1,7 @@
 import { type Duration, estimateDayCount } from '@/domain/dates/duration';
 
 import type { AgeTiming, IntervalTiming, Timing } from './age_notation';
-import { BIRTH, isShorter, sumDurations } from './durations';
+import { BIRTH, DAYS_PER_MONTH, isShorter, sumDurations } from './durations';
 import type { ProgrammeEntry } from './programme';
 import { compareVaccines, type ProgrammeVaccine } from './vaccine_codes';
 
@@ -50,6 +50,11 @@ export function planDoses(entry: ProgrammeEntry, defaultInterval: Duration): Pla
 
 export function countDaysApart(earlier: PlannedDose, later: PlannedDose): number {
   return estimateDayCount(later.age) - estimateDayCount(earlier.age);
+}
+
+/** Whole months, allowing for the rounding of each age to days. */
+export function countMonthsApart(earlier: PlannedDose, later: PlannedDose): number {
+  return Math.floor((countDaysApart(earlier, later) + 1) / DAYS_PER_MONTH);
 }
 
 export function isSameVisit(first: PlannedDose, second: PlannedDose): boolean {

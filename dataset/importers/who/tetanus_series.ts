@@ -4,7 +4,7 @@ import type { ScheduleRule, Series } from '@/domain/schedule/rule_model';
 import { buildIntervalRules, buildRoutineSeries, type Course } from './course_series';
 import { SCHOOL_AGE } from './disease_limits';
 import { ADULT_AGE, countMonths, isShorter } from './durations';
-import { mergeDoses, type PlannedDose } from './planned_doses';
+import { countMonthsApart, mergeDoses, type PlannedDose } from './planned_doses';
 import { coversDisease, type Programme, type ProgrammeEntry, selectEntries } from './programme';
 import { RECOMMENDATIONS_SOURCE, selectSourceId } from './sources';
 import { compareVaccines } from './vaccine_codes';
@@ -36,7 +36,7 @@ function listFixedAgeDoses({ timings, vaccine, sourceId }: ProgrammeEntry): Plan
 function isIntervalApart(doses: PlannedDose[], index: number, interval: Duration): boolean {
   const [previous, dose] = [doses[index - 1], doses[index]];
   if (!previous || !dose) return false;
-  return Math.abs(countMonths(dose.age) - countMonths(previous.age) - countMonths(interval)) <= 12;
+  return Math.abs(countMonthsApart(previous, dose) - countMonths(interval)) <= 12;
 }
 
 /** A final interval repeats for life, and so does a list of three or more ages a decade apart. */
@@ -93,10 +93,15 @@ function getSchoolAgeVaccineId({ entries }: Programme): string {
 function listLateBoosterRules({ rules }: Series): ScheduleRule[] {
   const isFrom = (rule: ScheduleRule, age: Duration): boolean =>
     rule.boosterInterval !== undefined || !isShorter(rule.recommendedAge ?? 'P0D', age);
-  const adultRules = rules.filter((rule) => isFrom(rule, ADULT_AGE));
-  return adultRules.length > 0
-    ? adultRules
-    : rules.filter((rule) => isFrom(rule, SCHOOL_AGE)).slice(-1);
+  // The late course starts with Tdap, which takes the place of a single adult pertussis dose.
+  const adultRules = rules.filter(
+    (rule) => isFrom(rule, ADULT_AGE) && !(rule.isBooster && rule.vaccineId?.includes('tdap')),
+  );
+  if (adultRules.length > 0) return adultRules;
+  return rules
+    .filter((rule) => isFrom(rule, SCHOOL_AGE))
+    .slice(-1)
+    .map((rule) => ({ ...rule, vaccineId: TD_VACCINE_ID }));
 }
 
 function buildLateSeries(routine: Series, firstVaccineId: string, rules: ScheduleRule[]): Series {
