@@ -2,19 +2,21 @@ import { sortDiseaseIds } from '@/domain/catalogue/catalogue_lookup';
 import type { Catalogue, CodeSystem, Vaccine } from '@/domain/catalogue/catalogue_model';
 import { buildSearchText } from '@/domain/catalogue/search_entry';
 
+import { buildAccount } from '../../lib/build_account';
 import type { RowOutcome, SourceAccount } from '../../lib/import_result';
 import { readCsv } from '../../lib/read_csv';
 import { importFormulations } from './cvx_formulations';
 import { buildDisease, readDiseaseRows } from './diseases';
 import { readGenericVaccines } from './generic_vaccines';
 import { importHumanProducts } from './human_products';
-import type { NuvaRow } from './nuva_composition';
+import type { NuvaRow, NuvaValenceRow } from './nuva_composition';
 import { createCompositionReader, NUVA_VACCINES_FILE } from './nuva_composition';
 import type { VaccineDraft } from './vaccine_draft';
 import { findNarrowestGeneric } from './vaccine_draft';
 import { importVeterinaryProducts } from './veterinary_products';
 
 const NUVA_CODES_FILE = 'catalogue/human_nuva_codes.csv';
+const NUVA_VALENCES_FILE = 'catalogue/human_nuva_valences.csv';
 const CODE_SYSTEM_BY_NUVA_NAME: Record<string, CodeSystem> = {
   'SNOMED-CT': 'snomedCt',
   ATC: 'atc',
@@ -65,10 +67,11 @@ function assembleCatalogue(drafts: readonly VaccineDraft[]): Catalogue {
 export function buildCatalogue(sourceDirectory: string): CatalogueBuild {
   const generics = readGenericVaccines();
   const veterinaryGenerics = generics.filter(({ target }) => target === 'veterinary');
+  const valenceRows = readCsv<keyof NuvaValenceRow>(sourceDirectory, NUVA_VALENCES_FILE);
   const humanSources = {
     sourceDirectory,
     nuvaRows: readCsv<keyof NuvaRow>(sourceDirectory, NUVA_VACCINES_FILE),
-    readComposition: createCompositionReader(sourceDirectory),
+    readComposition: createCompositionReader(valenceRows),
     generics: generics.filter(({ target }) => target === 'human'),
   };
   const formulations = importFormulations(humanSources);
@@ -84,5 +87,8 @@ export function buildCatalogue(sourceDirectory: string): CatalogueBuild {
   const accounts = [formulations, humanProducts, veterinaryProducts].flatMap(
     (item) => item.accounts,
   );
-  return { catalogue: assembleCatalogue(drafts), accounts: [...accounts, codeAccount] };
+  return {
+    catalogue: assembleCatalogue(drafts),
+    accounts: [...accounts, codeAccount, buildAccount(NUVA_VALENCES_FILE, valenceRows)],
+  };
 }

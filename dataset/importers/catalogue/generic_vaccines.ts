@@ -53,7 +53,10 @@ function createGeneric(row: GenericRow): VaccineDraft {
   });
 }
 
-/** Returns the generic entries in file order, in which each follows the broader ones that include it. */
+/**
+ * Returns the generic entries in file order, which is their order in lists: the common ones first, and
+ * each after the broader entries that include it.
+ */
 export function readGenericVaccines(): VaccineDraft[] {
   const generics: VaccineDraft[] = [];
   for (const row of readOverrides<keyof GenericRow>('generic_vaccines.csv')) {

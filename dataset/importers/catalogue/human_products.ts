@@ -1,6 +1,7 @@
 import { hasSameDiseases } from '@/domain/catalogue/catalogue_lookup';
 import { compactText } from '@/domain/catalogue/normalize_text';
 
+import { buildAccount } from '../../lib/build_account';
 import type { RowOutcome } from '../../lib/import_result';
 import { readCsv } from '../../lib/read_csv';
 import { splitList } from '../../lib/split_list';
@@ -150,8 +151,10 @@ export function importHumanProducts(
   for (const row of [...rows.filter(isProduct), ...rows.filter((item) => !isProduct(item))]) {
     outcomes[row.index] = importRow(row, drafts, context);
   }
-  return {
-    drafts,
-    accounts: [{ sourceFile: NUVA_VACCINES_FILE, rowCount: rows.length, outcomes }],
-  };
+  const productNames = new Set(rows.map(({ name }) => compactText(name)));
+  const tradeNameAccount = buildAccount(TRADE_NAMES_FILE, tradeNames, (tradeName) =>
+    productNames.has(compactText(tradeName.product_name)),
+  );
+  const nuvaAccount = { sourceFile: NUVA_VACCINES_FILE, rowCount: rows.length, outcomes };
+  return { drafts, accounts: [nuvaAccount, tradeNameAccount] };
 }

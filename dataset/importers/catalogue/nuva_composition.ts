@@ -1,6 +1,5 @@
 import type { Vaccine } from '@/domain/catalogue/catalogue_model';
 
-import { readCsv } from '../../lib/read_csv';
 import { splitList } from '../../lib/split_list';
 import { readDiseaseRows } from './diseases';
 import { ANTIBODY_VALENCE } from './generic_vaccines';
@@ -21,6 +20,8 @@ export type NuvaRow = Record<
   | 'abstract_cvx_codes',
   string
 >;
+
+export type NuvaValenceRow = Record<'valence_code' | 'name' | 'parent_code', string>;
 
 export type NuvaComposition = Pick<
   Vaccine,
@@ -56,13 +57,9 @@ function getRoute(row: NuvaRow, overrides: readonly ValenceOverride[]): Vaccine[
   return /nasal\b/i.test(text) ? 'nasal' : 'injection';
 }
 
-export function createCompositionReader(sourceDirectory: string): CompositionReader {
+export function createCompositionReader(valenceRows: readonly NuvaValenceRow[]): CompositionReader {
   const diseaseRows = readDiseaseRows();
   const overrides = readOverrides<keyof ValenceOverride>('valences.csv');
-  const valenceRows = readCsv<'valence_code' | 'name' | 'parent_code'>(
-    sourceDirectory,
-    'catalogue/human_nuva_valences.csv',
-  );
   const valenceTree = new Map(valenceRows.map((row) => [row.valence_code, row]));
 
   function listWithAncestors(code: string): string[] {

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { VACCINE_ROUTES } from '@/domain/catalogue/catalogue_model';
 import { compactText, normalizeText } from '@/domain/catalogue/normalize_text';
 
+import { buildAccount } from '../../lib/build_account';
 import type { RowOutcome } from '../../lib/import_result';
 import { readCsv } from '../../lib/read_csv';
 import { splitList } from '../../lib/split_list';
@@ -62,8 +63,7 @@ function importCompanionProducts(sourceDirectory: string): DraftImport {
     );
     return [product];
   });
-  const outcomes = rows.map((): RowOutcome => ({ status: 'used' }));
-  return { drafts, accounts: [{ sourceFile: COMPANION_FILE, rowCount: rows.length, outcomes }] };
+  return { drafts, accounts: [buildAccount(COMPANION_FILE, rows)] };
 }
 
 /** The source's pathogen column has errors, so `usda_products.csv` lists the diseases of each row used. */

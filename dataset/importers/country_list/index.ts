@@ -1,6 +1,7 @@
 import type { Country, DateOrder } from '@/domain/catalogue/country_model';
 import { DATE_ORDERS } from '@/domain/catalogue/country_model';
 
+import { buildAccount } from '../../lib/build_account';
 import type { ImportResult } from '../../lib/import_result';
 import { readCsv } from '../../lib/read_csv';
 import { splitList } from '../../lib/split_list';
@@ -55,9 +56,5 @@ export function importCountryList(sourceDirectory: string): ImportResult {
       overrides.find((override) => override.code === code),
     ),
   );
-  const outcomes = rows.map(() => ({ status: 'used' as const }));
-  return {
-    parts: { countries },
-    accounts: [{ sourceFile: SOURCE_FILE, rowCount: rows.length, outcomes }],
-  };
+  return { parts: { countries }, accounts: [buildAccount(SOURCE_FILE, rows)] };
 }

@@ -1,6 +1,7 @@
 import type { PetSchedules, Series } from '@/domain/schedule/rule_model';
 
-import type { ImportResult, RowOutcome, SourceAccount } from '../../lib/import_result';
+import { buildAccount } from '../../lib/build_account';
+import type { ImportResult } from '../../lib/import_result';
 import { readCsv } from '../../lib/read_csv';
 import type { GuidelineRow } from './guideline_row';
 import { GUIDELINES_FILE } from './guideline_row';
@@ -19,17 +20,6 @@ function buildSelectedSeries(rows: readonly GuidelineRow[], selection: Selection
     throw new Error(`No guideline row matches ${selection.species} ${selection.source_diseases}`);
   }
   return selectedRows.map((row) => buildSeries(row, selection));
-}
-
-function buildAccount<Row>(
-  sourceFile: string,
-  rows: readonly Row[],
-  isUsed: (row: Row) => boolean,
-): SourceAccount {
-  const outcomes = rows.map((row): RowOutcome => ({
-    status: isUsed(row) ? 'used' : 'informational',
-  }));
-  return { sourceFile, rowCount: rows.length, outcomes };
 }
 
 export function importPets(sourceDirectory: string): ImportResult {
@@ -57,7 +47,7 @@ export function importPets(sourceDirectory: string): ImportResult {
         selections.some((item) => isSelected(row, item)),
       ),
       buildAccount(LAWS_FILE, laws, (law) => law.requirement !== 'not_required'),
-      buildAccount(STATUS_FILE, statuses, () => true),
+      buildAccount(STATUS_FILE, statuses),
     ],
   };
 }

@@ -20,10 +20,10 @@ export interface VaccineSearchOptions extends SearchOptions {
   dueDiseaseIds?: readonly string[];
 }
 
-/** Words for "vaccine" in the supported languages, which do not narrow a search. */
+/** Words such as "vaccine" in the supported languages, which do not narrow a search. */
 const STOP_WORDS = new Set(
   splitQuery(
-    'vaccine vaccines vaccination shot jab vacuna vaccin impfung impfstoff vacina ' +
+    'vaccine vaccines vaccination shot jab booster vacuna vaccin impfung impfstoff vacina ' +
       'вакцина прививка щеплення لقاح تطعيم टीका 疫苗',
   ),
 );

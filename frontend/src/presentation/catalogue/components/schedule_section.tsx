@@ -11,6 +11,7 @@ import { Button } from '../../components/button';
 import { ChipGroup } from '../../components/chip';
 import { CountryPicker } from '../../components/country_picker';
 import { SectionHeader } from '../../components/section_header';
+import { Text } from '../../components/text';
 import { useCountryName } from '../../hooks/use_country_name';
 import { type Audience, getAudienceIcon, getAudienceName } from '../audiences';
 import { useCatalogueNames } from '../use_catalogue_names';
@@ -49,10 +50,13 @@ function SeriesList({ schedule }: { schedule: DiseaseSchedule }): ReactElement {
 interface ScheduleSectionProps {
   diseaseIds: readonly string[];
   audiences: readonly Audience[];
+  /** Shown above the doses, if there are any. */
+  caption?: string;
 }
 
 /** Shows the dose count and intervals in the family's country, or in one that the user picks. */
-export function ScheduleSection({ diseaseIds, audiences }: ScheduleSectionProps): ReactElement {
+export function ScheduleSection(props: ScheduleSectionProps): ReactElement {
+  const { diseaseIds, audiences, caption } = props;
   const { t } = useTranslation();
   const getCountryName = useCountryName();
   const { formatDiseaseList } = useCatalogueNames();
@@ -72,6 +76,7 @@ export function ScheduleSection({ diseaseIds, audiences }: ScheduleSectionProps)
           onPress: () => setIsPickerOpen(true),
         }}
       />
+      {caption && schedule?.series[0] ? <Text variant="secondary">{caption}</Text> : null}
       {audiences.length > 1 && (
         <ChipGroup
           isScrollable

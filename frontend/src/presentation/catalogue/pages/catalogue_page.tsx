@@ -2,8 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { VaccineTarget } from '@/domain/catalogue/catalogue_model';
+import type { Disease, VaccineTarget } from '@/domain/catalogue/catalogue_model';
 import { searchDiseases, searchVaccines } from '@/domain/catalogue/catalogue_search';
+import { useFormatter } from '@/i18n/formatter_context';
 import { useDataset } from '@/store/hooks/schedule_hooks';
 
 import { ChipGroup } from '../../components/chip';
@@ -16,6 +17,7 @@ import { PAGE_MARGIN, SPACING } from '../../theme/metrics';
 import { DiseaseRow } from '../components/disease_row';
 import { EntryList } from '../components/entry_list';
 import { VaccineRow } from '../components/vaccine_row';
+import { useCatalogueNames } from '../use_catalogue_names';
 import { useCatalogueTerms } from '../use_catalogue_terms';
 import { useEntryNavigation } from '../use_entry_navigation';
 
@@ -31,10 +33,23 @@ interface ResultsProps {
 }
 
 function Results({ tab, query, target, onClearTarget }: ResultsProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, language } = useFormatter();
+  const { getDiseaseName } = useCatalogueNames();
   const { openVaccine, openDisease } = useEntryNavigation();
   const catalogue = useDataset().getCatalogue();
   const options = { target, terms: useCatalogueTerms() };
+
+  /** Search results are ranked; the full list is alphabetical. */
+  function listDiseases(): Disease[] {
+    const diseases = searchDiseases(catalogue, query, options);
+    if (query.trim() !== '') return diseases;
+    const { compare } = new Intl.Collator(language);
+    return diseases
+      .map((disease) => ({ disease, name: getDiseaseName(disease.id) }))
+      .sort((first, second) => compare(first.name, second.name))
+      .map(({ disease }) => disease);
+  }
+
   const emptyState = (
     <EmptyState
       illustration="text-search"
@@ -53,7 +68,7 @@ function Results({ tab, query, target, onClearTarget }: ResultsProps): ReactElem
     />
   ) : (
     <EntryList
-      entries={searchDiseases(catalogue, query, options)}
+      entries={listDiseases()}
       renderRow={(disease) => (
         <DiseaseRow disease={disease} onPress={() => openDisease(disease.id)} />
       )}

@@ -101,7 +101,11 @@ export function VaccineDetailPage({ route }: PageProps<'VaccineDetail'>): ReactE
           />
         ))}
       </CardList>
-      <ScheduleSection diseaseIds={vaccine.diseaseIds} audiences={audiences} />
+      <ScheduleSection
+        diseaseIds={vaccine.diseaseIds}
+        audiences={audiences}
+        caption={t('catalogue.vaccine.scheduleNotice')}
+      />
       {vaccine.kind === 'product' && <ProductFacts product={vaccine} />}
     </DetailScreen>
   );

@@ -1,0 +1,106 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { render, screen, userEvent } from '@testing-library/react-native';
+import { Portal } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { AdaptersProvider } from '@/adapters/adapters_context';
+import { AppearanceProvider } from '@/app/appearance_provider';
+import { VaccineField } from '@/presentation/catalogue/components/vaccine_field';
+import { ServicesProvider } from '@/store/services_context';
+import { buildPetProfile, buildProfile } from '@test/builders/record_builders';
+import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
+import { pressButton } from '@test/support/render_app';
+import { createSignedInDevice } from '@test/support/test_device';
+
+async function openPicker(buildRecipient = buildProfile) {
+  const adapters = createFakeAdapters();
+  const { services } = await createSignedInDevice({ adapters });
+  const profile = buildRecipient({
+    birthDate: services.today.store.getState().today,
+    country: 'IN',
+  });
+  await services.records.save({ profile: [profile] });
+  const onChange = jest.fn();
+  render(
+    <SafeAreaProvider>
+      <AdaptersProvider adapters={adapters}>
+        <ServicesProvider services={services}>
+          <AppearanceProvider>
+            <NavigationContainer>
+              <Portal.Host>
+                <VaccineField profile={profile} value={null} onChange={onChange} />
+              </Portal.Host>
+            </NavigationContainer>
+          </AppearanceProvider>
+        </ServicesProvider>
+      </AdaptersProvider>
+    </SafeAreaProvider>,
+  );
+  const user = userEvent.setup();
+  await pressButton(user, /Choose a vaccine/);
+  return { user, onChange };
+}
+
+async function search(user, query) {
+  await user.paste(screen.getByLabelText('Brand, vaccine or disease'), query);
+}
+
+describe('the vaccine picker', () => {
+  it('starts with what a newborn in India is due', async () => {
+    await openPicker();
+
+    const rows = screen.getAllByRole('button', { name: /Any brand/ }).slice(0, 3);
+
+    ['BCG', 'Hepatitis B', 'Polio drops'].forEach((name, index) => {
+      expect(rows[index]).toHaveTextContent(name, { exact: false });
+    });
+  });
+
+  it('returns the chosen vaccine with its diseases', async () => {
+    const { user, onChange } = await openPicker();
+    await search(user, 'priorix');
+
+    await pressButton(user, /^Priorix,/);
+
+    expect(onChange).toHaveBeenCalledWith({
+      vaccineId: 'nuva_0053',
+      customVaccineName: null,
+      diseaseIds: ['measles', 'mumps', 'rubella'],
+    });
+  });
+
+  it('offers a dog no vaccine for cats', async () => {
+    const { user } = await openPicker(buildPetProfile);
+
+    await search(user, 'purevax');
+
+    expect(screen.getByText('No vaccine found')).toBeVisible();
+  });
+
+  it('takes a missing vaccine by the typed name and its diseases', async () => {
+    const { user, onChange } = await openPicker();
+    await search(user, ' Sovigripp ');
+    await pressButton(user, 'Not listed? Enter it by name');
+    await user.paste(screen.getByLabelText('Search diseases'), 'influenza');
+    await user.press(screen.getByRole('checkbox', { name: 'Flu' }));
+
+    await pressButton(user, 'Use this vaccine');
+
+    expect(onChange).toHaveBeenCalledWith({
+      vaccineId: null,
+      customVaccineName: 'Sovigripp',
+      diseaseIds: ['influenza'],
+    });
+  });
+
+  it('asks for the name and a disease of a missing vaccine', async () => {
+    const { user, onChange } = await openPicker();
+    await pressButton(user, 'Not listed? Enter it by name');
+
+    await pressButton(user, 'Use this vaccine');
+
+    expect(await screen.findByText('Enter the name as it is written on the card')).toBeVisible();
+    expect(screen.getByText('Tick at least one disease')).toBeVisible();
+    expect(onChange).not.toHaveBeenCalled();
+  });
+});
