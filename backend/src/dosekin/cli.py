@@ -73,3 +73,7 @@ def main() -> None:
         serve_api(arguments)
     else:
         asyncio.run(recover_database(arguments))
+
+
+if __name__ == "__main__":
+    main()

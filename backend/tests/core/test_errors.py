@@ -1,0 +1,74 @@
+import logging
+import sys
+
+import pytest
+
+from dosekin.cli import load_settings
+from dosekin.core.errors import STATUS_BY_CODE, ErrorCode
+from dosekin.core.log_config import RedactingFormatter
+from dosekin.core.settings import Settings
+from tests.helpers import get_error
+
+JSON_HEADERS = {"Content-Type": "application/json"}
+
+
+def test_every_error_code_has_a_status():
+    assert set(STATUS_BY_CODE) == set(ErrorCode)
+
+
+def test_reports_an_unknown_route(api):
+    assert get_error(api.http.get("/unknown")) == (404, "route_not_found")
+
+
+def test_reports_an_unsupported_method(api):
+    assert get_error(api.http.get("/sync")) == (405, "method_not_allowed")
+
+
+@pytest.mark.parametrize(
+    "body", [b"{", b"\xff\xfe\xfa", b"[" * 100_000, b'{"email": "\\ud800@example.com"}'], ids=len
+)
+def test_rejects_a_malformed_body(api, body):
+    response = api.http.post("/auth/code", content=body, headers=JSON_HEADERS)
+
+    assert get_error(response) == (422, "invalid_request")
+
+
+def test_limits_a_body_that_declares_no_length(api):
+    chunks = iter([b" " * 1024 * 1024] * 3)
+
+    response = api.http.post("/auth/code", content=chunks, headers=JSON_HEADERS)
+
+    assert get_error(response) == (413, "request_too_large")
+
+
+def test_reports_an_unexpected_exception_without_its_message(api, owner, monkeypatch):
+    def raise_error(*_arguments):
+        raise RuntimeError("private")
+
+    monkeypatch.setattr("dosekin.features.sync.routes.read_page", raise_error)
+
+    response = owner.send_sync()
+
+    assert get_error(response) == (500, "internal_error")
+    assert "private" not in response.text
+
+
+def test_logs_the_type_of_an_exception_but_not_its_message():
+    email = "asha@example.com"
+    try:
+        raise ValueError(email)
+    except ValueError:
+        record = logging.makeLogRecord({"exc_info": sys.exc_info()})
+
+    output = RedactingFormatter().format(record)
+
+    assert "ValueError" in output
+    assert email not in output
+
+
+@pytest.mark.parametrize("variable", ["DATABASE_URL", "TOKEN_SECRET", "MAINTAINER_TOKEN"])
+def test_refuses_to_start_without_a_secret(monkeypatch, variable):
+    monkeypatch.delenv(variable, raising=False)
+
+    with pytest.raises(SystemExit, match=f"{variable}: Field required"):
+        load_settings(Settings)
