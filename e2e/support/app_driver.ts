@@ -42,6 +42,13 @@ export class AppDriver {
     await this.page.getByRole('button', { name: this.t('common.ok'), exact: true }).click();
   }
 
+  /** Presses a button that opens a picker, and picks a file with `content`. */
+  async chooseFile(buttonName, name, content, mimeType = 'application/octet-stream') {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.press(buttonName);
+    await (await fileChooser).setFiles({ name, mimeType, buffer: Buffer.from(content) });
+  }
+
   async passWelcome() {
     for (const step of ['family', 'reminders', 'advice']) {
       await this.press(this.t(`onboarding.welcome.${step}.action`));

@@ -99,7 +99,7 @@ function renderDiseaseTable(groups: readonly CardDiseaseGroup[], context: CardCo
     <table>
       <thead>
         <tr>
-          <th style="width: 33%">${t('export.card.disease')}</th>
+          <th style="width: 29%">${t('export.card.disease')}</th>
           <th>${t('export.card.dates')}</th>
         </tr>
       </thead>
@@ -131,7 +131,7 @@ function renderDiseaseRow(group: CardDiseaseGroup, { formatter, names }: CardCon
 /** The name is in the table's head, which repeats on each printed page. */
 function renderDoseTable(doses: readonly Dose[], context: CardContext): Markup {
   const { t } = context.formatter;
-  const columnWidths = { date: 17, vaccine: 39, dose: 8, lot: 15, clinic: 21 };
+  const columnWidths = { date: 15, vaccine: 43, dose: 8, lot: 14, clinic: 20 };
   const columnNames = Object.keys(columnWidths) as (keyof typeof columnWidths)[];
   return html`<table>
     <colgroup>

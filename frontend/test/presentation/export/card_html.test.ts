@@ -1,0 +1,80 @@
+import { bundledDataset } from '@/dataset/bundled_dataset';
+import { Formatter } from '@/i18n/formatter';
+import { renderCardHtml } from '@/presentation/export/card/card_html';
+import {
+  buildDose,
+  buildPetProfile,
+  buildProfile,
+  buildProfileRecords,
+  buildSkip,
+} from '@test/builders/record_builders';
+
+const MMR = { vaccineId: 'generic_mmr', diseaseIds: ['measles', 'mumps', 'rubella'] };
+
+function renderCard(records: object, language: 'en' | 'ar' = 'en') {
+  const formatter = new Formatter(language, 'GB');
+  return renderCardHtml(buildProfileRecords(records), {
+    dataset: bundledDataset,
+    today: '2027-01-10',
+    formatter,
+  });
+}
+
+function renderCardText(records: object) {
+  return renderCard(records)
+    .replace(/<[^>]+>/g, ' ')
+    .replace(/\s+/g, ' ');
+}
+
+describe('renderCardHtml', () => {
+  it("keeps the users' text as text", () => {
+    const dose = buildDose({ customVaccineName: '<b>', lot: '<b>', clinic: '<b>' });
+
+    expect(renderCard({ profile: buildProfile({ name: '<b>ليلى' }), doses: [dose] })).not.toContain(
+      '<b>',
+    );
+  });
+
+  it('lists the diseases of a combination on one line', () => {
+    expect(renderCardText({ doses: [buildDose({ ...MMR, dateGiven: '2026-10-05' })] })).toContain(
+      'Measles, mumps, rubella 5 Oct 2026 ',
+    );
+  });
+
+  it('marks a dose that does not count', () => {
+    const doses = ['2026-10-05', '2026-10-10'].map((dateGiven) => buildDose({ ...MMR, dateGiven }));
+
+    expect(renderCardText({ doses })).toContain('5 Oct 2026 10 Oct 2026*');
+  });
+
+  it('words an undated dose as reported', () => {
+    const skips = [buildSkip({ diseaseId: 'tuberculosis', reason: 'given_date_unknown' })];
+
+    expect(renderCardText({ skips })).toContain('Tuberculosis 1 dose reported without a date');
+  });
+
+  it('leaves out notes and declined doses', () => {
+    const records = {
+      doses: [buildDose({ notes: 'Private' })],
+      skips: [buildSkip({ diseaseId: 'rotavirus' })],
+    };
+
+    expect(renderCardText(records)).not.toMatch(/Private|Rotavirus/);
+  });
+
+  it("shows the expiry of a pet's certificate", () => {
+    const dose = buildDose({
+      vaccineId: 'generic_pet_rabies',
+      diseaseIds: ['rabies'],
+      validUntil: '2029-05-01',
+    });
+
+    expect(renderCardText({ profile: buildPetProfile(), doses: [dose] })).toContain(
+      'Valid until 1 May 2029',
+    );
+  });
+
+  it('lays out an Arabic card from right to left', () => {
+    expect(renderCard({}, 'ar')).toContain('<html lang="ar" dir="rtl">');
+  });
+});

@@ -1,0 +1,119 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildDose, buildProfile, buildReaction } from '@test/builders/record_builders';
+import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
+import exportFixture from '@test/fixtures/export_version_1.json';
+import { openPage, pressButton, renderApp, renderSignedInApp } from '@test/support/render_app';
+import { addMemberDevice, createSignedInDevice } from '@test/support/test_device';
+
+const fixtureText = JSON.stringify(exportFixture);
+const dose = buildDose({ lot: '007' });
+const RECORDS = {
+  profile: [buildProfile()],
+  dose: [dose],
+  reaction: [buildReaction({ doseId: dose.id })],
+};
+
+async function openExportPage(records = undefined) {
+  const app = await renderSignedInApp({ records });
+  await openPage('ExportRestore');
+  return app;
+}
+
+async function exportFile({ user, adapters }) {
+  await pressButton(user, 'Export to a file');
+  return adapters.sharing.sharedFiles.at(-1).text;
+}
+
+async function chooseExport({ user, adapters }, text: string) {
+  adapters.documentPicker.queueDocument('export.json', text);
+  await pressButton(user, 'Choose an export');
+}
+
+async function restoreFile(app, text: string) {
+  await chooseExport(app, text);
+  await pressButton(app.user, 'Restore');
+  await screen.findByText('Records restored');
+}
+
+/** The content of an export's records, without the ids and stamps that a restore assigns. */
+function listContent(exportText: string) {
+  const assignedFields = /^(id|profileIds?|doseId|attachmentId|createdBy|updatedAt)$/;
+  const { records, photos } = JSON.parse(exportText, (key, value) =>
+    assignedFields.test(key) ? undefined : value,
+  );
+  return [...Object.values(records).flat(), ...photos].map((item) => JSON.stringify(item)).sort();
+}
+
+describe('Export and restore', () => {
+  it('round-trips every record type and the photos through another family', async () => {
+    const app = await openExportPage();
+    await restoreFile(app, fixtureText);
+
+    await app.user.press(screen.getByRole('switch', { name: /^Include photos/ }));
+
+    expect(listContent(await exportFile(app))).toEqual(listContent(fixtureText));
+  });
+
+  it('restores records that the server accepts', async () => {
+    const app = await openExportPage();
+    await restoreFile(app, fixtureText);
+
+    await act(() => app.services.sync.syncNow());
+
+    expect(app.services.replicas.getActiveView()).toMatchObject({
+      pendingCount: 0,
+      rejectedChanges: [],
+    });
+  });
+
+  it('leaves photos out unless they are asked for', async () => {
+    const app = await openExportPage();
+    await restoreFile(app, fixtureText);
+
+    expect(JSON.parse(await exportFile(app)).photos).toEqual([]);
+  });
+
+  it('brings back a deleted profile', async () => {
+    const app = await openExportPage(RECORDS);
+    const text = await exportFile(app);
+    await act(() => app.services.records.delete('profile', dose.profileId));
+
+    await restoreFile(app, text);
+
+    expect(app.services.replicas.getActiveView().profiles).toMatchObject([
+      { doses: [{ id: dose.id }] },
+    ]);
+  });
+
+  it('does not undo an edit made after the export', async () => {
+    const app = await openExportPage(RECORDS);
+    const text = await exportFile(app);
+    await act(() => app.services.records.save({ dose: [{ ...dose, lot: 'edited' }] }));
+
+    await chooseExport(app, text);
+
+    expect(await screen.findByText('Everything in this file is already here.')).toBeOnTheScreen();
+  });
+
+  it('names the cause for a truncated file and restores nothing', async () => {
+    const app = await openExportPage();
+
+    await chooseExport(app, fixtureText.slice(0, -40));
+
+    expect(await screen.findByText(/cut short or damaged/)).toBeOnTheScreen();
+    expect(app.services.records.listAll().profile).toEqual([]);
+  });
+
+  it('lets a viewer export but not restore', async () => {
+    const owner = await createSignedInDevice({ records: RECORDS });
+    await renderApp(
+      await addMemberDevice(owner, { role: 'viewer', adapters: createFakeAdapters() }),
+    );
+
+    await openPage('ExportRestore');
+
+    expect(await screen.findByRole('button', { name: 'Export to a file' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Choose an export' })).toBeNull();
+  });
+});
