@@ -9,16 +9,17 @@ interface DateRange {
   maximum: CalendarDate;
 }
 
-/** The schema of a form whose one value, `date`, must lie within the range. */
-export function createDateRangeSchema(
-  formatter: Formatter,
-  { minimum, maximum }: DateRange,
-): yup.AnyObjectSchema {
-  const message = formatter.t('profile.dateRange', {
-    from: formatter.formatDate(minimum),
-    until: formatter.formatDate(maximum),
+export function describeDateRange(formatter: Formatter, range: DateRange): string {
+  return formatter.t('profile.dateRange', {
+    from: formatter.formatDate(range.minimum),
+    until: formatter.formatDate(range.maximum),
   });
+}
+
+/** The schema of a form whose one value, `date`, must lie within `range`. */
+export function createDateRangeSchema(formatter: Formatter, range: DateRange): yup.AnyObjectSchema {
+  const isInRange = (date = ''): boolean => date >= range.minimum && date <= range.maximum;
   return yup.object({
-    date: yup.string().test('range', message, (date = '') => date >= minimum && date <= maximum),
+    date: yup.string().test('range', describeDateRange(formatter, range), isInRange),
   });
 }

@@ -1,9 +1,13 @@
 import * as yup from 'yup';
 
+import type { Dataset } from '@/domain/dataset/dataset';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
 import { LIMITS } from '@/domain/records/limits';
+import { createId } from '@/domain/records/record_ids';
 import type { Dose, Profile } from '@/domain/records/record_types';
+import { computeSchedule } from '@/domain/schedule/compute_schedule';
 import { validateBirthDate } from '@/domain/schedule/date_validation';
+import { shouldOfferPastVaccines } from '@/domain/schedule/past_vaccines';
 import type { Formatter } from '@/i18n/formatter';
 
 import { AVATAR_COLORS } from '../theme/palette';
@@ -53,6 +57,36 @@ export function normalizeValues(values: ProfileFormValues): ProfileFormValues {
     hasWeakenedImmunity: !isPet && values.hasWeakenedImmunity,
     avatarColorIndex: values.avatarColorIndex,
   };
+}
+
+/** A profile added before its first doses has no history, so it is never asked about one. */
+export function createProfile(
+  values: ProfileFormValues,
+  dataset: Dataset,
+  today: CalendarDate,
+  createdAt: string,
+): Profile {
+  const profile = {
+    ...values,
+    id: createId(),
+    conditions: [],
+    isHistoryReviewed: false,
+    diedOn: null,
+    createdAt,
+    updatedAt: createdAt,
+    deleted: false,
+  };
+  const records = {
+    profile,
+    doses: [],
+    skips: [],
+    reactions: [],
+    countryChanges: [],
+    pregnancies: [],
+    appointments: [],
+  };
+  const schedule = computeSchedule(records, dataset, today);
+  return { ...profile, isHistoryReviewed: !shouldOfferPastVaccines(records, schedule, today) };
 }
 
 export function createProfileSchema(

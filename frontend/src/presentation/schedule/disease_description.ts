@@ -1,5 +1,5 @@
 import { getAge } from '@/domain/dates/age';
-import type { CalendarDate } from '@/domain/dates/calendar_date';
+import { type CalendarDate, compareDates } from '@/domain/dates/calendar_date';
 import type { ProfileRecords } from '@/domain/records/record_types';
 import { isOpenStatus } from '@/domain/schedule/item_status';
 import type { DiseaseSummary, ScheduleItem } from '@/domain/schedule/schedule_types';
@@ -66,9 +66,12 @@ function getItemMarker(item: ScheduleItem): DoseMarker {
 /** One marker for each dose, past ones first. An extra dose has no item and is marked as given. */
 export function listDoseMarkers({ items, doseIds }: DiseaseSummary): DoseMarker[] {
   const extraDoseIds = doseIds.filter((id) => !items.some(({ doseId }) => doseId === id));
+  const openItems = items
+    .filter(({ status }) => isOpenStatus(status))
+    .sort((first, second) => compareDates(first.dueDate, second.dueDate));
   return [
     ...items.filter(({ status }) => !isOpenStatus(status)).map(getItemMarker),
     ...extraDoseIds.map((): DoseMarker => 'given'),
-    ...items.filter(({ status }) => isOpenStatus(status)).map(getItemMarker),
+    ...openItems.map(getItemMarker),
   ];
 }

@@ -58,16 +58,18 @@ function describeOpenStatus(
   today: CalendarDate,
 ): RowStatusDescription {
   const { t } = formatter;
-  if (row.askDoctorReason) return { tone: 'catchUp', status: t('schedule.status.askDoctor') };
-  if (row.isNoRecord) return { tone: 'neutral', status: t('schedule.status.noRecord') };
-
   const dueDate = formatter.formatNearDate(row.dueDate, today);
+  if (row.askDoctorReason) {
+    const statusDetail = row.status === 'upcoming' ? dueDate : undefined;
+    return { tone: 'catchUp', status: t('schedule.status.askDoctor'), statusDetail };
+  }
+  if (row.isNoRecord) return { tone: 'neutral', status: t('schedule.status.noRecord') };
   if (row.status === 'upcoming') {
     const status = formatter.formatRelativeDate(row.dueDate, today);
     return { tone: 'upcoming', status, statusDetail: dueDate };
   }
-  const statusDetail =
-    describeDeadline(row, formatter, today) ?? t('schedule.status.since', { date: dueDate });
+  const start = row.dueDate === today ? dueDate : t('schedule.status.since', { date: dueDate });
+  const statusDetail = describeDeadline(row, formatter, today) ?? start;
   return row.status === 'due'
     ? { tone: 'due', status: t('schedule.status.dueNow'), statusDetail }
     : { tone: 'overdue', status: formatter.formatLateness(row.dueDate, today), statusDetail };

@@ -6,21 +6,32 @@ import { useDataset } from '@/store/hooks/schedule_hooks';
 
 import { useCatalogueNames } from '../catalogue/use_catalogue_names';
 
-type TitledRow = Pick<ScheduleRow, 'vaccineId' | 'diseaseIds' | 'status' | 'doseId'>;
+type Coverage = Pick<ScheduleRow, 'vaccineId' | 'diseaseIds'>;
 
 /**
- * Returns the function that names a row. A reported or skipped row that covers only part of its
- * vaccine is named by its diseases: nobody born in 1980 had a "6-in-1".
+ * Returns the function that names a vaccine, or its `diseaseIds` if they are only part of what it
+ * covers: someone born in 1980 had some components of the "6-in-1", but never that vaccine.
  */
-export function useRowTitle(doses: readonly Dose[] = []): (row: TitledRow) => string {
+export function useCoverageTitle(): (coverage: Coverage) => string {
   const names = useCatalogueNames();
   const catalogue = useDataset().getCatalogue();
-  return ({ vaccineId, diseaseIds, status, doseId }) => {
-    const dose = doseId === null ? undefined : doses.find(({ id }) => id === doseId);
-    if (dose) return names.getDoseName(dose);
+  return ({ vaccineId, diseaseIds }) => {
     const vaccine = vaccineId === null ? undefined : findVaccine(catalogue, vaccineId);
-    return vaccine && (isOpenStatus(status) || diseaseIds.length >= vaccine.diseaseIds.length)
+    return vaccine && diseaseIds.length >= vaccine.diseaseIds.length
       ? names.getVaccineName(vaccine.id)
       : names.formatDiseaseList(diseaseIds);
+  };
+}
+
+/** Returns the function that names a row by the vaccine that was logged or is to be given. */
+export function useRowTitle(doses: readonly Dose[] = []): (row: ScheduleRow) => string {
+  const names = useCatalogueNames();
+  const getCoverageTitle = useCoverageTitle();
+  return (row) => {
+    const dose = row.doseId === null ? undefined : doses.find(({ id }) => id === row.doseId);
+    if (dose) return names.getDoseName(dose);
+    return row.vaccineId !== null && isOpenStatus(row.status)
+      ? names.getVaccineName(row.vaccineId)
+      : getCoverageTitle(row);
   };
 }

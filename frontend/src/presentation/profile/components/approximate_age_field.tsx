@@ -10,6 +10,7 @@ import { useToday } from '@/store/hooks/schedule_hooks';
 import { SegmentedControl } from '../../components/segmented_control';
 import { Column } from '../../components/stack';
 import { StepperField } from '../../components/stepper_field';
+import { Text } from '../../components/text';
 
 const UNITS = ['weeks', 'months', 'years'] as const;
 const MAX_COUNT = 60;
@@ -48,7 +49,6 @@ export function ApproximateAgeField(props: ApproximateAgeFieldProps): ReactEleme
     <Column gap="sm">
       <StepperField
         label={t('profile.form.approximateAge')}
-        hint={t('profile.form.estimateHint', { date: formatter.formatDate(birthDate, 'month') })}
         error={error}
         value={age.count}
         minimum={1}
@@ -61,6 +61,9 @@ export function ApproximateAgeField(props: ApproximateAgeFieldProps): ReactEleme
         value={age.unit}
         onChange={(unit) => changeAge({ ...age, unit })}
       />
+      <Text variant="caption">
+        {t('profile.form.estimateHint', { date: formatter.formatDate(birthDate, 'month') })}
+      </Text>
     </Column>
   );
 }

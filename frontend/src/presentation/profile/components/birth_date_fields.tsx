@@ -23,10 +23,11 @@ export function BirthDateFields({ form }: { form: FormikProps<ProfileFormValues>
   const setBirthDate = (date: CalendarDate): void => void form.setFieldValue('birthDate', date);
 
   function toggleEstimate(): void {
+    const estimate = birthDate || addDuration(today, 'P-1Y');
     void form.setValues({
       ...form.values,
       isBirthDateEstimated: !isBirthDateEstimated,
-      birthDate: birthDate || addDuration(today, 'P-1Y'),
+      birthDate: isBirthDateEstimated ? form.initialValues.birthDate : estimate,
     });
   }
 

@@ -8,10 +8,11 @@ import type { Formatter } from '@/i18n/formatter';
 import { useFormatter } from '@/i18n/formatter_context';
 import { useToday } from '@/store/hooks/schedule_hooks';
 
+import { Badge } from '../../components/badge';
 import { Banner } from '../../components/banner';
 import { CardList } from '../../components/card';
 import { SectionHeader } from '../../components/section_header';
-import { Column } from '../../components/stack';
+import { Column, Row } from '../../components/stack';
 import { StatusRow } from '../../components/status_row';
 import { SourceRow } from '../../schedule/components/source_row';
 import {
@@ -20,7 +21,7 @@ import {
   describeRowStatus,
   type RowStatusDescription,
 } from '../../schedule/row_description';
-import { useRowTitle } from '../../schedule/use_row_title';
+import { useCoverageTitle } from '../../schedule/use_row_title';
 
 /** In display order. */
 const CHANGE_KINDS = ['added', 'removed', 'reclassified', 'rescheduled'] as const;
@@ -66,7 +67,7 @@ function ChangeSection({
   changes: RowChange[];
 }): ReactElement {
   const { t } = useTranslation();
-  const getRowTitle = useRowTitle();
+  const getCoverageTitle = useCoverageTitle();
   return (
     <Column gap="sm">
       <SectionHeader title={t(`profile.changeCountry.${kind}`)} count={changes.length} />
@@ -74,7 +75,7 @@ function ChangeSection({
         <StatusRow
           key={row.key}
           {...status}
-          title={getRowTitle(kind === 'removed' ? { ...row, status: 'skipped' } : row)}
+          title={getCoverageTitle(row)}
           subtitle={describeDosePosition(t, row)}
           badges={kind === 'added' ? [describeCategory(t, row.category)] : []}
         />
@@ -101,6 +102,14 @@ export function CountryChangePreview({ difference }: CountryChangePreviewProps):
         />
       )}
       {changedKinds.length === 0 && <Banner message={t('profile.changeCountry.noDifference')} />}
+      <Row isWrapping>
+        {changedKinds.map((kind) => (
+          <Badge
+            key={kind}
+            label={`${t(`profile.changeCountry.${kind}`)} · ${changes[kind].length}`}
+          />
+        ))}
+      </Row>
       {changedKinds.map((kind) => (
         <ChangeSection key={kind} kind={kind} changes={changes[kind]} />
       ))}

@@ -41,12 +41,13 @@ export function LifestyleSheet({ profile, onClose }: LifestyleSheetProps): React
       <CardList>
         {optIns.map(({ condition, diseaseIds }) => {
           const { title, hint } = names.getOptInText(condition);
+          const diseases = names.formatDiseaseList(diseaseIds);
           return (
             <ChoiceRow
               key={condition}
               role="switch"
               title={title}
-              subtitle={`${hint}\n${names.formatDiseaseList(diseaseIds)}`}
+              subtitle={`${hint}\n${t('profile.lifestyle.adds', { diseases })}`}
               isChecked={conditions.includes(condition)}
               onPress={() => setConditions(toggleValue(conditions, condition))}
             />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getAge } from '@/domain/dates/age';
@@ -9,6 +9,7 @@ import type { PastVaccine } from '@/domain/schedule/past_vaccines';
 import { useFormatter } from '@/i18n/formatter_context';
 import { useToday } from '@/store/hooks/schedule_hooks';
 
+import { Button } from '../../components/button';
 import { CardList } from '../../components/card';
 import { ChoiceRow } from '../../components/list_row';
 import { SectionHeader } from '../../components/section_header';
@@ -23,6 +24,13 @@ interface ChecklistProps {
   vaccines: readonly PastVaccine[];
   selection: PastVaccineSelection;
   onChange: (selection: PastVaccineSelection) => void;
+}
+
+/** True for an unrecorded childhood dose that entered the programme after the profile's cohort. */
+function isLaterAddition(vaccine: PastVaccine, { birthDate }: Profile): boolean {
+  const isChildhoodDose = getAge(birthDate, vaccine.dueDate).years < ADULT_AGE_YEARS;
+  const isRecurringBooster = vaccine.isBooster && vaccine.doseCount === null;
+  return isChildhoodDose && !isRecurringBooster && !vaccine.wasOffered && !vaccine.isRecorded;
 }
 
 /** Ticks or clears every vaccine that the birth cohort was offered. Entered dates are kept. */
@@ -62,8 +70,13 @@ function SelectAllRow(props: ChecklistProps): ReactElement | null {
 
 export function PastVaccineChecklist(props: ChecklistProps): ReactElement {
   const { profile, vaccines, selection, onChange } = props;
+  const { t } = useTranslation();
   const formatter = useFormatter();
-  const vaccinesByAge = groupBy(vaccines, ({ dueDate }) =>
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleVaccines = vaccines.filter(
+    (vaccine) => isExpanded || selection.has(vaccine.key) || !isLaterAddition(vaccine, profile),
+  );
+  const vaccinesByAge = groupBy(visibleVaccines, ({ dueDate }) =>
     formatter.formatAgeAtEvent(profile.birthDate, dueDate),
   );
 
@@ -84,6 +97,7 @@ export function PastVaccineChecklist(props: ChecklistProps): ReactElement {
                 key={vaccine.key}
                 vaccine={vaccine}
                 birthDate={profile.birthDate}
+                isLaterAddition={isLaterAddition(vaccine, profile)}
                 dateGiven={selection.get(vaccine.key)}
                 onChange={(dateGiven) => changeVaccine(vaccine.key, dateGiven)}
               />
@@ -91,6 +105,14 @@ export function PastVaccineChecklist(props: ChecklistProps): ReactElement {
           </CardList>
         </Column>
       ))}
+      {visibleVaccines.length < vaccines.length && (
+        <Button
+          variant="link"
+          icon="plus"
+          label={t('profile.pastVaccines.showLaterAdditions')}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CalendarDate } from '@/domain/dates/calendar_date';
+import { validateDoseDate } from '@/domain/schedule/date_validation';
 import type { PastVaccine } from '@/domain/schedule/past_vaccines';
 import { useFormatter } from '@/i18n/formatter_context';
 import { useToday } from '@/store/hooks/schedule_hooks';
@@ -11,27 +12,40 @@ import { DateDialog } from '../../components/date_field';
 import { ChoiceRow, ListRow } from '../../components/list_row';
 import { Column, Row } from '../../components/stack';
 import { StatusCheck } from '../../components/status_row';
+import { useToast } from '../../components/toast';
 import { describeDosePosition } from '../../schedule/row_description';
-import { useRowTitle } from '../../schedule/use_row_title';
+import { useCoverageTitle } from '../../schedule/use_row_title';
 import { SPACING } from '../../theme/metrics';
+import { describeDateRange } from '../date_range';
 
 interface PastVaccineRowProps {
   vaccine: PastVaccine;
   birthDate: CalendarDate;
+  isLaterAddition: boolean;
   /** Undefined while the row is not ticked, and null while it has no date. */
   dateGiven: CalendarDate | null | undefined;
   onChange: (dateGiven: CalendarDate | null | undefined) => void;
 }
 
 export function PastVaccineRow(props: PastVaccineRowProps): ReactElement {
-  const { vaccine, birthDate, dateGiven, onChange } = props;
+  const { vaccine, birthDate, isLaterAddition, dateGiven, onChange } = props;
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
+  const showToast = useToast();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const title = useRowTitle()({ ...vaccine, status: 'completed', doseId: null });
+  const title = useCoverageTitle()(vaccine);
   const position = describeDosePosition(t, vaccine);
   const isChecked = dateGiven !== undefined;
+
+  function confirmDate(date: CalendarDate): void {
+    setIsPickerOpen(false);
+    if (validateDoseDate(date, birthDate, today)) {
+      showToast(describeDateRange(formatter, { minimum: birthDate, maximum: today }), 'error');
+    } else {
+      onChange(date);
+    }
+  }
 
   if (vaccine.isRecorded) {
     const subtitle = `${position} · ${t('profile.pastVaccines.recorded')}`;
@@ -45,9 +59,7 @@ export function PastVaccineRow(props: PastVaccineRowProps): ReactElement {
         role="checkbox"
         title={title}
         subtitle={
-          vaccine.wasOffered || vaccine.isBooster
-            ? position
-            : `${position} · ${t('profile.pastVaccines.notOffered')}`
+          isLaterAddition ? `${position} · ${t('profile.pastVaccines.notOffered')}` : position
         }
         isChecked={isChecked}
         onPress={() => onChange(isChecked ? undefined : null)}
@@ -78,10 +90,7 @@ export function PastVaccineRow(props: PastVaccineRowProps): ReactElement {
           minimum={birthDate}
           maximum={today}
           onCancel={() => setIsPickerOpen(false)}
-          onConfirm={(date) => {
-            setIsPickerOpen(false);
-            onChange(date);
-          }}
+          onConfirm={confirmDate}
         />
       )}
     </Column>

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Profile } from '@/domain/records/record_types';
 import { useCanEdit } from '@/store/hooks/family_hooks';
 
 import { IconCircle } from '../../components/icon';
-import { Row } from '../../components/stack';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
 import { SPACING } from '../../theme/metrics';
@@ -37,7 +36,7 @@ export function ProfileActions({ profile }: { profile: Profile }): ReactElement 
     { page: 'History', icon: 'history', label: t('profile.actions.history'), isVisible: true },
   ] as const;
   return (
-    <Row isWrapping style={styles.actions}>
+    <View style={styles.actions}>
       {actions
         .filter(({ isVisible }) => isVisible)
         .map(({ page, icon, label }) => (
@@ -53,11 +52,11 @@ export function ProfileActions({ profile }: { profile: Profile }): ReactElement 
             </Text>
           </Touchable>
         ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { alignItems: 'flex-start', columnGap: 0 },
-  action: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
+  action: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-start', gap: SPACING.xs },
 });

@@ -4,12 +4,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/adapters/adapters_context';
-import { createId } from '@/domain/records/record_ids';
 import type { ProfileRecords } from '@/domain/records/record_types';
 import { useFormatter } from '@/i18n/formatter_context';
 import { useActiveFamily } from '@/store/hooks/family_hooks';
 import { useProfiles } from '@/store/hooks/record_hooks';
-import { useToday } from '@/store/hooks/schedule_hooks';
+import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
 import { useServices } from '@/store/services_context';
 
 import { Button } from '../../components/button';
@@ -27,6 +26,7 @@ import { DeleteProfileDialog } from '../components/delete_profile_dialog';
 import { KindField, NameField, SexField, SpeciesField } from '../components/identity_fields';
 import {
   createInitialValues,
+  createProfile,
   createProfileSchema,
   normalizeValues,
   type ProfileFormValues,
@@ -42,6 +42,8 @@ function ProfileForm({ records, initialValues }: ProfileFormProps): ReactElement
   const { t } = useTranslation();
   const navigation = useNavigation();
   const services = useServices();
+  const dataset = useDataset();
+  const today = useToday();
   const { clock } = useAdapters();
   const { runAction, isRunning } = useActionRunner();
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
@@ -49,7 +51,7 @@ function ProfileForm({ records, initialValues }: ProfileFormProps): ReactElement
 
   const form = useFormik({
     initialValues,
-    validationSchema: createProfileSchema(useFormatter(), doses, useToday()),
+    validationSchema: createProfileSchema(useFormatter(), doses, today),
     onSubmit: (values) => runAction(() => saveProfile(normalizeValues(values))),
   });
   const { discardDialog, allowLeaving } = useDiscardGuard(form.dirty);
@@ -57,14 +59,7 @@ function ProfileForm({ records, initialValues }: ProfileFormProps): ReactElement
   async function saveProfile(values: ProfileFormValues): Promise<void> {
     const draft = profile
       ? { ...profile, ...values, country: profile.country }
-      : {
-          ...values,
-          id: createId(),
-          conditions: [],
-          isHistoryReviewed: false,
-          diedOn: null,
-          createdAt: new Date(clock.now()).toISOString(),
-        };
+      : createProfile(values, dataset, today, new Date(clock.now()).toISOString());
     await services.records.save({ profile: [draft] });
     allowLeaving();
     navigation.dispatch(

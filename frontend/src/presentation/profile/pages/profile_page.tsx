@@ -69,9 +69,13 @@ export function ProfilePage({ navigation, route }: PageProps<'Profile'>): ReactE
     );
 
   return (
-    <Screen title={profile.name} isScrollable={false} action={canEdit ? menuAction : undefined}>
+    <Screen
+      key={profileId}
+      title={profile.name}
+      isScrollable={false}
+      action={canEdit ? menuAction : undefined}
+    >
       <ScheduleList
-        key={profileId}
         records={records}
         rows={tab === 'schedule' ? schedule.rows : []}
         header={header}
@@ -82,12 +86,7 @@ export function ProfilePage({ navigation, route }: PageProps<'Profile'>): ReactE
         <RowDetailSheet records={records} row={selectedRow} onClose={() => selectRow(undefined)} />
       )}
       {isFocused && overlayName && (
-        <ProfileOverlay
-          key={profileId}
-          records={records}
-          name={overlayName}
-          onChange={setOverlayName}
-        />
+        <ProfileOverlay records={records} name={overlayName} onChange={setOverlayName} />
       )}
     </Screen>
   );

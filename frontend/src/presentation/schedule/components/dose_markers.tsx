@@ -26,7 +26,7 @@ export function DoseMarkers({ markers }: { markers: readonly DoseMarker[] }): Re
     markers.length > MAX_MARKER_COUNT ? markers.slice(1 - MAX_MARKER_COUNT) : markers;
   const hiddenCount = markers.length - visibleMarkers.length;
   return (
-    <Row aria-hidden isWrapping style={styles.markers}>
+    <Row aria-hidden isWrapping gap="xs" style={styles.markers}>
       {hiddenCount > 0 && <Text variant="caption">{`${hiddenCount}+`}</Text>}
       {visibleMarkers.map((marker, index) => {
         const { icon, tone } = MARKER_STYLES[marker];
@@ -37,5 +37,5 @@ export function DoseMarkers({ markers }: { markers: readonly DoseMarker[] }): Re
 }
 
 const styles = StyleSheet.create({
-  markers: { maxWidth: '52%', justifyContent: 'flex-end', columnGap: 2 },
+  markers: { maxWidth: '52%', justifyContent: 'flex-end' },
 });
