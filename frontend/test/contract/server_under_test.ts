@@ -2,6 +2,8 @@ import type { SocketHandlers } from '@/adapters/http';
 import { InMemoryServer } from '@test/fakes/server/in_memory_server';
 import type { SignInServer } from '@test/support/simulated_device';
 
+const inboxUrl = process.env.CONTRACT_INBOX_URL;
+
 function openSocket(url: string, handlers: SocketHandlers): WebSocket {
   const socket = new WebSocket(url);
   socket.onopen = () => handlers.onOpen();
@@ -10,7 +12,7 @@ function openSocket(url: string, handlers: SocketHandlers): WebSocket {
   return socket;
 }
 
-function connectToRealServer(inboxUrl: string): SignInServer {
+function connectToRealServer(): SignInServer {
   return {
     fetch: (request) => fetch(request),
     openSocket,
@@ -21,11 +23,9 @@ function connectToRealServer(inboxUrl: string): SignInServer {
   };
 }
 
-const { CONTRACT_API_URL, CONTRACT_INBOX_URL } = process.env;
-
-export const apiUrl = CONTRACT_API_URL ?? 'https://api.dosekin.test';
+export const apiUrl = process.env.CONTRACT_API_URL ?? 'https://api.dosekin.test';
 
 /** The real server under `npm run test:contract`, and otherwise the in-memory one. */
-export const server: SignInServer = CONTRACT_INBOX_URL
-  ? connectToRealServer(CONTRACT_INBOX_URL)
+export const server: SignInServer = inboxUrl
+  ? connectToRealServer()
   : new InMemoryServer({ clock: Date });
