@@ -138,6 +138,7 @@ export function buildRegimens(
       options.purpose === 'certificate' || row.schedule_type === 'adult_booster' || undefined,
     isLifelong: row.protection_duration === 'lifetime' || undefined,
     immuneIfBornBefore: options.immuneIfBornBefore,
+    overridesNationalSchedule: options.overridesNationalSchedule,
     note: options.note,
     source: {
       id: 'travel',

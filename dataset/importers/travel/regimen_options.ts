@@ -26,7 +26,10 @@ export type VaccinePredicate = (vaccine: Vaccine) => boolean;
 
 /** How a schedule row becomes a regimen. */
 export interface RegimenOptions extends Partial<
-  Pick<Regimen, 'purpose' | 'isOffered' | 'note' | 'immuneIfBornBefore'>
+  Pick<
+    Regimen,
+    'purpose' | 'isOffered' | 'note' | 'immuneIfBornBefore' | 'overridesNationalSchedule'
+  >
 > {
   vaccineId: string;
   /** Selects the only vaccines that count. */

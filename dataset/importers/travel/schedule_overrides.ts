@@ -37,6 +37,11 @@ const TBE = { vaccineId: 'generic_tick_borne_encephalitis' };
 const TBE_UNDER_60 = { ...TBE, corrections: { age_limit: 'P60Y', lead_time: 'P14D' } };
 const MENINGOCOCCAL = { vaccineId: 'generic_menacwy', excludes: isPolysaccharide };
 const MENINGOCOCCAL_FROM_2 = { ...MENINGOCOCCAL, corrections: { lead_time: 'P10D' } };
+const MEASLES = {
+  vaccineId: 'generic_mmr',
+  purpose: 'routine',
+  overridesNationalSchedule: true,
+} as const;
 const POLIO_PRIMARY = {
   vaccineId: 'generic_ipv',
   purpose: 'routine',
@@ -154,13 +159,11 @@ export const SCHEDULE_OPTIONS: Record<string, RegimenOptions | null> = {
   'polio|Td/IPV|UK|adult_booster|P10Y': null,
 
   'measles|MMR|CDC|infant_travel_dose|P6M': {
-    vaccineId: 'generic_mmr',
-    purpose: 'routine',
+    ...MEASLES,
     note: 'infant_dose_is_extra',
   },
   'measles|MMR|CDC|standard|P18Y': {
-    vaccineId: 'generic_mmr',
-    purpose: 'routine',
+    ...MEASLES,
     countedFromAge: 'P9M',
     immuneIfBornBefore: '1957-01-01',
     corrections: { min_age: 'P12M' },

@@ -82,9 +82,9 @@ function assessGoal(
   if (isImmune(goal, regimens, context)) return createItem(goal, youngestRegimen, IMMUNE, context);
 
   const selected = selectCourse(regimens, context);
-  const hasInfantDose = selected?.course.regimen.endsAtAgeLimit;
+  const isOverridden = selected?.course.regimen.overridesNationalSchedule;
   const routineStatus =
-    goal.purpose === 'routine' && nationalSchedule && !hasInfantDose
+    goal.purpose === 'routine' && nationalSchedule && !isOverridden
       ? assessRoutineStatus(goal.diseaseKey, youngestRegimen.leadDays, nationalSchedule, context)
       : undefined;
   if (routineStatus) {

@@ -130,6 +130,8 @@ const regimenSchema = v.object({
   restartsAfterLapse: optionalFlag,
   /** A dose that is reported without a date doesn't count. */
   needsDoseDate: optionalFlag,
+  /** A routine regimen that a child follows too, in place of the national schedule. */
+  overridesNationalSchedule: optionalFlag,
   isLifelong: optionalFlag,
   immuneIfBornBefore: v.optional(v.string()),
   note: v.optional(v.picklist(REGIMEN_NOTES)),

@@ -218,6 +218,16 @@ describe('routine gaps', () => {
     expect(item?.regimen?.note).toBe('infant_dose_is_extra');
   });
 
+  it("brings a toddler's second measles dose forward for the trip", () => {
+    const item = findItem('measles', {
+      countries: ['FR'],
+      profile: { birthDate: '2025-01-01', country: 'US' },
+      doses: buildDoses('generic_mmr', '2026-01-05'),
+    });
+
+    expect(item?.timing).toMatchObject({ status: 'can_complete', plan: { remainingDoseCount: 1 } });
+  });
+
   it('asks for a tetanus booster after undated childhood doses', () => {
     const item = findItem('tetanus', {
       countries: ['FR'],

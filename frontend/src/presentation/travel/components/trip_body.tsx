@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { assessTraveller } from '@/domain/travel/assess_traveller';
@@ -54,10 +54,7 @@ export function TripBody({ form, isReadOnly }: TripBodyProps): ReactElement {
 
   const isDescribed = shown !== undefined && trip.countries.length > 0 && trip.departure !== '';
   const isUpcoming = isDescribed && trip.departure >= today;
-  const items = useMemo(
-    () => (isUpcoming ? assessTraveller(shown, trip, dataset, today) : []),
-    [isUpcoming, shown, trip, dataset, today],
-  );
+  const items = isUpcoming ? assessTraveller(shown, trip, dataset, today) : [];
   const toggleOptIn = (optInKey: string): void =>
     void form.setFieldValue('conditions', toggleEntry(trip.conditions, optInKey));
 
