@@ -49,3 +49,14 @@ export function toLocalInstant(
   // The second lookup corrects the first where the offset changes between the two instants.
   return wallClockTime - getOffset(wallClockTime - getOffset(wallClockTime));
 }
+
+/** The wall-clock time of `instant` as `HH:mm`, in an IANA zone, by default the system's. */
+export function toLocalTime(instant: Date | number, timeZone?: string): string {
+  return new Date(getWallClockTime(Number(instant), timeZone)).toISOString().slice(11, 16);
+}
+
+/** Epoch milliseconds of the wall-clock `time`, given as `HH:mm`, on `date`. */
+export function combineDateAndTime(date: CalendarDate, time: string, timeZone?: string): number {
+  const [hour, minute] = time.split(':').map(Number);
+  return toLocalInstant(date, hour, minute, timeZone);
+}

@@ -11,6 +11,8 @@ const NEW_DOSE_ID = 'new';
 export interface DoseDraft extends Pick<Dose, 'vaccineId' | 'diseaseIds' | 'dateGiven'> {
   /** The id of the stored dose that the draft replaces. */
   id?: string;
+  /** The number that the user entered, if it is to be saved in place of the pre-filled one. */
+  doseNumber?: number;
 }
 
 export interface DoseCheck extends DoseEvaluation {
@@ -48,7 +50,7 @@ function createDraftDose(records: ProfileRecords, draft: DoseDraft): Dose {
     vaccineId: draft.vaccineId,
     diseaseIds: draft.diseaseIds,
     dateGiven: draft.dateGiven,
-    doseNumber: getDraftDoseNumber(records, draft),
+    doseNumber: draft.doseNumber ?? getDraftDoseNumber(records, draft),
     customVaccineName: null,
     validUntil: null,
     lot: null,

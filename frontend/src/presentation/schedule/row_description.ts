@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { addDays, type CalendarDate } from '@/domain/dates/calendar_date';
 import { isOpenStatus } from '@/domain/schedule/item_status';
-import type { ScheduleRow } from '@/domain/schedule/schedule_types';
+import type { DoseWarning, ScheduleRow } from '@/domain/schedule/schedule_types';
 import type { Formatter } from '@/i18n/formatter';
 
 import type { BadgeProps } from '../components/badge';
@@ -104,13 +104,17 @@ export function describeCategory(t: TFunction, category: ScheduleRow['category']
   }
 }
 
+export function describeWarningBadge(t: TFunction, warning: DoseWarning): BadgeProps {
+  const isEarly = 'minimumDayCount' in warning;
+  const label = t(isEarly ? 'schedule.badge.givenEarly' : 'schedule.badge.notCounted');
+  return { label, tone: 'due', icon: 'alert-outline' };
+}
+
 /** The badges that a row carries wherever it appears. */
 export function listWarningBadges(t: TFunction, row: ScheduleRow): BadgeProps[] {
   const badges: BadgeProps[] = [];
   if (row.warning) {
-    const isEarly = 'minimumDayCount' in row.warning;
-    const label = t(isEarly ? 'schedule.badge.givenEarly' : 'schedule.badge.notCounted');
-    badges.push({ label, tone: 'due', icon: 'alert-outline' });
+    badges.push(describeWarningBadge(t, row.warning));
   }
   if (isOpenStatus(row.status) && row.repeatReason) {
     badges.push({ label: t('schedule.badge.repeat'), tone: 'due', icon: 'repeat' });

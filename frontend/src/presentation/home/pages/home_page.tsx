@@ -10,6 +10,7 @@ import { useServices } from '@/store/services_context';
 import { Banner } from '../../components/banner';
 import { LoadingState } from '../../components/empty_state';
 import { Screen } from '../../components/screen';
+import { TripList } from '../../travel/components/trip_list';
 import { EmptyFamily } from '../components/empty_family';
 import { NextDosesSection } from '../components/next_doses_section';
 import { ProfilesSection } from '../components/profiles_section';
@@ -53,6 +54,7 @@ function HomeContent(): ReactElement {
     <>
       <ProfilesSection />
       <NextDosesSection />
+      <TripList />
     </>
   );
 }

@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import { useFormik } from 'formik';
+import { type ReactElement, useState } from 'react';
+
+import { useAdapters } from '@/adapters/adapters_context';
+import { createId } from '@/domain/records/record_ids';
+import type { Dose, ProfileRecords } from '@/domain/records/record_types';
+import { useFormatter } from '@/i18n/formatter_context';
+import { useToday } from '@/store/hooks/schedule_hooks';
+import { useUser } from '@/store/hooks/session_hooks';
+import { useServices } from '@/store/services_context';
+
+import { VaccineField } from '../../catalogue/components/vaccine_field';
+import { Button } from '../../components/button';
+import { Screen } from '../../components/screen';
+import { useToast } from '../../components/toast';
+import { getFieldError } from '../../hooks/form_fields';
+import { trimToNull } from '../../hooks/text_rules';
+import { useActionRunner } from '../../hooks/use_action_runner';
+import { useDiscardGuard } from '../../hooks/use_discard_guard';
+import { createDoseSchema, type DoseFormValues } from '../dose_form_values';
+import { useDoseAssessment } from '../use_dose_assessment';
+import { CertificateField, DoseTextFields } from './dose_detail_fields';
+import { DoseTimingFields } from './dose_timing_fields';
+import { ProfileHeading } from './profile_heading';
+
+interface DoseFormProps {
+  title: string;
+  records: ProfileRecords;
+  initialValues: DoseFormValues;
+  storedDose?: Dose;
+}
+
+export function DoseForm({
+  title,
+  records,
+  initialValues,
+  storedDose,
+}: DoseFormProps): ReactElement {
+  const { profile } = records;
+  const formatter = useFormatter();
+  const navigation = useNavigation();
+  const { haptics } = useAdapters();
+  const services = useServices();
+  const user = useUser();
+  const today = useToday();
+  const showToast = useToast();
+  const { runAction, isRunning } = useActionRunner();
+  const [doseId] = useState(() => storedDose?.id ?? createId());
+
+  const form = useFormik({
+    initialValues,
+    validationSchema: createDoseSchema(formatter, profile.birthDate, today),
+    onSubmit: (values): Promise<void> => runAction(() => saveDose(values)),
+  });
+  const assessment = useDoseAssessment(records, form.values, doseId);
+  const { discardDialog, allowLeaving } = useDiscardGuard(form.dirty);
+
+  async function saveDose({
+    vaccine,
+    dateGiven,
+    validUntil,
+    lot,
+    clinic,
+    notes,
+  }: DoseFormValues): Promise<void> {
+    if (!vaccine) return;
+    const origin = storedDose ?? {
+      source: 'manual' as const,
+      attachmentId: null,
+      createdBy: user?.id ?? null,
+    };
+    const dose = {
+      ...origin,
+      ...vaccine,
+      id: doseId,
+      profileId: profile.id,
+      dateGiven,
+      validUntil,
+      doseNumber: assessment.doseNumber,
+      intervalWarning: assessment.warning !== null,
+      lot: trimToNull(lot),
+      clinic: trimToNull(clinic),
+      notes: trimToNull(notes),
+    };
+    await services.records.save({ dose: [dose], skip: assessment.earlierDoseSkips });
+    haptics.play('success');
+    showToast(formatter.t('dose.form.saved'));
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title={title}
+      leading="close"
+      footer={
+        <Button
+          icon="check"
+          label={formatter.t('dose.form.save')}
+          isLoading={isRunning}
+          onPress={form.submitForm}
+        />
+      }
+    >
+      <ProfileHeading profile={profile} />
+      <VaccineField
+        profile={profile}
+        value={form.values.vaccine}
+        error={getFieldError(form, 'vaccine')}
+        onChange={(vaccine) => void form.setFieldValue('vaccine', vaccine)}
+      />
+      <DoseTimingFields form={form} profile={profile} assessment={assessment} />
+      {profile.kind === 'pet' && <CertificateField form={form} />}
+      <DoseTextFields form={form} />
+      {discardDialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import type { FormikProps } from 'formik';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { LIMITS } from '@/domain/records/limits';
+import type { Profile } from '@/domain/records/record_types';
+import { useToday } from '@/store/hooks/schedule_hooks';
+
+import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
+import { Banner } from '../../components/banner';
+import { CardList } from '../../components/card';
+import { DateField } from '../../components/date_field';
+import { Field } from '../../components/field';
+import { ChoiceRow } from '../../components/list_row';
+import { Column, Row } from '../../components/stack';
+import { StepperField } from '../../components/stepper_field';
+import { getFieldError } from '../../hooks/form_fields';
+import { toggleValue } from '../../profile/toggle_value';
+import { describeDoseWarning } from '../../schedule/row_explanation';
+import { SPACING } from '../../theme/metrics';
+import type { DoseFormValues } from '../dose_form_values';
+import type { DoseAssessment } from '../use_dose_assessment';
+
+interface DoseTimingFieldsProps {
+  form: FormikProps<DoseFormValues>;
+  profile: Profile;
+  assessment: DoseAssessment;
+}
+
+/** The date and the number of a dose, with what the schedule has to say about them. */
+export function DoseTimingFields(props: DoseTimingFieldsProps): ReactElement {
+  const { form, profile, assessment } = props;
+  const { t } = useTranslation();
+  const today = useToday();
+  const { dateGiven } = form.values;
+  return (
+    <>
+      <Row isWrapping style={styles.fields}>
+        <Column style={styles.date}>
+          <DateField
+            label={t('dose.fields.dateGiven')}
+            value={dateGiven}
+            error={dateGiven ? form.errors.dateGiven : getFieldError(form, 'dateGiven')}
+            minimum={profile.birthDate}
+            maximum={today}
+            hasWarning={assessment.warning !== null}
+            onChange={(date) => void form.setFieldValue('dateGiven', date)}
+          />
+        </Column>
+        <Column style={styles.number}>
+          <StepperField
+            label={t('dose.fields.doseNumber')}
+            value={assessment.doseNumber}
+            minimum={1}
+            maximum={LIMITS.doseNumber}
+            onChange={(doseNumber) => void form.setFieldValue('doseNumber', doseNumber)}
+          />
+        </Column>
+      </Row>
+      {assessment.warning && (
+        <Banner
+          variant="warning"
+          message={`${describeDoseWarning(t, assessment.warning)} ${t('dose.form.stillSave')}`}
+        />
+      )}
+      {assessment.missingDoses.length > 0 && <EarlierDosesField {...props} />}
+    </>
+  );
+}
+
+function EarlierDosesField({ form, assessment }: DoseTimingFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { getDiseaseName } = useCatalogueNames();
+  const confirmedIds = form.values.earlierDoseDiseaseIds;
+  return (
+    <Field label={t('dose.form.earlierDoses')} hint={t('dose.form.earlierDosesHint')}>
+      <CardList>
+        {assessment.missingDoses.map(({ diseaseId, doseNumbers }) => (
+          <ChoiceRow
+            key={diseaseId}
+            role="checkbox"
+            title={getDiseaseName(diseaseId)}
+            subtitle={t('dose.form.earlierDoseCount', { count: doseNumbers.length })}
+            isChecked={confirmedIds.includes(diseaseId)}
+            onPress={() =>
+              void form.setFieldValue('earlierDoseDiseaseIds', toggleValue(confirmedIds, diseaseId))
+            }
+          />
+        ))}
+      </CardList>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { alignItems: 'flex-start', rowGap: SPACING.md },
+  date: { flexGrow: 3, flexBasis: 156 },
+  number: { flexGrow: 1, flexBasis: 120 },
+});

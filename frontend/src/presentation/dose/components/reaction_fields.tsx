@@ -1,0 +1,106 @@
+import type { FormikProps } from 'formik';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SEVERITIES } from '@/domain/records/record_schemas';
+import type { Dose, Profile } from '@/domain/records/record_types';
+import { needsUrgentCare, SYMPTOMS_BY_KIND } from '@/domain/records/symptoms';
+import { useToday } from '@/store/hooks/schedule_hooks';
+
+import { Chip } from '../../components/chip';
+import { DateField } from '../../components/date_field';
+import { Field } from '../../components/field';
+import { SegmentedControl } from '../../components/segmented_control';
+import { Column, Row } from '../../components/stack';
+import { TextField } from '../../components/text_field';
+import { bindTextField, getFieldError } from '../../hooks/form_fields';
+import { toggleValue } from '../../profile/toggle_value';
+import type { ReactionFormValues } from '../reaction_form_values';
+import { UrgentCareBanner } from './urgent_care_banner';
+
+interface ReactionFieldsProps {
+  form: FormikProps<ReactionFormValues>;
+  profile: Profile;
+  dose: Dose;
+}
+
+export function ReactionFields(props: ReactionFieldsProps): ReactElement {
+  const { form, profile } = props;
+  const { t } = useTranslation();
+  const { severity, symptoms } = form.values;
+  return (
+    <>
+      <OnsetFields {...props} />
+      <Field label={t('dose.reaction.severity')}>
+        <SegmentedControl
+          label={t('dose.reaction.severity')}
+          options={SEVERITIES.map((value) => ({
+            value,
+            label: t(`dose.reaction.severities.${value}`),
+          }))}
+          value={severity}
+          onChange={(value) => void form.setFieldValue('severity', value)}
+        />
+      </Field>
+      {needsUrgentCare(form.values) && <UrgentCareBanner kind={profile.kind} />}
+      <Field label={t('dose.reaction.symptoms')} error={getFieldError(form, 'symptoms')}>
+        <Row isWrapping style={styles.chips}>
+          {SYMPTOMS_BY_KIND[profile.kind].map((symptom) => (
+            <Chip
+              key={symptom}
+              role="checkbox"
+              label={t(`dose.symptoms.${symptom}`)}
+              isSelected={symptoms.includes(symptom)}
+              onPress={() => void form.setFieldValue('symptoms', toggleValue(symptoms, symptom))}
+            />
+          ))}
+        </Row>
+      </Field>
+      <TextField
+        {...bindTextField(form, 'notes')}
+        label={t('dose.reaction.description')}
+        multiline
+      />
+      <TextField
+        {...bindTextField(form, 'durationHours')}
+        label={t('dose.reaction.duration')}
+        inputMode="numeric"
+      />
+    </>
+  );
+}
+
+function OnsetFields({ form, dose }: ReactionFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  return (
+    <Row isWrapping style={styles.onset}>
+      <Column style={styles.date}>
+        <DateField
+          label={t('dose.reaction.onsetDate')}
+          value={form.values.onsetDate}
+          error={form.errors.onsetDate}
+          minimum={dose.dateGiven}
+          maximum={today}
+          onChange={(date) => void form.setFieldValue('onsetDate', date)}
+        />
+      </Column>
+      <Column style={styles.time}>
+        <DateField
+          mode="time"
+          label={t('dose.reaction.onsetTime')}
+          value={form.values.onsetTime}
+          onChange={(time) => void form.setFieldValue('onsetTime', time)}
+        />
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { rowGap: 0 },
+  onset: { alignItems: 'flex-start' },
+  date: { flexGrow: 3, flexBasis: 156 },
+  time: { flexGrow: 1, flexBasis: 120 },
+});

@@ -1,0 +1,105 @@
+import * as yup from 'yup';
+
+import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
+import type { Catalogue } from '@/domain/catalogue/catalogue_model';
+import type { CalendarDate } from '@/domain/dates/calendar_date';
+import { LIMITS } from '@/domain/records/limits';
+import type { Dose } from '@/domain/records/record_types';
+import { validateDoseDate } from '@/domain/schedule/date_validation';
+import type { ScheduleRow } from '@/domain/schedule/schedule_types';
+import type { Formatter } from '@/i18n/formatter';
+
+import { toVaccineChoice, type VaccineChoice } from '../catalogue/vaccine_choice';
+import { createTextSchema } from '../hooks/text_rules';
+
+export interface DoseFormValues {
+  vaccine: VaccineChoice | null;
+  /** Empty until chosen. */
+  dateGiven: CalendarDate;
+  /** Null while the number follows the dose's position in the schedule. */
+  doseNumber: number | null;
+  /** The diseases whose missing earlier doses the user says were given. */
+  earlierDoseDiseaseIds: string[];
+  validUntil: CalendarDate | null;
+  lot: string;
+  clinic: string;
+  notes: string;
+}
+
+export function getStoredDoseValues(dose: Dose): DoseFormValues {
+  const { vaccineId, customVaccineName, diseaseIds } = dose;
+  return {
+    vaccine: { vaccineId, customVaccineName, diseaseIds },
+    dateGiven: dose.dateGiven,
+    doseNumber: dose.doseNumber,
+    earlierDoseDiseaseIds: [],
+    validUntil: dose.validUntil,
+    lot: dose.lot ?? '',
+    clinic: dose.clinic ?? '',
+    notes: dose.notes ?? '',
+  };
+}
+
+export interface DosePrefill {
+  row?: ScheduleRow;
+  vaccineId?: string;
+}
+
+export function getNewDoseValues(
+  { row, vaccineId }: DosePrefill,
+  catalogue: Catalogue,
+  today: CalendarDate,
+): DoseFormValues {
+  const vaccine = findVaccine(catalogue, vaccineId ?? row?.vaccineId ?? '');
+  return {
+    vaccine: vaccine ? toVaccineChoice(vaccine) : null,
+    // A reported dose lies in the past, so today would be a wrong default.
+    dateGiven: row?.isReported ? '' : today,
+    doseNumber: null,
+    earlierDoseDiseaseIds: [],
+    validUntil: null,
+    lot: '',
+    clinic: '',
+    notes: '',
+  };
+}
+
+/** Returns the message for an impossible `dateGiven`, which names the dates. */
+export function describeDoseDateError(
+  formatter: Formatter,
+  dates: { dateGiven: CalendarDate; birthDate: CalendarDate; today: CalendarDate },
+): string | undefined {
+  const code = validateDoseDate(dates.dateGiven, dates.birthDate, dates.today)?.code;
+  if (code === undefined) return undefined;
+  if (code === 'invalid_date') return formatter.t('dose.form.dateErrors.invalid_date');
+  return formatter.t(`dose.form.dateErrors.${code}`, {
+    dateGiven: formatter.formatDate(dates.dateGiven),
+    birthDate: formatter.formatDate(dates.birthDate),
+  });
+}
+
+export function createDoseSchema(
+  formatter: Formatter,
+  birthDate: CalendarDate,
+  today: CalendarDate,
+): yup.AnyObjectSchema {
+  const { t } = formatter;
+  return yup.object({
+    vaccine: yup.mixed().required(t('dose.form.vaccineRequired')),
+    dateGiven: yup.string().test((dateGiven = '', { createError }) => {
+      const message = describeDoseDateError(formatter, { dateGiven, birthDate, today });
+      return message === undefined || createError({ message });
+    }),
+    validUntil: yup
+      .string()
+      .nullable()
+      .test(
+        'after-dose',
+        t('dose.form.validUntilTooEarly'),
+        (validUntil, { parent }) => !validUntil || validUntil > parent.dateGiven,
+      ),
+    lot: createTextSchema(t, LIMITS.shortTextLength),
+    clinic: createTextSchema(t, LIMITS.shortTextLength),
+    notes: createTextSchema(t, LIMITS.noteLength),
+  });
+}
