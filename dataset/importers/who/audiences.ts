@@ -29,7 +29,11 @@ function buildForCohorts(entries: ProgrammeEntry[], buildSeries: SeriesBuilder):
   return listCohorts(entries).flatMap((cohort) => {
     const cohortEntries = entries.filter((entry) => includesCohort(entry, cohort));
     if (cohortEntries.length === 0) return [];
-    return buildSeries(cohortEntries).map((series) => ({ ...series, ...cohort }));
+    return buildSeries(cohortEntries).map((series) => ({
+      ...series,
+      bornFrom: cohort.bornFrom ?? series.bornFrom,
+      bornUntil: cohort.bornUntil,
+    }));
   });
 }
 

@@ -7,7 +7,7 @@ import type { Correction, CountryOverride } from './country_overrides';
 import { ADULT_AGE } from './durations';
 import { isInformation } from './information';
 import { type Interpretation, interpretRows } from './interpret_rows';
-import type { NationalLimits, Programme, ProgrammeEntry } from './programme';
+import type { Introduction, NationalLimits, Programme, ProgrammeEntry } from './programme';
 import { groupRows, type RowGroup, type TableRow } from './schedule_table';
 import { createTableSource, MANDATE_SOURCE, MODEL_SOURCE, RECOMMENDATIONS_SOURCE } from './sources';
 import { resolveVaccineCode } from './vaccine_codes';
@@ -71,11 +71,23 @@ function listRequirements(corrections: Correction[]): RequirementRule[] | undefi
   );
 }
 
+function correctIntroductions(reported: Introduction[], corrections: Correction[]): Introduction[] {
+  const corrected = corrections
+    .flatMap((correction) => correction.introductions)
+    .flatMap(({ diseases, year }) => diseases.map((diseaseId) => ({ diseaseId, year })));
+  const correctedIds = corrected.map(({ diseaseId }) => diseaseId);
+  return [...corrected, ...reported.filter(({ diseaseId }) => !correctedIds.includes(diseaseId))];
+}
+
 function checkReferences(catalogue: Catalogue, programme: Programme, correction: Correction): void {
   if (!programme.sources.some(({ id }) => id === correction.source)) {
     throw new Error(`source "${correction.source}" is not declared`);
   }
-  const unknownDiseaseId = [...correction.limits, ...(correction.requirements ?? [])]
+  const unknownDiseaseId = [
+    ...correction.limits,
+    ...correction.introductions,
+    ...(correction.requirements ?? []),
+  ]
     .flatMap(({ diseases }) => diseases)
     .find((diseaseId) => !findDisease(catalogue, diseaseId));
   if (unknownDiseaseId) throw new Error(`disease "${unknownDiseaseId}" is not in the catalogue`);
@@ -100,7 +112,7 @@ export function buildProgramme(catalogue: Catalogue, input: CountryInput): Progr
     sources: [...tableSources, ...sources, RECOMMENDATIONS_SOURCE, MODEL_SOURCE, MANDATE_SOURCE],
     entries,
     limits: collectLimits(corrections),
-    introductions: input.introductions,
+    introductions: correctIntroductions(input.introductions, corrections),
     requirements: listRequirements(corrections) ?? input.requirements,
     season: corrections.find((correction) => correction.season)?.season ?? input.season,
   };

@@ -55,6 +55,11 @@ const correctionSchema = v.strictObject({
   limits: v.optional(v.array(limitsSchema), []),
   /** Replaces the mandate table's claims for the country, also when empty. */
   requirements: v.optional(v.array(requirementSchema)),
+  /** Replace the years of WHO's introduction table. */
+  introductions: v.optional(
+    v.array(v.strictObject({ diseases: diseaseIds, year: v.number() })),
+    [],
+  ),
   season: optionalSeason,
 });
 

@@ -8,6 +8,8 @@ import type { PlannedDose } from './planned_doses';
 import type { NationalLimits } from './programme';
 import { RECOMMENDATIONS_SOURCE, selectSourceId } from './sources';
 
+const MAX_BIRTH_DOSE_AGE = 'P14D';
+
 /** The doses that a country gives in sequence against one disease. */
 export interface Course {
   diseaseId: string;
@@ -19,6 +21,13 @@ export interface Course {
 export function getFirstDose({ diseaseId, doses }: Course): PlannedDose {
   if (!doses[0]) throw new Error(`the course against "${diseaseId}" has no dose`);
   return doses[0];
+}
+
+/** Separates a dose in the first two weeks of life from the rest of `course`. */
+export function splitBirthDose(course: Course): [PlannedDose | undefined, Course] {
+  const firstDose = getFirstDose(course);
+  if (!isShorter(firstDose.age, MAX_BIRTH_DOSE_AGE)) return [undefined, course];
+  return [firstDose, { ...course, doses: course.doses.slice(1) }];
 }
 
 /** `limit`, extended so that each dose from 2 years on can be given a year after its window. */

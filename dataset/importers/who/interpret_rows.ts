@@ -60,9 +60,9 @@ function interpretRoutine(entry: ProgrammeEntry, comment: string): Interpretatio
     return isForWomenOnly(comment) ? { ...entry, population: 'women' } : LATE_COURSE;
   }
   if (coversDisease(entry, 'rsv')) return entry;
-  if (first?.kind !== 'age') return toInformation(entry, 'individual_decision');
+  if (first?.kind === 'first_contact') return toInformation(entry, 'individual_decision');
   // The portal writes `>=M6` for any country that names children among its influenza groups.
-  if (coversDisease(entry, 'influenza') && first.isLowerBound) {
+  if (coversDisease(entry, 'influenza') && first?.kind === 'age' && first.isLowerBound) {
     return toInformation(entry, 'individual_decision');
   }
   return entry;

@@ -11,6 +11,9 @@ const INTRODUCTION_FILE = 'schedules/who_vaccine_introduction.csv';
 
 type IntroductionRow = Record<'ISO_3_CODE' | 'DESCRIPTION' | 'INTRO' | 'FIRST_YEAR', string>;
 
+/** Stands in for a disease id: injected polio vaccine is dated apart from polio as a whole. */
+export const INJECTED_POLIO_KEY = 'injected_polio';
+
 const MENINGOCOCCAL_IDS = ['a', 'b', 'c', 'w', 'x', 'y'].map((group) => `meningococcal_${group}`);
 
 /** The diseases of each `DESCRIPTION`; none where it does not date a childhood series. */
@@ -21,7 +24,7 @@ const DISEASE_IDS: Record<string, string[]> = {
   'Hepatitis A vaccine': ['hepatitis_a'],
   'Hepatitis B vaccine': ['hepatitis_b'],
   'Hib (Haemophilus influenzae type B) vaccine': ['hib'],
-  'IPV (Inactivated polio vaccine)': [],
+  'IPV (Inactivated polio vaccine)': [INJECTED_POLIO_KEY],
   'IPV (Inactivated polio vaccine) 2nd dose': [],
   'Japanese Encephalitis': ['japanese_encephalitis'],
   'Malaria vaccine': ['malaria'],
@@ -40,10 +43,11 @@ const DISEASE_IDS: Record<string, string[]> = {
   'aP (acellular pertussis) vaccine': [],
 };
 
-/** Model-labelled: no programme gave these vaccines routinely before the year. */
+/** Model-labelled: the years from which these vaccines were in wide routine use. */
 const EARLIEST_YEARS: Record<string, number> = {
   polio: 1955,
   measles: 1963,
+  meningococcal_a: 2010,
   meningococcal_b: 2015,
   meningococcal_w: 2010,
   meningococcal_y: 2010,

@@ -1,98 +1,24 @@
 import type { Duration } from '@/domain/dates/duration';
 import type { ScheduleRule, Series } from '@/domain/schedule/rule_model';
 
+import { addAdultBoosters, addRecurrence, type LifetimeCourse } from './adult_boosters';
 import { buildIntervalRules, buildRoutineSeries, type Course } from './course_series';
 import { SCHOOL_AGE } from './disease_limits';
-import { ADULT_AGE, countMonths, isShorter } from './durations';
-import { countMonthsApart, mergeDoses, type PlannedDose } from './planned_doses';
-import { coversDisease, type Programme, type ProgrammeEntry, selectEntries } from './programme';
-import { RECOMMENDATIONS_SOURCE, selectSourceId } from './sources';
-import { compareVaccines } from './vaccine_codes';
+import { ADULT_AGE, BIRTH, isShorter } from './durations';
+import { type LateVaccines, selectLateVaccines } from './late_vaccines';
+import { type Programme, type ProgrammeEntry, selectEntries } from './programme';
+import { RECOMMENDATIONS_SOURCE } from './sources';
 
-interface Recurrence {
-  interval: Duration;
-  vaccineId: string;
-}
-
-/** A course with the country's adult boosters. */
-export interface LifetimeCourse extends Course {
-  recurrence?: Recurrence;
-}
-
-const TD_VACCINE_ID = 'generic_td';
-const DECADE = 'P10Y';
 const LATE_COURSE_INTERVALS = ['P4W', 'P6M'];
 const WOMEN_COURSE_INTERVALS = [...LATE_COURSE_INTERVALS, 'P1Y', 'P1Y'];
 /** WHO counts six doses as lifelong protection when the first three were given in infancy. */
 export const LIFETIME_DOSE_COUNT = 6;
 const CHILDBEARING_AGES = { from: 'P15Y', until: 'P50Y' };
 
-function listFixedAgeDoses({ timings, vaccine, sourceId }: ProgrammeEntry): PlannedDose[] {
-  return timings.flatMap((timing) =>
-    timing.kind === 'age' ? [{ age: timing.from, timing, vaccine, sourceId }] : [],
-  );
-}
-
-function isIntervalApart(doses: PlannedDose[], index: number, interval: Duration): boolean {
-  const [previous, dose] = [doses[index - 1], doses[index]];
-  if (!previous || !dose) return false;
-  return Math.abs(countMonthsApart(previous, dose) - countMonths(interval)) <= 12;
-}
-
-/** A final interval repeats for life, and so does a list of three or more ages a decade apart. */
-function findRecurrence(entry: ProgrammeEntry): Recurrence | undefined {
-  const lastTiming = entry.timings.at(-1);
-  const vaccineId = entry.vaccine.id;
-  if (lastTiming?.kind === 'interval') return { interval: lastTiming.from, vaccineId };
-  const doses = listFixedAgeDoses(entry);
-  const isDecennial = doses.length >= 3 && isIntervalApart(doses, doses.length - 1, DECADE);
-  return isDecennial ? { interval: DECADE, vaccineId } : undefined;
-}
-
-/** Drops the last adult doses where `recurrence` gives the same vaccine at the same ages. */
-function dropRecurringDoses(doses: PlannedDose[], recurrence: Recurrence): PlannedDose[] {
-  const lastDose = doses.at(-1);
-  const isRecurring =
-    lastDose?.vaccine.id === recurrence.vaccineId &&
-    !isShorter(lastDose.age, ADULT_AGE) &&
-    (isIntervalApart(doses, doses.length - 1, recurrence.interval) ||
-      (lastDose.timing.kind === 'age' &&
-        lastDose.timing.isLowerBound &&
-        lastDose.age === ADULT_AGE));
-  return isRecurring ? dropRecurringDoses(doses.slice(0, -1), recurrence) : doses;
-}
-
-export function addAdultBoosters(course: Course, programme: Programme): LifetimeCourse {
-  const entries = selectEntries(programme.entries, 'adults', course.diseaseId).sort(
-    (first, second) => compareVaccines(first.vaccine, second.vaccine),
-  );
-  const doses = mergeDoses([...course.doses, ...entries.flatMap(listFixedAgeDoses)]);
-  const recurrence = entries.map(findRecurrence).find(Boolean);
-  if (!recurrence) return { ...course, doses };
-  return { ...course, doses: dropRecurringDoses(doses, recurrence), recurrence };
-}
-
-export function addRecurrence(series: Series, { recurrence }: LifetimeCourse): Series {
-  if (!recurrence) return series;
-  const { interval, vaccineId } = recurrence;
-  const rule = { boosterInterval: interval, minInterval: 'P4W', vaccineId };
-  return { ...series, maxAge: undefined, rules: [...series.rules, rule] };
-}
-
-/** Tdap where the country gives a pertussis dose from school age on, otherwise Td. */
-function getSchoolAgeVaccineId({ entries }: Programme): string {
-  const hasLatePertussisDose = entries
-    .filter((entry) => ['children', 'adults'].includes(entry.population))
-    .filter((entry) => coversDisease(entry, 'pertussis'))
-    .flatMap((entry) => entry.timings)
-    .some((timing) => timing.kind !== 'first_contact' && !isShorter(timing.from, SCHOOL_AGE));
-  return hasLatePertussisDose ? 'generic_tdap' : TD_VACCINE_ID;
-}
-
 /** The boosters that follow a late course: the adult ones, or else the last adolescent one. */
-function listLateBoosterRules({ rules }: Series): ScheduleRule[] {
+function listLateBoosterRules({ rules }: Series, vaccineId: string): ScheduleRule[] {
   const isFrom = (rule: ScheduleRule, age: Duration): boolean =>
-    rule.boosterInterval !== undefined || !isShorter(rule.recommendedAge ?? 'P0D', age);
+    rule.boosterInterval !== undefined || !isShorter(rule.recommendedAge ?? BIRTH, age);
   // The late course starts with Tdap, which takes the place of a single adult pertussis dose.
   const adultRules = rules.filter(
     (rule) => isFrom(rule, ADULT_AGE) && !(rule.isBooster && rule.vaccineId?.includes('tdap')),
@@ -101,24 +27,24 @@ function listLateBoosterRules({ rules }: Series): ScheduleRule[] {
   return rules
     .filter((rule) => isFrom(rule, SCHOOL_AGE))
     .slice(-1)
-    .map((rule) => ({ ...rule, vaccineId: TD_VACCINE_ID }));
+    .map((rule) => ({ ...rule, vaccineId }));
 }
 
-function buildLateSeries(routine: Series, firstVaccineId: string, rules: ScheduleRule[]): Series {
+function buildLateSeries(routine: Series, vaccines: LateVaccines, rules: ScheduleRule[]): Series {
   return {
     diseaseIds: routine.diseaseIds,
     sourceId: RECOMMENDATIONS_SOURCE.id,
-    vaccineId: TD_VACCINE_ID,
+    vaccineId: vaccines.laterId,
     minStartAge: SCHOOL_AGE,
     maxAge: routine.maxAge,
     isCatchUp: true,
-    rules: [{ recommendedAge: SCHOOL_AGE, vaccineId: firstVaccineId }, ...rules],
+    rules: [{ recommendedAge: SCHOOL_AGE, vaccineId: vaccines.firstId }, ...rules],
   };
 }
 
-function buildLifetimeSeries(course: LifetimeCourse, programme: Programme): Series {
+function buildLifetimeSeries(course: LifetimeCourse, vaccines: LateVaccines): Series {
   const series = addRecurrence(buildRoutineSeries(course), course);
-  const lateVaccine = { fromAge: SCHOOL_AGE, vaccineId: getSchoolAgeVaccineId(programme) };
+  const lateVaccine = { fromAge: SCHOOL_AGE, vaccineId: vaccines.firstId };
   return { ...series, lateVaccine, maxStartAge: SCHOOL_AGE };
 }
 
@@ -135,8 +61,9 @@ function listWomenRules(childhoodDoseCount: number, vaccineId: string): Schedule
     .map((rule) => ({ ...rule, vaccineId, maxAge: until }));
 }
 
+/** The course uses Td even where the table lists plain tetanus toxoid, which Td has replaced. */
 function buildWomenSeries(routine: Series, late: Series, entry: ProgrammeEntry): Series[] {
-  const vaccineId = entry.vaccine.id === 'generic_tt' ? TD_VACCINE_ID : entry.vaccine.id;
+  const { vaccineId } = late;
   const lateRules = buildIntervalRules(WOMEN_COURSE_INTERVALS).map((rule, index) =>
     index < LATE_COURSE_INTERVALS.length ? rule : { ...rule, maxAge: CHILDBEARING_AGES.until },
   );
@@ -144,7 +71,7 @@ function buildWomenSeries(routine: Series, late: Series, entry: ProgrammeEntry):
     { ...routine, rules: [...routine.rules, ...listWomenRules(routine.rules.length, vaccineId)] },
     {
       ...late,
-      sourceId: selectSourceId([entry]),
+      sourceId: entry.sourceId,
       rules: [...late.rules.slice(0, 1), ...lateRules],
     },
   ];
@@ -153,10 +80,11 @@ function buildWomenSeries(routine: Series, late: Series, entry: ProgrammeEntry):
 /** For tetanus or diphtheria: the lifetime series, the late course, and the women's variants. */
 export function buildTetanusSeries(course: Course, programme: Programme): Series[] {
   const lifetimeCourse = addAdultBoosters(course, programme);
-  const routine = buildLifetimeSeries(lifetimeCourse, programme);
-  const late = buildLateSeries(routine, getSchoolAgeVaccineId(programme), [
+  const vaccines = selectLateVaccines(programme);
+  const routine = buildLifetimeSeries(lifetimeCourse, vaccines);
+  const late = buildLateSeries(routine, vaccines, [
     ...buildIntervalRules(LATE_COURSE_INTERVALS),
-    ...listLateBoosterRules(routine),
+    ...listLateBoosterRules(routine, vaccines.laterId),
   ]);
   const [womenEntry] = selectEntries(programme.entries, 'women', 'tetanus');
   if (!womenEntry || lifetimeCourse.recurrence) return [routine, late];
@@ -172,13 +100,13 @@ export function buildTetanusSeries(course: Course, programme: Programme): Series
 /** From school age on, one dose replaces whatever is missing from the infant series. */
 export function buildPertussisSeries(course: Course, programme: Programme): Series[] {
   const lifetimeCourse = addAdultBoosters(course, programme);
-  const vaccineId = getSchoolAgeVaccineId(programme);
-  if (vaccineId === TD_VACCINE_ID) return [buildRoutineSeries(lifetimeCourse)];
+  const vaccines = selectLateVaccines(programme);
+  if (!vaccines.hasPertussis) return [buildRoutineSeries(lifetimeCourse)];
 
-  const routine = buildLifetimeSeries(lifetimeCourse, programme);
+  const routine = buildLifetimeSeries(lifetimeCourse, vaccines);
   const rules = routine.rules.map((rule) =>
     rule.isBooster || rule.boosterInterval ? rule : { ...rule, skipFromAge: SCHOOL_AGE },
   );
   const recurringRules = rules.filter((rule) => rule.boosterInterval);
-  return [{ ...routine, rules }, buildLateSeries(routine, vaccineId, recurringRules)];
+  return [{ ...routine, rules }, buildLateSeries(routine, vaccines, recurringRules)];
 }

@@ -1,0 +1,33 @@
+import type { ConditionalSkip, ScheduleRule, Series } from '@/domain/schedule/rule_model';
+
+import { addLateSeries, buildRoutineSeries, type Course, splitBirthDose } from './course_series';
+import { buildTimingFields } from './dose_rules';
+
+const DOSE_COUNT = 3;
+const BIRTH_DOSE_MAX_AGE = 'P4W';
+/** The common three-dose schedule, with its last dose at 6 months, needs no fourth. */
+const COMPLETE_SERIES_SKIP: ConditionalSkip = {
+  context: 'forecast',
+  conditions: [
+    { type: 'count', min: DOSE_COUNT },
+    { type: 'count', min: 1, fromAge: 'P24W' },
+  ],
+};
+const SPARE_DOSE_MAX_AGE = 'P6Y';
+
+/** Three doses protect, so a birth dose before them and any dose after them can be omitted. */
+export function buildHepatitisBSeries(course: Course): Series[] {
+  const hasSpareDose = course.doses.length > DOSE_COUNT;
+  const [birthDose, laterCourse] = hasSpareDose ? splitBirthDose(course) : [undefined, course];
+  const series = buildRoutineSeries(laterCourse);
+  const rules = series.rules.map((rule, index): ScheduleRule => {
+    if (index >= DOSE_COUNT) return { ...rule, skipFromAge: SPARE_DOSE_MAX_AGE };
+    if (birthDose && index === 0) return { ...rule, minAge: BIRTH_DOSE_MAX_AGE };
+    const isFourthDose = birthDose && index === DOSE_COUNT - 1;
+    return isFourthDose ? { ...rule, conditionalSkips: [COMPLETE_SERIES_SKIP] } : rule;
+  });
+  if (birthDose) {
+    rules.unshift({ ...buildTimingFields(birthDose), skipFromAge: BIRTH_DOSE_MAX_AGE });
+  }
+  return addLateSeries(course, { ...series, rules });
+}

@@ -1,0 +1,26 @@
+import { SCHOOL_AGE } from './disease_limits';
+import { isShorter } from './durations';
+import { coversDisease, type Programme, selectEntries } from './programme';
+
+/** The vaccines of a tetanus course that starts at school age or later. */
+export interface LateVaccines {
+  firstId: string;
+  laterId: string;
+  hasPertussis: boolean;
+  hasPolio: boolean;
+}
+
+/** Td, with polio, and with pertussis in dose 1, where the country's later boosters have them. */
+export function selectLateVaccines({ entries }: Programme): LateVaccines {
+  const boosterEntries = [
+    ...selectEntries(entries, 'children', 'tetanus'),
+    ...selectEntries(entries, 'adults', 'tetanus'),
+  ].filter(({ timings }) =>
+    timings.some((timing) => 'from' in timing && !isShorter(timing.from, SCHOOL_AGE)),
+  );
+  const hasPertussis = boosterEntries.some((entry) => coversDisease(entry, 'pertussis'));
+  const hasPolio = boosterEntries.some((entry) => coversDisease(entry, 'polio'));
+  const laterId = hasPolio ? 'generic_td_ipv' : 'generic_td';
+  const pertussisId = hasPolio ? 'generic_tdap_ipv' : 'generic_tdap';
+  return { firstId: hasPertussis ? pertussisId : laterId, laterId, hasPertussis, hasPolio };
+}

@@ -1,0 +1,79 @@
+import type { Series } from '@/domain/schedule/rule_model';
+
+import { addAdultBoosters, addRecurrence } from './adult_boosters';
+import { addLateSeries, buildRoutineSeries, type Course, splitBirthDose } from './course_series';
+import { SCHOOL_AGE } from './disease_limits';
+import { buildTimingFields } from './dose_rules';
+import { INJECTED_POLIO_KEY } from './introductions';
+import { type LateVaccines, selectLateVaccines } from './late_vaccines';
+import { isSameVisit, mergeDoses, type PlannedDose } from './planned_doses';
+import type { Programme } from './programme';
+
+const ORAL_VACCINE_ID = 'generic_opv';
+const DOSE_ZERO_MAX_AGE = 'P15D';
+const PARALLEL_SERIES_MAX_AGE = 'P5Y';
+
+function buildTrack(course: Course): Series {
+  const [birthDose, laterCourse] = splitBirthDose(course);
+  const series = buildRoutineSeries(laterCourse);
+  if (!birthDose) return series;
+  const doseZero = {
+    ...buildTimingFields(birthDose),
+    isDoseZero: true,
+    skipFromAge: DOSE_ZERO_MAX_AGE,
+  };
+  return { ...series, rules: [doseZero, ...series.rules] };
+}
+
+/** Gives the late polio doses in the same shots as the late tetanus doses. */
+function combineWithTetanus(series: Series, { firstId, laterId }: LateVaccines): Series {
+  if (!series.isCatchUp) {
+    return { ...series, lateVaccine: { fromAge: SCHOOL_AGE, vaccineId: firstId } };
+  }
+  const [firstRule, ...laterRules] = series.rules;
+  return {
+    ...series,
+    vaccineId: laterId,
+    rules: [{ ...firstRule, vaccineId: firstId }, ...laterRules],
+  };
+}
+
+function buildSequentialSeries(course: Course, programme: Programme): Series[] {
+  const lifetimeCourse = addAdultBoosters(course, programme);
+  const alternatives = addLateSeries(
+    course,
+    addRecurrence(buildTrack(lifetimeCourse), lifetimeCourse),
+  );
+  const vaccines = selectLateVaccines(programme);
+  return vaccines.hasPolio
+    ? alternatives.map((series) => combineWithTetanus(series, vaccines))
+    : alternatives;
+}
+
+/** Oral and injected vaccine are one sequence, unless the country gives both at one visit. */
+export function buildPolioSeries(
+  course: Course,
+  allDoses: PlannedDose[],
+  programme: Programme,
+): Series[] {
+  const oralDoses = allDoses.filter((dose) => dose.vaccine.id === ORAL_VACCINE_ID);
+  const injectedDoses = allDoses.filter((dose) => !oralDoses.includes(dose));
+  if (!oralDoses.some((oral) => injectedDoses.some((injected) => isSameVisit(oral, injected)))) {
+    return buildSequentialSeries(course, programme);
+  }
+  const limits = {
+    ...course.limits,
+    maxAge: PARALLEL_SERIES_MAX_AGE,
+    schoolAgeVaccineId: undefined,
+  };
+  const injected = buildTrack({ ...course, limits, doses: mergeDoses(injectedDoses) });
+  const oral = buildTrack({ ...course, limits, doses: oralDoses });
+  const introduction = programme.introductions.find(
+    ({ diseaseId }) => diseaseId === INJECTED_POLIO_KEY,
+  );
+  const bornFrom = introduction && `${introduction.year}-01-01`;
+  return [
+    { ...injected, bornFrom, excludedValences: ['opv'] },
+    { ...oral, track: 'oral', excludedValences: ['ipv', 'ipv_fractional'] },
+  ];
+}
