@@ -87,8 +87,8 @@ export function listDoseEvaluations(
   const evaluations = new Map<string, DoseEvaluation>();
   for (const dose of doses) {
     const results = dose.diseaseIds.map((diseaseId) => evaluateDisease(dose, diseaseId));
-    for (const { diseaseId, outcome, doseNumber } of results) {
-      if (outcome !== 'invalid') lastCountedDoses.set(diseaseId, { dose, doseNumber });
+    for (const { diseaseId, warning, doseNumber } of results) {
+      if (warning?.isCounted !== false) lastCountedDoses.set(diseaseId, { dose, doseNumber });
     }
     if (dose.id === null) continue;
     evaluations.set(dose.id, {

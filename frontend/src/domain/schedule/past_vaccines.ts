@@ -1,3 +1,5 @@
+import { findGenericVaccine, findVaccine } from '@/domain/catalogue/catalogue_lookup';
+import type { Catalogue } from '@/domain/catalogue/catalogue_model';
 import type { Dataset } from '@/domain/dataset/dataset';
 import { type CalendarDate, compareDates, getDateParts } from '@/domain/dates/calendar_date';
 import { addDuration } from '@/domain/dates/duration';
@@ -46,6 +48,13 @@ function listOnTimeItems(
     .map((item) => ({ ...item, status: 'completed' }));
 }
 
+/** A row that holds part of a combination is named for its own diseases, if the catalogue can. */
+function getChecklistVaccineId(catalogue: Catalogue, row: ScheduleRow): string | null {
+  const vaccine = row.vaccineId === null ? undefined : findVaccine(catalogue, row.vaccineId);
+  if (!vaccine || vaccine.diseaseIds.length === row.diseaseIds.length) return row.vaccineId;
+  return findGenericVaccine(catalogue, row.diseaseIds, vaccine.target)?.id ?? row.vaccineId;
+}
+
 /** Lists the checklist for "Add past vaccines", by the schedule of the country of childhood. */
 export function listPastVaccines(
   records: ProfileRecords,
@@ -57,9 +66,7 @@ export function listPastVaccines(
   const { rules } = selectRules(dataset, childhoodRecords.profile);
   const adultDate = addDuration(records.profile.birthDate, ADULT_AGE);
   const wasOffered = (item: ScheduleItem): boolean =>
-    item.dueDate < adultDate &&
-    !(item.isBooster && item.doseCount === null) &&
-    wasInProgramme(rules, item);
+    item.dueDate < adultDate && item.dueReason.code !== 'booster' && wasInProgramme(rules, item);
 
   const recordedItems = computeSchedule(childhoodRecords, dataset, today).items.filter(
     ({ status, warning }) => status === 'completed' && warning?.isCounted !== false,
@@ -81,7 +88,7 @@ export function listPastVaccines(
   return rows
     .map((row) => ({
       key: row.key,
-      vaccineId: row.vaccineId,
+      vaccineId: getChecklistVaccineId(dataset.getCatalogue(), row),
       diseaseIds: row.diseaseIds,
       doseNumber: row.doseNumber,
       doseCount: row.doseCount,

@@ -55,7 +55,7 @@ function findRequirement(context: ItemContext, track: Track, day: DayNumber): Re
 /** A late start does not make the later doses catch-up doses once they fall at their usual age. */
 function isCatchUpDose({ progress, rule, dates, isCatchUp }: SeriesDose): boolean {
   const isAtUsualAge = dates.dueReason.code === 'age' && progress.history.length > 0;
-  return rule.isCatchUp ?? (isCatchUp && !rule.boosterInterval && !isAtUsualAge);
+  return rule.isCatchUp ?? (isCatchUp && !isBoosterRule(rule) && !isAtUsualAge);
 }
 
 function getCategory(dose: SeriesDose, requirement: Requirement | null): ItemCategory {
@@ -181,31 +181,25 @@ function listGivenDoses(context: ItemContext, { progress }: TrackProjection): At
   });
 }
 
-function hasFixedPosition(rule: ScheduleRule, item: ScheduleItem): boolean {
-  const isOpenEnded = rule.boosterInterval ?? (rule.isRecurring && rule.isBooster);
-  return !isOpenEnded && !rule.isDoseZero && !item.isSeasonal;
+function isPrimaryDose(item: ScheduleItem): boolean {
+  return item.doseNumber > 0 && !item.isBooster && !item.isSeasonal;
 }
 
 export function createTrackItems(
   context: ItemContext,
   projection: TrackProjection,
 ): ScheduleItem[] {
-  const entries = [
-    ...listGivenDoses(context, projection).map((attributed) => ({
-      item: createGivenItem(context, attributed),
-      rule: getRule(attributed.progress, attributed.evaluated.ruleIndex),
-    })),
-    ...projection.plannedDoses.map((dose) => ({
-      item: createPlannedItem(context, projection, dose),
-      rule: dose.forecast.rule,
-    })),
+  const items = [
+    ...listGivenDoses(context, projection).map((dose) => createGivenItem(context, dose)),
+    ...projection.plannedDoses.map((dose) => createPlannedItem(context, projection, dose)),
   ];
-  const numberedItems = entries
-    .filter(({ item, rule }) => hasFixedPosition(rule, item) && item.warning?.isCounted !== false)
-    .map(({ item }) => item);
-  if (!projection.isAgedOut) {
-    const doseCount = Math.max(...numberedItems.map(({ doseNumber }) => doseNumber));
-    for (const item of numberedItems) item.doseCount = doseCount;
+  if (projection.isAgedOut) return items;
+
+  const primaryItems = items.filter(isPrimaryDose);
+  const countedItems = primaryItems.filter(({ warning }) => warning?.isCounted !== false);
+  const doseCount = Math.max(0, ...countedItems.map(({ doseNumber }) => doseNumber));
+  for (const item of primaryItems) {
+    if (item.doseNumber <= doseCount) item.doseCount = doseCount;
   }
-  return entries.map(({ item }) => item);
+  return items;
 }

@@ -50,7 +50,7 @@ interface ScheduleEntry {
   vaccineId: string | null;
   /** 0 for a dose zero. A seasonal or pregnancy dose counts within its occurrence. */
   doseNumber: number;
-  /** The "m" of "dose n of m". Null for a dose zero, a recurring dose or a series that lapsed. */
+  /** The "m" of "dose n of m". Null for a dose zero, a booster, a seasonal dose or a lapsed series. */
   doseCount: number | null;
   isBooster: boolean;
   isSeasonal: boolean;

@@ -90,6 +90,7 @@ export function describeSeries(
   );
   return allSeries
     .filter((series) => isDescribed(series, allSeries))
+    .sort((first, second) => Number(!!first.isPregnancy) - Number(!!second.isPregnancy))
     .map((series, index) =>
       describeOneSeries(
         series,

@@ -108,7 +108,7 @@ export function checkIntervals(
 export function checkExtraDoseInterval(
   progress: SeriesProgress,
   dose: HistoryDose,
-): Finding | null {
+): DoseProblem | null {
   const previous = findPreviousDose(progress)?.dose;
   if (!previous || previous.id === null) return null;
   const minimumDayCount = Math.min(
@@ -119,7 +119,7 @@ export function checkExtraDoseInterval(
   );
   const dayCount = dose.day - previous.day;
   return dayCount < minimumDayCount - GRACE_PERIOD_DAYS
-    ? { problem: { code: 'too_soon', dayCount, minimumDayCount }, isCounted: false }
+    ? { code: 'too_soon', dayCount, minimumDayCount }
     : null;
 }
 

@@ -40,12 +40,19 @@ function isSameDayDuplicate(progress: SeriesProgress, dose: HistoryDose): boolea
   return !checkVaccine(progress, rule, last.dose) || !!checkVaccine(progress, rule, dose);
 }
 
+function judgeDuplicateDose({ series, ruleIndex }: SeriesProgress): Verdict {
+  const outcome = ruleIndex < series.rules.length ? 'invalid' : 'extra';
+  return { outcome, problem: { code: 'same_day' }, startsInterval: false };
+}
+
+function judgeExtraDose(progress: SeriesProgress, dose: HistoryDose): Verdict {
+  const problem = checkExtraDoseInterval(progress, dose);
+  return { outcome: 'extra', problem, startsInterval: true };
+}
+
 function judgeDose(progress: SeriesProgress, ruleIndex: number, dose: HistoryDose): Verdict {
   const rule = progress.series.rules[ruleIndex];
-  if (!rule) {
-    const problem = checkExtraDoseInterval(progress, dose)?.problem ?? null;
-    return { outcome: 'extra', problem, startsInterval: true };
-  }
+  if (!rule) return judgeExtraDose(progress, dose);
   if (rule.inadvertentCvxCodes && hasCvxCode(dose, rule.inadvertentCvxCodes)) {
     return { outcome: 'invalid', problem: { code: 'vaccine_not_allowed' }, startsInterval: false };
   }
@@ -54,10 +61,11 @@ function judgeDose(progress: SeriesProgress, ruleIndex: number, dose: HistoryDos
   }
 
   const ageFinding = checkAge(progress, rule, dose);
-  if (rule.isBooster && ageFinding && !ageFinding.isCounted) {
-    const problem = checkExtraDoseInterval(progress, dose)?.problem ?? null;
-    return { outcome: 'extra', problem, startsInterval: true };
-  }
+  if (rule.isBooster && ageFinding?.isCounted === false) return judgeExtraDose(progress, dose);
+  const repeatsFreely = (rule.boosterInterval ?? rule.repeatsEachSeason) && !rule.minInterval;
+  if (repeatsFreely && checkExtraDoseInterval(progress, dose))
+    return judgeExtraDose(progress, dose);
+
   const finding = selectWorstFinding([
     checkIntervals(progress, rule, dose),
     ageFinding,
@@ -75,7 +83,7 @@ export function evaluateDose(progress: SeriesProgress, dose: HistoryDose): Serie
   const isDuplicate = isSameDayDuplicate(progress, dose);
   const ruleIndex = isDuplicate ? progress.ruleIndex : findTargetRuleIndex(progress, dose);
   const { outcome, problem, startsInterval }: Verdict = isDuplicate
-    ? { outcome: 'invalid', problem: { code: 'same_day' }, startsInterval: false }
+    ? judgeDuplicateDose(progress)
     : judgeDose(progress, ruleIndex, dose);
   return appendDose(progress, { dose, ruleIndex, outcome, problem, startsInterval, skip: null });
 }

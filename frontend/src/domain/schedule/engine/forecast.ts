@@ -134,9 +134,7 @@ export function forecastNextDose(progress: SeriesProgress, day: DayNumber): Fore
     if (isRuleOutgrown(progress, ruleIndex, Math.max(day, dates.dueDay))) continue;
 
     if (firstDay >= dates.endDay) return { status: 'aged_out' };
-    // The usual interval gives way where it would pass the age limit.
-    const { earliestDay, pastDueDay, endDay, dueReason } = dates;
-    const dueDay = dates.dueDay < endDay ? dates.dueDay : earliestDay;
+    const { earliestDay, dueDay, pastDueDay, endDay, dueReason } = dates;
     return { status: 'open', rule, ruleIndex, earliestDay, dueDay, pastDueDay, endDay, dueReason };
   }
   return { status: 'complete' };

@@ -1,7 +1,7 @@
 import type { DayNumber } from '@/domain/dates/calendar_date';
 import type { Skip } from '@/domain/records/record_types';
 
-import type { DoseForecast, SeriesProgress, Track } from './engine_types';
+import type { DoseForecast, Forecast, SeriesProgress, Track } from './engine_types';
 import { evaluateDose, evaluateDoses } from './evaluate_doses';
 import { forecastNextDose } from './forecast';
 import { isBirthDoseRule, isRecurringRule } from './rule_limits';
@@ -45,7 +45,8 @@ function assumeOpenDose(
 ): SeriesProgress {
   const { progress, forecast, plannedDay } = dose;
   const assumed = assumeDose(progress, forecast, plannedDay, null);
-  if (listValidDoses(progress).length > 0 || !progress.series.isDefault) return assumed;
+  const isLateStart = plannedDay > forecast.dueDay && listValidDoses(progress).length === 0;
+  if (!isLateStart || !progress.series.isDefault) return assumed;
 
   const firstDose = createAssumedDose(progress, forecast.rule, plannedDay);
   const started = alternatives.map((other) =>
@@ -54,9 +55,18 @@ function assumeOpenDose(
   return selectSeries(started, plannedDay) ?? assumed;
 }
 
-function omitsPrimaryDose({ progress, forecast }: PlannedDose): boolean {
-  return progress.series.rules
-    .slice(progress.ruleIndex, forecast.ruleIndex)
+/** The usual interval gives way to the minimum where it would pass the age limit. */
+function fitWithinAgeLimit(forecast: Forecast): Forecast {
+  return forecast.status === 'open' && forecast.dueDay >= forecast.endDay
+    ? { ...forecast, dueDay: forecast.earliestDay }
+    : forecast;
+}
+
+/** True if the forecast passes over a primary dose because of the subject's age. */
+function omitsPrimaryDose({ series, ruleIndex }: SeriesProgress, forecast: Forecast): boolean {
+  if (forecast.status === 'aged_out') return false;
+  return series.rules
+    .slice(ruleIndex, forecast.status === 'open' ? forecast.ruleIndex : undefined)
     .some((rule) => rule.skipFromAge && !rule.isBooster && !isBirthDoseRule(rule));
 }
 
@@ -70,6 +80,7 @@ function projectSeries(
   let day = track.subject.today;
   let isProjected = false;
   let isAgedOut = false;
+  let isShortened = false;
 
   for (;;) {
     const skipped = findSkippedDose(progress, track.skips);
@@ -79,8 +90,9 @@ function projectSeries(
       progress = assumeDose(progress, forecast, assumedDay, skip);
       continue;
     }
-    const forecast = forecastNextDose(progress, day);
+    const forecast = fitWithinAgeLimit(forecastNextDose(progress, day));
     isAgedOut = forecast.status === 'aged_out';
+    isShortened ||= omitsPrimaryDose(progress, forecast);
     if (forecast.status !== 'open' || forecast.dueDay > getSeasonLastDay(progress)) break;
 
     day = Math.max(forecast.dueDay, isProjected ? day + 1 : day);
@@ -91,9 +103,7 @@ function projectSeries(
     isProjected = true;
   }
 
-  const isCatchUp =
-    track.seasonYear === null &&
-    (!!progress.series.isCatchUp || plannedDoses.some(omitsPrimaryDose));
+  const isCatchUp = track.seasonYear === null && (!!progress.series.isCatchUp || isShortened);
   return { track, progress: selected, plannedDoses, isCatchUp, isAgedOut };
 }
 

@@ -2,8 +2,9 @@ import { type DayNumber, toDayNumber } from '@/domain/dates/calendar_date';
 import { addDurationToDay } from '@/domain/dates/duration';
 import type { Skip } from '@/domain/records/record_types';
 
-import type { DoseForecast, HistoryDose, SeriesProgress, Track } from './engine_types';
+import type { DoseForecast, Forecast, HistoryDose, SeriesProgress, Track } from './engine_types';
 import { forecastNextDose } from './forecast';
+import { isBirthDoseRule } from './rule_limits';
 import { assumeDose, getSkipDoseNumber } from './series_progress';
 
 export const TRAVEL_OCCURRENCE_PREFIX = 'trip:';
@@ -35,8 +36,8 @@ function isSkipOfTrack(track: Track, skip: Skip): boolean {
   );
 }
 
-/** A skip of a booster for life refers to its last occurrence up to `skipDay`. */
-function getAssumedDay({ dueDay, rule }: DoseForecast, skipDay: DayNumber): DayNumber {
+/** A reported dose counts at its due date; a booster for life at its last one up to `skipDay`. */
+function getReportedDay({ dueDay, rule }: DoseForecast, skipDay: DayNumber): DayNumber {
   let day = dueDay;
   while (rule.boosterInterval && addDurationToDay(day, rule.boosterInterval) <= skipDay) {
     day = addDurationToDay(day, rule.boosterInterval);
@@ -44,31 +45,29 @@ function getAssumedDay({ dueDay, rule }: DoseForecast, skipDay: DayNumber): DayN
   return day;
 }
 
+/** Forecasts the dose that `skip` may refer to. A birth dose that it does not name is passed over. */
+function forecastSkippedDose(progress: SeriesProgress, skip: Skip, day: DayNumber): Forecast {
+  const forecast = forecastNextDose(progress, day);
+  return forecast.status === 'open' && isBirthDoseRule(forecast.rule) && skip.doseNumber > 0
+    ? forecastNextDose({ ...progress, ruleIndex: forecast.ruleIndex + 1 }, day)
+    : forecast;
+}
+
 function matchSkip(progress: SeriesProgress, skip: Skip): SkippedDose | undefined {
   const { track, history } = progress;
   const { today } = track.subject;
-  const skipDay = Math.min(today, toDayNumber(skip.updatedAt));
   const lastDoseDay = history.at(-1)?.dose.day ?? track.originDay;
+  const skipDay = Math.max(lastDoseDay, Math.min(today, toDayNumber(skip.updatedAt)));
   // A reported dose was given on time. Any other skip refers to the dose that was open then.
   const isOnTime = isReportedSkip(skip) && track.seasonYear === null;
-  let forecast = forecastNextDose(
-    progress,
-    isOnTime ? lastDoseDay : Math.max(skipDay, lastDoseDay),
-  );
-  if (forecast.status === 'open' && skip.doseNumber > 0) {
-    const isBirthDose = getSkipDoseNumber(progress, forecast.rule) === 0;
-    if (isBirthDose) forecast = forecastNextDose({ ...progress, ruleIndex: 1 }, lastDoseDay);
-  }
+  const forecast = forecastSkippedDose(progress, skip, isOnTime ? lastDoseDay : skipDay);
   if (forecast.status !== 'open') return undefined;
   if (getSkipDoseNumber(progress, forecast.rule) !== skip.doseNumber) return undefined;
 
-  const assumedDay = getAssumedDay(forecast, skipDay);
-  return {
-    skip,
-    forecast,
-    assumedDay:
-      isReportedSkip(skip) && track.seasonYear === null ? Math.min(assumedDay, today) : assumedDay,
-  };
+  const assumedDay = isOnTime
+    ? Math.min(getReportedDay(forecast, skipDay), today)
+    : Math.max(forecast.dueDay, skipDay);
+  return { skip, forecast, assumedDay };
 }
 
 /** Finds the skip record among `skips` that refers to the next dose of the series. */
