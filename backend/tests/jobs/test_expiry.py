@@ -1,4 +1,3 @@
-
 import pytest
 
 from dev.harness.api_client import create_email

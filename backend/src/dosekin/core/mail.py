@@ -13,13 +13,17 @@ SMTP_TIMEOUT_SECONDS = 10
 FIRST_PERMANENT_FAILURE_CODE = 500
 
 
+def get_sender_domain(sender: str) -> str:
+    return parseaddr(sender)[1].rpartition("@")[2]
+
+
 def build_message(sender: str, recipient: str, subject: str, body: str) -> EmailMessage:
     message = EmailMessage()
     message["From"] = sender
     message["To"] = recipient
     message["Subject"] = subject
     message["Date"] = formatdate(usegmt=True)
-    message["Message-ID"] = make_msgid(domain=parseaddr(sender)[1].rpartition("@")[2])
+    message["Message-ID"] = make_msgid(domain=get_sender_domain(sender))
     message.set_content(body, cte="quoted-printable")
     return message
 
@@ -37,6 +41,7 @@ async def send_mail(settings: Settings, recipient: str, subject: str, body: str)
             recipients=[recipient],
             hostname=settings.smtp_host,
             port=settings.smtp_port,
+            local_hostname=get_sender_domain(settings.mail_sender),
             username=settings.smtp_username,
             password=settings.smtp_password.get_secret_value() if settings.smtp_password else None,
             use_tls=settings.smtp_security == "tls",

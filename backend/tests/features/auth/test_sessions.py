@@ -8,15 +8,18 @@ from dev.settings import TOKEN_SECRET
 from dosekin.core.clock import get_current_time
 from tests.helpers import get_error
 
+TOKEN_KEY = jwt.Key.from_secret(TOKEN_SECRET, "HS256")
+OTHER_KEY = jwt.Key.from_secret(TOKEN_SECRET[::-1], "HS256")
 
-def reissue_token(device, secret=TOKEN_SECRET, algorithm="HS256", **claims):
-    stored_claims = jwt.decode(device.token, TOKEN_SECRET, ["HS256"])
-    return replace(device, token=jwt.encode(stored_claims | claims, secret, algorithm))
+
+def reissue_token(device, key=TOKEN_KEY, algorithm="HS256", **claims):
+    stored_claims = jwt.decode(device.token, TOKEN_KEY)
+    return replace(device, token=jwt.encode(stored_claims | claims, key, algorithm))
 
 
 @pytest.mark.parametrize(
     "changes",
-    [{"exp": 1}, {"secret": "another-secret-" * 3}, {"secret": None, "algorithm": "none"}],
+    [{"exp": 1}, {"key": OTHER_KEY}, {"key": None, "algorithm": "none"}],
     ids=["expired", "wrong_key", "unsigned"],
 )
 def test_reports_an_invalid_token_as_expired(owner, changes):

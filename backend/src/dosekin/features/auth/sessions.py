@@ -1,10 +1,12 @@
 """Revocable sessions. A session token is a JWT that names a row of `sessions`."""
 
 from datetime import timedelta
+from functools import cache
 from typing import Any
 from uuid import UUID, uuid4
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import ColumnElement, Row, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -20,15 +22,20 @@ SESSION_LIFETIME = timedelta(days=730)
 TOKEN_ALGORITHM = "HS256"
 
 
+@cache
+def load_token_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.from_secret(secret.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def encode_token(settings: Settings, session: SessionRow) -> SessionToken:
     claims = {"sid": str(session.id), "exp": session.expires_at}
-    token = jwt.encode(claims, settings.token_secret.get_secret_value(), TOKEN_ALGORITHM)
+    token = jwt.encode(claims, load_token_key(settings.token_secret))
     return SessionToken(token=token, expires_at=session.expires_at)
 
 
 def decode_session_id(settings: Settings, token: str) -> UUID:
     try:
-        claims = jwt.decode(token, settings.token_secret.get_secret_value(), [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, load_token_key(settings.token_secret))
     except jwt.InvalidTokenError as error:
         raise ApiError(
             ErrorCode.SESSION_EXPIRED, "The bearer token is missing, invalid or expired."
