@@ -24,7 +24,7 @@ const TWO_DOSE_PRIMING_INTERVAL = 'P8W';
  * The end of the dose's window. From 3 years on, a single age such as "6 years" means that year of
  * life, and a lower bound leaves five years. A range from birth is an eligibility limit instead.
  */
-export function getPastDueAge({ from, until, isLowerBound }: AgeTiming): Duration | undefined {
+function getPastDueAge({ from, until, isLowerBound }: AgeTiming): Duration | undefined {
   if (until) return from === BIRTH ? undefined : until;
   if (isShorter(from, 'P3Y')) return undefined;
   return sumDurations(from, isLowerBound && !isShorter(from, 'P18Y') ? 'P5Y' : 'P1Y');

@@ -10,7 +10,7 @@ import type { Timing } from './age_notation';
 import type { ProgrammeVaccine } from './vaccine_codes';
 
 /** `women` is the tetanus course for women of childbearing age. */
-export const SCHEDULED_POPULATIONS = ['children', 'adults', 'women', 'pregnancy'] as const;
+const SCHEDULED_POPULATIONS = ['children', 'adults', 'women', 'pregnancy'] as const;
 export const POPULATIONS = [...SCHEDULED_POPULATIONS, 'catch_up', ...INFORMATION_REASONS] as const;
 
 export type Population = (typeof POPULATIONS)[number];
