@@ -1,5 +1,6 @@
 import { createFamily } from '../support/api';
 import { test } from '../support/fixtures';
+import { BABY } from '../support/sample_family';
 
 async function openCatalogue(app) {
   await app.signIn((await createFamily()).email);
@@ -53,4 +54,20 @@ test('disease page', async ({ app, captureScreen }) => {
   await app.fill(app.t('catalogue.search'), 'rabies');
   await app.press(app.t('diseases.rabies.name'));
   await captureScreen('catalogue_disease');
+});
+
+test('vaccine picker', async ({ app, captureScreen }) => {
+  await app.signIn((await createFamily({ profile: [BABY] })).email);
+  await app.openProfile(BABY.name);
+  await app.press(app.t('profile.actions.importPaper'));
+  await app.press(app.t('import.paper.typeRows'));
+  await app.press(app.t('import.editor.browse'));
+  await captureScreen('catalogue_picker');
+
+  await app.fill(app.t('catalogue.picker.search'), 'Sovigripp');
+  await captureScreen('catalogue_picker_no_results');
+
+  await app.press(app.t('catalogue.picker.enterByName'));
+  await app.press(app.t('catalogue.picker.useVaccine'));
+  await captureScreen('catalogue_picker_custom');
 });

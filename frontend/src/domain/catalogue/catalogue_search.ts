@@ -69,6 +69,10 @@ export function searchVaccines(
       (!target || item.target === target) &&
       (!recipient || isVaccineFor(item, recipient)),
   );
+  if (words.length === 0) {
+    // Hundreds of brands of a due vaccine would bury the other generic entries.
+    return searchEntries(entries, words, ({ id }) => (options.dueVaccineIds?.includes(id) ? 0 : 1));
+  }
   const isWholeName = entries.some(({ compactText }) => compactText.includes(wholeName));
   return searchEntries(
     entries,

@@ -7,6 +7,8 @@ import { listCorrections } from './typo_correction';
 export type RankItem<Item> = (item: Item, level: MatchLevel) => number;
 
 const MAX_CORRECTED_QUERIES = 3;
+/** Longer than any name. It bounds the work that a pasted text causes. */
+const MAX_QUERY_LENGTH = 200;
 
 function rankByLevel(_item: unknown, level: MatchLevel): number {
   return level;
@@ -40,7 +42,7 @@ function listCorrectedQueries(words: readonly string[], text: string): string[][
 }
 
 export function splitQuery(query: string): string[] {
-  return normalizeText(query).split(' ').filter(Boolean);
+  return normalizeText(query.trim().slice(0, MAX_QUERY_LENGTH)).split(' ').filter(Boolean);
 }
 
 /**

@@ -10,6 +10,8 @@ import { isVaccineFor } from './vaccine_filter';
 
 type Entries = readonly SearchEntry<Vaccine>[];
 
+const MIN_BRAND_LENGTH = 5;
+
 /** Main names come before aliases. */
 function findWholeNames(entries: Entries, words: readonly string[]): Vaccine[] {
   const wholeName = `|${words.join('')}|`;
@@ -20,17 +22,22 @@ function findWholeNames(entries: Entries, words: readonly string[]): Vaccine[] {
   ].map(({ item }) => item);
 }
 
-/** A brand without its strength, such as "Havrix", stands for the generic entry of its products. */
+/**
+ * A brand without its strength, such as "Havrix", stands for the generic entry of its products. A word
+ * that is short or starts only one name, such as "Oral", is not taken for a brand.
+ */
 function findBrandGeneric(
   catalogue: Catalogue,
   entries: Entries,
   words: readonly string[],
 ): Vaccine | undefined {
+  if (words.join('').length < MIN_BRAND_LENGTH) return undefined;
   const namePrefix = `| ${words.join(' ')} `;
   const [first, ...others] = entries
     .filter(({ item, text }) => item.kind === 'product' && text.includes(namePrefix))
     .map(({ item }) => item);
-  if (!first || !others.every((other) => hasSameDiseases(other.diseaseIds, first.diseaseIds))) {
+  if (!first || others.length === 0) return undefined;
+  if (!others.every((other) => hasSameDiseases(other.diseaseIds, first.diseaseIds))) {
     return undefined;
   }
   return first.genericId && others.every((other) => other.genericId === first.genericId)

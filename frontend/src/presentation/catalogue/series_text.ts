@@ -12,17 +12,26 @@ export interface SeriesStep {
   detail?: string;
 }
 
+/** A pregnancy dose and the infant RSV antibody are timed by the season but given once. */
+function repeatsEachSeason({ isSeasonal, isPregnancy, vaccineId }: SeriesDescription): boolean {
+  return isSeasonal && !isPregnancy && vaccineId !== 'generic_rsv_antibody';
+}
+
 /** "3 doses, then boosters" */
 export function describeDoseCount(t: TFunction, series: SeriesDescription): string {
   const primaryDoses = series.doses.filter(({ isBooster }) => !isBooster);
   const count = primaryDoses.length;
-  if (series.isSeasonal) return t('schedule.dose.seasonal');
+  if (repeatsEachSeason(series)) return t('schedule.dose.seasonal');
   if (count === 0) return t('catalogue.schedule.boosters');
   const doses = primaryDoses.some(({ repeatUntilAge }) => repeatUntilAge)
     ? t('catalogue.schedule.doseCountOrMore', { count })
     : t('catalogue.schedule.doseCount', { count });
-  const hasBoosters = series.boosterInterval !== null || count < series.doses.length;
-  return hasBoosters ? t('catalogue.schedule.withBoosters', { doses }) : doses;
+  const boosterCount = series.boosterInterval ? Infinity : series.doses.length - count;
+  if (boosterCount === 0) return doses;
+  return t(
+    boosterCount === 1 ? 'catalogue.schedule.withBooster' : 'catalogue.schedule.withBoosters',
+    { doses },
+  );
 }
 
 function describeTiming(
@@ -73,7 +82,6 @@ export function listSeriesSteps(formatter: Formatter, series: SeriesDescription)
       detail: t('catalogue.schedule.boosters'),
     });
   }
-  if (series.isSeasonal && !series.isPregnancy)
-    steps.push({ title: t('catalogue.schedule.everySeason') });
+  if (repeatsEachSeason(series)) steps.push({ title: t('catalogue.schedule.everySeason') });
   return steps;
 }

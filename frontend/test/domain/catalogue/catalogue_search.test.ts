@@ -97,6 +97,12 @@ describe('searchVaccines', () => {
     expect(findFirstId('', { dueVaccineIds: ['generic_mmr'] })).toBe('generic_mmr');
   });
 
+  it('lists generic entries before the brands of the due vaccine until something is typed', () => {
+    const names = searchNames('', { dueVaccineIds: ['generic_mmr'] });
+
+    expect(names.indexOf('Chickenpox')).toBeLessThan(names.indexOf('Priorix'));
+  });
+
   it('ranks a brand of the due vaccine above the other matches', () => {
     const options = { dueVaccineIds: ['generic_dtap_hib_hepb_ipv'] };
 

@@ -16,9 +16,12 @@ describe('findVaccinesByName', () => {
     expect(findIds(name)).toEqual([expectedId]);
   });
 
-  it.each(['Priorx', 'Prior', '', ' - '])('does not guess from "%s"', (name) => {
-    expect(findIds(name)).toEqual([]);
-  });
+  it.each(['Priorx', 'Prior', 'Oral', 'Mono', 'Double', '', ' - '])(
+    'does not guess from "%s"',
+    (name) => {
+      expect(findIds(name)).toEqual([]);
+    },
+  );
 
   it('returns each meaning of an ambiguous name', () => {
     expect(findIds('pentavalent')).toEqual(['generic_dtwp_hib_hepb', 'generic_dtap_hib_ipv']);

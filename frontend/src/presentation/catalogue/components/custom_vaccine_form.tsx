@@ -1,10 +1,11 @@
 import { useFormik } from 'formik';
 import type { TFunction } from 'i18next';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import * as yup from 'yup';
 
+import type { Disease } from '@/domain/catalogue/catalogue_model';
 import { searchDiseases } from '@/domain/catalogue/catalogue_search';
 import type { Recipient } from '@/domain/catalogue/vaccine_filter';
 import { LIMITS } from '@/domain/records/limits';
@@ -18,6 +19,7 @@ import { Column } from '../../components/stack';
 import { Text } from '../../components/text';
 import { SearchField, TextField } from '../../components/text_field';
 import { bindTextField, getFieldError } from '../../hooks/form_fields';
+import { toggleValue } from '../../profile/toggle_value';
 import { SPACING } from '../../theme/metrics';
 import { useCatalogueNames } from '../use_catalogue_names';
 import { useCatalogueTerms } from '../use_catalogue_terms';
@@ -53,6 +55,7 @@ export function CustomVaccineForm(props: CustomVaccineFormProps): ReactElement {
   const { t } = useTranslation();
   const { getDiseaseName, formatDiseaseList } = useCatalogueNames();
   const terms = useCatalogueTerms();
+  const listRef = useRef<FlatList<Disease>>(null);
   const [query, setQuery] = useState('');
   const diseases = searchDiseases(useDataset().getCatalogue(), query, { recipient, terms });
   const form = useFormik({
@@ -63,10 +66,10 @@ export function CustomVaccineForm(props: CustomVaccineFormProps): ReactElement {
   });
   const selectedIds = form.values.diseaseIds;
 
-  function toggleDisease(diseaseId: string): void {
-    const otherIds = selectedIds.filter((id) => id !== diseaseId);
-    const nextIds = selectedIds.includes(diseaseId) ? otherIds : [...otherIds, diseaseId];
-    void form.setFieldValue('diseaseIds', nextIds);
+  function submitForm(): void {
+    // The errors are in the list's header.
+    listRef.current?.scrollToOffset({ offset: 0 });
+    void form.submitForm();
   }
 
   const fields = (
@@ -92,6 +95,7 @@ export function CustomVaccineForm(props: CustomVaccineFormProps): ReactElement {
   return (
     <>
       <FlatList
+        ref={listRef}
         data={diseases}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
@@ -102,7 +106,7 @@ export function CustomVaccineForm(props: CustomVaccineFormProps): ReactElement {
             role="checkbox"
             title={getDiseaseName(id)}
             isChecked={selectedIds.includes(id)}
-            onPress={() => toggleDisease(id)}
+            onPress={() => void form.setFieldValue('diseaseIds', toggleValue(selectedIds, id))}
           />
         )}
         ListEmptyComponent={
@@ -111,11 +115,7 @@ export function CustomVaccineForm(props: CustomVaccineFormProps): ReactElement {
           </Text>
         }
       />
-      <Button
-        label={t('catalogue.picker.useVaccine')}
-        icon="check"
-        onPress={() => void form.submitForm()}
-      />
+      <Button label={t('catalogue.picker.useVaccine')} icon="check" onPress={submitForm} />
     </>
   );
 }
