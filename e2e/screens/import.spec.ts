@@ -74,9 +74,9 @@ test('paper import with a photo', async ({ app, browser, captureScreen }) => {
   await app.fill(t('import.editor.date'), '20.03.20');
   await captureScreen('import_paper_rows');
 
-  await app.press(t('import.photo.zoomIn'));
   await app.press(t('import.paper.fillFromSchedule'));
   await captureScreen('import_paper_from_schedule');
+  await app.press(t('import.photo.zoomIn'));
   await app.press(t('import.review.save', { count: 3 }));
   await captureScreen('import_paper_unfinished');
 });
@@ -92,6 +92,7 @@ test('imports with the camera denied', async ({ app, captureScreen }) => {
   await app.fill(t('import.editor.date'), '16.03.18');
   await captureScreen('import_paper_date_error');
 
+  await app.press(t('import.editor.removeRow'));
   await app.press(t('import.paper.digital'));
   await app.press(t('import.digital.scan'));
   await captureScreen('import_scan_denied');

@@ -77,11 +77,21 @@ function selectVaccineColumns(
   columns: readonly SampledColumn[],
   classifier: CellClassifier,
 ): SampledColumn[] {
+  const labelledColumns = columns.filter(({ role }) => role === 'vaccine');
+  if (labelledColumns.length > 0) return labelledColumns;
   const candidateLists = [
-    columns.filter(({ role }) => role === 'vaccine'),
-    columns.filter(({ sample }) => sample.some(classifier.isKnownVaccine)).slice(0, 1),
+    selectColumnWithMostVaccines(columns, classifier),
     columns.filter(({ role }) => role === 'disease'),
     columns.filter(({ role }) => role === 'name'),
   ];
   return candidateLists.find((candidates) => candidates.length > 0) ?? [];
+}
+
+function selectColumnWithMostVaccines(
+  columns: readonly SampledColumn[],
+  classifier: CellClassifier,
+): SampledColumn[] {
+  const counts = columns.map(({ sample }) => sample.filter(classifier.isKnownVaccine).length);
+  const column = columns[counts.indexOf(Math.max(1, ...counts))];
+  return column ? [column] : [];
 }

@@ -1,5 +1,5 @@
 import { assignColumnRoles, type CsvColumn } from '@/domain/import/csv_columns';
-import type { ColumnRole } from '@/domain/import/csv_headers';
+import { getHeaderRole, type ColumnRole } from '@/domain/import/csv_headers';
 import { readCsvTable, type CellClassifier, type CsvRow } from '@/domain/import/csv_table';
 import { expandSerialDate } from '@/domain/import/serial_date';
 import {
@@ -18,11 +18,23 @@ export function readCsv(text: string, classifier: CellClassifier): SourceRecord[
   const table = readCsvTable(text, classifier);
   if (table.rows.length === 0) return [];
   const columns = assignColumnRoles(table, classifier);
-  let patient: SourcePatient = { name: '', birthDateText: '' };
+  let patient: SourcePatient = { name: '', birthDateText: findTitleBirthDate(table.titleRows) };
   return table.rows.flatMap((row) => {
     patient = readPatient(row, columns, patient);
     return readRow(row, columns, patient);
   });
+}
+
+/** Finds "Date of birth: 14.03.2019" above the table, in one cell or in two. */
+function findTitleBirthDate(titleRows: readonly CsvRow[]): string {
+  const parts = titleRows
+    .flat()
+    .flatMap((cell) => cell.split(':'))
+    .filter(Boolean);
+  const labelIndex = parts.findIndex(
+    (part) => !/\d/.test(part) && getHeaderRole(part) === 'birthDate',
+  );
+  return labelIndex < 0 ? '' : (parts[labelIndex + 1] ?? '');
 }
 
 function getCell(row: CsvRow, column: CsvColumn): string {
@@ -43,7 +55,7 @@ function readPatient(
   const name = getCells(row, columns, 'patient').join(' ') || previous.name;
   const birthDateText =
     getCells(row, columns, 'birthDate')[0] ??
-    (name === previous.name ? previous.birthDateText : '');
+    (name === (previous.name || name) ? previous.birthDateText : '');
   return { name, birthDateText: expandSerialDate(birthDateText) };
 }
 

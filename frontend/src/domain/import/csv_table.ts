@@ -7,6 +7,8 @@ import { LIMITS } from '@/domain/records/limits';
 export type CsvRow = readonly string[];
 
 export interface CsvTable {
+  /** The rows above the table. */
+  titleRows: readonly CsvRow[];
   /** Empty if the file has no header row with known wording. */
   header: CsvRow;
   rows: readonly CsvRow[];
@@ -23,9 +25,10 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_ROW_COUNT = 30;
 const SAMPLE_LENGTH = 64 * 1024;
 const MAXIMUM_COLUMN_COUNT = 100;
+const DIGIT_PATTERN = /\d/g;
 const LINE_BREAK_PATTERN = /\r\n?/g;
 
-/** Splits `text` into cells, without its title rows, empty rows and repeated headers. */
+/** Splits `text` into cells, without its empty rows and repeated headers. */
 export function readCsvTable(text: string, classifier: CellClassifier): CsvTable {
   const normalizedText = text.replace(LINE_BREAK_PATTERN, '\n');
   const delimiter = detectDelimiter(normalizedText, classifier);
@@ -37,7 +40,33 @@ export function readCsvTable(text: string, classifier: CellClassifier): CsvTable
   if (hasUnclosedQuote) {
     throw new ImportError('unclosed_quote');
   }
-  return splitHeader(rows, classifier);
+  const table = splitHeader(rows, classifier);
+  if (!normalizedText.endsWith('\n') && isLastRowCutOff(table.rows, classifier)) {
+    throw new ImportError('cut_off_row');
+  }
+  return table;
+}
+
+/** True if the last row has fewer cells, or the start of a longer date, than all rows above it. */
+function isLastRowCutOff(rows: readonly CsvRow[], classifier: CellClassifier): boolean {
+  const lastRow = rows.at(-1) ?? [];
+  const earlierRows = rows.slice(0, -1);
+  const lastIndex = lastRow.length - 1;
+  const lastShape = getDigitShape(lastRow[lastIndex] ?? '');
+
+  function isLonger(row: CsvRow): boolean {
+    const cell = row[lastIndex] ?? '';
+    const isLongerDate =
+      lastShape !== '' && cell.length > lastShape.length && classifier.isDate(cell);
+    return (
+      row.length > lastRow.length || (isLongerDate && getDigitShape(cell).startsWith(lastShape))
+    );
+  }
+  return earlierRows.length > 1 && earlierRows.every(isLonger);
+}
+
+function getDigitShape(cell: string): string {
+  return cell.replace(DIGIT_PATTERN, '0');
 }
 
 function parseRows(
@@ -95,11 +124,15 @@ function splitHeader(rows: readonly CsvRow[], classifier: CellClassifier): CsvTa
   const header = rows[headerIndex];
   if (header && bestScore > 1) {
     const headerText = header.join();
-    return { header, rows: rows.slice(headerIndex + 1).filter((row) => row.join() !== headerText) };
+    return {
+      titleRows: rows.slice(0, headerIndex),
+      header,
+      rows: rows.slice(headerIndex + 1).filter((row) => row.join() !== headerText),
+    };
   }
   const firstDataIndex = sample.findIndex((row) => isDataRow(row, classifier));
   if (firstDataIndex < 0) {
     throw new ImportError(sample.some(hasSeveralCells) ? 'missing_columns' : 'unsupported_format');
   }
-  return { header: [], rows: rows.slice(firstDataIndex) };
+  return { titleRows: rows.slice(0, firstDataIndex), header: [], rows: rows.slice(firstDataIndex) };
 }

@@ -8,6 +8,7 @@ export type ImportErrorCode =
   | 'unsupported_format'
   | 'damaged_file'
   | 'unclosed_quote'
+  | 'cut_off_row'
   | 'missing_columns'
   | 'several_date_columns'
   | 'too_many_rows'

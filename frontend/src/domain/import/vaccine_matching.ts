@@ -21,6 +21,8 @@ export interface MatchContext {
 
 /** A name with a second one in parentheses: "MMR (Priorix)". */
 const PARENTHESIZED_NAME_PATTERN = /^([^()]+)\(([^()]+)\)$/;
+/** A dose number after a name: "MMR #2", "Hep B dose 1", "DTaP (3rd dose)", "OPV-0". */
+const DOSE_SUFFIX_PATTERN = /[ ,(-]+(?:(?:#|dose) ?\d|\d(?:st|nd|rd|th)(?: dose)?|[0-4])\)?$/i;
 
 /** Returns the vaccine that `name` identifies beyond doubt. A name with a typo identifies none. */
 export function matchVaccineName(name: string, context: MatchContext): Vaccine | undefined {
@@ -28,6 +30,9 @@ export function matchVaccineName(name: string, context: MatchContext): Vaccine |
   const matches = findVaccinesByName(context.catalogue, name, context);
   if (matches.length > 0) {
     return haveSameDiseases(matches) ? matches[0] : undefined;
+  }
+  if (DOSE_SUFFIX_PATTERN.test(name)) {
+    return matchVaccineName(name.replace(DOSE_SUFFIX_PATTERN, ''), context);
   }
   const parts = PARENTHESIZED_NAME_PATTERN.exec(name)?.slice(1) ?? [];
   const partMatches = parts.flatMap((part) => matchVaccineName(part, context) ?? []);

@@ -26,6 +26,7 @@ describe('CSV import', () => {
     ['a repeated header', 'Vaccine,Date\nBCG,2019-03-16\nVaccine,Date\nMMR,2020-04-02'],
     ['a total', 'Vaccine,Date,Dose\nBCG,2019-03-16,1\nMMR,2020-04-02,1\nTotal,,2'],
     ['serial dates in one column per dose', 'Vaccine,Dose 1,Dose 2\nBCG,43540,\nMMR,,43923'],
+    ['dose numbers after the names', 'Vaccine,Date\nBCG-1,2019-03-16\nMMR (1st dose),2020-04-02'],
     ['no header', 'BCG,2019-03-16\nMMR,2020-04-02'],
     ['headers in an unknown language', 'Rokote,Päivä\nBCG,2019-03-16\nMMR,2020-04-02'],
     ['month-first dates', 'Vaccine,Date\nBCG,3/16/2019\nMMR,4/2/2020'],
@@ -102,6 +103,12 @@ describe('CSV import', () => {
     ]);
   });
 
+  it.each(['Date of birth: 2019-03-14', 'Born,2019-03-14'])('reads the title row "%s"', (title) => {
+    const [patient] = importContent(`${title}\nVaccine,Date\nBCG,2019-03-16`);
+
+    expect(patient?.birthDates).toEqual(['2019-03-14']);
+  });
+
   it('separates people whose name is written once', () => {
     const text =
       'Name,DOB,Vaccine,Date\nMia,2019-03-14,BCG,2019-03-16\n,,MMR,2020-04-02\nSam,,BCG,2022-01-20';
@@ -117,6 +124,8 @@ describe('CSV import', () => {
     ['missing_columns', 'Date,Amount\n2020-04-02,12.50'],
     ['several_date_columns', 'Vaccine,Date,Visit date\nMMR,2020-04-02,2020-04-20'],
     ['unclosed_quote', 'Vaccine,Date\n"MMR,2020-04-02\nBCG,2019-03-16'],
+    ['cut_off_row', 'Vaccine,Date\nBCG,16.03.2019\nMMR,02.04.2020\nMMR,20.05.20'],
+    ['cut_off_row', 'Vaccine,Date,Lot\nBCG,2019-03-16,A1\nMMR,2020-04-02,\nMM'],
     ['no_vaccinations', 'Vaccine,Date\n'],
   ])('refuses with %s', (expectedCode, text) => {
     expect(getRefusalCode(() => importContent(text))).toBe(expectedCode);

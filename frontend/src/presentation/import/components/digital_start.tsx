@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { importFile, importHealthCard } from '@/domain/import/file_import';
 import type { ImportContext, PatientImport } from '@/domain/import/patient_import';
@@ -9,12 +10,12 @@ import type { Profile } from '@/domain/records/record_types';
 import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
 
 import { useCatalogueTerms } from '../../catalogue/use_catalogue_terms';
-import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
 import { CardList } from '../../components/card';
 import { EmptyState, LoadingState } from '../../components/empty_state';
 import { ListRow } from '../../components/list_row';
 import { Screen } from '../../components/screen';
+import { Column } from '../../components/stack';
 import { useCountryDateOrder } from '../hooks/use_country_date_order';
 import { useFileReader } from '../hooks/use_file_reader';
 import { CardScanner } from './card_scanner';
@@ -65,8 +66,17 @@ export function DigitalStart({ profile, onRead }: DigitalStartProps): ReactEleme
 
   function renderStatus(): ReactElement {
     if (isReading) return <LoadingState />;
-    if (refusal)
-      return <Banner variant="error" title={t('import.digital.refused')} message={refusal} />;
+    if (refusal) {
+      return (
+        <Column role="alert" style={styles.refusal}>
+          <EmptyState
+            illustration="file-alert-outline"
+            title={t('import.digital.refused')}
+            message={refusal}
+          />
+        </Column>
+      );
+    }
     return (
       <EmptyState
         illustration="file-import-outline"
@@ -98,3 +108,5 @@ export function DigitalStart({ profile, onRead }: DigitalStartProps): ReactEleme
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ refusal: { flexGrow: 1 } });

@@ -38,15 +38,12 @@ export function PaperStart({
         />
       }
     >
-      {pages.deniedSource ? (
-        <PhotoPermissionBanner source={pages.deniedSource} />
-      ) : (
-        <EmptyState
-          illustration="card-text-outline"
-          title={t('import.paper.introTitle', { name: profile.name })}
-          message={t('import.paper.introMessage')}
-        />
-      )}
+      {pages.deniedSource && <PhotoPermissionBanner source={pages.deniedSource} />}
+      <EmptyState
+        illustration="card-text-outline"
+        title={t('import.paper.introTitle', { name: profile.name })}
+        message={t('import.paper.introMessage')}
+      />
       <CardList>
         <ListRow
           icon="image-multiple-outline"

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { ReviewedRow } from '@/domain/import/row_review';
@@ -13,37 +13,41 @@ import { RowSummary } from './row_summary';
 const SCROLL_DELAY_MS = 80;
 /** A childhood card fits, so that moving to its next row never waits for virtualisation. */
 const INITIAL_ROW_COUNT = 40;
+/** The height that an editor and the row before it need. */
+const EDITOR_WITH_CONTEXT_HEIGHT = 360;
 
 interface ReviewListProps {
   review: ImportReview;
-  isKeyboardOpen: boolean;
   header: ReactNode;
   footer: ReactNode;
 }
 
-export function ReviewList({
-  review,
-  isKeyboardOpen,
-  header,
-  footer,
-}: ReviewListProps): ReactElement {
+export function ReviewList({ review, header, footer }: ReviewListProps): ReactElement {
   const { reviewedRows, activeRowId, records } = review;
   const list = useRef<FlatList<ReviewedRow>>(null);
   const scrollTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const [isShort, setIsShort] = useState(false);
   const activeIndex = reviewedRows.findIndex(({ row }) => row.id === activeRowId);
   const dosesById = new Map(review.doses.map((dose) => [dose.id, dose]));
 
-  function scheduleScroll(index: number): void {
-    scrollTimer.current = setTimeout(
-      () => list.current?.scrollToIndex({ index, viewPosition: 1, viewOffset: -SPACING.sm }),
-      SCROLL_DELAY_MS,
-    );
-  }
+  // In a short list, as above the keyboard, the editor's fields matter more than its buttons.
+  const scheduleScroll = useCallback(
+    (index: number) => {
+      const position = isShort
+        ? { viewPosition: 0, viewOffset: SPACING.xs }
+        : { viewPosition: 1, viewOffset: -SPACING.sm };
+      scrollTimer.current = setTimeout(
+        () => list.current?.scrollToIndex({ index, ...position }),
+        SCROLL_DELAY_MS,
+      );
+    },
+    [isShort],
+  );
 
   useEffect(() => {
     if (activeIndex >= 0) scheduleScroll(activeIndex);
     return () => clearTimeout(scrollTimer.current);
-  }, [activeIndex, isKeyboardOpen]);
+  }, [activeIndex, scheduleScroll]);
 
   return (
     <FlatList
@@ -54,10 +58,12 @@ export function ReviewList({
       initialNumToRender={INITIAL_ROW_COUNT}
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.list}
+      onLayout={({ nativeEvent }) =>
+        setIsShort(nativeEvent.layout.height < EDITOR_WITH_CONTEXT_HEIGHT)
+      }
       contentContainerStyle={styles.content}
       ListHeaderComponent={<Column gap="sm">{header}</Column>}
-      ListFooterComponent={<Column>{footer}</Column>}
+      ListFooterComponent={<Column style={styles.footer}>{footer}</Column>}
       onScrollToIndexFailed={({ index, averageItemLength }) => {
         list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
         if (averageItemLength > 0) scheduleScroll(index);
@@ -79,6 +85,6 @@ export function ReviewList({
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 3 },
+  footer: { marginTop: SPACING.md },
   content: { gap: SPACING.sm, paddingHorizontal: PAGE_MARGIN, paddingVertical: SPACING.sm },
 });

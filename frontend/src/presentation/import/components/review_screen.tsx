@@ -86,19 +86,20 @@ export function ReviewScreen(props: ReviewScreenProps): ReactElement {
   return (
     <Screen {...header} leading="close" isScrollable={false} footer={!isKeyboardOpen && buttons}>
       {viewer ? <View style={styles.viewer}>{viewer}</View> : null}
-      <ReviewList
-        review={review}
-        isKeyboardOpen={isKeyboardOpen}
-        header={
-          <>
-            {isAllRecorded && !isRunning && (
-              <Banner variant="success" message={t('import.review.allRecorded')} />
-            )}
-            {listHeader}
-          </>
-        }
-        footer={listFooter}
-      />
+      <View style={styles.list}>
+        <ReviewList
+          review={review}
+          header={
+            <>
+              {isAllRecorded && !isRunning && (
+                <Banner variant="success" message={t('import.review.allRecorded')} />
+              )}
+              {listHeader}
+            </>
+          }
+          footer={review.activeRowId === null && listFooter}
+        />
+      </View>
       {isConfirming && (
         <ConfirmDialog
           icon="playlist-edit"
@@ -118,6 +119,7 @@ export function ReviewScreen(props: ReviewScreenProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  viewer: { flex: 1.7 },
+  viewer: { flex: 1 },
+  list: { flex: 1.8 },
   button: { flex: 1, alignSelf: 'stretch' },
 });

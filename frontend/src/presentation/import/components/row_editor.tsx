@@ -80,8 +80,8 @@ export function RowEditor({ review, reviewedRow }: RowEditorProps): ReactElement
           <TextField
             label={t('import.editor.dose')}
             value={String(row.doseNumber ?? '')}
-            placeholder={String(computedNumber ?? '')}
-            placeholderTextColor={colors.text}
+            placeholder={String(computedNumber ?? t('import.editor.automatic'))}
+            placeholderTextColor={computedNumber === undefined ? colors.secondary : colors.text}
             keyboardType="number-pad"
             maxLength={String(LIMITS.doseNumber).length}
             onChangeText={(text) =>

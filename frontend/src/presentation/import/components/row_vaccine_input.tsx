@@ -84,14 +84,16 @@ export function RowVaccineInput({ review, row, onSubmit }: RowVaccineInputProps)
     ];
   }
 
+  const name = row.vaccineText || (row.vaccineId ? getVaccineName(row.vaccineId) : '');
+  const diseaseList = formatDiseaseList(row.diseaseIds);
   const isNameOverlong = row.vaccineId === null && query !== row.vaccineText;
   return (
     <Column>
       <TextField
         label={t('import.editor.vaccine')}
         placeholder={t('import.editor.vaccinePlaceholder')}
-        value={row.vaccineText || (row.vaccineId ? getVaccineName(row.vaccineId) : '')}
-        hint={hasVaccine(row) ? formatDiseaseList(row.diseaseIds) : undefined}
+        value={name}
+        hint={diseaseList === name ? undefined : diseaseList}
         error={isNameOverlong ? t('common.tooLong', { count: LIMITS.shortTextLength }) : undefined}
         autoFocus={!hasVaccine(row) && row.vaccineText === ''}
         autoCorrect={false}

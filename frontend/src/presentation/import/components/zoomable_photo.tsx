@@ -12,10 +12,11 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
+import { useIsKeyboardOpen } from '../hooks/use_is_keyboard_open';
 import { ViewerButton } from './viewer_button';
 
 const MAXIMUM_SCALE = 8;
-const BUTTON_SCALE = 2.5;
+const BUTTON_SCALE = 2;
 
 interface ZoomablePhotoProps {
   /** Undefined while the photo loads. */
@@ -29,6 +30,8 @@ export function ZoomablePhoto({ uri, children }: ZoomablePhotoProps): ReactEleme
   const { t } = useTranslation();
   const styles = useStyles();
   const [isZoomed, setIsZoomed] = useState(false);
+  // Above the keyboard, the controls would cover much of the photo.
+  const isKeyboardOpen = useIsKeyboardOpen();
   const scale = useSharedValue(1);
   const offset = useSharedValue({ x: 0, y: 0 });
   const frame = useSharedValue({ width: 0, height: 0 });
@@ -90,7 +93,7 @@ export function ZoomablePhoto({ uri, children }: ZoomablePhotoProps): ReactEleme
           )}
         </View>
       </GestureDetector>
-      <View style={styles.controls}>
+      <View style={[styles.controls, isKeyboardOpen && styles.hidden]}>
         {children}
         <View style={styles.zoomButton}>
           <ViewerButton
@@ -113,5 +116,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   photo: { flex: 1, margin: SPACING.sm },
   controls: { flexDirection: 'row', paddingHorizontal: SPACING.sm, pointerEvents: 'box-none' },
+  hidden: { display: 'none' },
   zoomButton: { flexShrink: 1, marginStart: 'auto' },
 }));
