@@ -1,0 +1,176 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildDose, buildPetProfile, buildReaction } from '@test/builders/record_builders';
+import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
+import { getStoredRecords } from '@test/presentation/profile/profile_actions';
+import { openPage, pickDate, pressButton, renderApp } from '@test/support/render_app';
+import { addMemberDevice, createSignedInDevice } from '@test/support/test_device';
+
+import { BABY, buildRotavirusDose, renderPage } from './dose_actions';
+
+const DOSE = buildRotavirusDose();
+const ROTAVIRUS = { vaccineId: 'generic_rotavirus' };
+
+function renderDosePage(pageName, records = {}) {
+  return renderPage(pageName, {
+    records: { dose: [DOSE], ...records },
+    params: { doseId: DOSE.id },
+  });
+}
+
+describe('Log dose', () => {
+  it('warns about a short interval before the dose is saved', async () => {
+    const { user } = await renderPage('LogDose', { records: { dose: [DOSE] }, params: ROTAVIRUS });
+
+    await pickDate(user, /^Date given/, '2026-12-20');
+
+    expect(screen.getByText(/14 days. The minimum is 28 days/)).toBeOnTheScreen();
+  });
+
+  it('rejects a date in the future', async () => {
+    const { user } = await renderPage('LogDose', { params: ROTAVIRUS });
+
+    await pickDate(user, /^Date given/, '2027-01-12');
+
+    expect(await screen.findByText('12 Jan 2027 is in the future')).toBeOnTheScreen();
+  });
+
+  it('asks for the vaccine', async () => {
+    const { user } = await renderPage('LogDose');
+
+    await pressButton(user, 'Save dose');
+
+    expect(await screen.findByText('Choose the vaccine')).toBeOnTheScreen();
+  });
+
+  it('records an earlier dose that the user confirms', async () => {
+    const { user, services } = await renderPage('LogDose', { params: ROTAVIRUS });
+
+    await pressButton(user, 'Increase: Dose number');
+    await user.press(screen.getByRole('checkbox', { name: 'Rotavirus, 1 earlier dose' }));
+    await pressButton(user, 'Save dose');
+
+    expect(getStoredRecords(services).skips).toMatchObject([
+      { diseaseId: 'rotavirus', doseNumber: 1, reason: 'given_date_unknown' },
+    ]);
+  });
+
+  it('infers no earlier dose from the dose number alone', async () => {
+    const { user, services } = await renderPage('LogDose', { params: ROTAVIRUS });
+
+    await pressButton(user, 'Increase: Dose number');
+    await pressButton(user, 'Save dose');
+
+    expect(getStoredRecords(services)).toMatchObject({ doses: [{ doseNumber: 2 }], skips: [] });
+  });
+
+  it('keeps the typed text when the write fails', async () => {
+    const { user, adapters } = await renderPage('LogDose', { params: ROTAVIRUS });
+    await user.paste(screen.getByLabelText('Notes'), 'Left thigh');
+    adapters.storage.writeFaults.failNext(5);
+
+    await pressButton(user, 'Save dose');
+
+    expect(await screen.findByText(/storage didn't respond/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Left thigh')).toBeOnTheScreen();
+  });
+
+  it("stores the expiry date of a pet's certificate", async () => {
+    const params = { vaccineId: 'generic_pet_rabies' };
+    const { user, services } = await renderPage('LogDose', { profile: buildPetProfile(), params });
+
+    await pickDate(user, /^Valid until/, '2030-01-11');
+    await pressButton(user, 'Save dose');
+
+    expect(getStoredRecords(services).doses).toMatchObject([{ validUntil: '2030-01-11' }]);
+  });
+});
+
+describe('Dose detail', () => {
+  it('shows an edit after it is saved', async () => {
+    const { user } = await renderDosePage('DoseDetail');
+
+    await pressButton(user, 'Edit dose');
+    await user.paste(screen.getByLabelText('Lot number (optional)'), ' A21CD ');
+    await pressButton(user, 'Save dose');
+
+    expect(await screen.findByText('A21CD')).toBeOnTheScreen();
+  });
+
+  it('deletes a dose with its reactions', async () => {
+    const reaction = buildReaction({ doseId: DOSE.id });
+    const { user, services } = await renderDosePage('DoseDetail', { reaction: [reaction] });
+
+    await pressButton(user, 'Delete dose');
+    await pressButton(user, 'Delete');
+
+    expect(getStoredRecords(services)).toMatchObject({ doses: [], reactions: [] });
+  });
+
+  it('names the member who logged the dose', async () => {
+    const { user, services } = await renderPage('LogDose', { params: ROTAVIRUS });
+    await pressButton(user, 'Save dose');
+
+    await openPage('DoseDetail', {
+      profileId: BABY.id,
+      doseId: getStoredRecords(services).doses[0].id,
+    });
+
+    expect(screen.getByText('priya')).toBeOnTheScreen();
+  });
+
+  it('shows a viewer no edit control', async () => {
+    const owner = await createSignedInDevice({ records: { profile: [BABY], dose: [DOSE] } });
+    await renderApp(
+      await addMemberDevice(owner, { role: 'viewer', adapters: createFakeAdapters() }),
+    );
+
+    await openPage('DoseDetail', { profileId: BABY.id, doseId: DOSE.id });
+
+    expect(screen.getByText('Reactions')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Edit|Delete|Add reaction/ })).toBeNull();
+  });
+});
+
+describe('Reaction form', () => {
+  it.each([
+    ['radio', 'Severe'],
+    ['checkbox', 'Trouble breathing'],
+  ])('says to get care now after the %s "%s"', async (role, name) => {
+    const { user } = await renderDosePage('ReactionForm');
+
+    await user.press(screen.getByRole(role, { name }));
+
+    expect(screen.getByText('Get care now')).toBeOnTheScreen();
+  });
+
+  it('rejects an onset before the dose', async () => {
+    const { user } = await renderDosePage('ReactionForm');
+
+    await pickDate(user, /^Started on/, '2026-12-01');
+
+    expect(await screen.findByText(/The dose was given on 6 Dec 2026/)).toBeOnTheScreen();
+  });
+
+  it('accepts free text in place of a symptom', async () => {
+    const { user, services } = await renderDosePage('ReactionForm');
+
+    await user.paste(screen.getByLabelText(/^Other symptoms/), 'Hiccups');
+    await pressButton(user, 'Save reaction');
+
+    expect(getStoredRecords(services).reactions).toMatchObject([
+      { symptoms: [], notes: 'Hiccups' },
+    ]);
+  });
+});
+
+it('filters History by disease', async () => {
+  const { user } = await renderDosePage('History', {
+    dose: [DOSE, buildDose({ vaccineId: 'generic_hepb', dateGiven: BABY.birthDate })],
+  });
+
+  await user.press(screen.getByRole('radio', { name: 'Rotavirus' }));
+
+  expect(screen.getByRole('button', { name: /^Rotavirus, / })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Hepatitis B, / })).toBeNull();
+});
