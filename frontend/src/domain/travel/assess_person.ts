@@ -1,13 +1,12 @@
 import { getAge } from '@/domain/dates/age';
 import { estimateDayCount } from '@/domain/dates/duration';
-import { computeSchedule } from '@/domain/schedule/compute_schedule';
 import { groupBy } from '@/domain/schedule/group_by';
 import type { Schedule } from '@/domain/schedule/schedule_types';
 
 import { outlineCourse, selectCourse } from './course_selection';
 import { spaceLiveVaccines } from './live_spacing';
 import { countReportedDoses, getDiseaseIds, type TravelContext } from './regimen_course';
-import { assessRoutineStatus } from './routine_gaps';
+import { assessRoutineStatus, computeRoutineSchedule } from './routine_gaps';
 import type { Regimen } from './travel_model';
 import type { Timing, TravelGoal, TravelItem } from './travel_types';
 import { compareLevels, isTripCondition, listTripGoals } from './trip_goals';
@@ -119,10 +118,12 @@ function mergeItems(items: [TravelItem, ...TravelItem[]]): TravelItem {
 export function assessPerson(context: TravelContext): TravelItem[] {
   const { records, trip, dataset, today } = context;
   const isChild = getAge(records.profile.birthDate, today).years < ADULT_AGE_YEARS;
-  const nationalSchedule = isChild ? computeSchedule(records, dataset, today) : null;
-  const goalItems = listTripGoals(records.profile, trip, dataset.getTravelRules()).flatMap(
-    (goal) => assessGoal(goal, nationalSchedule, context) ?? [],
-  );
+  const goals = listTripGoals(records.profile, trip, dataset.getTravelRules());
+  const routineIds = goals
+    .filter(({ purpose }) => purpose === 'routine')
+    .map(({ diseaseKey }) => diseaseKey);
+  const nationalSchedule = isChild ? computeRoutineSchedule(routineIds, context) : null;
+  const goalItems = goals.flatMap((goal) => assessGoal(goal, nationalSchedule, context) ?? []);
   const items = [...groupBy(goalItems, ({ diseaseKey }) => diseaseKey).values()].map(mergeItems);
   return spaceLiveVaccines(items, context).sort((first, second) =>
     compareLevels(first.level, second.level),

@@ -1,5 +1,7 @@
-import type { CalendarDate } from '@/domain/dates/calendar_date';
+import { type CalendarDate, countDaysBetween } from '@/domain/dates/calendar_date';
+import { groupBy } from '@/domain/schedule/group_by';
 
+import { getPlan } from './dose_plan';
 import type { TravelItem } from './travel_types';
 
 /** In display order. `optional` holds the items that depend on the trip and are not opted in to. */
@@ -14,10 +16,26 @@ export const ITEM_GROUPS = [
   'covered',
 ] as const;
 
-export type ItemGroup = (typeof ITEM_GROUPS)[number];
+type ItemGroup = (typeof ITEM_GROUPS)[number];
 
-export function getItemGroup({ isSelected, timing }: TravelItem): ItemGroup {
+function getItemGroup({ isSelected, timing }: TravelItem): ItemGroup {
   return isSelected || timing.status === 'covered' ? timing.status : 'optional';
+}
+
+function compareItems(first: TravelItem, second: TravelItem): number {
+  const [firstPlan, secondPlan] = [getPlan(first.timing), getPlan(second.timing)];
+  return (
+    Number(second.level === 'required') - Number(first.level === 'required') ||
+    (firstPlan && secondPlan
+      ? countDaysBetween(secondPlan.lastStartDate, firstPlan.lastStartDate)
+      : 0)
+  );
+}
+
+/** Within a group, required items come first and then the earliest deadlines. */
+export function groupItems(items: readonly TravelItem[]): Map<string, TravelItem[]> {
+  const groups = [...groupBy(items, getItemGroup)];
+  return new Map(groups.map(([group, members]) => [group, members.sort(compareItems)]));
 }
 
 /** The earliest last day to start among the selected items that can be completed. */

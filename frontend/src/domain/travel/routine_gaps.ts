@@ -1,5 +1,8 @@
 import { countDaysBetween, toDayNumber } from '@/domain/dates/calendar_date';
+import { computeSchedule } from '@/domain/schedule/compute_schedule';
 import { isOpenStatus } from '@/domain/schedule/item_status';
+import type { CountrySchedule } from '@/domain/schedule/rule_model';
+import { selectRules } from '@/domain/schedule/rule_selection';
 import type { Schedule, ScheduleItem } from '@/domain/schedule/schedule_types';
 
 import { createCoveredTiming, createPlannedTiming } from './dose_plan';
@@ -12,6 +15,18 @@ export type RoutineStatus = Pick<
 > & {
   vaccineId: string | null;
 };
+
+/** The national schedule against `diseaseIds` alone, which is several times faster than the whole. */
+export function computeRoutineSchedule(diseaseIds: string[], context: TravelContext): Schedule {
+  const { records, dataset, today } = context;
+  const { rules } = selectRules(dataset, records.profile);
+  const series = rules.series.flatMap((each) => {
+    const routineIds = each.diseaseIds.filter((diseaseId) => diseaseIds.includes(diseaseId));
+    return routineIds.length > 0 ? [{ ...each, diseaseIds: routineIds }] : [];
+  });
+  const getCountrySchedule = (): CountrySchedule => ({ ...rules, series });
+  return computeSchedule(records, { ...dataset, getCountrySchedule }, today);
+}
 
 /** The doses due by departure and, for a child who is behind, the rest of the backlog. */
 function listGapItems(

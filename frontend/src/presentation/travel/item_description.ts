@@ -61,7 +61,8 @@ export function describeTiming(
       return {
         tone: item.isSelected ? 'due' : 'upcoming',
         status: t('travel.row.by', { date: formatter.formatNearDate(lastStartDate, today) }),
-        statusDetail: count > 0 ? t('travel.row.daysBefore', { count }) : undefined,
+        statusDetail:
+          count > 0 ? t('travel.row.daysBefore', { count }) : t('travel.row.departureDay'),
       };
     }
     case 'too_late': {
@@ -89,14 +90,26 @@ export function describeTiming(
   }
 }
 
-/** The doses that a covered item has, or the steps that another still needs. */
-export function describeDoses(item: TravelItem, { t }: Formatter): string | undefined {
+/** Whom an item that depends on the trip is for. */
+function describeAudience({ reasons, regimen }: TravelItem, { t }: Formatter): string {
+  const condition = reasons[0]?.condition;
+  if (condition) return t(`travel.condition.${condition}`);
+  const note = regimen?.note;
+  return note === 'narrow_groups_only' || note === 'previous_dengue_infection'
+    ? t(`travel.note.${note}`)
+    : t('travel.level.some_travellers');
+}
+
+/** The doses that a covered item has, whom an optional one is for, or the steps that remain. */
+export function describeSubtitle(item: TravelItem, formatter: Formatter): string | undefined {
+  const { t } = formatter;
   const { timing, petEntry } = item;
   if (timing.status === 'covered') {
     return timing.isImmune
       ? t('travel.row.immune')
       : t('travel.row.doses', { count: item.givenDoseCount });
   }
+  if (!item.isSelected) return describeAudience(item, formatter);
   const count = getPlan(timing)?.remainingDoseCount;
   if (count === 0 && petEntry?.needsTitre) return t('travel.row.bloodTest');
   return count && count > 1 ? t('travel.row.doses', { count }) : undefined;

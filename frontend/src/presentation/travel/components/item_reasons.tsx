@@ -8,7 +8,7 @@ import { CardList } from '../../components/card';
 import { SectionHeader } from '../../components/section_header';
 import { Text } from '../../components/text';
 import { useCountryName } from '../../hooks/use_country_name';
-import { SourceRow } from './source_row';
+import { SourceRow } from '../../schedule/components/source_row';
 
 /** What each destination says about an item, with the sources. */
 export function ItemReasons({ item }: { item: TravelItem }): ReactElement {
@@ -27,6 +27,7 @@ export function ItemReasons({ item }: { item: TravelItem }): ReactElement {
 
   function describeReason({ originCountry, condition }: AdviceReason): string {
     const sentences = [
+      petEntry && t('travel.pet.confirm'),
       originCountry && t('travel.detail.origin', { country: getCountryName(originCountry) }),
       condition && t(`travel.condition.${condition}`),
     ];
@@ -55,7 +56,7 @@ export function ItemReasons({ item }: { item: TravelItem }): ReactElement {
           {t('travel.detail.scheduleSource', { name: scheduleSource.name })}
         </Text>
       )}
-      {isUnchecked && <Text variant="caption">{t('travel.detail.unchecked')}</Text>}
+      {isUnchecked && <Text variant="caption">{t('schedule.source.unverified')}</Text>}
     </>
   );
 }

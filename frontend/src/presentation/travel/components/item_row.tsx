@@ -8,7 +8,12 @@ import { useFormatter } from '@/i18n/formatter_context';
 import { Icon, type IconName } from '../../components/icon';
 import { StatusCheck, StatusRow } from '../../components/status_row';
 import { useTheme } from '../../theme/theme';
-import { describeDoses, describeTiming, listItemBadges, type TripDates } from '../item_description';
+import {
+  describeSubtitle,
+  describeTiming,
+  listItemBadges,
+  type TripDates,
+} from '../item_description';
 import { useItemNames } from '../use_item_names';
 
 /** The statuses for which logging a dose is not the next step. */
@@ -42,7 +47,7 @@ export function ItemRow({ item, dates, onPress, onLogDose }: ItemRowProps): Reac
     <StatusRow
       {...description}
       title={title}
-      subtitle={describeDoses(item, formatter)}
+      subtitle={describeSubtitle(item, formatter)}
       badges={listItemBadges(item, formatter)}
       leading={
         icon ? (

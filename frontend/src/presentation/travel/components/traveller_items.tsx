@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import type { CalendarDate } from '@/domain/dates/calendar_date';
 import type { Profile } from '@/domain/records/record_types';
-import { groupBy } from '@/domain/schedule/group_by';
 import { getPlan } from '@/domain/travel/dose_plan';
-import { getItemGroup, ITEM_GROUPS } from '@/domain/travel/item_groups';
+import { groupItems, ITEM_GROUPS } from '@/domain/travel/item_groups';
 import type { TravelItem } from '@/domain/travel/travel_types';
 import { useCanEdit } from '@/store/hooks/family_hooks';
 import { useToday } from '@/store/hooks/schedule_hooks';
 
 import { SectionHeader } from '../../components/section_header';
 import { Column } from '../../components/stack';
+import { Text } from '../../components/text';
 import { ItemRow } from './item_row';
 import { ItemSheet } from './item_sheet';
 
@@ -33,7 +33,7 @@ export function TravellerItems(props: TravellerItemsProps): ReactElement {
   const today = useToday();
   const [openKey, setOpenKey] = useState<string | null>(null);
   const openItem = items.find(({ key }) => key === openKey);
-  const itemsByGroup = groupBy(items, getItemGroup);
+  const itemsByGroup = groupItems(items);
 
   function logDose({ vaccineId }: TravelItem): void {
     setOpenKey(null);
@@ -50,6 +50,9 @@ export function TravellerItems(props: TravellerItemsProps): ReactElement {
       {ITEM_GROUPS.filter((group) => itemsByGroup.has(group)).map((group) => (
         <Column key={group} gap="sm">
           <SectionHeader title={t(`travel.group.${group}`)} />
+          {group === 'optional' && onToggleOptIn && (
+            <Text variant="secondary">{t('travel.optionalHint')}</Text>
+          )}
           {itemsByGroup.get(group)?.map((item) => (
             <ItemRow
               key={item.key}

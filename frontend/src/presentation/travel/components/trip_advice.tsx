@@ -16,7 +16,7 @@ import { ChoiceRow } from '../../components/list_row';
 import { SectionHeader } from '../../components/section_header';
 import { Text } from '../../components/text';
 import { useCountryName } from '../../hooks/use_country_name';
-import { SourceRow } from './source_row';
+import { SourceRow } from '../../schedule/components/source_row';
 import { TravellerItems } from './traveller_items';
 
 interface TripAdviceProps {

@@ -25,6 +25,7 @@ interface TripEditorProps {
   /** Absent for a new trip. */
   plan?: TravelPlan;
   initialValues: TripValues;
+  onBeforeDelete: () => void;
 }
 
 /** A new trip is for `profileId`, or else for every person in the family. */
@@ -41,7 +42,7 @@ function getInitialValues(profiles: Profile[], plan?: TravelPlan, profileId?: st
   };
 }
 
-function TripEditor({ plan, initialValues }: TripEditorProps): ReactElement {
+function TripEditor({ plan, initialValues, onBeforeDelete }: TripEditorProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const services = useServices();
@@ -73,6 +74,7 @@ function TripEditor({ plan, initialValues }: TripEditorProps): ReactElement {
 
   function deleteTrip(planId: string): Promise<void> {
     return runAction(async () => {
+      onBeforeDelete();
       await services.records.delete('travelPlan', planId);
       leavePage(t('travel.trip.deleted'));
     });
@@ -123,7 +125,15 @@ export function TravelPage({ route }: PageProps<'Travel'>): ReactElement {
   const { t } = useTranslation();
   const { planId, profileId } = route.params;
   const profiles = useProfiles().map(({ profile }) => profile);
-  const plan = useTravelPlans().find(({ id }) => id === planId);
+  // A trip that is deleted here stays on screen while the page closes.
+  const [deletedPlan, setDeletedPlan] = useState<TravelPlan>();
+  const plan = useTravelPlans().find(({ id }) => id === planId) ?? deletedPlan;
   if (planId && !plan) return <NotFoundScreen title={t('travel.title')} />;
-  return <TripEditor plan={plan} initialValues={getInitialValues(profiles, plan, profileId)} />;
+  return (
+    <TripEditor
+      plan={plan}
+      initialValues={getInitialValues(profiles, plan, profileId)}
+      onBeforeDelete={() => setDeletedPlan(plan)}
+    />
+  );
 }
