@@ -68,8 +68,15 @@ export function toDayNumber(date: CalendarDate): DayNumber {
   return partsToDayNumber(year, month, day);
 }
 
+const datesByDayNumber = new Map<DayNumber, CalendarDate>();
+
 export function toCalendarDate(dayNumber: DayNumber): CalendarDate {
-  return formatDateParts(dayNumberToParts(dayNumber));
+  const cachedDate = datesByDayNumber.get(dayNumber);
+  if (cachedDate !== undefined) return cachedDate;
+
+  const date = formatDateParts(dayNumberToParts(dayNumber));
+  datesByDayNumber.set(dayNumber, date);
+  return date;
 }
 
 /** True if `text` has the form `YYYY-MM-DD` and names a day that exists. */

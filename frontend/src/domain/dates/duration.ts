@@ -50,17 +50,29 @@ export function formatDuration(parts: Partial<DurationParts>): Duration {
 
 /** A day that the target month lacks moves forward: 31 August + 6 months = 1 March. */
 export function addMonthsToDay(dayNumber: DayNumber, monthCount: number): DayNumber {
+  if (monthCount === 0) return dayNumber;
   const { year, month, day } = dayNumberToParts(dayNumber);
   const result = partsToDayNumber(year, month + monthCount, day);
   return day <= 28 ? result : Math.min(result, partsToDayNumber(year, month + monthCount + 1, 1));
 }
 
+function computeDurationEnd(dayNumber: DayNumber, duration: Duration): DayNumber {
+  const { years, months, weeks, days } = parseDuration(duration);
+  return addMonthsToDay(addMonthsToDay(dayNumber, years * 12), months) + weeks * 7 + days;
+}
+
+/** A schedule adds the same durations to the same birth date and dose dates many times over. */
+const endDaysByDuration = new Map<Duration, Map<DayNumber, DayNumber>>();
+
 /** Adds years, then months, then weeks and days. */
 export function addDurationToDay(dayNumber: DayNumber, duration: Duration): DayNumber {
-  const { years, months, weeks, days } = parseDuration(duration);
-  const afterYears = years === 0 ? dayNumber : addMonthsToDay(dayNumber, years * 12);
-  const afterMonths = months === 0 ? afterYears : addMonthsToDay(afterYears, months);
-  return afterMonths + weeks * 7 + days;
+  const endDays = endDaysByDuration.get(duration);
+  const cachedDay = endDays?.get(dayNumber);
+  if (cachedDay !== undefined) return cachedDay;
+
+  const endDay = computeDurationEnd(dayNumber, duration);
+  endDaysByDuration.set(duration, (endDays ?? new Map()).set(dayNumber, endDay));
+  return endDay;
 }
 
 export function addDuration(date: CalendarDate, duration: Duration): CalendarDate {

@@ -14,11 +14,11 @@ import { listRuleTracks, listTravelTracks } from './engine/tracks';
 import { applyExemptions } from './exemptions';
 import { groupBy } from './group_by';
 import { listInformation, listQuestions } from './information';
-import { narrowRowVaccine } from './row_vaccines';
+import { createRows } from './row_vaccines';
 import type { CountrySchedule } from './rule_model';
 import { selectRules } from './rule_selection';
 import { createTrackItems, type ItemContext } from './schedule_items';
-import { countRows, mergeItems } from './schedule_rows';
+import { countRows } from './schedule_rows';
 import type { Schedule, ScheduleItem, TravelSeries } from './schedule_types';
 
 interface ScheduleInput {
@@ -67,7 +67,7 @@ function applyRules(
   );
   const context = { ...input, attributions, repeatedDoses };
   const items = createItems(context, projections);
-  const rows = mergeItems(items).map((row) => narrowRowVaccine(row, rules, catalogue));
+  const rows = createRows(items, rules, catalogue);
   const trackInformation = exemptedTracks.flatMap(({ information }) => information ?? []);
   const information = listInformation(rules, records.profile, today, { items, trackInformation });
   return {

@@ -1,11 +1,10 @@
-import { findGenericVaccine, findVaccine } from '@/domain/catalogue/catalogue_lookup';
-import type { Catalogue } from '@/domain/catalogue/catalogue_model';
 import type { Dataset } from '@/domain/dataset/dataset';
 import { type CalendarDate, compareDates, getDateParts } from '@/domain/dates/calendar_date';
 import { addDuration } from '@/domain/dates/duration';
 import type { ProfileRecords } from '@/domain/records/record_types';
 
 import { computeSchedule } from './compute_schedule';
+import { getPastVaccineId } from './row_vaccines';
 import type { CountrySchedule } from './rule_model';
 import { selectRules } from './rule_selection';
 import { mergeItems } from './schedule_rows';
@@ -26,13 +25,19 @@ export interface PastVaccine extends Pick<
   isRecorded: boolean;
 }
 
-function wasInProgramme({ introductions }: CountrySchedule, item: ScheduleItem): boolean {
-  return !introductions?.some(
-    ({ diseaseIds, year, fromDoseNumber }) =>
-      diseaseIds.includes(item.diseaseId) &&
-      item.doseNumber >= (fromDoseNumber ?? 0) &&
-      getDateParts(item.dueDate).year < year,
-  );
+/** A series that entered the programme after its first dose was due counts as not offered. */
+function wasInProgramme(
+  { introductions = [] }: CountrySchedule,
+  item: ScheduleItem,
+  items: readonly ScheduleItem[],
+): boolean {
+  return introductions.every(({ diseaseIds, year, fromDoseNumber = 0 }) => {
+    if (!diseaseIds.includes(item.diseaseId) || item.doseNumber < fromDoseNumber) return true;
+    const firstItem = items.find(
+      ({ diseaseId, doseNumber }) => diseaseId === item.diseaseId && doseNumber >= fromDoseNumber,
+    );
+    return getDateParts((firstItem ?? item).dueDate).year >= year;
+  });
 }
 
 /** The doses that were due before `today` for someone who had each one on time. */
@@ -48,13 +53,6 @@ function listOnTimeItems(
     .map((item) => ({ ...item, status: 'completed' }));
 }
 
-/** A row that holds part of a combination is named for its own diseases, if the catalogue can. */
-function getChecklistVaccineId(catalogue: Catalogue, row: ScheduleRow): string | null {
-  const vaccine = row.vaccineId === null ? undefined : findVaccine(catalogue, row.vaccineId);
-  if (!vaccine || vaccine.diseaseIds.length === row.diseaseIds.length) return row.vaccineId;
-  return findGenericVaccine(catalogue, row.diseaseIds, vaccine.target)?.id ?? row.vaccineId;
-}
-
 /** Lists the checklist for "Add past vaccines", by the schedule of the country of childhood. */
 export function listPastVaccines(
   records: ProfileRecords,
@@ -64,9 +62,12 @@ export function listPastVaccines(
 ): PastVaccine[] {
   const childhoodRecords = { ...records, profile: { ...records.profile, country: countryCode } };
   const { rules } = selectRules(dataset, childhoodRecords.profile);
+  const items = listOnTimeItems(childhoodRecords, dataset, today);
   const adultDate = addDuration(records.profile.birthDate, ADULT_AGE);
   const wasOffered = (item: ScheduleItem): boolean =>
-    item.dueDate < adultDate && item.dueReason.code !== 'booster' && wasInProgramme(rules, item);
+    item.dueDate < adultDate &&
+    item.dueReason.code !== 'booster' &&
+    wasInProgramme(rules, item, items);
 
   const recordedItems = computeSchedule(childhoodRecords, dataset, today).items.filter(
     ({ status, warning }) => status === 'completed' && warning?.isCounted !== false,
@@ -80,7 +81,6 @@ export function listPastVaccines(
     );
 
   // Today's 6-in-1 splits into the diseases that this cohort was offered and those it was not.
-  const items = listOnTimeItems(childhoodRecords, dataset, today);
   const rows = [
     ...mergeItems(items.filter(wasOffered)),
     ...mergeItems(items.filter((item) => !wasOffered(item))),
@@ -88,7 +88,7 @@ export function listPastVaccines(
   return rows
     .map((row) => ({
       key: row.key,
-      vaccineId: getChecklistVaccineId(dataset.getCatalogue(), row),
+      vaccineId: getPastVaccineId(dataset.getCatalogue(), row),
       diseaseIds: row.diseaseIds,
       doseNumber: row.doseNumber,
       doseCount: row.doseCount,

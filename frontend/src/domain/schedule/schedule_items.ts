@@ -79,7 +79,7 @@ function createItem(context: ItemContext, dose: SeriesDose): ScheduleItem {
   const { progress, rule, dates, day } = dose;
   const { track, series } = progress;
   const { diseaseId } = track;
-  const occurrence = getSkipOccurrence(track);
+  const occurrence = getSkipOccurrence(track, rule);
   const skipTarget = { diseaseId, doseNumber: getSkipDoseNumber(progress, rule), occurrence };
   const requirement = findRequirement(context, track, day);
   const dueDate = toCalendarDate(dates.dueDay);
@@ -150,7 +150,8 @@ function createPlannedItem(
   { progress, forecast, skip, plannedDay, isProjected }: PlannedDose,
 ): ScheduleItem {
   const { track, isCatchUp } = projection;
-  const dates = isProjected && !skip ? { ...forecast, dueDay: plannedDay } : forecast;
+  // A projected dose is due on its planned day; a reported one is never due in the future.
+  const dates = isProjected ? { ...forecast, dueDay: plannedDay } : forecast;
   const { rule } = forecast;
   const item = createItem(context, { progress, rule, dates, day: plannedDay, isCatchUp });
   if (isReportedSkip(skip)) return Object.assign(item, { isReported: true, skip });

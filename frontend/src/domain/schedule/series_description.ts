@@ -1,5 +1,5 @@
 import type { Dataset } from '@/domain/dataset/dataset';
-import type { Duration } from '@/domain/dates/duration';
+import { type Duration, estimateDayCount } from '@/domain/dates/duration';
 import type { Sex } from '@/domain/records/record_types';
 
 import { isBoosterRule } from './engine/rule_limits';
@@ -30,21 +30,44 @@ export interface SeriesDescription {
   boosterInterval: Duration | null;
 }
 
+type IntervalField = 'recommendedInterval' | 'minInterval' | 'pastDueInterval';
+
+/** The longest of one kind of the intervals, now in force, that count from the previous dose. */
+function findLongestInterval(
+  rule: ScheduleRule,
+  ruleIndex: number,
+  field: IntervalField,
+): Duration | null {
+  const otherIntervals = (rule.intervals ?? []).filter(
+    ({ effectiveUntil, fromCvxCodes, fromRule = ruleIndex }) =>
+      !effectiveUntil && !fromCvxCodes && fromRule === ruleIndex,
+  );
+  const [longest] = [rule, ...otherIntervals]
+    .flatMap((interval) => interval[field] ?? [])
+    .sort((first, second) => estimateDayCount(second) - estimateDayCount(first));
+  return ruleIndex === 0 ? null : (longest ?? null);
+}
+
 function describeDoses(rules: readonly ScheduleRule[]): DoseDescription[] {
   const isListed = (rule: ScheduleRule, index: number): boolean =>
-    !rule.isSupplemental &&
-    !rule.isCatchUp &&
-    !rule.boosterInterval &&
-    (index === 0 || !rule.repeatsEachSeason);
+    index === 0 ||
+    !(rule.isSupplemental || rule.isCatchUp || rule.boosterInterval || rule.repeatsEachSeason);
   const firstDoseNumber = rules[0]?.isDoseZero ? 0 : 1;
-  return rules.filter(isListed).map((rule, index) => ({
-    doseNumber: firstDoseNumber + index,
-    isBooster: isBoosterRule(rule),
-    age: rule.recommendedAge ?? null,
-    interval: rule.recommendedInterval ?? null,
-    minInterval: index === 0 ? null : (rule.minInterval ?? null),
-    repeatUntilAge: rule.repeatUntilAge ?? null,
-  }));
+  return rules.filter(isListed).map((rule, index, listedRules) => {
+    const { recommendedAge = null } = rule;
+    const age = recommendedAge === listedRules[index - 1]?.recommendedAge ? null : recommendedAge;
+    const findInterval = (field: IntervalField): Duration | null =>
+      findLongestInterval(rule, rules.indexOf(rule), field);
+    const boosterLimit = rule.isBooster && !age ? findInterval('pastDueInterval') : null;
+    return {
+      doseNumber: firstDoseNumber + index,
+      isBooster: isBoosterRule(rule),
+      age,
+      interval: findInterval('recommendedInterval') ?? boosterLimit,
+      minInterval: findInterval('minInterval'),
+      repeatUntilAge: rule.repeatUntilAge ?? null,
+    };
+  });
 }
 
 export function describeOneSeries(

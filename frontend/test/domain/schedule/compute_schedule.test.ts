@@ -50,6 +50,27 @@ describe('rows', () => {
 
     expect(buildSchedule(mmrvDataset, '2027-01-01').rows[1].vaccineId).toBe('generic_mmr');
   });
+
+  it('join where the narrower vaccine is already due for other diseases', () => {
+    const mmrvDataset = buildRulesDataset([
+      buildSeries('generic_mmr', [{}, { minInterval: 'P4W', vaccineId: 'generic_mmrv' }]),
+    ]);
+    const doses = [buildVaccineDose('generic_measles', '2027-01-01')];
+
+    const { rows } = buildSchedule(mmrvDataset, '2030-01-01', { doses });
+
+    expect(rows.filter(({ status }) => status === 'overdue')).toMatchObject([
+      { vaccineId: 'generic_mmr', diseaseIds: ['measles', 'mumps', 'rubella'] },
+    ]);
+  });
+
+  it('never narrow an infant combination to the weaker vaccine for adults', () => {
+    const infantSeries = { ...TETANUS_SERIES, vaccineId: 'generic_dtap_hib_hepb_ipv' };
+
+    const [row] = buildSchedule(buildRulesDataset([infantSeries]), '2026-01-01').rows;
+
+    expect(row.vaccineId).toBe('generic_dtap_hib_hepb_ipv');
+  });
 });
 
 it('counts an antibody apart from vaccines', () => {

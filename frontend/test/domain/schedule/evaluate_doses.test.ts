@@ -211,6 +211,20 @@ describe('oral and injected polio as parallel series', () => {
   });
 });
 
+it('counts an oral and an injected dose on one day once, without a warning, in one series', () => {
+  const polioDataset = buildRulesDataset([
+    buildSeries('generic_ipv', [{}, { minInterval: 'P4W' }]),
+  ]);
+  const doses = ['generic_ipv', 'generic_opv'].map((id) => buildVaccineDose(id, '2026-02-12'));
+
+  const { doseEvaluations } = buildSchedule(polioDataset, '2026-02-12', { doses });
+
+  expect([...doseEvaluations.values()]).toMatchObject([
+    { warning: null, diseases: [{ outcome: 'valid' }] },
+    { warning: null, diseases: [{ outcome: 'extra' }] },
+  ]);
+});
+
 it('does not warn of an infant dose in a country that vaccinates only adolescents', () => {
   const adolescentDataset = buildRulesDataset([
     buildSeries('generic_menacwy', [{ recommendedAge: 'P12Y', minAge: 'P10Y' }]),

@@ -44,6 +44,13 @@ describe('listPastVaccines', () => {
     ]);
   });
 
+  it('does not tick the later doses of a series that began before its introduction', () => {
+    const checklist = listChecklist({ profile: { birthDate: '1988-10-01' } });
+
+    const mumpsRows = checklist.filter(({ diseaseIds }) => diseaseIds.includes('mumps'));
+    expect(mumpsRows.map(({ wasOffered }) => wasOffered)).toEqual([false, false]);
+  });
+
   it('marks a logged dose as recorded', () => {
     const doses = [buildVaccineDose('generic_dtap', '2026-03-01')];
 

@@ -30,6 +30,12 @@ it.each([
   expect(routine.doses.map(({ age }) => age)).toEqual(expectedAges);
 });
 
+it('describes an interval that counts from the first dose', () => {
+  const [routine] = describeSeries(bundledDataset, 'hpv', PERSON);
+
+  expect(routine.doses[1]).toMatchObject({ interval: 'P6M', minInterval: 'P5M' });
+});
+
 it("lists the opt-ins of the pet's species", () => {
   const dataset = buildRulesDataset([
     buildSeries('generic_dog_kennel_cough', [{}], { species: ['dog'], condition: 'boarding' }),

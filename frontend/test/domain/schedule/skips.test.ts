@@ -162,6 +162,14 @@ describe('a dose given on an unknown date', () => {
     expect(listDueDates(schedule, 'tetanus')).toEqual(['2029-01-01']);
   });
 
+  it('in childhood never stands for a booster for life', () => {
+    const manySkips = buildSkips('tetanus', [1, 2, 3, 4, 5, 6], 'given_date_unknown', '2027-01-10');
+
+    const schedule = buildSchedule(dataset, '2027-01-10', { profile: ADULT, skips: manySkips });
+
+    expect(listDueDates(schedule, 'tetanus')).toEqual(['1999-01-01']);
+  });
+
   it('precedes a later dated dose', () => {
     const doses = [buildVaccineDose('generic_tdap', '2020-06-01', { doseNumber: 5 })];
 

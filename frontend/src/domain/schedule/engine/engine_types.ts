@@ -27,6 +27,7 @@ export interface HistoryDose {
   validUntilDay: DayNumber | null;
   cvxCodes: readonly string[];
   valences: readonly string[];
+  isOral: boolean;
   /** Null unless the vaccine must be spaced from other live vaccines. */
   liveGroup: LiveGroup | null;
 }

@@ -40,7 +40,15 @@ function isSameDayDuplicate(progress: SeriesProgress, dose: HistoryDose): boolea
   return !checkVaccine(progress, rule, last.dose) || !!checkVaccine(progress, rule, dose);
 }
 
-function judgeDuplicateDose({ series, ruleIndex }: SeriesProgress): Verdict {
+/** Some countries give an oral and an injected dose together, which is no mistake elsewhere. */
+function judgeDuplicateDose(progress: SeriesProgress, dose: HistoryDose): Verdict {
+  const { series, ruleIndex, history } = progress;
+  const isOtherRoute = history.every(
+    (earlier) => earlier.dose.day !== dose.day || earlier.dose.isOral !== dose.isOral,
+  );
+  if (isOtherRoute && !checkVaccine(progress, getRule(progress, ruleIndex), dose)) {
+    return { outcome: 'extra', problem: null, startsInterval: false };
+  }
   const outcome = ruleIndex < series.rules.length ? 'invalid' : 'extra';
   return { outcome, problem: { code: 'same_day' }, startsInterval: false };
 }
@@ -83,7 +91,7 @@ export function evaluateDose(progress: SeriesProgress, dose: HistoryDose): Serie
   const isDuplicate = isSameDayDuplicate(progress, dose);
   const ruleIndex = isDuplicate ? progress.ruleIndex : findTargetRuleIndex(progress, dose);
   const { outcome, problem, startsInterval }: Verdict = isDuplicate
-    ? judgeDuplicateDose(progress)
+    ? judgeDuplicateDose(progress, dose)
     : judgeDose(progress, ruleIndex, dose);
   return appendDose(progress, { dose, ruleIndex, outcome, problem, startsInterval, skip: null });
 }

@@ -40,6 +40,7 @@ export function createAssumedDose(
     validUntilDay: null,
     cvxCodes: progress.track.subject.getCvxCodes(vaccineId),
     valences: [],
+    isOral: false,
     liveGroup: null,
   };
 }

@@ -2,6 +2,7 @@ import { type DayNumber, toDayNumber } from '@/domain/dates/calendar_date';
 import { addDurationToDay } from '@/domain/dates/duration';
 import type { Skip } from '@/domain/records/record_types';
 
+import type { ScheduleRule } from '../rule_model';
 import type { DoseForecast, Forecast, HistoryDose, SeriesProgress, Track } from './engine_types';
 import { forecastNextDose } from './forecast';
 import { isBirthDoseRule } from './rule_limits';
@@ -16,21 +17,26 @@ export interface SkippedDose {
   assumedDay: DayNumber;
 }
 
-/** The `occurrence` of the skip records for the doses of `track`. */
-export function getSkipOccurrence({ occurrence, seasonYear }: Track): string | null {
-  if (seasonYear === null) return occurrence;
-  return occurrence === null ? String(seasonYear) : `${occurrence}:${seasonYear}`;
+/**
+ * The `occurrence` of the skip record for a dose of `track`. A booster for life has its own, so that
+ * the many childhood doses reported in one country cannot stand for it in another.
+ */
+export function getSkipOccurrence(track: Track, rule: ScheduleRule): string | null {
+  const suffix = rule.boosterInterval ? 'booster' : track.seasonYear;
+  if (suffix === null) return track.occurrence;
+  return track.occurrence === null ? String(suffix) : `${track.occurrence}:${suffix}`;
 }
 
 export function isReportedSkip(skip: Skip | null): boolean {
   return skip?.reason === 'given_date_unknown';
 }
 
-function isSkipOfTrack(track: Track, skip: Skip): boolean {
-  if (skip.occurrence === getSkipOccurrence(track)) return skip.reason !== 'had_disease';
+function isSkipOfRule(track: Track, rule: ScheduleRule, skip: Skip): boolean {
+  if (skip.occurrence === getSkipOccurrence(track, rule)) return true;
   // A dose that was reported for the routine series or for another trip also counts for this trip.
   return (
     track.kind === 'travel' &&
+    !rule.boosterInterval &&
     isReportedSkip(skip) &&
     (skip.occurrence?.startsWith(TRAVEL_OCCURRENCE_PREFIX) ?? true)
   );
@@ -61,7 +67,7 @@ function matchSkip(progress: SeriesProgress, skip: Skip): SkippedDose | undefine
   // A reported dose was given on time. Any other skip refers to the dose that was open then.
   const isOnTime = isReportedSkip(skip) && track.seasonYear === null;
   const forecast = forecastSkippedDose(progress, skip, isOnTime ? lastDoseDay : skipDay);
-  if (forecast.status !== 'open') return undefined;
+  if (forecast.status !== 'open' || !isSkipOfRule(track, forecast.rule, skip)) return undefined;
   if (getSkipDoseNumber(progress, forecast.rule) !== skip.doseNumber) return undefined;
 
   const assumedDay = isOnTime
@@ -75,11 +81,11 @@ export function findSkippedDose(
   progress: SeriesProgress,
   skips: readonly Skip[],
 ): SkippedDose | undefined {
-  const { track, history } = progress;
+  const { history } = progress;
   for (const skip of skips) {
     const isCandidate =
       skip.doseNumber <= history.length + 1 &&
-      isSkipOfTrack(track, skip) &&
+      skip.reason !== 'had_disease' &&
       !history.some((evaluated) => evaluated.skip === skip);
     const skippedDose = isCandidate ? matchSkip(progress, skip) : undefined;
     if (skippedDose) return skippedDose;

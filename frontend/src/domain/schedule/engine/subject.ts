@@ -63,6 +63,7 @@ export function createSubject(
       validUntilDay: dose.validUntil === null ? null : toDayNumber(dose.validUntil),
       cvxCodes,
       valences: vaccine?.valences ?? [],
+      isOral: vaccine?.route === 'oral',
       liveGroup: findLiveGroup(vaccine, rules),
     };
   });
