@@ -10,6 +10,7 @@ import { validateBirthDate } from '@/domain/schedule/date_validation';
 import { shouldOfferPastVaccines } from '@/domain/schedule/past_vaccines';
 import type { Formatter } from '@/i18n/formatter';
 
+import { createTextSchema } from '../hooks/text_rules';
 import { AVATAR_COLORS } from '../theme/palette';
 
 export type ProfileFormValues = Pick<
@@ -96,11 +97,7 @@ export function createProfileSchema(
 ): yup.AnyObjectSchema {
   const { t } = formatter;
   return yup.object({
-    name: yup
-      .string()
-      .trim()
-      .required(t('profile.form.nameRequired'))
-      .max(LIMITS.nameLength, t('common.tooLong', { count: LIMITS.nameLength })),
+    name: createTextSchema(t, LIMITS.nameLength).required(t('profile.form.nameRequired')),
     species: yup
       .string()
       .nullable()

@@ -12,6 +12,7 @@ import { useCanEdit } from '@/store/hooks/family_hooks';
 import { useToday } from '@/store/hooks/schedule_hooks';
 
 import { Banner } from '../../components/banner';
+import { MergeOffer } from '../../family/components/merge_offer';
 import { BirthCountryQuestion } from './birth_country_question';
 import { FallbackNotice } from './fallback_notice';
 import { PastVaccinesOffer } from './past_vaccines_offer';
@@ -45,6 +46,7 @@ export function ProfileNotices(props: ProfileNoticesProps): ReactElement {
   const firstVisitDate = findFirstVisitDate(profile, schedule, today);
   return (
     <>
+      <MergeOffer profile={profile} />
       {canEdit && shouldOfferPastVaccines(records, schedule, today) && (
         <PastVaccinesOffer profile={profile} />
       )}

@@ -9,15 +9,13 @@ import { useProfileRecords } from '@/store/hooks/record_hooks';
 import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
 import { useServices } from '@/store/services_context';
 
-import { Avatar } from '../../components/avatar';
 import { Button } from '../../components/button';
-import { CardList } from '../../components/card';
 import { CountryField } from '../../components/country_picker';
 import { EmptyState } from '../../components/empty_state';
-import { ListRow } from '../../components/list_row';
 import { NotFoundScreen } from '../../components/not_found_screen';
 import { Screen } from '../../components/screen';
 import { useToast } from '../../components/toast';
+import { ProfileHeading } from '../../dose/components/profile_heading';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { useCountryName } from '../../hooks/use_country_name';
 import type { PageProps } from '../../navigation/route_types';
@@ -64,15 +62,10 @@ function ChangeCountryForm({ records }: { records: ProfileRecords }): ReactEleme
         />
       }
     >
-      <CardList>
-        <ListRow
-          leading={<Avatar profile={profile} />}
-          title={profile.name}
-          subtitle={t('profile.changeCountry.current', {
-            country: getCountryName(profile.country),
-          })}
-        />
-      </CardList>
+      <ProfileHeading
+        profile={profile}
+        subtitle={t('profile.changeCountry.current', { country: getCountryName(profile.country) })}
+      />
       <CountryField
         label={t('profile.changeCountry.newCountry')}
         value={isChanged ? toCountry : null}

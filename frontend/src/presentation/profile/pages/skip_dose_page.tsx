@@ -24,6 +24,7 @@ import { StatusRow } from '../../components/status_row';
 import { TextField } from '../../components/text_field';
 import { useToast } from '../../components/toast';
 import { bindTextField } from '../../hooks/form_fields';
+import { createTextSchema, trimToNull } from '../../hooks/text_rules';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { useDiscardGuard } from '../../hooks/use_discard_guard';
 import type { PageProps } from '../../navigation/route_types';
@@ -39,7 +40,7 @@ function createSkipSchema(t: TFunction): yup.AnyObjectSchema {
       is: 'had_disease',
       then: (schema) => schema.min(1, t('schedule.skip.diseaseRequired')),
     }),
-    notes: yup.string().max(LIMITS.noteLength, t('common.tooLong', { count: LIMITS.noteLength })),
+    notes: createTextSchema(t, LIMITS.noteLength),
   });
 }
 
@@ -48,7 +49,7 @@ function createSkips(profileId: string, row: ScheduleRow, values: SkipFormValues
   if (reason === null) return [];
   return row.items
     .filter(({ diseaseId }) => reason !== 'had_disease' || diseaseIds.includes(diseaseId))
-    .map(({ skipTarget }) => createSkipFields(profileId, skipTarget, reason, notes.trim() || null));
+    .map(({ skipTarget }) => createSkipFields(profileId, skipTarget, reason, trimToNull(notes)));
 }
 
 function SkipDoseForm({ profileId, row }: { profileId: string; row: ScheduleRow }): ReactElement {

@@ -37,5 +37,5 @@ export function DoseMarkers({ markers }: { markers: readonly DoseMarker[] }): Re
 }
 
 const styles = StyleSheet.create({
-  markers: { maxWidth: '52%', justifyContent: 'flex-end' },
+  markers: { maxWidth: '56%', justifyContent: 'flex-end' },
 });

@@ -10,13 +10,21 @@ import { ListRow } from '../../components/list_row';
 import { useToast } from '../../components/toast';
 import { formatSource } from '../row_explanation';
 
+interface SourceRowProps {
+  source: Source;
+  title?: string;
+  /** Shown above the citation. */
+  description?: string;
+}
+
 /** Names a source with its date, and opens its web page if it has one. */
-export function SourceRow({ source }: { source: Source }): ReactElement {
+export function SourceRow({ source, title, description }: SourceRowProps): ReactElement {
   const { t } = useTranslation();
   const { links } = useAdapters();
   const showToast = useToast();
   const citation = formatSource(useFormatter(), source);
   const { url, isModelLabelled } = source;
+  const lines = [description, citation, isModelLabelled && t('schedule.source.unverified')];
 
   async function openWebPage(pageUrl: string): Promise<void> {
     if (!(await links.openWebPage(pageUrl))) showToast(t('schedule.source.openFailed'), 'error');
@@ -24,8 +32,8 @@ export function SourceRow({ source }: { source: Source }): ReactElement {
 
   return (
     <ListRow
-      title={t('schedule.source.title')}
-      subtitle={isModelLabelled ? `${citation}\n${t('schedule.source.unverified')}` : citation}
+      title={title ?? t('schedule.source.title')}
+      subtitle={lines.filter(Boolean).join('\n')}
       trailing={url ? <Icon name="open-in-new" size={18} /> : null}
       onPress={url ? () => void openWebPage(url) : undefined}
     />
