@@ -33,6 +33,15 @@ describe('the Catalogue tab', () => {
     expect(screen.queryByText('Rabipur')).toBeNull();
   });
 
+  it('tells the rabies vaccine for animals from the one for people', async () => {
+    const user = await openCatalogue();
+
+    await search(user, 'rabies');
+
+    expect(screen.getByRole('button', { name: 'Rabies, Any brand' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Rabies, Any brand · Animals' })).toBeVisible();
+  });
+
   it('offers to drop the filter when it hides every match', async () => {
     const user = await openCatalogue();
     await user.press(screen.getByRole('radio', { name: 'People' }));

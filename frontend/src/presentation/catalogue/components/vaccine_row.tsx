@@ -1,10 +1,11 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Vaccine } from '@/domain/catalogue/catalogue_model';
 
 import { ListRow } from '../../components/list_row';
-import { listVaccineAudiences } from '../audiences';
+import { getAudienceName, listVaccineAudiences } from '../audiences';
 import { useCatalogueNames } from '../use_catalogue_names';
 import { EntryIcon, ROUTE_ICONS } from './entry_icon';
 
@@ -14,6 +15,13 @@ interface VaccineRowProps {
   onPress: () => void;
 }
 
+/** Tells a veterinary entry from the human one of the same name. Empty for a human vaccine. */
+function describeAnimals(t: TFunction, { species }: Vaccine): string {
+  const [firstSpecies] = species;
+  if (!firstSpecies) return '';
+  return species.length === 1 ? getAudienceName(t, firstSpecies) : t('catalogue.filter.veterinary');
+}
+
 export function VaccineRow({ vaccine, trailing, onPress }: VaccineRowProps): ReactElement {
   const { t } = useTranslation();
   const { getVaccineName, formatDiseaseList } = useCatalogueNames();
@@ -21,7 +29,7 @@ export function VaccineRow({ vaccine, trailing, onPress }: VaccineRowProps): Rea
   const diseaseList = formatDiseaseList(vaccine.diseaseIds);
   const subtitleParts = [
     vaccine.kind === 'generic' && t('catalogue.anyBrand'),
-    diseaseList !== name && diseaseList,
+    diseaseList === name ? describeAnimals(t, vaccine) : diseaseList,
   ];
   return (
     <ListRow
