@@ -1,6 +1,7 @@
 import type { Vaccine } from '@/domain/catalogue/catalogue_model';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
 import type { Dose, Profile, ProfileRecords } from '@/domain/records/record_types';
+import { BLANK_DOSE_DETAILS } from '@/domain/schedule/check_dose';
 
 const SYNCED_FIELDS = { updatedAt: '1970-01-01T00:00:00.000Z', deleted: false };
 
@@ -43,18 +44,10 @@ export function createCommandRecords(
     id: getCommandDoseId(index),
     profileId: profile.id,
     vaccineId: vaccine.id,
-    customVaccineName: null,
     diseaseIds: vaccine.diseaseIds,
     doseNumber,
     dateGiven,
-    validUntil: null,
-    lot: null,
-    clinic: null,
-    notes: null,
-    source: 'manual',
-    attachmentId: null,
-    intervalWarning: false,
-    createdBy: null,
+    ...BLANK_DOSE_DETAILS,
   });
   return {
     profile,

@@ -8,6 +8,19 @@ import type { DiseaseEvaluation, DoseEvaluation, SkipTarget } from './schedule_t
 
 const NEW_DOSE_ID = 'new';
 
+/** The fields of a dose that has only a catalogue vaccine, a number and a date. */
+export const BLANK_DOSE_DETAILS = {
+  customVaccineName: null,
+  validUntil: null,
+  lot: null,
+  clinic: null,
+  notes: null,
+  source: 'manual',
+  attachmentId: null,
+  intervalWarning: false,
+  createdBy: null,
+} as const;
+
 export interface DoseDraft extends Pick<Dose, 'vaccineId' | 'diseaseIds' | 'dateGiven'> {
   /** The id of the stored dose that the draft replaces. */
   id?: string;
@@ -51,15 +64,7 @@ function createDraftDose(records: ProfileRecords, draft: DoseDraft): Dose {
     diseaseIds: draft.diseaseIds,
     dateGiven: draft.dateGiven,
     doseNumber: draft.doseNumber ?? getDraftDoseNumber(records, draft),
-    customVaccineName: null,
-    validUntil: null,
-    lot: null,
-    clinic: null,
-    notes: null,
-    source: 'manual',
-    attachmentId: null,
-    intervalWarning: false,
-    createdBy: null,
+    ...BLANK_DOSE_DETAILS,
     updatedAt: profile.updatedAt,
     deleted: false,
   };

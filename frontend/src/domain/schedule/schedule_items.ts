@@ -1,7 +1,7 @@
 import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import type { Catalogue } from '@/domain/catalogue/catalogue_model';
 import { type CalendarDate, type DayNumber, toCalendarDate } from '@/domain/dates/calendar_date';
-import { addDurationToDay } from '@/domain/dates/duration';
+import { addDurationToDay, estimateDayCount } from '@/domain/dates/duration';
 import type { ProfileRecords } from '@/domain/records/record_types';
 
 import { createWarning, findRepeatedDose } from './dose_evaluations';
@@ -21,6 +21,7 @@ import type { ItemCategory, Requirement, ScheduleItem } from './schedule_types';
 
 /** An open dose that was due this long ago reads "No record" instead of "late". */
 const NO_RECORD_AGE = 'P2Y';
+const INFANT_COURSE_DAYS = 730;
 
 export interface ItemContext {
   records: ProfileRecords;
@@ -182,24 +183,38 @@ function listGivenDoses(context: ItemContext, { progress }: TrackProjection): At
   });
 }
 
-function isPrimaryDose(item: ScheduleItem): boolean {
-  return item.doseNumber > 0 && !item.isBooster && !item.isSeasonal;
+/** The course that "dose n of m" counts: the primary doses and the boosters of infancy. */
+function isCourseDose(item: ScheduleItem, { recommendedAge }: ScheduleRule): boolean {
+  if (item.doseNumber === 0 || item.isSeasonal) return false;
+  if (!item.isBooster) return true;
+  return recommendedAge !== undefined && estimateDayCount(recommendedAge) < INFANT_COURSE_DAYS;
 }
 
 export function createTrackItems(
   context: ItemContext,
   projection: TrackProjection,
 ): ScheduleItem[] {
-  const items = [
-    ...listGivenDoses(context, projection).map((dose) => createGivenItem(context, dose)),
-    ...projection.plannedDoses.map((dose) => createPlannedItem(context, projection, dose)),
+  const entries = [
+    ...listGivenDoses(context, projection).map((dose) => ({
+      item: createGivenItem(context, dose),
+      rule: getRule(dose.progress, dose.evaluated.ruleIndex),
+    })),
+    ...projection.plannedDoses.map((dose) => ({
+      item: createPlannedItem(context, projection, dose),
+      rule: dose.forecast.rule,
+    })),
   ];
-  if (projection.isAgedOut) return items;
-
-  const primaryItems = items.filter(isPrimaryDose);
-  const countedItems = primaryItems.filter(({ warning }) => warning?.isCounted !== false);
+  const items = entries.map(({ item }) => item);
+  const courseItems = entries
+    .filter(({ item, rule }) => isCourseDose(item, rule))
+    .map(({ item }) => item);
+  const countedItems = courseItems.filter(({ warning }) => warning?.isCounted !== false);
   const doseCount = Math.max(0, ...countedItems.map(({ doseNumber }) => doseNumber));
-  for (const item of primaryItems) {
+  // "1 of 1" would say that nothing follows.
+  const precedesBooster = doseCount === 1 && items.some(({ isBooster }) => isBooster);
+  if (projection.isAgedOut || precedesBooster) return items;
+
+  for (const item of courseItems) {
     if (item.doseNumber <= doseCount) item.doseCount = doseCount;
   }
   return items;

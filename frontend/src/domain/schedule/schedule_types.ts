@@ -50,7 +50,10 @@ interface ScheduleEntry {
   vaccineId: string | null;
   /** 0 for a dose zero. A seasonal or pregnancy dose counts within its occurrence. */
   doseNumber: number;
-  /** The "m" of "dose n of m". Null for a dose zero, a booster, a seasonal dose or a lapsed series. */
+  /**
+   * The "m" of "dose n of m": the primary doses and the boosters due before two years of age. Null
+   * for any other dose, in a lapsed series, and for a single dose that a booster follows.
+   */
   doseCount: number | null;
   isBooster: boolean;
   isSeasonal: boolean;
