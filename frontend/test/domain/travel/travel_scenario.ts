@@ -30,6 +30,10 @@ export function buildVaccineDose(
   return buildDose({ vaccineId, diseaseIds: vaccine.diseaseIds, dateGiven, ...overrides });
 }
 
+export function buildDoses(vaccineId: string, ...dates: string[]): Dose[] {
+  return dates.map((date) => buildVaccineDose(vaccineId, date));
+}
+
 export function buildReportedDoses(diseaseId: string, doseCount: number): Skip[] {
   return Array.from({ length: doseCount }, (_, index) =>
     buildSkip({ diseaseId, doseNumber: index + 1, reason: 'given_date_unknown' }),

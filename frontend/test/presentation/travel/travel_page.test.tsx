@@ -136,6 +136,17 @@ describe('a saved trip', () => {
     expect(listScheduledDiseaseIds(app)).toContain('rabies');
   });
 
+  it('shows a vaccine as covered after logging it from its row', async () => {
+    const { user } = await openSavedTrip();
+
+    await pressButton(user, 'Log Yellow fever');
+    await pressButton(user, 'Save dose');
+
+    expect(
+      await screen.findByRole('button', { name: 'Yellow fever, 1 dose, Covered, for life' }),
+    ).toBeOnTheScreen();
+  });
+
   it('opens the official page from its source and date', async () => {
     const { user, adapters } = await openSavedTrip();
 
