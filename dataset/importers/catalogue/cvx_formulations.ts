@@ -15,7 +15,7 @@ export interface HumanSources {
   generics: readonly VaccineDraft[];
 }
 
-/** `cvx_generics.csv` supplies the composition of a code that NUVA lacks. */
+/** `cvx_generics.csv` supplies the composition of a code that NUVA lacks or groups with another. */
 function createCvxCompositionReader(
   sources: HumanSources,
 ): (cvxCode: string) => NuvaComposition | undefined {
