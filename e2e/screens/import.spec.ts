@@ -81,6 +81,16 @@ test('paper import with a photo', async ({ app, browser, captureScreen }) => {
   await captureScreen('import_paper_unfinished');
 });
 
+test('paper import from the schedule', async ({ app, captureScreen }) => {
+  await app.signIn((await createFamily({ profile: [{ ...CHILD, country: 'IN' }] })).email);
+  await app.openProfile(CHILD.name);
+  await app.press(app.t('profile.actions.importPaper'));
+  await app.press(app.t('import.paper.typeRows'));
+  await app.press(app.t('import.paper.fillFromSchedule'));
+  await app.fill(app.t('import.editor.date'), '15.03.19');
+  await captureScreen('import_paper_visit');
+});
+
 test('imports with the camera denied', async ({ app, captureScreen }) => {
   const { t } = app;
   await openImport(app, { cameraPermission: 'denied' });

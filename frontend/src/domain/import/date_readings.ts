@@ -1,6 +1,7 @@
 import type { DateOrder } from '@/domain/catalogue/country_model';
 import { isCalendarDate, type CalendarDate } from '@/domain/dates/calendar_date';
 import { findMonth } from '@/domain/import/month_names';
+import { convertToLatinDigits } from '@/domain/records/latin_digits';
 
 /** One way to read a written date. `order` is null if the spelling itself fixes the order. */
 export interface DateReading {
@@ -14,14 +15,11 @@ const MAXIMUM_TEXT_LENGTH = 60;
 const FIRST_YEAR = 1900;
 const LAST_YEAR = 2099;
 
-/** Arabic-Indic, Persian, Devanagari and full-width digits. */
-const NON_LATIN_DIGIT_PATTERN = /[٠-٩۰-۹०-९０-９]/g;
-const DIGIT_ZEROS = ['０', '०', '۰', '٠'];
 const TIME_SUFFIX_PATTERN = /(?:t|,?\s+)\d{1,2}:\d\d.*$/;
 const TOKEN_PATTERN = /\d+|[^\d\s.,،/\\'’–\u200e\u200f-]+/g;
 const NUMBER_PATTERN = /^\d/;
 const FILLER_WORD_PATTERN =
-  /^(?:st|nd|rd|th|er|º|of|de|del|г|года|р|року|年|月|日|(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?)$/;
+  /^(?:st|nd|rd|th|er|o|of|de|del|г|года|р|року|年|月|日|(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?)$/;
 
 /** Lists every existing date that `text` can mean; empty unless it has a day, a month and a year. */
 export function listDateReadings(text: string, today: CalendarDate): DateReading[] {
@@ -54,17 +52,11 @@ function listFieldReadings(text: string): [DateOrder | null, Fields][] {
 }
 
 function splitTokens(text: string): string[] {
-  const tokens = text
+  const tokens = convertToLatinDigits(text)
     .toLowerCase()
-    .replace(NON_LATIN_DIGIT_PATTERN, convertToLatinDigit)
     .replace(TIME_SUFFIX_PATTERN, '')
     .match(TOKEN_PATTERN);
   return (tokens ?? []).filter((token) => !FILLER_WORD_PATTERN.test(token));
-}
-
-function convertToLatinDigit(digit: string): string {
-  const zero = DIGIT_ZEROS.find((candidate) => candidate <= digit) ?? digit;
-  return String(digit.charCodeAt(0) - zero.charCodeAt(0));
 }
 
 /** Splits six or eight digits without separators, such as `200320` or `20200320`. */

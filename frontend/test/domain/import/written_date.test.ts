@@ -23,6 +23,7 @@ describe('readWrittenDate', () => {
     'March 20th, 2020',
     'Friday, March 20, 2020',
     '20 de marzo de 2020',
+    '20º março 2020',
     '20. März 2020',
     '20 марта 2020 г.',
     '20 березня 2020',

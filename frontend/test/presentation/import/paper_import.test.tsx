@@ -1,6 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildProfile, DEFAULT_PROFILE_ID } from '@test/builders/record_builders';
+import {
+  buildDose,
+  buildId,
+  buildProfile,
+  DEFAULT_PROFILE_ID,
+} from '@test/builders/record_builders';
 import { openPage, pressButton, renderApp, renderSignedInApp } from '@test/support/render_app';
 
 const PHOTO_LABEL = 'Photo of the vaccination card';
@@ -59,6 +64,16 @@ describe('Import paper record', () => {
     await typeInto('Date', '20.7.26');
 
     expect(await saveDoses(app, 'Save 22 doses')).toHaveLength(22);
+  });
+
+  it('names the other shots that a typed date fills', async () => {
+    const { user } = await openPaperImport();
+    await pressButton(user, 'Type without a photo');
+    await pressButton(user, 'Fill from schedule');
+
+    await typeInto('Date', '14.3.25');
+
+    expect(screen.getByText(/^Same date for: .*BCG/)).toBeOnTheScreen();
   });
 
   it('offers the date of an earlier row for a shot of the same visit', async () => {
@@ -188,6 +203,28 @@ describe('Import paper record', () => {
       width: 1520,
       height: 1140,
     });
+  });
+
+  it("shows a saved dose's photo", async () => {
+    const app = await openPaperImport();
+    await takePhoto(app.user);
+    await pressButton(app.user, 'Add row');
+    await typeRow('BCG', '16.03.25');
+    const [{ id: doseId }] = await saveDoses(app, 'Save 1 dose');
+
+    await openPage('DoseDetail', { profileId: DEFAULT_PROFILE_ID, doseId });
+    await pressButton(app.user, 'Open the photo');
+
+    expect(await screen.findByRole('button', { name: 'Pinch to zoom' })).toBeOnTheScreen();
+  });
+
+  it('says so when the photo is on another device', async () => {
+    const dose = buildDose({ source: 'paper_import', attachmentId: buildId() });
+    await renderSignedInApp({ records: { profile: [buildProfile()], dose: [dose] } });
+
+    await openPage('DoseDetail', { profileId: DEFAULT_PROFILE_ID, doseId: dose.id });
+
+    expect(await screen.findByText(/is on the device that took it/)).toBeOnTheScreen();
   });
 
   it('explains a denied camera and still takes rows', async () => {

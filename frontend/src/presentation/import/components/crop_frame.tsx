@@ -76,7 +76,6 @@ function CornerHandle({ corner, area, size, onChange }: CornerHandleProps): Reac
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
-    .withTestId(`crop-${corner}`)
     .onChange(({ changeX, changeY }) =>
       onChange((current) =>
         moveCorner(current, corner, changeX / size.width, changeY / size.height),

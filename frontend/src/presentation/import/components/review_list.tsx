@@ -27,6 +27,7 @@ export function ReviewList({ review, header, footer }: ReviewListProps): ReactEl
   const list = useRef<FlatList<ReviewedRow>>(null);
   const scrollTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [isShort, setIsShort] = useState(false);
+  const [editorHeight, setEditorHeight] = useState(0);
   const activeIndex = reviewedRows.findIndex(({ row }) => row.id === activeRowId);
   const dosesById = new Map(review.doses.map((dose) => [dose.id, dose]));
 
@@ -36,6 +37,7 @@ export function ReviewList({ review, header, footer }: ReviewListProps): ReactEl
       const position = isShort
         ? { viewPosition: 0, viewOffset: SPACING.xs }
         : { viewPosition: 1, viewOffset: -SPACING.sm };
+      clearTimeout(scrollTimer.current);
       scrollTimer.current = setTimeout(
         () => list.current?.scrollToIndex({ index, ...position }),
         SCROLL_DELAY_MS,
@@ -47,7 +49,7 @@ export function ReviewList({ review, header, footer }: ReviewListProps): ReactEl
   useEffect(() => {
     if (activeIndex >= 0) scheduleScroll(activeIndex);
     return () => clearTimeout(scrollTimer.current);
-  }, [activeIndex, scheduleScroll]);
+  }, [activeIndex, editorHeight, scheduleScroll]);
 
   return (
     <FlatList
@@ -70,7 +72,9 @@ export function ReviewList({ review, header, footer }: ReviewListProps): ReactEl
       }}
       renderItem={({ item }) =>
         item.row.id === activeRowId ? (
-          <RowEditor review={review} reviewedRow={item} />
+          <Column onLayout={({ nativeEvent }) => setEditorHeight(nativeEvent.layout.height)}>
+            <RowEditor review={review} reviewedRow={item} />
+          </Column>
         ) : (
           <RowSummary
             reviewedRow={item}

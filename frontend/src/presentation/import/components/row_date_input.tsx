@@ -9,6 +9,7 @@ import type { ReviewedRow } from '@/domain/import/row_review';
 import { useFormatter } from '@/i18n/formatter_context';
 import { useToday } from '@/store/hooks/schedule_hooks';
 
+import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { IconButton } from '../../components/button';
 import { DateDialog } from '../../components/date_field';
 import { Column, Row } from '../../components/stack';
@@ -43,6 +44,10 @@ export function RowDateInput(props: RowDateInputProps): ReactElement {
   const today = useToday();
   const [isTyping, setIsTyping] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { getVaccineName } = useCatalogueNames();
+  const visitNames = review.draft.rows
+    .filter(({ dateSourceRowId }) => dateSourceRowId === row.id)
+    .map(({ vaccineId, vaccineText }) => (vaccineId ? getVaccineName(vaccineId) : vaccineText));
   const example = DATE_EXAMPLES[review.draft.dateOrder ?? 'ymd'];
 
   function setDateText(text: string): void {
@@ -132,6 +137,13 @@ export function RowDateInput(props: RowDateInputProps): ReactElement {
         {children}
       </Row>
       {renderEcho()}
+      {visitNames.length > 0 && !dateProblem && (
+        <Text variant="caption">
+          {t('import.editor.sharedDate', {
+            vaccines: visitNames.join(t('catalogue.listSeparator')),
+          })}
+        </Text>
+      )}
       <SuggestionChips suggestions={listSuggestions()} />
       {isPickerOpen && (
         <DateDialog

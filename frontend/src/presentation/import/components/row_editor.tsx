@@ -4,6 +4,7 @@ import { Keyboard, type TextInput, View } from 'react-native';
 
 import { isBlankRow, updateRow, type DraftRow } from '@/domain/import/import_draft';
 import { needsInput, type ReviewedRow } from '@/domain/import/row_review';
+import { convertToLatinDigits } from '@/domain/records/latin_digits';
 import { LIMITS } from '@/domain/records/limits';
 
 import { Button } from '../../components/button';
@@ -57,6 +58,10 @@ export function RowEditor({ review, reviewedRow }: RowEditorProps): ReactElement
     review.editRows((rows) => updateRow(rows, row.id, fields));
   }
 
+  function typeDoseNumber(digits: string): void {
+    editRow({ doseNumber: /^\d+$/.test(digits) ? Number(digits) : null });
+  }
+
   function closeEditor(): void {
     Keyboard.dismiss();
     review.activateRow(null);
@@ -84,9 +89,7 @@ export function RowEditor({ review, reviewedRow }: RowEditorProps): ReactElement
             placeholderTextColor={computedNumber === undefined ? colors.secondary : colors.text}
             keyboardType="number-pad"
             maxLength={String(LIMITS.doseNumber).length}
-            onChangeText={(text) =>
-              editRow({ doseNumber: /^\d+$/.test(text) ? Number(text) : null })
-            }
+            onChangeText={(text) => typeDoseNumber(convertToLatinDigits(text))}
           />
         </View>
       </RowDateInput>
