@@ -63,7 +63,7 @@ export function ChipGroup<Value>(props: ChipGroupProps<Value>): ReactElement {
     >
       {options.map((option) => (
         <Chip
-          key={option.label}
+          key={String(option.value)}
           role="radio"
           label={option.label}
           icon={option.icon}

@@ -24,7 +24,7 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): Re
         const isSelected = option.value === value;
         return (
           <Touchable
-            key={option.label}
+            key={String(option.value)}
             role="radio"
             label={option.label}
             aria-checked={isSelected}

@@ -21,7 +21,7 @@ export function TextTabs<Value>({ options, value, onChange }: TextTabsProps<Valu
         const isSelected = option.value === value;
         return (
           <Touchable
-            key={option.label}
+            key={String(option.value)}
             role="tab"
             label={option.label}
             aria-selected={isSelected}
