@@ -68,7 +68,8 @@ export function RowSummary({
   }
 
   function getSubtitle(): string | undefined {
-    if (dose) return t('import.review.doseNumber', { number: dose.doseNumber });
+    if (dose?.doseNumber === 0) return t('schedule.dose.birth');
+    if (dose) return t('schedule.dose.numbered', { doseNumber: dose.doseNumber });
     if (status !== 'proposed' || !row.scheduledDate) return undefined;
     return t('import.review.dueAround', { date: formatter.formatDate(row.scheduledDate) });
   }

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { importDraftSchema, type ImportDraft } from '@/domain/import/import_draft';
+import { importDraftSchema, isBlankRow, type ImportDraft } from '@/domain/import/import_draft';
 import type { Dose, Profile } from '@/domain/records/record_types';
 import { translateError } from '@/i18n/translate_error';
 import type { DeviceValue } from '@/store/device_values';
@@ -31,7 +31,10 @@ export function usePaperDraft(profile: Profile): PaperDraft {
     defaultValue: { rows: [], pages: [], dateOrder: useCountryDateOrder(profile.country) },
   };
   // Text inputs need their value at once, while the stored value follows the write.
-  const [draft, setDraft] = useState(() => deviceValues.get(storedDraft));
+  const [draft, setDraft] = useState<ImportDraft>(() => {
+    const { rows, ...otherFields } = deviceValues.get(storedDraft);
+    return { ...otherFields, rows: rows.filter((row) => !isBlankRow(row)) };
+  });
   const latestDraft = useRef(draft);
 
   function showDraft(nextDraft: ImportDraft): void {
