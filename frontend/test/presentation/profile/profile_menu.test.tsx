@@ -77,6 +77,12 @@ describe('adding past vaccines', () => {
     expect(screen.getByRole('checkbox', rotavirus)).toBeOnTheScreen();
   });
 
+  it('leaves out the booster of a vaccine that was introduced later', async () => {
+    await renderChecklist(ADULT);
+
+    expect(screen.queryByRole('checkbox', { name: /^MenB/ })).toBeNull();
+  });
+
   it('saves a vaccine with a date as a dose', async () => {
     const { user, services } = await renderChecklist(BABY);
 

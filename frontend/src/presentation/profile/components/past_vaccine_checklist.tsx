@@ -26,11 +26,20 @@ interface ChecklistProps {
   onChange: (selection: PastVaccineSelection) => void;
 }
 
-/** True for an unrecorded childhood dose that entered the programme after the profile's cohort. */
-function isLaterAddition(vaccine: PastVaccine, { birthDate }: Profile): boolean {
-  const isChildhoodDose = getAge(birthDate, vaccine.dueDate).years < ADULT_AGE_YEARS;
-  const isRecurringBooster = vaccine.isBooster && vaccine.doseCount === null;
-  return isChildhoodDose && !isRecurringBooster && !vaccine.wasOffered && !vaccine.isRecorded;
+/** Lists the unrecorded childhood doses that entered the programme after the profile's cohort. */
+function listLaterAdditions(
+  vaccines: readonly PastVaccine[],
+  { birthDate }: Profile,
+): PastVaccine[] {
+  const offeredDiseaseIds = vaccines.flatMap(({ wasOffered, diseaseIds }) =>
+    wasOffered ? diseaseIds : [],
+  );
+  return vaccines.filter(({ dueDate, diseaseIds, isBooster, wasOffered, isRecorded }) => {
+    const isChildhoodDose = getAge(birthDate, dueDate).years < ADULT_AGE_YEARS;
+    const continuesOfferedSeries =
+      isBooster && diseaseIds.some((id) => offeredDiseaseIds.includes(id));
+    return isChildhoodDose && !continuesOfferedSeries && !wasOffered && !isRecorded;
+  });
 }
 
 /** Ticks or clears every vaccine that the birth cohort was offered. Entered dates are kept. */
@@ -73,8 +82,9 @@ export function PastVaccineChecklist(props: ChecklistProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
+  const laterAdditions = listLaterAdditions(vaccines, profile);
   const visibleVaccines = vaccines.filter(
-    (vaccine) => isExpanded || selection.has(vaccine.key) || !isLaterAddition(vaccine, profile),
+    (vaccine) => isExpanded || selection.has(vaccine.key) || !laterAdditions.includes(vaccine),
   );
   const vaccinesByAge = groupBy(visibleVaccines, ({ dueDate }) =>
     formatter.formatAgeAtEvent(profile.birthDate, dueDate),
@@ -97,7 +107,7 @@ export function PastVaccineChecklist(props: ChecklistProps): ReactElement {
                 key={vaccine.key}
                 vaccine={vaccine}
                 birthDate={profile.birthDate}
-                isLaterAddition={isLaterAddition(vaccine, profile)}
+                isLaterAddition={laterAdditions.includes(vaccine)}
                 dateGiven={selection.get(vaccine.key)}
                 onChange={(dateGiven) => changeVaccine(vaccine.key, dateGiven)}
               />
