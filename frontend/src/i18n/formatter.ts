@@ -49,7 +49,7 @@ function roundDayCount(dayCount: number): Quantity {
 function getAgeQuantity(birthDate: CalendarDate, onDate: CalendarDate): Quantity {
   const age = getAge(birthDate, onDate);
   if (age.years >= 2) return { unit: 'years', count: age.years };
-  if (age.months >= 3) return { unit: 'months', count: age.months };
+  if (age.months >= 4) return { unit: 'months', count: age.months };
   return age.weeks >= 2 ? { unit: 'weeks', count: age.weeks } : { unit: 'days', count: age.days };
 }
 
