@@ -55,20 +55,21 @@ def build_alembic_config(database_url: str) -> Config:
     )
 
 
-def migrate_database(database_url: str, revision: str = "head") -> None:
-    command.upgrade(build_alembic_config(database_url), revision)
+def migrate_database(database_url: str) -> None:
+    command.upgrade(build_alembic_config(database_url), "head")
 
 
 @contextmanager
-def create_temporary_database(revision: str = "head", name_suffix: str = "") -> Iterator[str]:
-    """Yield the URL of a new, migrated database in the cluster of DATABASE_URL."""
+def create_temporary_database(*, is_migrated: bool = True, name_suffix: str = "") -> Iterator[str]:
+    """Yield the URL of a new database in the cluster of DATABASE_URL."""
     name = f"dosekin_temporary_{name_suffix or uuid4().hex}"
     database_url = replace_database_name(get_database_url(), name)
     # A killed process leaves its database behind; the next run with the same suffix replaces it.
     drop_database(database_url)
     create_database_if_missing(database_url)
     try:
-        migrate_database(database_url, revision)
+        if is_migrated:
+            migrate_database(database_url)
         yield database_url
     finally:
         drop_database(database_url)

@@ -1,4 +1,7 @@
-"""All tests share one database and one server. Each test creates its own users and families."""
+"""The tests of a process share one database and one server.
+
+Each test creates its own users and families.
+"""
 
 import asyncio
 

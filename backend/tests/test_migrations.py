@@ -24,9 +24,8 @@ def test_migrations_match_the_models(database_url):
 @pytest.mark.parametrize("dump_path", RELEASE_DUMPS, ids=lambda path: path.stem)
 def test_database_of_a_release_migrates_and_serves_its_records(mail_sink, dump_path):
     expected = json.loads(dump_path.with_suffix(".json").read_bytes())
-    with create_temporary_database(revision="base") as url:
+    with create_temporary_database(is_migrated=False) as url:
         with connect(url) as connection:
-            connection.execute("DROP TABLE IF EXISTS alembic_version")
             connection.execute(dump_path.read_text(encoding="utf-8"))
         migrate_database(url)
 

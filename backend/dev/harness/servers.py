@@ -8,6 +8,7 @@ import threading
 from collections.abc import Iterator, Mapping, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass
+from typing import Any
 
 import httpx
 import uvicorn
@@ -51,7 +52,8 @@ def run_server_thread(
 ) -> Iterator[ApiClient]:
     app = create_app(build_settings(database_url, sink.port, **overrides))
     # `log_config=None` leaves the logging of the calling process as it is.
-    server = uvicorn.Server(uvicorn.Config(app, **(UVICORN_OPTIONS | {"log_config": None})))
+    options: dict[str, Any] = UVICORN_OPTIONS | {"log_config": None}
+    server = uvicorn.Server(uvicorn.Config(app, **options))
     listener = socket.create_server((LOOPBACK, 0))
     base_url = f"http://{LOOPBACK}:{listener.getsockname()[1]}"
     thread = threading.Thread(target=server.run, args=([listener],), daemon=True)
@@ -83,8 +85,7 @@ def run_server_process(
     process = subprocess.Popen(
         [sys.executable, *python_arguments, "--port", str(port)],
         cwd=BACKEND_DIRECTORY,
-        env={name: value for name, value in os.environ.items() if not name.startswith("SMTP_")}
-        | environment,
+        env=os.environ | environment,
     )
     try:
         with create_http_client(f"http://{LOOPBACK}:{port}") as http:

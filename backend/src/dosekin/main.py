@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -47,6 +48,8 @@ async def run_background_services(app: FastAPI) -> AsyncIterator[None]:
     listener = asyncio.create_task(app.state.live_hub.run())
     scheduler = create_scheduler(database)
     scheduler.start()
+    # A large push triggers full collections, which need not rescan the imported modules.
+    gc.freeze()
     yield
     scheduler.shutdown(wait=False)
     listener.cancel()
@@ -72,7 +75,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.resources = Resources(settings, Database(settings))
     app.state.live_hub = LiveHub(app.state.resources)
     register_error_handlers(app)
-    app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=3)
+    app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=3, exclude_content_types=())
     app.add_middleware(
         BodyLimitMiddleware,
         default_limit=limits.REQUEST_BYTES,

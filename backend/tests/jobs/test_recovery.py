@@ -8,7 +8,7 @@ from types import SimpleNamespace
 
 import pytest
 
-from dev.databases import create_temporary_database
+from dev.databases import create_temporary_database, migrate_database
 from dev.harness.postgres_cluster import find_postgres_program
 from dev.harness.records import build_change, build_child, build_edit
 from dev.harness.servers import run_server_thread
@@ -22,9 +22,10 @@ def create_backup(database_url):
 
 @contextmanager
 def restore_backup(backup, mail_sink, *recover_options):
-    with create_temporary_database() as url:
-        command = [find_postgres_program("pg_restore"), "--clean", "--no-owner", "--dbname", url]
+    with create_temporary_database(is_migrated=False) as url:
+        command = [find_postgres_program("pg_restore"), "--no-owner", "--dbname", url]
         subprocess.run(command, input=backup, check=True)
+        migrate_database(url)
         recover_command = [sys.executable, "-m", "dosekin.cli", "recover", *recover_options]
         subprocess.run(recover_command, env={"DATABASE_URL": url}, check=True)
         with run_server_thread(url, mail_sink) as restored_api:

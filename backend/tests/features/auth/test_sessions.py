@@ -1,3 +1,4 @@
+import math
 from dataclasses import replace
 from datetime import datetime, timedelta
 
@@ -26,6 +27,13 @@ def test_reports_an_invalid_token_as_expired(owner, changes):
     response = reissue_token(owner, **changes).request("GET", "/me")
 
     assert get_error(response) == (401, "session_expired")
+
+
+def test_token_expires_after_it_was_verified(owner, monkeypatch):
+    owner.sync()
+    monkeypatch.setattr("dosekin.features.auth.sessions.time", lambda: math.inf)
+
+    assert get_error(owner.send_sync()) == (401, "session_expired")
 
 
 def test_reports_an_unknown_session_as_expired(owner, sql):

@@ -2,26 +2,30 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Request
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi.openapi.models import HTTPBearer
+from fastapi.security.base import SecurityBase
+from fastapi.security.utils import get_authorization_scheme_param
 
 from dosekin.core.dependencies import TransactionDep, get_resources
 from dosekin.core.errors import ApiError, ErrorCode
 from dosekin.features.account.models import UserRow
 from dosekin.features.auth.sessions import decode_session_id, get_session_user_id
 
-session_scheme = HTTPBearer(scheme_name="SessionToken", bearerFormat="JWT", auto_error=False)
 
+class SessionTokenScheme(SecurityBase):
+    """The bearer scheme and the token check as one dependency, because every sync resolves it."""
 
-async def get_session_id(
-    request: Request,
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(session_scheme)],
-) -> UUID:
-    resources = await get_resources(request)
-    return decode_session_id(resources.settings, credentials.credentials if credentials else "")
+    model = HTTPBearer(bearerFormat="JWT")
+    scheme_name = "SessionToken"
+
+    async def __call__(self, request: Request) -> UUID:
+        scheme, token = get_authorization_scheme_param(request.headers.get("Authorization"))
+        resources = await get_resources(request)
+        return decode_session_id(resources.settings, token if scheme.lower() == "bearer" else "")
 
 
 # Verifies only the token. The route must also check the session row, as `get_family_access` does.
-SessionIdDep = Annotated[UUID, Depends(get_session_id)]
+SessionIdDep = Annotated[UUID, Depends(SessionTokenScheme())]
 
 
 async def get_current_user(session_id: SessionIdDep, db: TransactionDep) -> UserRow:

@@ -1,7 +1,8 @@
 """Revocable sessions. A session token is a JWT that names a row of `sessions`."""
 
 from datetime import timedelta
-from functools import cache
+from functools import cache, lru_cache
+from time import time
 from typing import Any
 from uuid import UUID, uuid4
 
@@ -20,6 +21,7 @@ from dosekin.features.live.events import SessionRevoked, publish_event
 
 SESSION_LIFETIME = timedelta(days=730)
 TOKEN_ALGORITHM = "HS256"
+VERIFIED_TOKEN_CACHE_SIZE = 4096
 
 
 @cache
@@ -33,14 +35,23 @@ def encode_token(settings: Settings, session: SessionRow) -> SessionToken:
     return SessionToken(token=token, expires_at=session.expires_at)
 
 
-def decode_session_id(settings: Settings, token: str) -> UUID:
+@lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
+def verify_token(secret: SecretStr, token: str) -> tuple[UUID, int]:
+    """Return the session id and the expiry in Unix seconds. Only a valid token is cached."""
     try:
-        claims = jwt.decode(token, load_token_key(settings.token_secret))
+        claims = jwt.decode(token, load_token_key(secret))
     except jwt.InvalidTokenError as error:
         raise ApiError(
             ErrorCode.SESSION_EXPIRED, "The bearer token is missing, invalid or expired."
         ) from error
-    return UUID(claims["sid"])
+    return UUID(claims["sid"]), claims["exp"]
+
+
+def decode_session_id(settings: Settings, token: str) -> UUID:
+    session_id, expiry_seconds = verify_token(settings.token_secret, token)
+    if expiry_seconds <= time():
+        raise ApiError(ErrorCode.SESSION_EXPIRED, "The bearer token has expired.")
+    return session_id
 
 
 def require_active_session(row: Row[*tuple[Any, ...]] | None) -> Row[*tuple[Any, ...]]:

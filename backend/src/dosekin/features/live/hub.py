@@ -8,6 +8,7 @@ from uuid import UUID
 
 import psycopg
 from fastapi import status
+from pydantic import ValidationError
 
 from dosekin.core.database import CONNECT_TIMEOUT_SECONDS, get_sqlalchemy_url
 from dosekin.core.dependencies import Resources
@@ -63,11 +64,11 @@ class LiveHub:
                 del self._subscriptions_by_topic[topic]
 
     async def run(self) -> None:
-        """Listen until cancelled, reconnecting after a database outage."""
+        """Listen until cancelled, reconnecting after a database outage or an unknown event."""
         while True:
             try:
                 await self._listen()
-            except psycopg.Error:
+            except (psycopg.Error, ValidationError):
                 if self.is_listening.is_set():
                     await self._handle_connection_loss()
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)

@@ -46,17 +46,17 @@ async def push_changes(
     }
     family, access = await lock_family_as_member(db, session_id, family_id)
     snapshot = await load_snapshot(db, family_id, list(parsed_by_index.values()))
+
+    def build_results(outcomes: Mapping[int, Outcome]) -> list[ChangeResult]:
+        return [
+            build_result(change, outcomes.get(index), parsed_by_index.get(index), snapshot)
+            for index, change in enumerate(changes)
+        ]
+
     if access.role is Role.VIEWER:
-        outcomes = dict.fromkeys(range(len(changes)), Outcome(ChangeStatus.REJECTED))
-    else:
-        outcomes = await apply_changes(db, family, access.user_id, snapshot, parsed_by_index)
-    results = [
-        build_result(change, outcomes.get(index), parsed_by_index.get(index), snapshot)
-        for index, change in enumerate(changes)
-    ]
-    if access.role is Role.VIEWER:
-        raise ViewerPushError(results)
-    return results
+        refusals = dict.fromkeys(range(len(changes)), Outcome(ChangeStatus.REJECTED))
+        raise ViewerPushError(build_results(refusals))
+    return build_results(await apply_changes(db, family, access.user_id, snapshot, parsed_by_index))
 
 
 async def apply_changes(

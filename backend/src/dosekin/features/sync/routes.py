@@ -1,8 +1,8 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from dosekin.core.clock import get_current_time
-from dosekin.core.dependencies import ResourcesDep
+from dosekin.core.dependencies import get_resources
 from dosekin.core.errors import ROLE_ERRORS, ErrorCode, describe_errors
 from dosekin.features.auth.dependencies import SessionIdDep
 from dosekin.features.families.access import FamilyAccess, get_family_access
@@ -25,14 +25,16 @@ SYNC_RESPONSES[403]["model"] = SyncForbiddenResponse
 
 @router.post("/sync", operation_id="sync", responses=SYNC_RESPONSES)
 async def sync_family(
-    body: SyncRequest, session_id: SessionIdDep, resources: ResourcesDep
+    body: SyncRequest, session_id: SessionIdDep, request: Request
 ) -> SyncResponse:
     """Push the device's changes, then pull one page of what changed after its cursor."""
+    # Called directly: resolving a dependency is a noticeable part of a sync with nothing new.
+    database = (await get_resources(request)).database
     results: list[ChangeResult] = []
     if body.changes:
-        async with resources.database.begin() as db:
+        async with database.begin() as db:
             results = await push_changes(db, session_id, body.family_id, body.changes)
-    async with resources.database.connect() as connection:
+    async with database.connect() as connection:
         access = await get_family_access(connection, session_id, body.family_id)
         return await build_response(connection, access, body.cursor, results)
 
