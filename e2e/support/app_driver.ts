@@ -49,6 +49,13 @@ export class AppDriver {
     await (await fileChooser).setFiles({ name, mimeType, buffer: Buffer.from(content) });
   }
 
+  async scanQrCode(text) {
+    await this.page.evaluate(
+      (detail) => dispatchEvent(new CustomEvent('preview:scan', { detail })),
+      text,
+    );
+  }
+
   async passWelcome() {
     for (const step of ['family', 'reminders', 'advice']) {
       await this.press(this.t(`onboarding.welcome.${step}.action`));

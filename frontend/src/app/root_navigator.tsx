@@ -9,6 +9,8 @@ import { CATALOGUE_PAGES } from '@/presentation/catalogue/routes';
 import { ToastProvider } from '@/presentation/components/toast';
 import { DOSE_PAGES } from '@/presentation/dose/routes';
 import { EXPORT_PAGES } from '@/presentation/export/routes';
+import { ViewOnlyDialog } from '@/presentation/family/components/view_only_dialog';
+import { useLostFamilyCount } from '@/presentation/family/hooks/use_lost_family_count';
 import { FAMILY_PAGES } from '@/presentation/family/routes';
 import { HISTORY_PAGES } from '@/presentation/history/routes';
 import { IMPORT_PAGES } from '@/presentation/import/routes';
@@ -76,6 +78,7 @@ export function RootNavigator(): ReactElement {
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const routeNames = useRouteNames();
   const startupErrorCode = useStartupErrorCode();
+  const navigationKey = String(useLostFamilyCount());
 
   if (startupErrorCode) {
     return (
@@ -98,9 +101,15 @@ export function RootNavigator(): ReactElement {
             {routeNames
               .filter((name) => name in PAGES)
               .map((name) => (
-                <Stack.Screen key={name} name={name} component={PAGES[name] as ComponentType} />
+                <Stack.Screen
+                  key={name}
+                  navigationKey={navigationKey}
+                  name={name}
+                  component={PAGES[name] as ComponentType}
+                />
               ))}
           </Stack.Navigator>
+          <ViewOnlyDialog />
         </Portal.Host>
       </ToastProvider>
     </NavigationContainer>

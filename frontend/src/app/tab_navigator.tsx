@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { CataloguePage } from '@/presentation/catalogue/pages/catalogue_page';
+import { FamilyPage } from '@/presentation/family/pages/family_page';
 import { HomePage } from '@/presentation/home/pages/home_page';
 import type { TabRoutes } from '@/presentation/navigation/route_types';
 
@@ -17,6 +18,7 @@ export function TabNavigator(): ReactElement {
     >
       <Tabs.Screen name="Home" component={HomePage} />
       <Tabs.Screen name="Catalogue" component={CataloguePage} />
+      <Tabs.Screen name="Family" component={FamilyPage} />
     </Tabs.Navigator>
   );
 }

@@ -96,6 +96,22 @@ export class Records {
     });
   }
 
+  /** Queues every rejected change again, as it is. */
+  async retryRejectedChanges(): Promise<void> {
+    const { replicas, requestSync } = this.dependencies;
+    const familyId = replicas.getActiveFamilyId();
+    await replicas.update(familyId, (replica) => {
+      const editor = new PartitionEditor(replica.partitions);
+      for (const entry of listEntries(replica.partitions)) {
+        if (entry.change?.rejectionCode) {
+          editor.update(entry, { change: { ...entry.change, rejectionCode: null } });
+        }
+      }
+      return { ...replica, partitions: editor.partitions };
+    });
+    requestSync(familyId);
+  }
+
   private findActiveReplica(): Replica | undefined {
     const { replicas } = this.dependencies;
     const view = replicas.getActiveView();

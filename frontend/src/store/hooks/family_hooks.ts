@@ -14,6 +14,10 @@ export function useActiveView<Selection>(
   return useStore(useServices().replicas.store, selectShallow);
 }
 
+export function useFamilyViews(): readonly FamilyView[] {
+  return useStore(useServices().replicas.store, (state) => state.views);
+}
+
 export function useFamilies(): FamilySummary[] {
   const selectSummaries = useShallow((state: ReplicasState) =>
     state.views.map((view) => view.summary),

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useActiveFamily, useIsFamilyLoading } from '@/store/hooks/family_hooks';
@@ -10,6 +10,10 @@ import { useServices } from '@/store/services_context';
 import { Banner } from '../../components/banner';
 import { LoadingState } from '../../components/empty_state';
 import { Screen } from '../../components/screen';
+import { FamilySwitcher } from '../../family/components/family_switcher';
+import { FamilyMergeOffers } from '../../family/components/merge_offer';
+import { SyncNotices } from '../../family/components/sync_notices';
+import { SyncStatusLine } from '../../family/components/sync_status_line';
 import { TripList } from '../../travel/components/trip_list';
 import { EmptyFamily } from '../components/empty_family';
 import { NextDosesSection } from '../components/next_doses_section';
@@ -21,12 +25,15 @@ export function HomePage(): ReactElement {
   const services = useServices();
   const family = useActiveFamily();
   const isSessionExpired = useAppStatus() === 'session_expired';
+  const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
   return (
     <Screen
       title={family?.name ?? t('common.appName')}
       leading="none"
+      titleAction={{ label: t('family.switcher.action'), onPress: () => setIsSwitcherOpen(true) }}
       onRefresh={() => services.sync.syncNow()}
     >
+      <SyncStatusLine />
       {isSessionExpired && (
         <Banner
           variant="warning"
@@ -39,7 +46,10 @@ export function HomePage(): ReactElement {
           ]}
         />
       )}
+      <SyncNotices />
+      <FamilyMergeOffers />
       <HomeContent />
+      {isSwitcherOpen && <FamilySwitcher onClose={() => setIsSwitcherOpen(false)} />}
     </Screen>
   );
 }

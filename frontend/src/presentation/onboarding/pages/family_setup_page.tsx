@@ -9,6 +9,7 @@ import { Button } from '../../components/button';
 import { SceneIllustration } from '../../components/illustrations/scene_illustration';
 import { PlainScreen } from '../../components/plain_screen';
 import { Text } from '../../components/text';
+import { SyncNotices } from '../../family/components/sync_notices';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import type { PageProps } from '../../navigation/route_types';
 import { Introduction } from '../components/introduction';
@@ -37,6 +38,7 @@ export function FamilySetupPage({ navigation }: PageProps<'FamilySetup'>): React
         </>
       }
     >
+      <SyncNotices />
       <Introduction
         illustration={<SceneIllustration scene="family" />}
         title={t('onboarding.familySetup.title')}

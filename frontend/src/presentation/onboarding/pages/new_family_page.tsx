@@ -5,7 +5,6 @@ import * as yup from 'yup';
 
 import { useAdapters } from '@/adapters/adapters_context';
 import { findCountry } from '@/domain/catalogue/country_lookup';
-import { LIMITS } from '@/domain/records/limits';
 import { createId } from '@/domain/records/record_ids';
 import { useDataset } from '@/store/hooks/schedule_hooks';
 import { useServices } from '@/store/services_context';
@@ -16,6 +15,7 @@ import { IconIllustration } from '../../components/illustrations/icon_illustrati
 import { Screen } from '../../components/screen';
 import { Column } from '../../components/stack';
 import { TextField } from '../../components/text_field';
+import { createFamilyNameSchema } from '../../family/family_name_schema';
 import { bindTextField, getFieldError } from '../../hooks/form_fields';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { useDiscardGuard } from '../../hooks/use_discard_guard';
@@ -36,11 +36,7 @@ export function NewFamilyPage({ navigation }: PageProps<'NewFamily'>): ReactElem
   const form = useFormik({
     initialValues: { name: '', country: useDeviceCountryCode() },
     validationSchema: yup.object({
-      name: yup
-        .string()
-        .trim()
-        .required(t('onboarding.newFamily.nameRequired'))
-        .max(LIMITS.nameLength, t('common.tooLong', { count: LIMITS.nameLength })),
+      name: createFamilyNameSchema(t),
       country: yup.string().required(t('onboarding.newFamily.countryRequired')),
     }),
     onSubmit: ({ name, country }) =>

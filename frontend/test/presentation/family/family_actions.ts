@@ -1,0 +1,55 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildProfile } from '@test/builders/record_builders';
+import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
+import { pressButton, renderApp } from '@test/support/render_app';
+import {
+  addMemberDevice,
+  createSignedInDevice,
+  MEMBER_EMAIL,
+  syncDevices,
+} from '@test/support/test_device';
+
+export const BABY = buildProfile({ name: 'Asha', country: 'IN', birthDate: '2026-10-25' });
+
+/** Returns the devices of priya, the owner, and arjun. Either one can be rendered. */
+export async function createSharedFamily({ role = 'editor', records = {} } = {}) {
+  const owner = await createOwnerDevice(records);
+  const member = await addMemberDevice(owner, { role, adapters: createFakeAdapters() });
+  return { owner, member };
+}
+
+export function createOwnerDevice(records = {}) {
+  return createSignedInDevice({
+    adapters: createFakeAdapters(),
+    records: { profile: [BABY], ...records },
+  });
+}
+
+export async function renderFamilyTab(device) {
+  const user = await renderApp(device);
+  await user.press(screen.getByRole('tab', { name: 'Family' }));
+  return user;
+}
+
+/** Renders JoinFamily for a user who has just signed in for the first time. */
+export async function renderJoinPage(server, adapters = createFakeAdapters()) {
+  const device = await createSignedInDevice({
+    server,
+    adapters,
+    email: MEMBER_EMAIL,
+    family: null,
+  });
+  const user = await renderApp(device);
+  await pressButton(user, 'Join with a code');
+  return { device, user };
+}
+
+export async function scanQrCode({ adapters }, text) {
+  await screen.findByText(/point the camera/);
+  await act(async () => adapters.qrScanner.scan(text));
+}
+
+export function syncRenderedDevices(...devices) {
+  return act(() => syncDevices(...devices));
+}
