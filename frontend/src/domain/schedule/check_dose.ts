@@ -55,7 +55,7 @@ function getDraftDoseNumber({ doses }: ProfileRecords, draft: DoseDraft): number
   return storedDose?.doseNumber ?? Math.max(0, ...sameDayDoses.map((dose) => dose.doseNumber + 1));
 }
 
-function createDraftDose(records: ProfileRecords, draft: DoseDraft): Dose {
+export function createDraftDose(records: ProfileRecords, draft: DoseDraft): Dose {
   const { profile } = records;
   return {
     id: draft.id ?? NEW_DOSE_ID,

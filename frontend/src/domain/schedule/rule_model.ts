@@ -157,6 +157,10 @@ export const seriesSchema = v.object({
   vaccineId: v.string(),
   /** Replaces the vaccine of a dose that is meant for a younger age but planned from `fromAge` on. */
   lateVaccine: v.optional(v.object({ fromAge: duration, vaccineId: v.string() })),
+  /** Replaces `sourceId` for a dose given or planned from `fromAge` on. */
+  lateSource: v.optional(v.object({ fromAge: duration, sourceId: v.string() })),
+  /** After this long without a dose, the series starts again at its first rule. */
+  restartInterval: optionalDuration,
   /** The series ignores doses of vaccines that have one of these valences. */
   excludedValences: optionalStrings,
   /** An opt-in of the profile's `conditions`. It replaces the track's series that have none. */

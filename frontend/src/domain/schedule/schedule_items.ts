@@ -9,7 +9,7 @@ import type { AttributedDose, DoseAttributions } from './engine/attribute_doses'
 import type { DoseDates, EvaluatedDose, SeriesProgress, Track } from './engine/engine_types';
 import { computeDoseDates } from './engine/forecast';
 import type { PlannedDose, TrackProjection } from './engine/project';
-import { getVaccineId, isBoosterRule, isWithinAges } from './engine/rule_limits';
+import { getSourceId, getVaccineId, isBoosterRule, isWithinAges } from './engine/rule_limits';
 import { getSeasonEndDay } from './engine/seasons';
 import { getNextDoseNumber, getRule, getSkipDoseNumber } from './engine/series_progress';
 import { getSkipOccurrence, isReportedSkip } from './engine/skipped_doses';
@@ -104,7 +104,7 @@ function createItem(context: ItemContext, dose: SeriesDose): ScheduleItem {
     earliestDate: dates.earliestDay === dates.dueDay ? dueDate : toCalendarDate(dates.earliestDay),
     lastAllowedDate: Number.isFinite(dates.endDay) ? toCalendarDate(dates.endDay - 1) : null,
     dueReason: isTripDeadline ? { code: 'travel' } : dates.dueReason,
-    source: findSource(track.sources, series.sourceId),
+    source: findSource(track.sources, getSourceId(progress, day)),
     isProjected: false,
     isNoRecord: false,
     askDoctorReason: null,

@@ -6,7 +6,7 @@ import { mergeWarnings } from './dose_evaluations';
 import { groupBy } from './group_by';
 import type { ItemCategory, ScheduleCounts, ScheduleItem, ScheduleRow } from './schedule_types';
 
-const DUE_SOON_DAYS = 30;
+export const DUE_SOON_DAYS = 30;
 
 /** A row takes the category of lowest rank among its items. */
 const CATEGORY_RANKS: Record<ItemCategory, number> = {

@@ -9,7 +9,13 @@ import {
 } from './dose_problems';
 import type { HistoryDose, SeriesProgress, Track, TrackSeries } from './engine_types';
 import { hasConditionalSkip, isRuleOutgrown } from './omitted_rules';
-import { getAgeLimits, getEndDay, hasCvxCode, isDoseOfSeries } from './rule_limits';
+import {
+  getAgeLimits,
+  getEndDay,
+  getOpenRuleIndex,
+  hasCvxCode,
+  isDoseOfSeries,
+} from './rule_limits';
 import { appendDose, getRule } from './series_progress';
 import { applyReportedDoses } from './skipped_doses';
 
@@ -21,7 +27,7 @@ interface Verdict {
 
 /** Equals the number of rules if the series asks for no further dose on that day. */
 function findTargetRuleIndex(progress: SeriesProgress, { day }: HistoryDose): number {
-  let { ruleIndex } = progress;
+  let ruleIndex = getOpenRuleIndex(progress, day);
   while (
     ruleIndex < progress.series.rules.length &&
     (isRuleOutgrown(progress, ruleIndex, day) ||

@@ -11,6 +11,8 @@ import {
   findPreviousDose,
   getAgeLimits,
   getEndDay,
+  getOpenRuleIndex,
+  getRestartDay,
   getVaccineId,
   isBoosterRule,
   listIntervals,
@@ -92,6 +94,12 @@ function computeRuleDates(progress: SeriesProgress, rule: ScheduleRule, day: Day
     }
   }
 
+  const { restartInterval, rules } = progress.series;
+  if (restartInterval && rule === rules[0] && Number.isFinite(getRestartDay(progress))) {
+    const reason: DueReason = { code: 'interval', duration: restartInterval };
+    recommended = selectLater(recommended, { day: getRestartDay(progress), reason });
+  }
+
   earliest = applyExternalBounds(progress, rule, day, earliest);
   const due = selectLater(recommended, earliest);
   return {
@@ -124,7 +132,7 @@ export function computeDoseDates(
 /** Finds the next dose of a series as assessed on `day`. */
 export function forecastNextDose(progress: SeriesProgress, day: DayNumber): Forecast {
   const ruleCount = progress.series.rules.length;
-  for (let ruleIndex = progress.ruleIndex; ruleIndex < ruleCount; ruleIndex += 1) {
+  for (let ruleIndex = getOpenRuleIndex(progress, day); ruleIndex < ruleCount; ruleIndex += 1) {
     const rule = getRule(progress, ruleIndex);
     if (hasConditionalSkip(progress, rule, 'forecast', day)) continue;
 

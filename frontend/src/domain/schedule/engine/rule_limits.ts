@@ -96,6 +96,25 @@ export function isBirthDoseRule(rule: ScheduleRule): boolean {
   return rule.isDoseZero ?? (rule.recommendedAge === 'P0D' && rule.skipFromAge !== undefined);
 }
 
+/** The day from which the series has lapsed and starts again; Infinity if it never does. */
+export function getRestartDay({ series, history }: SeriesProgress): DayNumber {
+  if (!series.restartInterval) return Infinity;
+  const lastValid = history.findLast(({ outcome }) => outcome === 'valid');
+  return lastValid ? addDurationToDay(lastValid.dose.day, series.restartInterval) : Infinity;
+}
+
+/** The first rule that a dose on `day` can satisfy. */
+export function getOpenRuleIndex(progress: SeriesProgress, day: DayNumber): number {
+  return day >= getRestartDay(progress) ? 0 : progress.ruleIndex;
+}
+
+export function getSourceId({ track, series }: SeriesProgress, day: DayNumber): string | null {
+  const { lateSource } = series;
+  return lateSource && day >= addDurationToDay(track.originDay, lateSource.fromAge)
+    ? lateSource.sourceId
+    : series.sourceId;
+}
+
 export function getVaccineId(
   { track, series }: SeriesProgress,
   rule: ScheduleRule,
