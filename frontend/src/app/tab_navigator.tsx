@@ -5,12 +5,17 @@ import { CataloguePage } from '@/presentation/catalogue/pages/catalogue_page';
 import { FamilyPage } from '@/presentation/family/pages/family_page';
 import { HomePage } from '@/presentation/home/pages/home_page';
 import type { TabRoutes } from '@/presentation/navigation/route_types';
+import { useReminderTaps } from '@/presentation/reminders/use_reminder_taps';
+import { SettingsPage } from '@/presentation/settings/pages/settings_page';
+import { useAccountLanguage } from '@/presentation/settings/use_account_language';
 
 import { TabBar } from './tab_bar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactElement {
+  useReminderTaps();
+  useAccountLanguage();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
@@ -19,6 +24,7 @@ export function TabNavigator(): ReactElement {
       <Tabs.Screen name="Home" component={HomePage} />
       <Tabs.Screen name="Catalogue" component={CataloguePage} />
       <Tabs.Screen name="Family" component={FamilyPage} />
+      <Tabs.Screen name="Settings" component={SettingsPage} />
     </Tabs.Navigator>
   );
 }

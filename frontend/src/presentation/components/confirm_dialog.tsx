@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -22,6 +22,8 @@ interface ConfirmDialogProps {
   isLoading?: boolean;
   /** Text that the user must type before confirming. */
   confirmationText?: string;
+  /** Shown below `message`. */
+  children?: ReactNode;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -66,6 +68,7 @@ function DialogContent(props: ConfirmDialogProps): ReactElement {
         <Text color="secondary" align="center" selectable>
           {props.message}
         </Text>
+        {props.children}
         {confirmationText !== '' && (
           <TextField
             label={t('common.typeToConfirm', { text: confirmationText })}

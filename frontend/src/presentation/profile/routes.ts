@@ -10,7 +10,8 @@ export type ProfileRoutes = {
   Profile: { profileId: string; rowKey?: string };
   ProfileForm: { profileId: string } | undefined;
   PastVaccines: { profileId: string };
-  ChangeCountry: { profileId: string };
+  /** `toCountry` preselects the new country. */
+  ChangeCountry: { profileId: string; toCountry?: string };
   SkipDose: { profileId: string; rowKey: string };
 };
 

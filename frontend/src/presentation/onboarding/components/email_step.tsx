@@ -14,6 +14,7 @@ import { IconIllustration } from '../../components/illustrations/icon_illustrati
 import { PlainScreen } from '../../components/plain_screen';
 import { TextField } from '../../components/text_field';
 import { bindTextField } from '../../hooks/form_fields';
+import { EraseDeviceButton } from '../../settings/components/erase_device_button';
 import { Introduction } from './introduction';
 
 /** Catches slips only. The server decides whether an address is valid. */
@@ -79,6 +80,7 @@ export function EmailStep({ initialEmail, onCodeSent, onCancel }: EmailStepProps
         onSubmitEditing={() => void form.submitForm()}
       />
       {failure && <Banner variant="error" message={failure} />}
+      {isRevoked && <EraseDeviceButton />}
     </PlainScreen>
   );
 }

@@ -12,6 +12,7 @@ import { Text } from '../../components/text';
 import { SyncNotices } from '../../family/components/sync_notices';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import type { PageProps } from '../../navigation/route_types';
+import { DeleteAccountButton } from '../../settings/components/delete_account_button';
 import { Introduction } from '../components/introduction';
 
 export function FamilySetupPage({ navigation }: PageProps<'FamilySetup'>): ReactElement {
@@ -52,6 +53,7 @@ export function FamilySetupPage({ navigation }: PageProps<'FamilySetup'>): React
         label={t('onboarding.signIn.changeEmail')}
         onPress={() => runAction(() => services.auth.signOut())}
       />
+      <DeleteAccountButton />
     </PlainScreen>
   );
 }

@@ -22,7 +22,12 @@ import type { PageProps } from '../../navigation/route_types';
 import { CountryChangePreview } from '../components/country_change_preview';
 import { FallbackNotice } from '../components/fallback_notice';
 
-function ChangeCountryForm({ records }: { records: ProfileRecords }): ReactElement {
+interface ChangeCountryFormProps {
+  records: ProfileRecords;
+  initialCountry?: string;
+}
+
+function ChangeCountryForm({ records, initialCountry }: ChangeCountryFormProps): ReactElement {
   const { profile } = records;
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -32,7 +37,7 @@ function ChangeCountryForm({ records }: { records: ProfileRecords }): ReactEleme
   const today = useToday();
   const getCountryName = useCountryName();
   const { runAction, isRunning } = useActionRunner();
-  const [toCountry, setToCountry] = useState(profile.country);
+  const [toCountry, setToCountry] = useState(initialCountry ?? profile.country);
   const isChanged = toCountry !== profile.country;
   const difference = useMemo(
     () => (isChanged ? diffCountryChange(records, dataset, today, toCountry) : null),
@@ -89,5 +94,5 @@ export function ChangeCountryPage({ route }: PageProps<'ChangeCountry'>): ReactE
   const { t } = useTranslation();
   const records = useProfileRecords(route.params.profileId);
   if (!records) return <NotFoundScreen title={t('profile.changeCountry.title')} />;
-  return <ChangeCountryForm records={records} />;
+  return <ChangeCountryForm records={records} initialCountry={route.params.toCountry} />;
 }

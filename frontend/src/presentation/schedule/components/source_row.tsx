@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAdapters } from '@/adapters/adapters_context';
 import type { Source } from '@/domain/schedule/rule_model';
 import { useFormatter } from '@/i18n/formatter_context';
 
-import { Icon } from '../../components/icon';
-import { ListRow } from '../../components/list_row';
-import { useToast } from '../../components/toast';
+import { LinkRow } from '../../components/link_row';
 import { formatSource } from '../row_explanation';
 
 interface SourceRowProps {
@@ -20,22 +17,14 @@ interface SourceRowProps {
 /** Names a source with its date, and opens its web page if it has one. */
 export function SourceRow({ source, title, description }: SourceRowProps): ReactElement {
   const { t } = useTranslation();
-  const { links } = useAdapters();
-  const showToast = useToast();
   const citation = formatSource(useFormatter(), source);
   const { url, isModelLabelled } = source;
   const lines = [description, citation, isModelLabelled && t('schedule.source.unverified')];
-
-  async function openWebPage(pageUrl: string): Promise<void> {
-    if (!(await links.openWebPage(pageUrl))) showToast(t('schedule.source.openFailed'), 'error');
-  }
-
   return (
-    <ListRow
+    <LinkRow
       title={title ?? t('schedule.source.title')}
       subtitle={lines.filter(Boolean).join('\n')}
-      trailing={url ? <Icon name="open-in-new" size={18} /> : null}
-      onPress={url ? () => void openWebPage(url) : undefined}
+      url={url}
     />
   );
 }
