@@ -2,14 +2,16 @@ import type { Duration } from '@/domain/dates/duration';
 import type { Series } from '@/domain/schedule/rule_model';
 
 import type { Course } from './course_series';
-import { ADULT_AGE, countMonths, isShorter } from './durations';
+import { ADULT_AGE, BIRTH, countMonths, isShorter, sumDurations } from './durations';
 import { countMonthsApart, mergeDoses, type PlannedDose } from './planned_doses';
 import { type Programme, type ProgrammeEntry, selectEntries } from './programme';
+import { addLateSource } from './sources';
 import { compareVaccines } from './vaccine_codes';
 
 interface Recurrence {
   interval: Duration;
   vaccineId: string;
+  sourceId: string;
 }
 
 /** A course with the country's adult boosters. */
@@ -34,11 +36,11 @@ function isIntervalApart(doses: PlannedDose[], index: number, interval: Duration
 /** A final interval repeats for life, and so does a list of three or more ages a decade apart. */
 function findRecurrence(entry: ProgrammeEntry): Recurrence | undefined {
   const lastTiming = entry.timings.at(-1);
-  const vaccineId = entry.vaccine.id;
-  if (lastTiming?.kind === 'interval') return { interval: lastTiming.from, vaccineId };
+  const booster = { vaccineId: entry.vaccine.id, sourceId: entry.sourceId };
+  if (lastTiming?.kind === 'interval') return { ...booster, interval: lastTiming.from };
   const doses = listFixedAgeDoses(entry);
   const isDecennial = doses.length >= 3 && isIntervalApart(doses, doses.length - 1, DECADE);
-  return isDecennial ? { interval: DECADE, vaccineId } : undefined;
+  return isDecennial ? { ...booster, interval: DECADE } : undefined;
 }
 
 /** Drops the last adult doses where `recurrence` gives the same vaccine at the same ages. */
@@ -64,9 +66,11 @@ export function addAdultBoosters(course: Course, programme: Programme): Lifetime
   return { ...course, doses: dropRecurringDoses(doses, recurrence), recurrence };
 }
 
-export function addRecurrence(series: Series, { recurrence }: LifetimeCourse): Series {
+export function addRecurrence(series: Series, { recurrence, doses }: LifetimeCourse): Series {
   if (!recurrence) return series;
-  const { interval, vaccineId } = recurrence;
+  const { interval, vaccineId, sourceId } = recurrence;
   const rule = { boosterInterval: interval, minInterval: 'P4W', vaccineId };
-  return { ...series, maxAge: undefined, rules: [...series.rules, rule] };
+  const fromAge = sumDurations(doses.at(-1)?.age ?? BIRTH, interval);
+  const lifetimeSeries = { ...series, maxAge: undefined, rules: [...series.rules, rule] };
+  return addLateSource(lifetimeSeries, [{ fromAge, sourceId }]);
 }

@@ -51,9 +51,14 @@ function listAddedEntries(catalogue: Catalogue, correction: Correction): Program
 
 function collectLimits(corrections: Correction[]): Map<string, NationalLimits> {
   const limitsByDisease = new Map<string, NationalLimits>();
-  for (const { diseases, ...limits } of corrections.flatMap((correction) => correction.limits)) {
-    for (const diseaseId of diseases) {
-      limitsByDisease.set(diseaseId, { ...limitsByDisease.get(diseaseId), ...limits });
+  for (const { limits, source } of corrections) {
+    for (const { diseases, singleDoseAge, lateCourse: course, ...ages } of limits) {
+      const lateCourse = singleDoseAge ? { fromAge: singleDoseAge, intervals: [] } : course;
+      const corrected: NationalLimits = { ...ages };
+      if (ages.maxStartAge ?? ages.maxAge) corrected.ageSourceId = source;
+      if (lateCourse) corrected.lateStart = { ...lateCourse, sourceId: source };
+      for (const id of diseases)
+        limitsByDisease.set(id, { ...limitsByDisease.get(id), ...corrected });
     }
   }
   return limitsByDisease;

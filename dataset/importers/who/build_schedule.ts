@@ -32,7 +32,10 @@ export function buildSchedule(programme: Programme): CountrySchedule {
   ]);
   const information = buildInformation(programme.entries, series);
   const requirements = selectRequirements(programme, childhoodDiseaseIds);
-  const citedIds = [...series, ...information, ...requirements].map((rule) => rule.sourceId);
+  const lateSources = series.flatMap(({ lateSource }) => lateSource ?? []);
+  const citedIds = [...series, ...lateSources, ...information, ...requirements].map(
+    (rule) => rule.sourceId,
+  );
   return {
     sources: programme.sources.filter(({ id }, index) => index === 0 || citedIds.includes(id)),
     series,

@@ -5,6 +5,7 @@ import { buildCourseSeries, type Course } from './course_series';
 import { getDiseaseLimits } from './disease_limits';
 import { BIRTH, countYears, getLongest, isShorter } from './durations';
 import { buildHepatitisBSeries } from './hepatitis_b_series';
+import { buildHpvSeries } from './hpv_series';
 import { getSourceYear } from './introductions';
 import { buildMeaslesSeries } from './measles_series';
 import { ADOLESCENT_TRACK, buildMeningococcalSeries } from './meningococcal_series';
@@ -79,6 +80,8 @@ function buildCohortSeries(
   switch (diseaseId) {
     case 'hepatitis_b':
       return buildHepatitisBSeries(course);
+    case 'hpv':
+      return buildHpvSeries(course);
     case 'measles':
     case 'rubella':
       return buildMeaslesSeries(course);

@@ -6,9 +6,22 @@ import * as v from 'valibot';
 import { REQUIREMENT_KINDS, sourceSchema } from '@/domain/schedule/rule_model';
 
 import { parseAge, parseTimings } from './age_notation';
+import type { LateStart } from './disease_limits';
 import { POPULATIONS } from './programme';
 
 const OVERRIDE_DIRECTORY = path.join(__dirname, '../../overrides/countries');
+
+/** Parses a starting age and the intervals that follow it, such as `Y15;+M2;+M4`. */
+function parseLateCourse(text: string): LateStart {
+  const [first, ...laterTimings] = parseTimings(text);
+  const intervals = laterTimings.flatMap((timing) =>
+    timing.kind === 'interval' ? timing.from : [],
+  );
+  if (first?.kind !== 'age' || intervals.length < laterTimings.length) {
+    throw new Error(`lateCourse "${text}" is not an age followed by intervals`);
+  }
+  return { fromAge: first.from, intervals };
+}
 
 const optionalAge = v.optional(v.pipe(v.string(), v.transform(parseAge)));
 const optionalDate = v.optional(v.pipe(v.string(), v.isoDate()));
@@ -36,6 +49,7 @@ const limitsSchema = v.strictObject({
   maxStartAge: optionalAge,
   maxAge: optionalAge,
   singleDoseAge: optionalAge,
+  lateCourse: v.optional(v.pipe(v.string(), v.transform(parseLateCourse))),
 });
 
 const requirementSchema = v.strictObject({

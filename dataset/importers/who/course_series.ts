@@ -3,10 +3,10 @@ import type { ScheduleRule, Series } from '@/domain/schedule/rule_model';
 
 import { type DiseaseLimits, type LateStart, SCHOOL_AGE } from './disease_limits';
 import { buildRules } from './dose_rules';
-import { getLongest, getShortest, isShorter, sumDurations } from './durations';
+import { ADULT_AGE, getLongest, getShortest, isShorter, sumDurations } from './durations';
 import type { PlannedDose } from './planned_doses';
 import type { NationalLimits } from './programme';
-import { RECOMMENDATIONS_SOURCE, selectSourceId } from './sources';
+import { addLateSource, RECOMMENDATIONS_SOURCE, selectSourceId } from './sources';
 
 const MAX_BIRTH_DOSE_AGE = 'P14D';
 
@@ -48,6 +48,18 @@ function getAgeLimits(course: Course): Pick<Series, 'maxStartAge' | 'maxAge'> {
   };
 }
 
+/** The adult doses, and a national catch-up that runs beyond WHO's age limit. */
+function listLateFacts(course: Course): NonNullable<Series['lateSource']>[] {
+  const facts = course.doses
+    .filter(({ age }) => !isShorter(age, ADULT_AGE))
+    .map(({ age, sourceId }) => ({ fromAge: age, sourceId }));
+  const { maxStartAge, maxAge, ageSourceId } = course.nationalLimits;
+  const defaults = getAgeLimits({ ...course, nationalLimits: {} });
+  const [fromAge, nationalLimit] = [defaults.maxStartAge ?? defaults.maxAge, maxStartAge ?? maxAge];
+  const isExtended = ageSourceId && fromAge && nationalLimit && isShorter(fromAge, nationalLimit);
+  return isExtended ? [...facts, { fromAge, sourceId: ageSourceId }] : facts;
+}
+
 export function buildRoutineSeries(course: Course): Series {
   const { diseaseId, doses, limits, nationalLimits } = course;
   const { vaccine } = getFirstDose(course);
@@ -55,14 +67,15 @@ export function buildRoutineSeries(course: Course): Series {
   const reachesSchoolAge = !ageLimits.maxAge || isShorter(SCHOOL_AGE, ageLimits.maxAge);
   const vaccineId = reachesSchoolAge ? limits.schoolAgeVaccineId : undefined;
   const hasOtherVaccine = doses.some((dose) => dose.vaccine.id !== vaccineId);
-  return {
+  const series = {
     diseaseIds: [diseaseId],
-    sourceId: selectSourceId(doses),
+    sourceId: selectSourceId(doses.filter(({ age }) => isShorter(age, ADULT_AGE))),
     vaccineId: vaccine.id,
     lateVaccine: vaccineId && hasOtherVaccine ? { fromAge: SCHOOL_AGE, vaccineId } : undefined,
     ...ageLimits,
     rules: buildRules(doses, { ...limits, minAge: nationalLimits.minAge ?? limits.minAge }),
   };
+  return addLateSource(series, listLateFacts(course));
 }
 
 /** The doses after the first of a late course. A longer interval is advice, not a minimum. */
@@ -76,27 +89,26 @@ export function buildIntervalRules(intervals: readonly Duration[]): ScheduleRule
 
 /** The late starts that begin within the series' ages and shorten it or change its vaccine. */
 function listLateStarts(course: Course, routine: Series): LateStart[] {
-  const { singleDoseAge } = course.nationalLimits;
+  const nationalStart = course.nationalLimits.lateStart;
   const lastStartAge = routine.maxStartAge ?? routine.maxAge;
   const lateStarts = (course.limits.lateStarts ?? []).filter(
     ({ fromAge, intervals, vaccineId }) =>
-      (!singleDoseAge || isShorter(fromAge, singleDoseAge)) &&
+      (!nationalStart || isShorter(fromAge, nationalStart.fromAge)) &&
       (vaccineId !== undefined || intervals.length + 1 < course.doses.length) &&
       isShorter(getFirstDose(course).age, fromAge),
   );
-  if (singleDoseAge) lateStarts.push({ fromAge: singleDoseAge, intervals: [] });
+  if (nationalStart) lateStarts.push(nationalStart);
   return lateStarts.filter(({ fromAge }) => !lastStartAge || isShorter(fromAge, lastStartAge));
 }
 
 function buildLateSeries(course: Course, routine: Series, lateStart: LateStart): Series {
-  const { fromAge, intervals, vaccineId } = lateStart;
+  const { fromAge, intervals, vaccineId, sourceId = RECOMMENDATIONS_SOURCE.id } = lateStart;
   // A dose of the routine vaccine keeps the routine age, so that a combination stays one row.
   const isSeparateShot = vaccineId !== undefined || !isShorter(fromAge, SCHOOL_AGE);
   const { recommendedAge, pastDueAge } = routine.rules[0] ?? {};
-  const isNational = fromAge === course.nationalLimits.singleDoseAge;
-  return {
+  const series = {
     diseaseIds: routine.diseaseIds,
-    sourceId: isNational ? routine.sourceId : RECOMMENDATIONS_SOURCE.id,
+    sourceId,
     vaccineId: vaccineId ?? routine.vaccineId,
     minStartAge: fromAge,
     maxAge: routine.maxAge,
@@ -106,6 +118,7 @@ function buildLateSeries(course: Course, routine: Series, lateStart: LateStart):
       ...buildIntervalRules(intervals),
     ],
   };
+  return addLateSource(series, listLateFacts(course));
 }
 
 /** `routine` and its late-start alternatives, which divide the start ages between them. */

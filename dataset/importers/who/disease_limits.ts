@@ -1,11 +1,13 @@
 import type { Duration } from '@/domain/dates/duration';
 
-/** A shorter course for someone whose first dose is at or after `fromAge`. */
+/** The course of someone whose first dose is at or after `fromAge`. */
 export interface LateStart {
   fromAge: Duration;
   /** The intervals between the doses; empty for a single dose. */
   intervals: Duration[];
   vaccineId?: string;
+  /** Absent: WHO's recommendations. */
+  sourceId?: string;
 }
 
 /** What applies to a disease's childhood series wherever the country states nothing else. */

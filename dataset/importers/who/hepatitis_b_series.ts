@@ -2,15 +2,17 @@ import type { ConditionalSkip, ScheduleRule, Series } from '@/domain/schedule/ru
 
 import { addLateSeries, buildRoutineSeries, type Course, splitBirthDose } from './course_series';
 import { buildTimingFields } from './dose_rules';
+import { BIRTH, isShorter } from './durations';
 
 const DOSE_COUNT = 3;
+const FINAL_DOSE_AGE = 'P24W';
 const BIRTH_DOSE_MAX_AGE = 'P4W';
 /** The common three-dose schedule, with its last dose at 6 months, needs no fourth. */
 const COMPLETE_SERIES_SKIP: ConditionalSkip = {
   context: 'forecast',
   conditions: [
     { type: 'count', min: DOSE_COUNT },
-    { type: 'count', min: 1, fromAge: 'P24W' },
+    { type: 'count', min: 1, fromAge: FINAL_DOSE_AGE },
   ],
 };
 const SPARE_DOSE_MAX_AGE = 'P6Y';
@@ -20,8 +22,12 @@ export function buildHepatitisBSeries(course: Course): Series[] {
   const hasSpareDose = course.doses.length > DOSE_COUNT;
   const [birthDose, laterCourse] = hasSpareDose ? splitBirthDose(course) : [undefined, course];
   const series = buildRoutineSeries(laterCourse);
+  const isAccelerated = isShorter(laterCourse.doses[DOSE_COUNT - 1]?.age ?? BIRTH, FINAL_DOSE_AGE);
   const rules = series.rules.map((rule, index): ScheduleRule => {
-    if (index >= DOSE_COUNT) return { ...rule, skipFromAge: SPARE_DOSE_MAX_AGE };
+    if (index >= DOSE_COUNT) {
+      const conditionalSkips = isAccelerated ? [COMPLETE_SERIES_SKIP] : undefined;
+      return { ...rule, conditionalSkips, skipFromAge: SPARE_DOSE_MAX_AGE };
+    }
     if (birthDose && index === 0) return { ...rule, minAge: BIRTH_DOSE_MAX_AGE };
     const isFourthDose = birthDose && index === DOSE_COUNT - 1;
     return isFourthDose ? { ...rule, conditionalSkips: [COMPLETE_SERIES_SKIP] } : rule;

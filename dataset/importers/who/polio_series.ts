@@ -1,16 +1,19 @@
-import type { Series } from '@/domain/schedule/rule_model';
+import type { ScheduleRule, Series } from '@/domain/schedule/rule_model';
 
 import { addAdultBoosters, addRecurrence } from './adult_boosters';
 import { addLateSeries, buildRoutineSeries, type Course, splitBirthDose } from './course_series';
 import { SCHOOL_AGE } from './disease_limits';
 import { buildTimingFields } from './dose_rules';
+import { isShorter } from './durations';
 import { INJECTED_POLIO_KEY } from './introductions';
 import { type LateVaccines, selectLateVaccines } from './late_vaccines';
 import { isSameVisit, mergeDoses, type PlannedDose } from './planned_doses';
-import type { Programme } from './programme';
+import { coversDisease, type Programme, selectEntries } from './programme';
+import { listLateBoosterRules } from './tetanus_series';
 
 const ORAL_VACCINE_ID = 'generic_opv';
 const DOSE_ZERO_MAX_AGE = 'P15D';
+const MAX_AGE = 'P120Y';
 const PARALLEL_SERIES_MAX_AGE = 'P5Y';
 
 function buildTrack(course: Course): Series {
@@ -26,7 +29,11 @@ function buildTrack(course: Course): Series {
 }
 
 /** Gives the late polio doses in the same shots as the late tetanus doses. */
-function combineWithTetanus(series: Series, { firstId, laterId }: LateVaccines): Series {
+function combineWithTetanus(
+  series: Series,
+  { firstId, laterId }: LateVaccines,
+  boosterRules: ScheduleRule[],
+): Series {
   if (!series.isCatchUp) {
     return { ...series, lateVaccine: { fromAge: SCHOOL_AGE, vaccineId: firstId } };
   }
@@ -34,20 +41,23 @@ function combineWithTetanus(series: Series, { firstId, laterId }: LateVaccines):
   return {
     ...series,
     vaccineId: laterId,
-    rules: [{ ...firstRule, vaccineId: firstId }, ...laterRules],
+    rules: [{ ...firstRule, vaccineId: firstId }, ...laterRules, ...boosterRules],
   };
 }
 
 function buildSequentialSeries(course: Course, programme: Programme): Series[] {
   const lifetimeCourse = addAdultBoosters(course, programme);
-  const alternatives = addLateSeries(
-    course,
-    addRecurrence(buildTrack(lifetimeCourse), lifetimeCourse),
-  );
+  const routine = addRecurrence(buildTrack(lifetimeCourse), lifetimeCourse);
+  const alternatives = addLateSeries(course, routine);
   const vaccines = selectLateVaccines(programme);
-  return vaccines.hasPolio
-    ? alternatives.map((series) => combineWithTetanus(series, vaccines))
-    : alternatives;
+  if (!vaccines.hasPolio) return alternatives;
+
+  const adultEntries = selectEntries(programme.entries, 'adults', 'tetanus');
+  const sharesBoosters =
+    !isShorter(routine.maxAge ?? MAX_AGE, MAX_AGE) &&
+    adultEntries.every((entry) => coversDisease(entry, 'polio'));
+  const boosterRules = sharesBoosters ? listLateBoosterRules(routine, vaccines.laterId) : [];
+  return alternatives.map((series) => combineWithTetanus(series, vaccines, boosterRules));
 }
 
 /** Oral and injected vaccine are one sequence, unless the country gives both at one visit. */

@@ -7,6 +7,7 @@ import {
 } from '@/domain/schedule/rule_model';
 
 import type { Timing } from './age_notation';
+import type { LateStart } from './disease_limits';
 import type { ProgrammeVaccine } from './vaccine_codes';
 
 /** `women` is the tetanus course for women of childbearing age. */
@@ -40,8 +41,9 @@ export interface NationalLimits {
   minAge?: Duration;
   maxStartAge?: Duration;
   maxAge?: Duration;
-  /** Someone who starts at or after this age needs one dose. */
-  singleDoseAge?: Duration;
+  /** The source of `maxStartAge` and `maxAge`. */
+  ageSourceId?: string;
+  lateStart?: LateStart;
 }
 
 /** The first year of a disease's doses, from `fromDoseNumber` on, in the national programme. */

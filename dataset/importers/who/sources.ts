@@ -1,4 +1,7 @@
-import type { Source } from '@/domain/schedule/rule_model';
+import type { Duration } from '@/domain/dates/duration';
+import type { Series, Source } from '@/domain/schedule/rule_model';
+
+import { getShortest } from './durations';
 
 export const TABLE_SOURCE_ID = 'who';
 
@@ -36,4 +39,19 @@ export function selectSourceId(facts: readonly { sourceId: string }[]): string {
   const sourceIds = facts.map(({ sourceId }) => sourceId);
   if (sourceIds.includes(MODEL_SOURCE.id)) return MODEL_SOURCE.id;
   return sourceIds.find((sourceId) => sourceId !== TABLE_SOURCE_ID) ?? TABLE_SOURCE_ID;
+}
+
+/** Names the source of `facts` that apply only from some age on, so that infant doses keep theirs. */
+export function addLateSource(
+  series: Series,
+  facts: readonly { fromAge: Duration; sourceId: string }[],
+): Series {
+  const allFacts = series.lateSource ? [series.lateSource, ...facts] : facts;
+  const sourceId = selectSourceId(allFacts);
+  const isRedundant = [series.sourceId, TABLE_SOURCE_ID].includes(sourceId);
+  if (isRedundant || series.sourceId === MODEL_SOURCE.id) return series;
+  const fromAges = allFacts
+    .filter((fact) => fact.sourceId === sourceId)
+    .map((fact) => fact.fromAge);
+  return { ...series, lateSource: { fromAge: getShortest(...fromAges), sourceId } };
 }

@@ -7,7 +7,7 @@ import { SCHOOL_AGE } from './disease_limits';
 import { ADULT_AGE, BIRTH, isShorter } from './durations';
 import { type LateVaccines, selectLateVaccines } from './late_vaccines';
 import { type Programme, type ProgrammeEntry, selectEntries } from './programme';
-import { RECOMMENDATIONS_SOURCE } from './sources';
+import { MODEL_SOURCE, RECOMMENDATIONS_SOURCE } from './sources';
 
 const LATE_COURSE_INTERVALS = ['P4W', 'P6M'];
 const WOMEN_COURSE_INTERVALS = [...LATE_COURSE_INTERVALS, 'P1Y', 'P1Y'];
@@ -16,7 +16,7 @@ export const LIFETIME_DOSE_COUNT = 6;
 const CHILDBEARING_AGES = { from: 'P15Y', until: 'P50Y' };
 
 /** The boosters that follow a late course: the adult ones, or else the last adolescent one. */
-function listLateBoosterRules({ rules }: Series, vaccineId: string): ScheduleRule[] {
+export function listLateBoosterRules({ rules }: Series, vaccineId: string): ScheduleRule[] {
   const isFrom = (rule: ScheduleRule, age: Duration): boolean =>
     rule.boosterInterval !== undefined || !isShorter(rule.recommendedAge ?? BIRTH, age);
   // The late course starts with Tdap, which takes the place of a single adult pertussis dose.
@@ -34,6 +34,7 @@ function buildLateSeries(routine: Series, vaccines: LateVaccines, rules: Schedul
   return {
     diseaseIds: routine.diseaseIds,
     sourceId: RECOMMENDATIONS_SOURCE.id,
+    lateSource: routine.lateSource?.sourceId === MODEL_SOURCE.id ? routine.lateSource : undefined,
     vaccineId: vaccines.laterId,
     minStartAge: SCHOOL_AGE,
     maxAge: routine.maxAge,

@@ -35,17 +35,17 @@ type IntervalField = 'recommendedInterval' | 'minInterval' | 'pastDueInterval';
 /** The longest of one kind of the intervals, now in force, that count from the previous dose. */
 function findLongestInterval(
   rule: ScheduleRule,
-  ruleIndex: number,
+  previousRuleNumber: number,
   field: IntervalField,
 ): Duration | null {
   const otherIntervals = (rule.intervals ?? []).filter(
-    ({ effectiveUntil, fromCvxCodes, fromRule = ruleIndex }) =>
-      !effectiveUntil && !fromCvxCodes && fromRule === ruleIndex,
+    ({ effectiveUntil, fromCvxCodes, fromRule = previousRuleNumber }) =>
+      !effectiveUntil && !fromCvxCodes && fromRule === previousRuleNumber,
   );
   const [longest] = [rule, ...otherIntervals]
     .flatMap((interval) => interval[field] ?? [])
     .sort((first, second) => estimateDayCount(second) - estimateDayCount(first));
-  return ruleIndex === 0 ? null : (longest ?? null);
+  return previousRuleNumber === 0 ? null : (longest ?? null);
 }
 
 function describeDoses(rules: readonly ScheduleRule[]): DoseDescription[] {
@@ -55,9 +55,11 @@ function describeDoses(rules: readonly ScheduleRule[]): DoseDescription[] {
   const firstDoseNumber = rules[0]?.isDoseZero ? 0 : 1;
   return rules.filter(isListed).map((rule, index, listedRules) => {
     const { recommendedAge = null } = rule;
-    const age = recommendedAge === listedRules[index - 1]?.recommendedAge ? null : recommendedAge;
+    const previousRule = listedRules[index - 1];
+    const previousRuleNumber = previousRule ? rules.indexOf(previousRule) + 1 : 0;
+    const age = recommendedAge === previousRule?.recommendedAge ? null : recommendedAge;
     const findInterval = (field: IntervalField): Duration | null =>
-      findLongestInterval(rule, rules.indexOf(rule), field);
+      findLongestInterval(rule, previousRuleNumber, field);
     const boosterLimit = rule.isBooster && !age ? findInterval('pastDueInterval') : null;
     return {
       doseNumber: firstDoseNumber + index,
