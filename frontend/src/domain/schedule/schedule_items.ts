@@ -190,6 +190,12 @@ function isCourseDose(item: ScheduleItem, { recommendedAge }: ScheduleRule): boo
   return recommendedAge !== undefined && estimateDayCount(recommendedAge) < INFANT_COURSE_DAYS;
 }
 
+/** The doses after one with no record may have been given too, so their dates mean nothing yet. */
+function propagateNoRecord(items: readonly ScheduleItem[]): void {
+  if (!items.some(({ isNoRecord }) => isNoRecord)) return;
+  for (const item of items) item.isNoRecord ||= item.isProjected;
+}
+
 export function createTrackItems(
   context: ItemContext,
   projection: TrackProjection,
@@ -205,6 +211,7 @@ export function createTrackItems(
     })),
   ];
   const items = entries.map(({ item }) => item);
+  propagateNoRecord(items);
   const courseItems = entries
     .filter(({ item, rule }) => isCourseDose(item, rule))
     .map(({ item }) => item);

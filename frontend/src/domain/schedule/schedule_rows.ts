@@ -30,7 +30,7 @@ export function selectDoseNumber(doseNumbers: readonly number[]): number {
 function getMergeKey(item: ScheduleItem): string {
   if (item.doseId !== null) return item.doseId;
   const date = item.status === 'due' || item.status === 'overdue' ? '' : item.dueDate;
-  return `${item.vaccineId}/${item.status}/${date}/${item.skip?.reason}`;
+  return `${item.vaccineId}/${item.status}/${date}/${item.skip?.reason}/${item.isProjected && item.isNoRecord}`;
 }
 
 /** Lists the fields because an object spread takes several times as long without a JIT compiler. */
@@ -115,14 +115,14 @@ export function countRows(
 ): ScheduleCounts {
   const lastDueDate = addDays(today, DUE_SOON_DAYS);
   const counts = { overdue: 0, dueSoon: 0, completed: 0, completedAntibodies: 0 };
-  for (const { status, dueDate, vaccineId, askDoctorReason } of rows) {
+  for (const { status, dueDate, vaccineId, askDoctorReason, isNoRecord } of rows) {
     if (status === 'skipped' || askDoctorReason) continue;
     if (status === 'completed') {
       const isAntibody = vaccineId !== null && findVaccine(catalogue, vaccineId)?.isAntibody;
       counts[isAntibody ? 'completedAntibodies' : 'completed'] += 1;
     } else if (status === 'overdue') {
       counts.overdue += 1;
-    } else if (dueDate <= lastDueDate) {
+    } else if (dueDate <= lastDueDate && !isNoRecord) {
       counts.dueSoon += 1;
     }
   }

@@ -73,7 +73,10 @@ interface ScheduleEntry {
   source: Source | null;
   /** True if the date assumes that an earlier dose, not yet given, is given on time. */
   isProjected: boolean;
-  /** True if the dose was due years ago, so that it is more likely unrecorded than late. */
+  /**
+   * True if the dose was due years ago, so that it is more likely unrecorded than late, and for the
+   * doses projected from such a dose.
+   */
   isNoRecord: boolean;
   /** Set on a live vaccine that must not be given without medical advice. */
   askDoctorReason: AskDoctorReason | null;

@@ -64,7 +64,7 @@ function StatusRowContent(props: StatusRowProps): ReactElement {
     <View style={isStacked ? styles.stacked : styles.sideBySide}>
       <Column isFlexible={!isStacked}>
         <Text variant="row">{title}</Text>
-        <Row isWrapping style={styles.details}>
+        <Row isWrapping>
           {subtitle ? (
             <Text variant="caption" style={styles.subtitle}>
               {subtitle}
@@ -123,9 +123,8 @@ const styles = StyleSheet.create({
   bodyWithoutLeading: { paddingStart: SPACING.md },
   sideBySide: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   stacked: { gap: SPACING.xs },
-  details: { columnGap: 6 },
   subtitle: { flexShrink: 1 },
   status: { maxWidth: '40%' },
-  statusText: { alignSelf: 'flex-end' },
+  statusText: { alignSelf: 'flex-end', textAlign: 'right' },
   check: { alignItems: 'center' },
 });

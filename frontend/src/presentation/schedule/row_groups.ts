@@ -23,7 +23,10 @@ const GROUPS: readonly { key: RowGroupKey; tone: Tone; minPreviewCount: number }
   { key: 'skipped', tone: 'neutral', minPreviewCount: 2 },
 ];
 
-function getGroupKey({ status, askDoctorReason, isNoRecord }: ScheduleRow): RowGroupKey {
+/** Null for a dose that is listed only once the unrecorded dose before it is resolved. */
+function getGroupKey(row: ScheduleRow): RowGroupKey | null {
+  const { status, askDoctorReason, isNoRecord } = row;
+  if (isNoRecord && row.isProjected) return null;
   if (status !== 'due' && status !== 'overdue') return status;
   if (askDoctorReason) return 'askDoctor';
   return isNoRecord ? 'noRecord' : status;

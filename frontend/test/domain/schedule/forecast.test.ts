@@ -141,6 +141,10 @@ describe('catch-up', () => {
     expect(adultItem.isNoRecord).toBe(true);
   });
 
+  it('counts no dose as due soon that follows one with no record', () => {
+    expect(buildSchedule(dataset, '2066-01-01').counts.dueSoon).toBe(0);
+  });
+
   it('does not mark a gap of months as no record', () => {
     expect(listItems(buildSchedule(dataset, '2026-12-01'), 'tetanus')[0].isNoRecord).toBe(false);
   });

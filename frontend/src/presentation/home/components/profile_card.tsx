@@ -21,7 +21,9 @@ import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 
 function listCountBadges(t: TFunction, { counts, rows }: Schedule): BadgeProps[] {
-  const noRecordCount = rows.filter((row) => row.isNoRecord && !row.askDoctorReason).length;
+  const noRecordCount = rows.filter(
+    (row) => row.isNoRecord && !row.isProjected && !row.askDoctorReason,
+  ).length;
   const openCounts = [
     { key: 'overdue', number: counts.overdue - noRecordCount, tone: 'overdue' },
     { key: 'due', number: counts.dueSoon, tone: 'due' },
