@@ -3,4 +3,6 @@ export interface Localization {
   getLanguageTags(): string[];
   /** ISO 3166-1 alpha-2 code of the device's region setting. */
   getRegionCode(): string | null;
+  /** The day on which the device's calendar starts a week; 0 is Sunday. */
+  getFirstWeekday(): number;
 }

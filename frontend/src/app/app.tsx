@@ -12,6 +12,7 @@ import { ServicesProvider } from '@/store/services_context';
 
 import { AppearanceProvider } from './appearance_provider';
 import { ErrorBoundary } from './error_boundary';
+import { createReminderReconciler } from './reminders';
 import { RootNavigator } from './root_navigator';
 
 interface AppProps {
@@ -25,7 +26,8 @@ export function App({ adapters, services }: AppProps): ReactElement | null {
 
   useEffect(() => {
     void services.start();
-  }, [services]);
+    return createReminderReconciler(adapters, services).start();
+  }, [adapters, services]);
 
   if (!areFontsLoaded && !fontError) {
     return null;

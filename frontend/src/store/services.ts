@@ -14,6 +14,7 @@ import { Notices } from './notices';
 import { UserStorage } from './persistence/user_storage';
 import { DevicePreferences } from './preferences';
 import { Records } from './records';
+import { NotificationPermission } from './reminders/notification_permission';
 import { Replicas } from './replica/replicas';
 import { Schedules } from './schedules';
 import { Auth } from './session/auth';
@@ -29,6 +30,7 @@ export interface Services {
   families: Families;
   members: Members;
   notices: Notices;
+  notificationPermission: NotificationPermission;
   preferences: DevicePreferences;
   records: Records;
   replicas: Replicas;
@@ -55,7 +57,8 @@ export function createServices(adapters: ServiceAdapters): Services {
   const attachments = new Attachments(adapters, storage, deviceValues);
   const replicas = new Replicas(storage, deviceValues);
   const serverClock = new ServerClock(clock, deviceValues);
-  const records = new Records({ replicas, serverClock, requestSync });
+  const getCatalogue = () => dataset.store.getState().dataset.getCatalogue();
+  const records = new Records({ replicas, serverClock, getCatalogue, requestSync });
   const session = new Session({ adapters, storage, deviceValues, replicas, notices });
 
   const api = new ApiClient(adapters, session);
@@ -79,6 +82,7 @@ export function createServices(adapters: ServiceAdapters): Services {
     families,
     members,
     notices,
+    notificationPermission: new NotificationPermission(adapters.reminderScheduler),
     preferences,
     records,
     replicas,

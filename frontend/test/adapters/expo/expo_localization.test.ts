@@ -2,7 +2,7 @@ import { expoClock } from '@/adapters/expo/expo_clock';
 import { expoLocalization } from '@/adapters/expo/expo_localization';
 
 jest.mock('expo-localization', () => ({
-  getCalendars: () => [{ timeZone: 'Europe/Berlin' }],
+  getCalendars: () => [{ timeZone: 'Europe/Berlin', firstWeekday: 7 }],
   getLocales: () => [
     { languageTag: 'uk-DE', regionCode: 'DE' },
     { languageTag: 'en-GB', regionCode: 'GB' },
@@ -15,6 +15,10 @@ it('lists the languages in order of preference', () => {
 
 it('takes the region from the first locale', () => {
   expect(expoLocalization.getRegionCode()).toBe('DE');
+});
+
+it('numbers the first weekday from 0, for Sunday', () => {
+  expect(expoLocalization.getFirstWeekday()).toBe(6);
 });
 
 it('takes the time zone from the system calendar', () => {

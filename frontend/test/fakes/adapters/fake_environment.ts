@@ -83,6 +83,7 @@ export function createFakeLocalization(): FakeLocalization {
     regionCode: 'GB',
     getLanguageTags: () => localization.languageTags,
     getRegionCode: () => localization.regionCode,
+    getFirstWeekday: () => 1,
   };
   return localization;
 }

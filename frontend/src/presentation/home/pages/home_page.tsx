@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { useActiveFamily, useIsFamilyLoading } from '@/store/hooks/family_hooks';
 import { useProfiles } from '@/store/hooks/record_hooks';
@@ -14,7 +15,11 @@ import { FamilySwitcher } from '../../family/components/family_switcher';
 import { FamilyMergeOffers } from '../../family/components/merge_offer';
 import { SyncNotices } from '../../family/components/sync_notices';
 import { SyncStatusLine } from '../../family/components/sync_status_line';
+import { HomeReminderNotices } from '../../reminders/components/reminder_notices';
 import { TripList } from '../../travel/components/trip_list';
+import { getCalendarHeaderProps } from '../calendar/calendar_header';
+import { DaySection } from '../calendar/day_section';
+import { useHomeCalendar } from '../calendar/use_home_calendar';
 import { EmptyFamily } from '../components/empty_family';
 import { NextDosesSection } from '../components/next_doses_section';
 import { ProfilesSection } from '../components/profiles_section';
@@ -26,14 +31,20 @@ export function HomePage(): ReactElement {
   const family = useActiveFamily();
   const isSessionExpired = useAppStatus() === 'session_expired';
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const calendar = useHomeCalendar(scrollViewRef);
+  const hasProfiles = useProfiles().length > 0;
   return (
     <Screen
+      {...(hasProfiles && getCalendarHeaderProps(t, calendar))}
+      scrollViewRef={scrollViewRef}
       title={family?.name ?? t('common.appName')}
       leading="none"
       titleAction={{ label: t('family.switcher.action'), onPress: () => setIsSwitcherOpen(true) }}
       onRefresh={() => services.sync.syncNow()}
     >
       <SyncStatusLine />
+      {hasProfiles && <DaySection calendar={calendar} />}
       {isSessionExpired && (
         <Banner
           variant="warning"
@@ -62,6 +73,7 @@ function HomeContent(): ReactElement {
   }
   return (
     <>
+      <HomeReminderNotices />
       <ProfilesSection />
       <NextDosesSection />
       <TripList />

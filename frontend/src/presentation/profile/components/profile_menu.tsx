@@ -7,9 +7,11 @@ import type { CalendarDate } from '@/domain/dates/calendar_date';
 import type { Profile, ProfileRecords } from '@/domain/records/record_types';
 import { listOptIns } from '@/domain/schedule/opt_ins';
 import { findCurrentPregnancy } from '@/domain/schedule/pregnancy';
+import { useCanEdit } from '@/store/hooks/family_hooks';
 import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
 
 import { ActionSheet, type SheetAction } from '../../components/action_sheet';
+import { useReminderActions } from '../../reminders/use_reminder_actions';
 import { useProfileUpdate } from '../use_profile_update';
 
 export type ProfileOverlayName = 'menu' | 'pregnancy' | 'lifestyle' | 'death' | 'delete';
@@ -35,6 +37,8 @@ export function ProfileMenu({ records, onOpenOverlay, onClose }: ProfileMenuProp
   const today = useToday();
   const dataset = useDataset();
   const { updateProfile } = useProfileUpdate(profile);
+  const canEdit = useCanEdit();
+  const reminderActions = useReminderActions(records);
   const params = { profileId: profile.id };
   const isAlive = profile.diedOn === null;
   const isPregnant = findCurrentPregnancy(records.pregnancies, today) !== undefined;
@@ -77,6 +81,7 @@ export function ProfileMenu({ records, onOpenOverlay, onClose }: ProfileMenuProp
       label: t('profile.died.undo'),
       onPress: () => updateProfile({ diedOn: null }),
     },
+    ...reminderActions,
     {
       icon: 'trash-can-outline',
       label: t('profile.delete.action'),
@@ -87,7 +92,7 @@ export function ProfileMenu({ records, onOpenOverlay, onClose }: ProfileMenuProp
   return (
     <ActionSheet
       title={profile.name}
-      actions={actions.filter((action) => action !== false)}
+      actions={canEdit ? actions.filter((action) => action !== false) : reminderActions}
       onClose={onClose}
     />
   );

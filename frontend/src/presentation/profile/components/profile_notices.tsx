@@ -12,6 +12,7 @@ import { useCanEdit } from '@/store/hooks/family_hooks';
 import { useToday } from '@/store/hooks/schedule_hooks';
 
 import { Banner } from '../../components/banner';
+import { ProfileReminderNotices } from '../../reminders/components/reminder_notices';
 import { MergeOffer } from '../../family/components/merge_offer';
 import { BirthCountryQuestion } from './birth_country_question';
 import { FallbackNotice } from './fallback_notice';
@@ -73,6 +74,7 @@ export function ProfileNotices(props: ProfileNoticesProps): ReactElement {
           message={formatter.formatDate(firstVisitDate, 'full')}
         />
       )}
+      <ProfileReminderNotices records={records} schedule={schedule} />
     </>
   );
 }

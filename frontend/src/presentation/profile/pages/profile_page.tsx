@@ -73,7 +73,7 @@ export function ProfilePage({ navigation, route }: PageProps<'Profile'>): ReactE
       key={profileId}
       title={profile.name}
       isScrollable={false}
-      action={canEdit ? menuAction : undefined}
+      action={canEdit || !profile.diedOn ? menuAction : undefined}
     >
       <ScheduleList
         records={records}

@@ -10,6 +10,7 @@ import { useCanEdit } from '@/store/hooks/family_hooks';
 import { useToday } from '@/store/hooks/schedule_hooks';
 
 import { StatusCheck, StatusRow } from '../../components/status_row';
+import { useBookingBadges } from '../../reminders/booking_description';
 import { describeDosePosition, describeRowStatus, listRowBadges } from '../row_description';
 import { useRowTitle } from '../use_row_title';
 
@@ -25,6 +26,7 @@ export const DoseRow = memo(function DoseRow(props: DoseRowProps): ReactElement 
   const navigation = useNavigation();
   const canEdit = useCanEdit();
   const title = useRowTitle(records.doses)(row);
+  const bookingBadges = useBookingBadges(records, row);
   const checkState = isOpenStatus(row.status) ? 'open' : row.status;
   const logAction = {
     label: t('schedule.logDose', { vaccine: title }),
@@ -36,7 +38,7 @@ export const DoseRow = memo(function DoseRow(props: DoseRowProps): ReactElement 
       {...describeRowStatus(row, useFormatter(), useToday())}
       title={title}
       subtitle={describeDosePosition(t, row)}
-      badges={listRowBadges(t, row)}
+      badges={[...listRowBadges(t, row), ...bookingBadges]}
       leading={
         <StatusCheck
           state={checkState}

@@ -11,7 +11,7 @@ import { useToast } from '../../components/toast';
 import { useActionRunner } from '../../hooks/use_action_runner';
 
 /** The pages that take a profile and a row. */
-export type RowPageName = 'LogDose' | 'SkipDose';
+export type RowPageName = 'LogDose' | 'SkipDose' | 'BookAppointment' | 'LogVisit';
 
 interface OpenRowActionsProps {
   onOpenPage: (pageName: RowPageName) => void;

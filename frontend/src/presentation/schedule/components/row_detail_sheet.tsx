@@ -12,6 +12,7 @@ import { useToday } from '@/store/hooks/schedule_hooks';
 import { Button } from '../../components/button';
 import { Sheet } from '../../components/sheet';
 import { StatusRow } from '../../components/status_row';
+import { RowVisitActions } from '../../reminders/components/row_visit_actions';
 import { describeCategory, describeDosePosition, describeRowStatus } from '../row_description';
 import { useRowTitle } from '../use_row_title';
 import { OpenRowActions, type RowPageName, SkippedRowActions } from './row_actions';
@@ -61,6 +62,7 @@ export function RowDetailSheet({ records, row, onClose }: RowDetailSheetProps): 
         badges={[describeCategory(t, row.category)]}
       />
       <RowNotices row={row} onOpenDose={openDose} />
+      <RowVisitActions records={records} row={row} onOpenPage={openPage} />
       <RowFacts row={row} />
     </Sheet>
   );

@@ -1,0 +1,85 @@
+import type { FormikProps } from 'formik';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ScheduleRow } from '@/domain/schedule/schedule_types';
+import { useFormatter } from '@/i18n/formatter_context';
+import { useToday } from '@/store/hooks/schedule_hooks';
+
+import { Banner } from '../../components/banner';
+import { DateField } from '../../components/date_field';
+import { Column, Row } from '../../components/stack';
+import { TextField } from '../../components/text_field';
+import { bindTextField, getFieldError } from '../../hooks/form_fields';
+import { useRowTitle } from '../../schedule/use_row_title';
+import { SPACING } from '../../theme/metrics';
+import type { AppointmentFormValues } from '../appointment_form_values';
+import { DoseChecklist } from './dose_checklist';
+
+interface AppointmentFieldsProps {
+  form: FormikProps<AppointmentFormValues>;
+  rows: readonly ScheduleRow[];
+}
+
+export function AppointmentFields({ form, rows }: AppointmentFieldsProps): ReactElement {
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const today = useToday();
+  const getRowTitle = useRowTitle();
+  const { date, time, rowKeys } = form.values;
+  const selectedRows = rows.filter(({ key }) => rowKeys.includes(key));
+  const lastDueDate = [today, ...selectedRows.map(({ dueDate }) => dueDate)].sort().at(-1);
+  const earlyRow = selectedRows.find(({ earliestDate }) => date >= today && date < earliestDate);
+  return (
+    <>
+      <Row isWrapping style={styles.fields}>
+        <Column style={styles.field}>
+          <DateField
+            label={t('reminders.appointment.date')}
+            value={date}
+            suggestedValue={lastDueDate}
+            minimum={today}
+            error={getFieldError(form, 'date')}
+            hasWarning={earlyRow !== undefined}
+            onChange={(value) => void form.setFieldValue('date', value)}
+          />
+        </Column>
+        <Column style={styles.field}>
+          <DateField
+            mode="time"
+            label={t('reminders.appointment.time')}
+            value={time}
+            error={getFieldError(form, 'time')}
+            onChange={(value) => void form.setFieldValue('time', value)}
+          />
+        </Column>
+      </Row>
+      {earlyRow && (
+        <Banner
+          variant="warning"
+          message={t('reminders.appointment.tooEarly', {
+            vaccine: getRowTitle(earlyRow),
+            date: formatter.formatDate(earlyRow.earliestDate),
+          })}
+        />
+      )}
+      <TextField
+        {...bindTextField(form, 'clinic')}
+        label={t('dose.form.clinic')}
+        autoCapitalize="words"
+      />
+      <DoseChecklist
+        label={t('reminders.appointment.doses')}
+        error={form.getFieldMeta('rowKeys').error}
+        rows={rows}
+        selectedKeys={rowKeys}
+        onChange={(keys) => void form.setFieldValue('rowKeys', keys)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { alignItems: 'flex-start', rowGap: SPACING.md },
+  field: { flexGrow: 1, flexBasis: 160 },
+});

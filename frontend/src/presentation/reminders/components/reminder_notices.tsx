@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFamilySchedules } from '@/store/hooks/schedule_hooks';
+import type { ProfileSchedule } from '@/store/schedules';
+
+import { Banner } from '../../components/banner';
+import { useMuting } from '../use_muting';
+import { AppointmentQuestions } from './appointment_questions';
+import { PermissionDeniedBanner, PermissionRequest } from './permission_notice';
+
+export function HomeReminderNotices(): ReactElement {
+  const schedules = useFamilySchedules();
+  return (
+    <>
+      {schedules.map((profileSchedule) => (
+        <AppointmentQuestions key={profileSchedule.records.profile.id} {...profileSchedule} />
+      ))}
+      <PermissionRequest />
+      <PermissionDeniedBanner />
+    </>
+  );
+}
+
+export function ProfileReminderNotices(props: ProfileSchedule): ReactElement | null {
+  const { profile } = props.records;
+  const { t } = useTranslation();
+  const { isMuted, toggleMuting } = useMuting(profile.id);
+  // The first schedule appears on this page, straight after the first profile is added.
+  const isOnlyProfile = useFamilySchedules().length === 1;
+  if (profile.diedOn) return null;
+  return (
+    <>
+      <AppointmentQuestions {...props} />
+      {isOnlyProfile && !isMuted && <PermissionRequest />}
+      {isMuted && (
+        <Banner
+          icon="bell-off-outline"
+          message={t('reminders.mute.notice', { name: profile.name })}
+          actions={[{ label: t('reminders.mute.undo'), onPress: toggleMuting }]}
+        />
+      )}
+    </>
+  );
+}

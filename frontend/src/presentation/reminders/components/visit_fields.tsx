@@ -1,0 +1,79 @@
+import type { FormikProps } from 'formik';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { CheckedDose } from '@/domain/reminders/visits';
+import type { ScheduleRow } from '@/domain/schedule/schedule_types';
+import { useToday } from '@/store/hooks/schedule_hooks';
+
+import { Banner } from '../../components/banner';
+import { DateField } from '../../components/date_field';
+import { Column } from '../../components/stack';
+import { TextField } from '../../components/text_field';
+import { bindTextField } from '../../hooks/form_fields';
+import { describeDoseWarning } from '../../schedule/row_explanation';
+import { useRowTitle } from '../../schedule/use_row_title';
+import { SPACING } from '../../theme/metrics';
+import type { Visit } from '../use_visit';
+import type { VisitFormValues } from '../visit_form_values';
+import { DoseChecklist } from './dose_checklist';
+
+interface VisitFieldsProps {
+  form: FormikProps<VisitFormValues>;
+  visit: Visit;
+  findDose: (row: ScheduleRow) => CheckedDose | undefined;
+}
+
+export function VisitFields({ form, visit, findDose }: VisitFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const getRowTitle = useRowTitle();
+
+  function renderDoseDetails(row: ScheduleRow): ReactElement {
+    const fieldName = `lots.${visit.rows.indexOf(row)}`;
+    const { value, error } = form.getFieldMeta<string>(fieldName);
+    const warning = findDose(row)?.warning;
+    return (
+      <Column gap="sm" style={styles.details}>
+        {warning && <Banner variant="warning" message={describeDoseWarning(t, warning)} />}
+        <TextField
+          label={t('reminders.visit.lot', { vaccine: getRowTitle(row) })}
+          placeholder={t('dose.form.lotPlaceholder')}
+          value={value}
+          error={error}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          onChangeText={(text) => void form.setFieldValue(fieldName, text)}
+        />
+      </Column>
+    );
+  }
+
+  return (
+    <>
+      <DateField
+        label={t('dose.fields.dateGiven')}
+        value={form.values.dateGiven}
+        error={form.errors.dateGiven}
+        minimum={visit.records.profile.birthDate}
+        maximum={useToday()}
+        onChange={(date) => void form.setFieldValue('dateGiven', date)}
+      />
+      <TextField
+        {...bindTextField(form, 'clinic')}
+        label={t('dose.form.clinic')}
+        autoCapitalize="words"
+      />
+      <DoseChecklist
+        label={t('reminders.visit.doses')}
+        error={form.getFieldMeta('rowKeys').error}
+        rows={visit.rows}
+        selectedKeys={form.values.rowKeys}
+        onChange={(keys) => void form.setFieldValue('rowKeys', keys)}
+        renderDetails={renderDoseDetails}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ details: { paddingBottom: SPACING.md } });

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useFormik } from 'formik';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAdapters } from '@/adapters/adapters_context';
+import { useFormatter } from '@/i18n/formatter_context';
+import { useToday } from '@/store/hooks/schedule_hooks';
+import { useUser } from '@/store/hooks/session_hooks';
+import { useServices } from '@/store/services_context';
+
+import { Button } from '../../components/button';
+import { NotFoundScreen } from '../../components/not_found_screen';
+import { Screen } from '../../components/screen';
+import { useToast } from '../../components/toast';
+import { ProfileHeading } from '../../dose/components/profile_heading';
+import { trimToNull } from '../../hooks/text_rules';
+import { useActionRunner } from '../../hooks/use_action_runner';
+import { useDiscardGuard } from '../../hooks/use_discard_guard';
+import type { PageProps } from '../../navigation/route_types';
+import { VisitFields } from '../components/visit_fields';
+import { useVisit, type Visit } from '../use_visit';
+import { useVisitDoses } from '../use_visit_doses';
+import { createVisitSchema, getVisitValues, type VisitFormValues } from '../visit_form_values';
+
+function VisitForm({ visit }: { visit: Visit }): ReactElement {
+  const { records, rows, appointment } = visit;
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const navigation = useNavigation();
+  const { haptics } = useAdapters();
+  const services = useServices();
+  const createdBy = useUser()?.id ?? null;
+  const today = useToday();
+  const showToast = useToast();
+  const { runAction, isRunning } = useActionRunner();
+  const form = useFormik({
+    initialValues: getVisitValues(visit, today),
+    validationSchema: createVisitSchema(formatter, records.profile.birthDate, today),
+    onSubmit: (values): Promise<void> => runAction(() => saveVisit(values)),
+  });
+  const findDose = useVisitDoses(visit, form.values);
+  const { discardDialog, allowLeaving } = useDiscardGuard(form.dirty);
+
+  /** A past appointment is removed, so that the doses left out get their reminders back. */
+  async function saveVisit({ clinic, lots }: VisitFormValues): Promise<void> {
+    const doses = rows.flatMap((row, index) => {
+      const dose = findDose(row)?.dose;
+      const details = { clinic: trimToNull(clinic), lot: trimToNull(lots[index] ?? ''), createdBy };
+      return dose ? { ...dose, ...details } : [];
+    });
+    const tombstones =
+      appointment && appointment.date <= today ? [{ ...appointment, deleted: true }] : [];
+    await services.records.save({ dose: doses, appointment: tombstones });
+    haptics.play('success');
+    showToast(t('reminders.visit.saved', { count: doses.length }));
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title={t('reminders.visit.title')}
+      leading="close"
+      footer={
+        <Button
+          icon="check"
+          label={t('reminders.visit.save')}
+          isLoading={isRunning}
+          onPress={form.submitForm}
+        />
+      }
+    >
+      <ProfileHeading profile={records.profile} />
+      <VisitFields form={form} visit={visit} findDose={findDose} />
+      {discardDialog}
+    </Screen>
+  );
+}
+
+/** A vaccine outside the catalogue needs its name, which only Log dose asks for. */
+function omitCustomVaccines(visit: Visit): Visit {
+  const rows = visit.rows.filter(({ vaccineId }) => vaccineId !== null);
+  const initialRowKeys = visit.initialRowKeys.filter((key) => rows.some((row) => row.key === key));
+  return { ...visit, rows, initialRowKeys };
+}
+
+export function LogVisitPage({ route }: PageProps<'LogVisit'>): ReactElement {
+  const { t } = useTranslation();
+  const visit = useVisit(route.params.profileId, route.params.rowKey);
+  if (!visit) return <NotFoundScreen title={t('reminders.visit.title')} />;
+  return <VisitForm visit={omitCustomVaccines(visit)} />;
+}

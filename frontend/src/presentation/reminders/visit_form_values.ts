@@ -1,0 +1,41 @@
+import * as yup from 'yup';
+
+import type { CalendarDate } from '@/domain/dates/calendar_date';
+import { LIMITS } from '@/domain/records/limits';
+import type { Formatter } from '@/i18n/formatter';
+
+import { createDoseSchema } from '../dose/dose_form_values';
+import { createTextSchema } from '../hooks/text_rules';
+import type { Visit } from './use_visit';
+
+export interface VisitFormValues {
+  dateGiven: CalendarDate;
+  clinic: string;
+  rowKeys: string[];
+  /** One for each of the visit's rows, in their order. */
+  lots: string[];
+}
+
+export function getVisitValues(visit: Visit, today: CalendarDate): VisitFormValues {
+  const { appointment, rows, initialRowKeys } = visit;
+  return {
+    dateGiven: appointment && appointment.date < today ? appointment.date : today,
+    clinic: appointment?.clinic ?? '',
+    rowKeys: initialRowKeys,
+    lots: rows.map(() => ''),
+  };
+}
+
+export function createVisitSchema(
+  formatter: Formatter,
+  birthDate: CalendarDate,
+  today: CalendarDate,
+): yup.AnyObjectSchema {
+  const { t } = formatter;
+  return createDoseSchema(formatter, birthDate, today)
+    .pick(['dateGiven', 'clinic'])
+    .shape({
+      rowKeys: yup.array().min(1, t('reminders.appointment.doseRequired')),
+      lots: yup.array(createTextSchema(t, LIMITS.shortTextLength)),
+    });
+}

@@ -1,0 +1,68 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import {
+  planProfileReminders,
+  type PlanSettings,
+  type ProfilePlan,
+} from '@/domain/reminders/plan_profile';
+import type { FirstReminderDates, Reminder } from '@/domain/reminders/reminder_types';
+import type { ProfileSchedule } from '@/store/schedules';
+import type { Services } from '@/store/services';
+
+import { defineFirstDates, defineIsMuted } from './reminder_values';
+
+interface CachedPlan extends ProfilePlan {
+  settings: PlanSettings;
+}
+
+/** Plans the reminders of every family, and again only for a profile whose inputs changed. */
+export class ReminderPlanner {
+  private readonly cache = new WeakMap<ProfileSchedule, CachedPlan>();
+  private readonly unsavedDates = new Map<string, FirstReminderDates>();
+
+  constructor(
+    private readonly services: Pick<Services, 'deviceValues' | 'replicas' | 'schedules'>,
+  ) {}
+
+  listReminders(settings: PlanSettings): Reminder[] {
+    const { deviceValues, replicas, schedules } = this.services;
+    return replicas.getViews().flatMap((view) =>
+      schedules
+        .getFamilySchedules(view)
+        .filter(({ records }) => !deviceValues.get(defineIsMuted(records.profile.id)))
+        .flatMap((profileSchedule) => this.getPlan(view.summary.id, profileSchedule, settings)),
+    );
+  }
+
+  /** Persists the dates that `listReminders` changed. After a failure, the next call retries. */
+  async saveFirstDates(): Promise<void> {
+    const { deviceValues, replicas } = this.services;
+    for (const [profileId, firstDates] of this.unsavedDates) {
+      const isStored = replicas
+        .getViews()
+        .some(({ profiles }) => profiles.some(({ profile }) => profile.id === profileId));
+      if (isStored) await deviceValues.set(defineFirstDates(profileId), firstDates);
+      this.unsavedDates.delete(profileId);
+    }
+  }
+
+  private getPlan(
+    familyId: string,
+    profileSchedule: ProfileSchedule,
+    settings: PlanSettings,
+  ): Reminder[] {
+    const cached = this.cache.get(profileSchedule);
+    if (cached && shallow(cached.settings, settings)) return cached.reminders;
+
+    const { records, schedule } = profileSchedule;
+    const profileId = records.profile.id;
+    const firstDates =
+      this.unsavedDates.get(profileId) ??
+      this.services.deviceValues.get(defineFirstDates(profileId));
+    const { rows } = schedule;
+    const plan = planProfileReminders({ ...settings, familyId, records, rows, firstDates });
+    if (!shallow(firstDates, plan.firstDates)) this.unsavedDates.set(profileId, plan.firstDates);
+    this.cache.set(profileSchedule, { ...plan, settings });
+    return plan.reminders;
+  }
+}

@@ -1,0 +1,22 @@
+import * as v from 'valibot';
+
+import type { FirstReminderDates } from '@/domain/reminders/reminder_types';
+import type { DeviceValue } from '@/store/device_values';
+
+const booleanSchema = v.boolean();
+const firstDatesSchema = v.record(v.string(), v.string());
+
+export function defineIsMuted(profileId: string): DeviceValue<boolean> {
+  return { name: 'areRemindersMuted', schema: booleanSchema, defaultValue: false, profileId };
+}
+
+export function defineFirstDates(profileId: string): DeviceValue<FirstReminderDates> {
+  return { name: 'firstReminderDates', schema: firstDatesSchema, defaultValue: {}, profileId };
+}
+
+/** True after "Not now" on the request for the notification permission. */
+export const IS_PERMISSION_POSTPONED: DeviceValue<boolean> = {
+  name: 'isNotificationPermissionPostponed',
+  schema: booleanSchema,
+  defaultValue: false,
+};
