@@ -103,6 +103,19 @@ describe('rejected changes', () => {
     return { owner, user };
   }
 
+  it('announces a rejection on another page', async () => {
+    const owner = await createOwnerDevice();
+    await pressButton(await renderApp(owner), /^Asha, /);
+
+    await act(() =>
+      owner.services.records.save({ dose: [buildBcgDose({ lot: 'x'.repeat(121) })] }),
+    );
+
+    expect(
+      await screen.findByText(/^A change to Sharma family couldn't be synced/),
+    ).toBeOnTheScreen();
+  });
+
   it('shows the record and the reason', async () => {
     await reviewRejectedDose();
 

@@ -102,7 +102,10 @@ export function InviteSheet(props: InviteSheetProps): ReactElement {
           />
         </Row>
         <Text variant="caption" align="center">
-          {t('family.invite.validity', { time })} · {describeTimeLeft(t, expiresAt, now)}
+          {t('family.invite.validity', { time })}
+        </Text>
+        <Text variant="caption" weight="medium" align="center">
+          {describeTimeLeft(t, expiresAt, now)}
         </Text>
       </Column>
       <RevealedProfiles />

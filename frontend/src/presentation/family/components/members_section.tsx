@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useMembers } from '@/store/hooks/family_hooks';
 import { useUser } from '@/store/hooks/session_hooks';
@@ -8,10 +9,11 @@ import type { Member } from '@/store/replica/replica_schemas';
 import { IconAvatar } from '../../components/avatar';
 import { LoadingState } from '../../components/empty_state';
 import { Icon } from '../../components/icon';
-import { ListRow } from '../../components/list_row';
 import { SectionHeader } from '../../components/section_header';
 import { Column, Row } from '../../components/stack';
 import { Text } from '../../components/text';
+import { joinLabelParts, Touchable } from '../../components/touchable';
+import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { MemberMenu } from './member_menu';
 import { RoleBadge } from './role_badge';
@@ -53,23 +55,38 @@ function MemberRow(props: MemberRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const name = member.displayName;
+  const { displayName, email, role } = member;
+  const name = isCurrentUser ? t('family.members.you', { name: displayName }) : displayName;
+  const content = (
+    <Row gap="md" style={styles.row}>
+      <IconAvatar icon="account" colorIndex={colorIndex} />
+      <Column isFlexible>
+        <Row isWrapping>
+          <Text variant="row" style={styles.name}>
+            {name}
+          </Text>
+          <RoleBadge role={role} />
+        </Row>
+        <Text variant="caption">{email}</Text>
+      </Column>
+      {isManageable && <Icon name="chevron-right" color={colors.control} />}
+    </Row>
+  );
+  if (!isManageable) return <RowCard>{content}</RowCard>;
   return (
     <RowCard>
-      <ListRow
-        title={isCurrentUser ? t('family.members.you', { name }) : name}
-        subtitle={member.email}
-        leading={<IconAvatar icon="account" colorIndex={colorIndex} />}
-        trailing={
-          <Row gap="xs">
-            <RoleBadge role={member.role} />
-            {isManageable && <Icon name="dots-vertical" size={20} color={colors.control} />}
-          </Row>
-        }
-        trailingLabel={t(`family.roles.${member.role}`)}
-        onPress={isManageable ? () => setIsMenuOpen(true) : undefined}
-      />
+      <Touchable
+        label={joinLabelParts(name, email, t(`family.roles.${role}`))}
+        onPress={() => setIsMenuOpen(true)}
+      >
+        {content}
+      </Touchable>
       <MemberMenu member={member} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
     </RowCard>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.sm },
+  name: { flexShrink: 1 },
+});

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCardStyles } from '../../components/card';
 import { SPACING } from '../../theme/metrics';
 
-/** A card around a single `ListRow`. */
+/** A card around a single row. */
 export function RowCard({ children }: { children: ReactNode }): ReactElement {
   return <View style={[useCardStyles().surface, styles.card]}>{children}</View>;
 }

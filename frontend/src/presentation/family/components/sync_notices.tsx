@@ -11,19 +11,22 @@ import { Banner } from '../../components/banner';
 import { useToast } from '../../components/toast';
 import { useActionRunner } from '../../hooks/use_action_runner';
 
-/** A rejection has a banner until it is resolved, so its notice is only a toast, over any page. */
+/** A rejection has a banner until it is resolved, so its notice is a toast over other pages. */
 function useRejectionToast(): void {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const services = useServices();
   const showToast = useToast();
   const notice = useNotices().find(({ code }) => code === 'change_rejected');
   useEffect(() => {
     if (!notice) return;
-    showToast(t('family.notices.change_rejected', { family: notice.familyName }), 'error');
+    if (!navigation.isFocused()) {
+      showToast(t('family.notices.change_rejected', { family: notice.familyName }), 'error');
+    }
     services.notices
       .dismiss(notice.id)
       .catch((error: unknown) => showToast(translateError(t, error), 'error'));
-  }, [notice, services, showToast, t]);
+  }, [notice, navigation, services, showToast, t]);
 }
 
 /** What sync did to, or could not do with, the records of any of the user's families. */

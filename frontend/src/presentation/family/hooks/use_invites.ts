@@ -45,13 +45,14 @@ export function useInvites(): PendingInvites {
     void loadInvites();
   }
 
-  // Reloads on focus, on reconnect, and when a new member has used an invite.
+  // Reloads on focus and after each sync, such as the one that reports a used invite.
   const memberCount = useMembers().length;
-  const isOffline = useSyncStatus().state === 'offline';
+  const { state, lastSyncedAt } = useSyncStatus();
+  const isOffline = state === 'offline';
   useFocusEffect(
     useCallback(() => {
-      if (memberCount > 0 && !isOffline) void loadInvites();
-    }, [memberCount, isOffline, loadInvites]),
+      if (memberCount > 0 && lastSyncedAt !== null && !isOffline) void loadInvites();
+    }, [memberCount, lastSyncedAt, isOffline, loadInvites]),
   );
 
   return {

@@ -1,16 +1,13 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useAdapters } from '@/adapters/adapters_context';
 import { translateError } from '@/i18n/translate_error';
 import { useServices } from '@/store/services_context';
 
+import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
-import { IconIllustration } from '../../components/illustrations/icon_illustration';
 import { Screen } from '../../components/screen';
-import { Column } from '../../components/stack';
-import { Text } from '../../components/text';
 import { useToast } from '../../components/toast';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import type { PageProps } from '../../navigation/route_types';
@@ -91,12 +88,7 @@ export function JoinFamilyPage({ navigation }: PageProps<'JoinFamily'>): ReactEl
         />
       }
     >
-      <Column gap="sm" style={styles.introduction}>
-        <IconIllustration icon="account-key-outline" />
-        <Text color="secondary" align="center">
-          {t('family.join.typePrompt')}
-        </Text>
-      </Column>
+      <Banner icon="account-key-outline" message={t('family.join.typePrompt')} />
       <InviteCodeField
         value={typedText}
         error={error}
@@ -112,5 +104,3 @@ export function JoinFamilyPage({ navigation }: PageProps<'JoinFamily'>): ReactEl
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ introduction: { alignItems: 'center' } });
