@@ -39,6 +39,19 @@ describe('several families', () => {
     expect(listProfileNames(device)).toEqual([]);
   });
 
+  it('keeps a family active that the user never chose, in any order of the storage keys', async () => {
+    const firstDevice = await createSignedInDevice();
+    await firstDevice.services.families.create(secondFamily);
+    const device = await createSignedInDevice({ server: firstDevice.server, family: null });
+    const expectedId = getView(device).summary.id;
+    const { storage } = device.adapters;
+    storage.getAllKeys = async () => [...storage.values.keys()].reverse();
+
+    await device.restart();
+
+    expect(getView(device).summary.id).toBe(expectedId);
+  });
+
   it('remembers the active family across a restart', async () => {
     const device = await createSignedInDevice();
     const firstFamilyId = getView(device).summary.id;

@@ -88,13 +88,17 @@ export class Replicas {
   }
 
   /** Does nothing if the family is already stored. */
-  add(summary: FamilySummary): Promise<void> {
-    return this.userStorage.enqueue(async () => {
+  async add(summary: FamilySummary): Promise<void> {
+    await this.userStorage.enqueue(async () => {
       if (!this.families.has(summary.id)) {
         const storage = new ReplicaStorage(this.userStorage, summary.id);
         await this.commit(createReplica(summary), storage);
       }
     });
+    // Without a stored choice, the order of the storage keys would decide after a restart.
+    if (this.deviceValues.get(ACTIVE_FAMILY_ID) === null) {
+      await this.deviceValues.update(ACTIVE_FAMILY_ID, (familyId) => familyId ?? summary.id);
+    }
   }
 
   /** Calls `getNextReplica` when all earlier writes have finished, and persists its result. */
