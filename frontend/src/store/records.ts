@@ -1,4 +1,5 @@
 import { ServiceError } from '@/api/service_error';
+import type { Catalogue } from '@/domain/catalogue/catalogue_model';
 import { mergeDoses } from '@/domain/records/duplicate_doses';
 import type { Family, RecordType } from '@/domain/records/record_types';
 
@@ -13,6 +14,7 @@ export type { RecordsByType } from './replica/replica';
 interface RecordsDependencies {
   replicas: Replicas;
   serverClock: { now(): number };
+  getCatalogue(): Catalogue;
   requestSync(familyId: string): void;
 }
 
@@ -78,7 +80,7 @@ export class Records {
     return this.stage((replica) => {
       const records = groupAllRecords(replica);
       const doses = records.dose.filter((dose) => !dose.deleted && doseIds.includes(dose.id));
-      return mergeDoses(doses, records.reaction);
+      return mergeDoses(doses, records.reaction, this.dependencies.getCatalogue());
     });
   }
 

@@ -65,9 +65,13 @@ function joinNotes(first: string | null, second: string | null): string | null {
   return [...`${first}\n${second}`].slice(0, LIMITS.noteLength).join('');
 }
 
-function fillMissingFields(survivor: Dose, duplicate: Dose): Dose {
+function fillMissingFields(survivor: Dose, duplicate: Dose, catalogue: Catalogue): Dose {
+  const isDuplicateMoreSpecific =
+    duplicate.vaccineId !== null &&
+    listIncludingIds(duplicate.vaccineId, catalogue).some((id) => id === survivor.vaccineId);
   return {
     ...survivor,
+    vaccineId: isDuplicateMoreSpecific ? duplicate.vaccineId : survivor.vaccineId,
     validUntil: survivor.validUntil ?? duplicate.validUntil,
     lot: survivor.lot ?? duplicate.lot,
     clinic: survivor.clinic ?? duplicate.clinic,
@@ -80,14 +84,18 @@ function fillMissingFields(survivor: Dose, duplicate: Dose): Dose {
  * Returns the records to save. The dose with the lowest id survives, so that every device makes
  * the same choice; it receives the others' reactions and the details that it lacks.
  */
-export function mergeDoses(doses: readonly Dose[], reactions: readonly Reaction[]): DoseMerge {
+export function mergeDoses(
+  doses: readonly Dose[],
+  reactions: readonly Reaction[],
+  catalogue: Catalogue,
+): DoseMerge {
   const [survivor, ...duplicates] = sortById(doses);
   if (survivor === undefined || duplicates.length === 0) {
     return { dose: [], reaction: [] };
   }
   return {
     dose: [
-      duplicates.reduce(fillMissingFields, survivor),
+      duplicates.reduce((merged, dose) => fillMissingFields(merged, dose, catalogue), survivor),
       ...duplicates.map((dose) => ({ ...dose, deleted: true })),
     ],
     reaction: reactions

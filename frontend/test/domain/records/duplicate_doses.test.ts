@@ -49,7 +49,7 @@ describe('findDuplicateDoses', () => {
 
 describe('mergeDoses', () => {
   it('keeps the dose with the lowest id and deletes the other', () => {
-    expect(mergeDoses([secondDose, firstDose], []).dose).toEqual([
+    expect(mergeDoses([secondDose, firstDose], [], catalogue).dose).toEqual([
       firstDose,
       { ...secondDose, deleted: true },
     ]);
@@ -58,9 +58,19 @@ describe('mergeDoses', () => {
   it("moves the deleted dose's reactions to the survivor", () => {
     const reaction = buildReaction({ doseId: secondDose.id });
 
-    expect(mergeDoses([firstDose, secondDose], [reaction]).reaction).toEqual([
+    expect(mergeDoses([firstDose, secondDose], [reaction], catalogue).reaction).toEqual([
       { ...reaction, doseId: firstDose.id },
     ]);
+  });
+
+  it('gives a generic survivor the brand of its duplicate', () => {
+    const brand = catalogue.vaccines.find(({ genericId }) => genericId === 'generic_mmr');
+    const doses = [firstDose, { ...secondDose, vaccineId: brand.id }];
+
+    expect(mergeDoses(doses, [], catalogue).dose[0]).toMatchObject({
+      id: firstDose.id,
+      vaccineId: brand.id,
+    });
   });
 
   it('gives the survivor the details and notes of both', () => {
@@ -69,7 +79,7 @@ describe('mergeDoses', () => {
       { ...secondDose, lot: 'A12', notes: 'Cried a little' },
     ];
 
-    expect(mergeDoses(doses, []).dose[0]).toMatchObject({
+    expect(mergeDoses(doses, [], catalogue).dose[0]).toMatchObject({
       clinic: 'City clinic',
       lot: 'A12',
       notes: 'Left arm\nCried a little',
