@@ -57,7 +57,12 @@ export function createBrowserAdapters(): Adapters {
     http: expoHttp,
     imageEditor: expoImageEditor,
     layoutDirection: createBrowserLayoutDirection(),
-    links: { ...expoLinks, openSystemSettings: grantAllPermissions },
+    links: {
+      ...expoLinks,
+      composeMail: async (draft) =>
+        readSetting('mailApp') !== 'none' && expoLinks.composeMail(draft),
+      openSystemSettings: grantAllPermissions,
+    },
     localization: expoLocalization,
     network: expoNetwork,
     photoPicker: browserPhotoPicker,

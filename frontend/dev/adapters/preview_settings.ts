@@ -1,6 +1,6 @@
 import type { PermissionStatus } from '@/adapters/permission';
 
-type SettingName = 'apiUrl' | 'direction' | 'reminders' | PermissionName;
+type SettingName = 'apiUrl' | 'direction' | 'mailApp' | 'reminders' | PermissionName;
 type PermissionName = 'cameraPermission' | 'photosPermission' | 'notificationPermission';
 
 /** Settings live in `localStorage` under `preview.<name>`, where a browser test can preset them. */

@@ -30,8 +30,12 @@ export function describeDoseWarning(t: TFunction, warning: DoseWarning): string 
   return `${describeDoseProblem(t, warning)} ${t(`schedule.outcome.${outcome}`)}`;
 }
 
-/** "WSAVA vaccination guidelines · 2024" */
-export function formatSource(formatter: Formatter, { name, date }: Source): string {
+export function formatSourceDate(formatter: Formatter, { date }: Source): string {
   const [year, month] = date.split('-');
-  return `${name} · ${month ? formatter.formatDate(`${year}-${month}-01`, 'month') : year}`;
+  return month ? formatter.formatDate(`${year}-${month}-01`, 'month') : date;
+}
+
+/** "WSAVA vaccination guidelines · 2024" */
+export function formatSource(formatter: Formatter, source: Source): string {
+  return `${source.name} · ${formatSourceDate(formatter, source)}`;
 }

@@ -21,11 +21,11 @@ export const CREDIT_GROUPS: readonly CreditGroup[] = [
     name: 'schedules',
     credits: [
       {
-        name: 'WHO and UNICEF national schedules and vaccine introductions, © WHO',
+        name: 'WHO and UNICEF national schedules and vaccine introductions (© WHO)',
         licence: 'factsOnly',
         url: 'https://immunizationdata.who.int',
       },
-      { name: 'WHO recommendations for routine immunization, © WHO', licence: 'factsOnly' },
+      { name: 'WHO recommendations for routine immunization (© WHO)', licence: 'factsOnly' },
       {
         name: 'CDC Clinical Decision Support for Immunization',
         licence: 'publicDomain',
@@ -76,7 +76,7 @@ export const CREDIT_GROUPS: readonly CreditGroup[] = [
     name: 'pets',
     credits: [
       {
-        name: 'WSAVA vaccination guidelines 2024, © WSAVA',
+        name: '© WSAVA vaccination guidelines, 2024',
         licence: 'factsOnly',
         url: 'https://doi.org/10.1111/jsap.13718',
       },

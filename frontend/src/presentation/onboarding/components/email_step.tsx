@@ -80,7 +80,9 @@ export function EmailStep({ initialEmail, onCodeSent, onCancel }: EmailStepProps
         onSubmitEditing={() => void form.submitForm()}
       />
       {failure && <Banner variant="error" message={failure} />}
-      {isRevoked && <EraseDeviceButton />}
+      {isRevoked && (
+        <EraseDeviceButton onErased={() => form.resetForm({ values: { email: '' } })} />
+      )}
     </PlainScreen>
   );
 }

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/store/services_context';
 
+import { ActionDialog } from '../../components/action_dialog';
 import { CardList } from '../../components/card';
 import { ListRow } from '../../components/list_row';
 import { SectionHeader } from '../../components/section_header';
-import { ActionDialog } from '../../family/components/action_dialog';
 import { DataLossWarning } from './data_loss_warning';
 import { DeleteAccountDialog } from './delete_account_dialog';
 

@@ -9,7 +9,7 @@ import { CardList } from '../../components/card';
 import { CountryField } from '../../components/country_picker';
 import { LinkRow } from '../../components/link_row';
 import { FallbackNotice } from '../../profile/components/fallback_notice';
-import { formatSource } from '../../schedule/row_explanation';
+import { formatSourceDate } from '../../schedule/row_explanation';
 
 /** Lists the documents behind the schedule of a chosen country, as the dataset records them. */
 export function CountrySources(): ReactElement {
@@ -31,8 +31,12 @@ export function CountrySources(): ReactElement {
         {sources.map((source) => (
           <LinkRow
             key={source.id}
-            title={formatSource(formatter, source)}
-            subtitle={source.isModelLabelled ? t('schedule.source.unverified') : undefined}
+            title={source.name}
+            subtitle={
+              source.isModelLabelled
+                ? t('schedule.source.unverified')
+                : formatSourceDate(formatter, source)
+            }
             url={source.url}
           />
         ))}

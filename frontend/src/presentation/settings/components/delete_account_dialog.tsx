@@ -6,7 +6,7 @@ import { useFamilies } from '@/store/hooks/family_hooks';
 import { useUser } from '@/store/hooks/session_hooks';
 import { useServices } from '@/store/services_context';
 
-import { ActionDialog } from '../../family/components/action_dialog';
+import { ActionDialog } from '../../components/action_dialog';
 import { DataLossWarning } from './data_loss_warning';
 
 /** Sends the owner of a family to that family first: the server refuses to delete an owner. */

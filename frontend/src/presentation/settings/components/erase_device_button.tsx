@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useLastEmail } from '@/store/hooks/session_hooks';
 import { useServices } from '@/store/services_context';
 
+import { ActionDialog } from '../../components/action_dialog';
 import { Button } from '../../components/button';
-import { ActionDialog } from '../../family/components/action_dialog';
 
 /** Erases the hidden data that a revoked session leaves on the device. */
-export function EraseDeviceButton(): ReactElement {
+export function EraseDeviceButton({ onErased }: { onErased: () => void }): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const email = useLastEmail();
@@ -25,7 +25,7 @@ export function EraseDeviceButton(): ReactElement {
           message={t('settings.eraseDevice.message', { email })}
           confirmLabel={t('settings.eraseDevice.confirm')}
           successMessage={t('settings.eraseDevice.done')}
-          action={() => services.auth.signOut()}
+          action={() => services.auth.signOut().then(onErased)}
           onClose={() => setIsOpen(false)}
         />
       )}

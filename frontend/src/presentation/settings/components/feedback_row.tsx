@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/adapters/adapters_context';
 
+import { ActionDialog } from '../../components/action_dialog';
 import { ListRow } from '../../components/list_row';
-import { ActionDialog } from '../../family/components/action_dialog';
 
 export function FeedbackRow(): ReactElement {
   const { t } = useTranslation();

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAdapters } from '@/adapters/adapters_context';
+
 import { Banner } from '../../components/banner';
-import { Card } from '../../components/card';
+import { Card, CardList } from '../../components/card';
 import { IconCircle } from '../../components/icon';
 import { Screen } from '../../components/screen';
 import { Column, Row } from '../../components/stack';
 import { Text } from '../../components/text';
+import { FeedbackRow } from '../components/feedback_row';
 
 const TOPICS = [
   { name: 'phone', icon: 'cellphone-lock' },
@@ -19,6 +22,7 @@ const TOPICS = [
 /** docs/privacy.md maps each statement on this page to the code that it describes. */
 export function PrivacyPage(): ReactElement {
   const { t } = useTranslation();
+  const { feedbackEmail } = useAdapters().buildConfig;
   return (
     <Screen title={t('settings.privacy.title')}>
       <Banner
@@ -40,6 +44,11 @@ export function PrivacyPage(): ReactElement {
           <Text>{t(`settings.privacy.${name}.text`)}</Text>
         </Card>
       ))}
+      {feedbackEmail !== '' && (
+        <CardList>
+          <FeedbackRow />
+        </CardList>
+      )}
     </Screen>
   );
 }
