@@ -3,22 +3,15 @@ import { BUNDLED_PART_LOADERS, BUNDLED_RULES_VERSION } from '@/dataset/bundled/p
 import { RULES_FORMAT_VERSION } from '@/store/dataset/rules_document';
 
 import { publishRules } from '../lib/publish_rules';
+import { runPublishCommand } from '../lib/publishing';
 
-async function publishBundledDataset(apiUrl?: string, maintainerToken?: string): Promise<void> {
-  if (!apiUrl || !maintainerToken) {
-    throw new Error('Usage: MAINTAINER_TOKEN=<token> npm run dataset:publish -- <api_url>');
-  }
+void runPublishCommand('dataset:publish', async (target) => {
   const parts = Object.fromEntries(
     Object.entries(BUNDLED_PART_LOADERS).map(([partName, loadPart]) => [partName, loadPart()]),
   );
   await publishRules(
     { formatVersion: RULES_FORMAT_VERSION, rulesVersion: BUNDLED_RULES_VERSION, parts },
-    { apiUrl, maintainerToken, fetch },
+    target,
   );
-  console.log(`Published rules version ${BUNDLED_RULES_VERSION}.`);
-}
-
-publishBundledDataset(process.argv[2], process.env.MAINTAINER_TOKEN).catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
+  return `Published rules version ${BUNDLED_RULES_VERSION}.`;
 });

@@ -1,11 +1,7 @@
 import { buildRulesDocument } from '@test/builders/rules_document_builder';
 
 import { publishRules } from '../../lib/publish_rules';
-
-function createTarget(response = new Response('{}', { status: 201 })) {
-  const fetch = jest.fn(async (_request: Request) => response);
-  return { apiUrl: 'https://api.dosekin.test/', maintainerToken: 'secret', fetch };
-}
+import { createTarget } from './publish_target';
 
 it('uploads the document as a file, with the maintainer token', async () => {
   const target = createTarget();
