@@ -5,8 +5,8 @@ import { ServiceError } from '@/api/service_error';
 import type { FamilySummary } from '@/store/replica/replica_schemas';
 import { useServices } from '@/store/services_context';
 
+import { ActionDialog } from '../../components/action_dialog';
 import { ConfirmDialog } from '../../components/confirm_dialog';
-import { ActionDialog } from './action_dialog';
 
 interface DepartureDialogProps {
   family: FamilySummary;

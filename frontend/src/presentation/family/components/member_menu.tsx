@@ -5,10 +5,10 @@ import type { InviteRole } from '@/store/members';
 import type { Member } from '@/store/replica/replica_schemas';
 import { useServices } from '@/store/services_context';
 
+import { ActionDialog } from '../../components/action_dialog';
 import { ActionSheet, type SheetAction } from '../../components/action_sheet';
 import { useToast } from '../../components/toast';
 import { useActionRunner } from '../../hooks/use_action_runner';
-import { ActionDialog } from './action_dialog';
 
 interface MemberMenuProps {
   member: Member;

@@ -11,13 +11,13 @@ import type { SyncedRecord } from '@/store/replica/replica_schemas';
 import { useServices } from '@/store/services_context';
 
 import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
+import { ActionDialog } from '../../components/action_dialog';
 import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { Column, Row } from '../../components/stack';
 import { Text } from '../../components/text';
 import { SPACING } from '../../theme/metrics';
-import { ActionDialog } from './action_dialog';
 
 function getProfileId(record: SyncedRecord): string {
   return 'profileId' in record ? record.profileId : record.id;

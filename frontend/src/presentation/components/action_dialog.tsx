@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { ConfirmDialog } from '../../components/confirm_dialog';
-import { useToast } from '../../components/toast';
-import { useActionRunner } from '../../hooks/use_action_runner';
+import { useActionRunner } from '../hooks/use_action_runner';
+import { ConfirmDialog } from './confirm_dialog';
+import { useToast } from './toast';
 
 interface ActionDialogProps extends Omit<
   ComponentProps<typeof ConfirmDialog>,
