@@ -34,7 +34,10 @@ function wasInProgramme(
   return introductions.every(({ diseaseIds, year, fromDoseNumber = 0 }) => {
     if (!diseaseIds.includes(item.diseaseId) || item.doseNumber < fromDoseNumber) return true;
     const firstItem = items.find(
-      ({ diseaseId, doseNumber }) => diseaseId === item.diseaseId && doseNumber >= fromDoseNumber,
+      ({ diseaseId, doseNumber, skipTarget }) =>
+        diseaseId === item.diseaseId &&
+        skipTarget.occurrence === item.skipTarget.occurrence &&
+        doseNumber >= fromDoseNumber,
     );
     return getDateParts((firstItem ?? item).dueDate).year >= year;
   });

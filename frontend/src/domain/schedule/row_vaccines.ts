@@ -1,8 +1,9 @@
 import { findGenericVaccine, findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import type { Catalogue, Vaccine } from '@/domain/catalogue/catalogue_model';
 
+import { isOpenStatus } from './item_status';
 import type { CountrySchedule } from './rule_model';
-import { mergeItems } from './schedule_rows';
+import { getVisitKey, mergeItems } from './schedule_rows';
 import type { ScheduleItem, ScheduleRow } from './schedule_types';
 
 /** Available on their own even where the schedule uses only combinations. */
@@ -10,6 +11,8 @@ const STANDALONE_VACCINE_IDS = [
   'generic_hepb',
   'generic_hib',
   'generic_ipv',
+  'generic_menc',
+  'generic_mmr',
   'generic_td',
   'generic_varicella',
 ];
@@ -66,24 +69,61 @@ function getNarrowVaccineId(
   return narrowest?.id ?? row.vaccineId;
 }
 
+/** The wider combination of the same visit that makes the row's own injection unnecessary. */
+function getSharedVaccineId(
+  row: ScheduleRow,
+  partialRows: readonly ScheduleRow[],
+  catalogue: Catalogue,
+): string | null {
+  const visitRows = partialRows.filter(
+    (other) => other !== row && getVisitKey(other) === getVisitKey(row),
+  );
+  const ownVaccine = visitRows.length > 0 ? findVaccine(catalogue, row.vaccineId ?? '') : undefined;
+  if (!ownVaccine || ownVaccine.route === 'oral') return row.vaccineId;
+  const sharedRow = visitRows.find((other) => {
+    const coveredIds = findWiderVaccine(catalogue, other)?.diseaseIds ?? [];
+    return (
+      coveredIds.length > ownVaccine.diseaseIds.length &&
+      row.diseaseIds.every((id) => coveredIds.includes(id) && !other.diseaseIds.includes(id))
+    );
+  });
+  return (sharedRow ?? row).vaccineId;
+}
+
+/** Gives the items of each row without a dose the vaccine that `getVaccineId` names. True if any changed. */
+function replaceVaccines(
+  rows: readonly ScheduleRow[],
+  getVaccineId: (row: ScheduleRow) => string | null,
+): boolean {
+  let hasNewVaccine = false;
+  for (const row of rows) {
+    const vaccineId = row.doseId === null ? getVaccineId(row) : row.vaccineId;
+    if (vaccineId === row.vaccineId) continue;
+    for (const item of row.items) item.vaccineId = vaccineId;
+    hasNewVaccine = true;
+  }
+  return hasNewVaccine;
+}
+
 /**
- * Merges `items` into rows. Where a row holds only part of a combination, its items get the vaccine
- * that fits, which can join them to another row.
+ * Merges `items` into rows. A row that holds only part of a combination gets the vaccine that fits.
+ * If none does, the combination also takes the other doses of that visit that it covers.
  */
 export function createRows(
   items: readonly ScheduleItem[],
   rules: CountrySchedule,
   catalogue: Catalogue,
 ): ScheduleRow[] {
-  const rows = mergeItems(items);
-  let hasNewVaccine = false;
-  for (const row of rows.filter(({ doseId }) => doseId === null)) {
-    const vaccineId = row.isReported
-      ? getPastVaccineId(catalogue, row)
-      : getNarrowVaccineId(row, rules, catalogue);
-    if (vaccineId === row.vaccineId) continue;
-    for (const item of row.items) item.vaccineId = vaccineId;
-    hasNewVaccine = true;
-  }
-  return hasNewVaccine ? mergeItems(items) : rows;
+  const scheduledRows = mergeItems(items);
+  const isNarrowed = replaceVaccines(scheduledRows, (row) =>
+    row.isReported ? getPastVaccineId(catalogue, row) : getNarrowVaccineId(row, rules, catalogue),
+  );
+  const rows = isNarrowed ? mergeItems(items) : scheduledRows;
+  const partialRows = rows.filter(
+    (row) => isOpenStatus(row.status) && findWiderVaccine(catalogue, row),
+  );
+  const isShared =
+    partialRows.length > 0 &&
+    replaceVaccines(rows, (row) => getSharedVaccineId(row, partialRows, catalogue));
+  return isShared ? mergeItems(items) : rows;
 }

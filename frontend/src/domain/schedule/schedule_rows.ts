@@ -27,10 +27,13 @@ export function selectDoseNumber(doseNumbers: readonly number[]): number {
 }
 
 /** Doses that are due or overdue are all given today, whichever day each became due. */
+export function getVisitKey(entry: ScheduleItem | ScheduleRow): string {
+  const date = entry.status === 'due' || entry.status === 'overdue' ? '' : entry.dueDate;
+  return `${entry.status}/${date}/${entry.isProjected && entry.isNoRecord}`;
+}
+
 function getMergeKey(item: ScheduleItem): string {
-  if (item.doseId !== null) return item.doseId;
-  const date = item.status === 'due' || item.status === 'overdue' ? '' : item.dueDate;
-  return `${item.vaccineId}/${item.status}/${date}/${item.skip?.reason}/${item.isProjected && item.isNoRecord}`;
+  return item.doseId ?? `${item.vaccineId}/${getVisitKey(item)}/${item.skip?.reason}`;
 }
 
 /** Lists the fields because an object spread takes several times as long without a JIT compiler. */
