@@ -125,8 +125,17 @@ export function listWarningBadges(t: TFunction, row: ScheduleRow): BadgeProps[] 
   return badges;
 }
 
+/** The mother's vaccination in pregnancy usually replaces a baby's RSV antibody. */
+export function dependsOnMaternalVaccine(row: ScheduleRow): boolean {
+  return row.vaccineId === 'generic_rsv_antibody' && isOpenStatus(row.status);
+}
+
 /** The badges of a row in its profile's schedule. A given dose's warning replaces its category. */
 export function listRowBadges(t: TFunction, row: ScheduleRow): BadgeProps[] {
   const warningBadges = listWarningBadges(t, row);
-  return row.warning ? warningBadges : [describeCategory(t, row.category), ...warningBadges];
+  if (row.warning) return warningBadges;
+  const categoryBadge = dependsOnMaternalVaccine(row)
+    ? { label: t('schedule.badge.maternalVaccine') }
+    : describeCategory(t, row.category);
+  return [categoryBadge, ...warningBadges];
 }

@@ -2,6 +2,7 @@ import { bundledDataset } from '@/dataset/bundled_dataset';
 import { computeSchedule } from '@/domain/schedule/compute_schedule';
 import { Formatter } from '@/i18n/formatter';
 import { describeDisease, listDoseMarkers } from '@/presentation/schedule/disease_description';
+import { listRowBadges } from '@/presentation/schedule/row_description';
 import { describeDoseWarning, formatSource } from '@/presentation/schedule/row_explanation';
 import { findRow, groupRows } from '@/presentation/schedule/row_groups';
 import {
@@ -114,5 +115,14 @@ describe('formatSource', () => {
     ['2025-03-31', 'Guide · Mar 2025'],
   ])('formats the date %s', (date, expectedText) => {
     expect(formatSource(formatter, { id: 'guide', name: 'Guide', date })).toBe(expectedText);
+  });
+});
+
+describe('listRowBadges', () => {
+  it("says that a baby's RSV antibody depends on the mother's vaccination", () => {
+    const { schedule } = buildSchedule({ country: 'ES', birthDate: TODAY });
+    const row = schedule.rows.find(({ vaccineId }) => vaccineId === 'generic_rsv_antibody');
+
+    expect(listRowBadges(formatter.t, row)).toEqual([{ label: 'If mother not vaccinated' }]);
   });
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScheduleRow } from '@/domain/schedule/schedule_types';
 
 import { Banner } from '../../components/banner';
+import { dependsOnMaternalVaccine } from '../row_description';
 import { describeDoseProblem, describeDoseWarning } from '../row_explanation';
 
 interface RowNoticesProps {
@@ -44,6 +45,7 @@ export function RowNotices({ row, onOpenDose }: RowNoticesProps): ReactElement {
         />
       )}
       {warning && <Banner variant="warning" message={describeDoseWarning(t, warning)} />}
+      {dependsOnMaternalVaccine(row) && <Banner message={t('schedule.detail.maternalVaccine')} />}
       {row.isNoRecord && !askDoctorReason && <Banner message={t('schedule.detail.noRecord')} />}
       {row.isReported && <Banner message={t('schedule.detail.reported')} />}
       {row.isProjected && <Banner message={t('schedule.detail.projected')} />}
