@@ -78,6 +78,12 @@ function parseOptionalList(cell: string): string[] | undefined {
   return cell === '' ? undefined : splitList(cell);
 }
 
+/** Reads a `condition` such as `restart_from_18_months_after_last_dose`. */
+function findRestartInterval({ condition }: GuidelineRow): string | undefined {
+  const monthCount = /^restart_from_(\d+)_months_after_last_dose$/.exec(condition)?.[1];
+  return monthCount && `P${monthCount}M`;
+}
+
 export function buildSeries(row: GuidelineRow, selection: SelectionRow): Series {
   const startAges = getStartAges(row, selection);
   const primaryRules = buildPrimaryRules(row, startAges.minStartAge ?? DEFAULT_FIRST_DOSE_AGE);
@@ -91,6 +97,7 @@ export function buildSeries(row: GuidelineRow, selection: SelectionRow): Series 
     excludedCountries: parseOptionalList(selection.excluded_countries),
     ...startAges,
     isCatchUp: row.life_stage === 'adult' || undefined,
+    restartInterval: findRestartInterval(row),
     rules: [...primaryRules, ...buildSelectedBoosters(row, selection)],
   };
 }

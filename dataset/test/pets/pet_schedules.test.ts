@@ -222,3 +222,17 @@ describe('every pet series', () => {
     }
   });
 });
+
+describe("a dog's leptospirosis series", () => {
+  const doses = ['2024-06-01', '2024-06-29'].map((date) => give('generic_pet_leptospirosis', date));
+
+  it('needs one booster 17 months after the last dose', () => {
+    expect(listOpenItems({ doses, today: '2025-11-29' }, 'leptospirosis')).toHaveLength(1);
+  });
+
+  it('starts again with two doses 18 months after the last dose', () => {
+    const dueDates = listDueDates({ doses, today: '2025-12-29' }, 'leptospirosis');
+
+    expect(dueDates.slice(1)).toEqual(['2026-01-26', '2027-01-26']);
+  });
+});
