@@ -3,7 +3,7 @@ import type { Series } from '@/domain/schedule/rule_model';
 
 import type { Cohort, ProgrammeEntry } from './programme';
 
-type SeriesBuilder = (entries: ProgrammeEntry[]) => Series[];
+export type SeriesBuilder = (entries: ProgrammeEntry[]) => Series[];
 
 /** Consecutive cohorts, divided wherever an entry starts or stops to apply. */
 function listCohorts(entries: readonly ProgrammeEntry[]): Cohort[] {
@@ -32,7 +32,7 @@ function buildForCohorts(entries: ProgrammeEntry[], buildSeries: SeriesBuilder):
     return buildSeries(cohortEntries).map((series) => ({
       ...series,
       bornFrom: cohort.bornFrom ?? series.bornFrom,
-      bornUntil: cohort.bornUntil,
+      bornUntil: cohort.bornUntil ?? series.bornUntil,
     }));
   });
 }

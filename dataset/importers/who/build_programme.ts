@@ -49,11 +49,14 @@ function listAddedEntries(catalogue: Catalogue, correction: Correction): Program
   }));
 }
 
-function collectLimits(corrections: Correction[]): Map<string, NationalLimits> {
+function collectLimits(
+  corrections: Correction[],
+  selectedSex?: 'f' | 'm',
+): Map<string, NationalLimits> {
   const limitsByDisease = new Map<string, NationalLimits>();
   for (const { limits, source } of corrections) {
-    for (const { diseases, singleDoseAge, lateCourse: course, ...ages } of limits) {
-      const lateCourse = singleDoseAge ? { fromAge: singleDoseAge, intervals: [] } : course;
+    for (const { diseases, sex, lateCourse, ...ages } of limits) {
+      if (sex !== selectedSex) continue;
       const corrected: NationalLimits = { ...ages };
       if (ages.maxStartAge ?? ages.maxAge) corrected.ageSourceId = source;
       if (lateCourse) corrected.lateStart = { ...lateCourse, sourceId: source };
@@ -117,6 +120,7 @@ export function buildProgramme(catalogue: Catalogue, input: CountryInput): Progr
     sources: [...tableSources, ...sources, RECOMMENDATIONS_SOURCE, MODEL_SOURCE, MANDATE_SOURCE],
     entries,
     limits: collectLimits(corrections),
+    limitsBySex: { f: collectLimits(corrections, 'f'), m: collectLimits(corrections, 'm') },
     introductions: correctIntroductions(input.introductions, corrections),
     requirements: listRequirements(corrections) ?? input.requirements,
     season: corrections.find((correction) => correction.season)?.season ?? input.season,

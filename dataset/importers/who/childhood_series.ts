@@ -11,6 +11,7 @@ import { buildMeaslesSeries } from './measles_series';
 import { ADOLESCENT_TRACK, buildMeningococcalSeries } from './meningococcal_series';
 import { mergeDoses, planDoses, type PlannedDose } from './planned_doses';
 import { buildPolioSeries } from './polio_series';
+import { buildProductAlternatives } from './product_alternatives';
 import {
   type NationalLimits,
   type Programme,
@@ -117,14 +118,38 @@ function findFirstCohort(
   return excludesAnyone ? `${birthYear}-01-01` : undefined;
 }
 
-/** Every series against `diseaseId` that starts in childhood, with its adult boosters. */
-export function buildChildhoodSeries(programme: Programme, diseaseId: string): Series[] {
+function buildAudienceSeries(programme: Programme, diseaseId: string): Series[] {
   const allSeries = buildForAudiences(
     selectEntries(programme.entries, 'children', diseaseId),
-    (entries) => buildCohortSeries(programme, diseaseId, entries),
+    (entries) =>
+      buildProductAlternatives(entries, (productEntries) =>
+        buildCohortSeries(programme, diseaseId, productEntries),
+      ),
   );
   return allSeries.map((series) => {
     if (series.bornFrom || series.track === ADOLESCENT_TRACK) return series;
     return { ...series, bornFrom: findFirstCohort(programme, diseaseId, allSeries[0] ?? series) };
   });
+}
+
+/** The programme as it applies to one sex, for a disease whose limits differ by sex. */
+function selectSexProgramme(programme: Programme, diseaseId: string, sex: 'f' | 'm'): Programme {
+  const limits = {
+    ...programme.limits.get(diseaseId),
+    ...programme.limitsBySex[sex].get(diseaseId),
+  };
+  const entries = programme.entries.filter((entry) => (entry.sex ?? sex) === sex);
+  return { ...programme, entries, limits: new Map([[diseaseId, limits]]) };
+}
+
+/** Every series against `diseaseId` that starts in childhood, with its adult boosters. */
+export function buildChildhoodSeries(programme: Programme, diseaseId: string): Series[] {
+  const differsBySex = Object.values(programme.limitsBySex).some((limits) => limits.has(diseaseId));
+  if (!differsBySex) return buildAudienceSeries(programme, diseaseId);
+  const buildForSex = (sex: 'f' | 'm', sexes: Series['sexes']): Series[] =>
+    buildAudienceSeries(selectSexProgramme(programme, diseaseId, sex), diseaseId).map((series) => ({
+      ...series,
+      sexes,
+    }));
+  return [...buildForSex('f', ['f']), ...buildForSex('m', ['m', 'unknown'])];
 }

@@ -44,11 +44,12 @@ const additionSchema = v.strictObject({
 
 const limitsSchema = v.strictObject({
   diseases: diseaseIds,
+  sex: v.optional(v.picklist(['f', 'm'])),
   bornFrom: optionalDate,
   minAge: optionalAge,
+  minInterval: optionalAge,
   maxStartAge: optionalAge,
   maxAge: optionalAge,
-  singleDoseAge: optionalAge,
   lateCourse: v.optional(v.pipe(v.string(), v.transform(parseLateCourse))),
 });
 

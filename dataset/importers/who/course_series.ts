@@ -73,7 +73,11 @@ export function buildRoutineSeries(course: Course): Series {
     vaccineId: vaccine.id,
     lateVaccine: vaccineId && hasOtherVaccine ? { fromAge: SCHOOL_AGE, vaccineId } : undefined,
     ...ageLimits,
-    rules: buildRules(doses, { ...limits, minAge: nationalLimits.minAge ?? limits.minAge }),
+    rules: buildRules(doses, {
+      ...limits,
+      minAge: nationalLimits.minAge ?? limits.minAge,
+      minInterval: nationalLimits.minInterval ?? limits.minInterval,
+    }),
   };
   return addLateSource(series, listLateFacts(course));
 }

@@ -115,8 +115,8 @@ const DISEASE_LIMITS: Record<string, DiseaseLimits> = {
     maxAge: 'P24W',
   },
   measles: MEASLES,
-  rubella: { ...MEASLES, antigen: 'Rubella' },
-  mumps: { ...MEASLES, antigen: 'Mumps' },
+  rubella: { ...MEASLES, antigen: 'Rubella', isLimitedToCohort: true },
+  mumps: { ...MEASLES, antigen: 'Mumps', isLimitedToCohort: true },
   varicella: { ...MEASLES, antigen: 'Varicella', isLimitedToCohort: true },
   hpv: {
     antigen: 'HPV',

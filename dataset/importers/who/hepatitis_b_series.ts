@@ -16,6 +16,14 @@ const COMPLETE_SERIES_SKIP: ConditionalSkip = {
   ],
 };
 const SPARE_DOSE_MAX_AGE = 'P6Y';
+/** Before the pentavalent vaccine, the course was three doses: at birth, 6 weeks and 14 weeks. */
+const OUTGROWN_FOURTH_DOSE_SKIP: ConditionalSkip = {
+  context: 'forecast',
+  conditions: [
+    { type: 'count', min: DOSE_COUNT },
+    { type: 'age', fromAge: SPARE_DOSE_MAX_AGE },
+  ],
+};
 
 /** Three doses protect, so a birth dose before them and any dose after them can be omitted. */
 export function buildHepatitisBSeries(course: Course): Series[] {
@@ -30,7 +38,8 @@ export function buildHepatitisBSeries(course: Course): Series[] {
     }
     if (birthDose && index === 0) return { ...rule, minAge: BIRTH_DOSE_MAX_AGE };
     const isFourthDose = birthDose && index === DOSE_COUNT - 1;
-    return isFourthDose ? { ...rule, conditionalSkips: [COMPLETE_SERIES_SKIP] } : rule;
+    const conditionalSkips = [COMPLETE_SERIES_SKIP, OUTGROWN_FOURTH_DOSE_SKIP];
+    return isFourthDose ? { ...rule, conditionalSkips } : rule;
   });
   if (birthDose) {
     rules.unshift({ ...buildTimingFields(birthDose), skipFromAge: BIRTH_DOSE_MAX_AGE });

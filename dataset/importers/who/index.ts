@@ -13,9 +13,12 @@ import { readCountryCodes, SCHEDULE_FILE, type TableRow } from './schedule_table
 import { getDefaultSeason } from './seasons';
 import { accountForChanges, accountForRecommendations } from './supplement_accounts';
 
+const CDC_REASON = "the schedule comes from CDC's rules";
 const SHARED_CODE_REASON = 'the island shares its ISO code with Bonaire';
 const EXCLUSION_REASONS: Record<string, string> = {
-  USA: "the United States' schedule comes from CDC's rules",
+  USA: CDC_REASON,
+  GUM: CDC_REASON,
+  MNP: CDC_REASON,
   SAB: SHARED_CODE_REASON,
   STA: SHARED_CODE_REASON,
 };
@@ -67,11 +70,15 @@ export function importWho(sourceDirectory: string): ImportResult {
   const parts: Record<string, CountrySchedule> = {};
   const outcomes = new Map<TableRow, RowOutcome>();
   for (const [code, input] of inputs) {
+    const { follows, sources, corrections } = input.override;
+    if (follows && corrections.length === 0) {
+      parts[`schedules/${code}`] = { follows, sources, series: [] };
+      continue;
+    }
     runForSchedule(code, () => {
       const result = buildProgramme(catalogue, resolveTerritory(input, inputs));
       parts[`schedules/${code}`] = buildSchedule(result.programme);
-      if (!input.override.follows)
-        result.outcomes.forEach((value, row) => outcomes.set(row, value));
+      if (!follows) result.outcomes.forEach((value, row) => outcomes.set(row, value));
     });
   }
 

@@ -11,8 +11,9 @@ const INTRODUCTION_FILE = 'schedules/who_vaccine_introduction.csv';
 
 type IntroductionRow = Record<'ISO_3_CODE' | 'DESCRIPTION' | 'INTRO' | 'FIRST_YEAR', string>;
 
-/** Stands in for a disease id: injected polio vaccine is dated apart from polio as a whole. */
+/** These stand in for disease ids: injected polio vaccine is dated apart from polio as a whole. */
 export const INJECTED_POLIO_KEY = 'injected_polio';
+export const SECOND_INJECTED_POLIO_KEY = 'second_injected_polio';
 
 const MENINGOCOCCAL_IDS = ['a', 'b', 'c', 'w', 'x', 'y'].map((group) => `meningococcal_${group}`);
 
@@ -25,7 +26,7 @@ const DISEASE_IDS: Record<string, string[]> = {
   'Hepatitis B vaccine': ['hepatitis_b'],
   'Hib (Haemophilus influenzae type B) vaccine': ['hib'],
   'IPV (Inactivated polio vaccine)': [INJECTED_POLIO_KEY],
-  'IPV (Inactivated polio vaccine) 2nd dose': [],
+  'IPV (Inactivated polio vaccine) 2nd dose': [SECOND_INJECTED_POLIO_KEY],
   'Japanese Encephalitis': ['japanese_encephalitis'],
   'Malaria vaccine': ['malaria'],
   'Measles-containing vaccine 2nd dose': ['measles'],

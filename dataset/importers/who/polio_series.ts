@@ -1,17 +1,30 @@
-import type { ScheduleRule, Series } from '@/domain/schedule/rule_model';
+import type { ConditionalSkip, ScheduleRule, Series } from '@/domain/schedule/rule_model';
 
 import { addAdultBoosters, addRecurrence } from './adult_boosters';
 import { addLateSeries, buildRoutineSeries, type Course, splitBirthDose } from './course_series';
 import { SCHOOL_AGE } from './disease_limits';
 import { buildTimingFields } from './dose_rules';
-import { isShorter } from './durations';
-import { INJECTED_POLIO_KEY } from './introductions';
+import { countYears, isShorter } from './durations';
+import { getSourceYear, INJECTED_POLIO_KEY, SECOND_INJECTED_POLIO_KEY } from './introductions';
 import { type LateVaccines, selectLateVaccines } from './late_vaccines';
 import { isSameVisit, mergeDoses, type PlannedDose } from './planned_doses';
 import { coversDisease, type Programme, selectEntries } from './programme';
 import { listLateBoosterRules } from './tetanus_series';
 
 const ORAL_VACCINE_ID = 'generic_opv';
+const FRACTIONAL_VACCINE_ID = 'generic_ipv_fractional';
+const FULL_INJECTION_COUNT = 3;
+/** Three full injections replace a programme of oral doses with fewer or fractional injections. */
+const FULL_INJECTED_SERIES_SKIP: ConditionalSkip = {
+  context: 'forecast',
+  conditions: [
+    {
+      type: 'disease_count',
+      min: FULL_INJECTION_COUNT,
+      excludedValences: ['opv', 'ipv_fractional'],
+    },
+  ],
+};
 const DOSE_ZERO_MAX_AGE = 'P15D';
 const MAX_AGE = 'P120Y';
 const PARALLEL_SERIES_MAX_AGE = 'P5Y';
@@ -60,6 +73,33 @@ function buildSequentialSeries(course: Course, programme: Programme): Series[] {
   return alternatives.map((series) => combineWithTetanus(series, vaccines, boosterRules));
 }
 
+function findIntroductionYear({ introductions }: Programme, key: string): number | undefined {
+  return introductions.find(({ diseaseId }) => diseaseId === key)?.year;
+}
+
+/** Where a second injection was added in recent years, earlier cohorts keep one. */
+function buildInjectedSeries(course: Course, programme: Programme): Series[] {
+  const firstYear = findIntroductionYear(programme, INJECTED_POLIO_KEY);
+  const secondYear = findIntroductionYear(programme, SECOND_INJECTED_POLIO_KEY) ?? 0;
+  const bornFrom = firstYear ? `${firstYear}-01-01` : undefined;
+  const series = { ...buildTrack(course), bornFrom, excludedValences: ['opv'] };
+  const isRecent = secondYear + countYears(PARALLEL_SERIES_MAX_AGE) > getSourceYear(programme) + 1;
+  if (!isRecent || countFullInjections(course) !== 2) return [series];
+  return [
+    { ...series, bornFrom: `${secondYear}-01-01` },
+    { ...series, bornUntil: `${secondYear - 1}-12-31`, rules: series.rules.slice(0, 1) },
+  ];
+}
+
+function countFullInjections({ doses }: Course): number {
+  return doses.filter(({ vaccine }) => vaccine.id !== FRACTIONAL_VACCINE_ID).length;
+}
+
+function addFullSeriesSkip(series: Series): Series {
+  const conditionalSkips = [FULL_INJECTED_SERIES_SKIP];
+  return { ...series, rules: series.rules.map((rule) => ({ ...rule, conditionalSkips })) };
+}
+
 /** Oral and injected vaccine are one sequence, unless the country gives both at one visit. */
 export function buildPolioSeries(
   course: Course,
@@ -76,14 +116,12 @@ export function buildPolioSeries(
     maxAge: PARALLEL_SERIES_MAX_AGE,
     schoolAgeVaccineId: undefined,
   };
-  const injected = buildTrack({ ...course, limits, doses: mergeDoses(injectedDoses) });
-  const oral = buildTrack({ ...course, limits, doses: oralDoses });
-  const introduction = programme.introductions.find(
-    ({ diseaseId }) => diseaseId === INJECTED_POLIO_KEY,
-  );
-  const bornFrom = introduction && `${introduction.year}-01-01`;
-  return [
-    { ...injected, bornFrom, excludedValences: ['opv'] },
-    { ...oral, track: 'oral', excludedValences: ['ipv', 'ipv_fractional'] },
+  const injectedCourse = { ...course, limits, doses: mergeDoses(injectedDoses) };
+  const oralSeries = buildTrack({ ...course, limits, doses: oralDoses });
+  const allSeries = [
+    ...buildInjectedSeries(injectedCourse, programme),
+    { ...oralSeries, track: 'oral', excludedValences: ['ipv', 'ipv_fractional'] },
   ];
+  const hasFullSeries = countFullInjections(injectedCourse) >= FULL_INJECTION_COUNT;
+  return hasFullSeries ? allSeries : allSeries.map(addFullSeriesSkip);
 }

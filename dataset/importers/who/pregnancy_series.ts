@@ -18,6 +18,8 @@ const ANY_WEEK: WeekRange = { from: 'P4W', until: 'P42W' };
 
 /** With this many earlier tetanus doses, WHO gives one dose in a pregnancy instead of two. */
 const SINGLE_DOSE_PRIOR_COUNT = 4;
+/** WHO counts five doses as lifelong protection for someone first vaccinated as an adult. */
+const LIFETIME_ADULT_DOSE_COUNT = 5;
 const ADULT_FORMULATION_IDS: Record<string, string> = { generic_dtap: 'generic_tdap' };
 
 function buildFirstRule({ timings: [first] }: ProgrammeEntry, defaults: WeekRange): ScheduleRule {
@@ -37,18 +39,30 @@ function buildSeries(entry: ProgrammeEntry, defaults: WeekRange): Series {
 }
 
 /**
- * Two listed doses are given in every pregnancy. A longer list is a lifetime course, and a single
- * dose is given as needed; both end once the woman is protected for life.
+ * Two doses, or one for a woman who had two as an adult. Where the table lists two doses, every
+ * pregnancy has at least one. Any other course ends once the woman is protected for life.
  */
 function buildTetanusSeries(entry: ProgrammeEntry): Series[] {
   const singleDose = buildSeries(entry, FIRST_VISIT_WEEKS);
-  const limitedSingleDose = { ...singleDose, priorDoseLimit: LIFETIME_DOSE_COUNT };
+  const limitedSingleDose = {
+    ...singleDose,
+    priorDoseLimit: LIFETIME_DOSE_COUNT,
+    priorAdultDoseLimit: LIFETIME_ADULT_DOSE_COUNT,
+  };
   if (entry.timings.length === 1) return [limitedSingleDose];
 
-  const secondRule = { minInterval: 'P4W', pastDueAge: 'P38W' };
-  const twoDoses = { ...singleDose, rules: [...singleDose.rules, secondRule] };
-  if (entry.timings.length === 2) return [twoDoses];
+  const rules = [...singleDose.rules, { minInterval: 'P4W', pastDueAge: 'P38W' }];
+  const twoDoses = { ...singleDose, rules, priorAdultDoseLimit: rules.length };
+  if (entry.timings.length === 2) return [twoDoses, singleDose];
   return [{ ...twoDoses, priorDoseLimit: SINGLE_DOSE_PRIOR_COUNT }, limitedSingleDose];
+}
+
+/** The course for women of childbearing age is also given in pregnancy, from the first visit. */
+function listWomenEntries(programme: Programme): ProgrammeEntry[] {
+  return selectEntries(programme.entries, 'women').map((entry) => ({
+    ...entry,
+    timings: [{ kind: 'first_contact' }, ...entry.timings.slice(1)],
+  }));
 }
 
 function findEntry(entries: ProgrammeEntry[], diseaseId: string): ProgrammeEntry[] {
@@ -59,9 +73,10 @@ export function buildPregnancySeries(programme: Programme): Series[] {
   const entries = selectEntries(programme.entries, 'pregnancy');
   const pertussisEntries = findEntry(entries, 'pertussis');
   const hasTdap = pertussisEntries.some((entry) => coversDisease(entry, 'tetanus'));
+  const tetanusEntries = findEntry([...entries, ...listWomenEntries(programme)], 'tetanus');
   return [
     ...pertussisEntries.map((entry) => buildSeries(entry, PERTUSSIS_WEEKS)),
-    ...(hasTdap ? [] : findEntry(entries, 'tetanus').flatMap(buildTetanusSeries)),
+    ...(hasTdap ? [] : tetanusEntries.flatMap(buildTetanusSeries)),
     ...findEntry(entries, 'rsv').map((entry) => buildSeries(entry, RSV_WEEKS)),
     ...ANNUAL_DISEASE_IDS.flatMap((diseaseId) => findEntry(entries, diseaseId)).map((entry) =>
       buildSeries({ ...entry, season: entry.season ?? programme.season }, ANY_WEEK),

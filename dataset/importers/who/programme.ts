@@ -39,6 +39,7 @@ export interface ProgrammeEntry extends Cohort {
 export interface NationalLimits {
   bornFrom?: string;
   minAge?: Duration;
+  minInterval?: Duration;
   maxStartAge?: Duration;
   maxAge?: Duration;
   /** The source of `maxStartAge` and `maxAge`. */
@@ -59,6 +60,8 @@ export interface Programme {
   sources: Source[];
   entries: ProgrammeEntry[];
   limits: Map<string, NationalLimits>;
+  /** Take precedence over `limits`. Those of `m` also apply where the sex is unknown. */
+  limitsBySex: Record<'f' | 'm', Map<string, NationalLimits>>;
   introductions: Introduction[];
   requirements: RequirementRule[];
   season: Season;

@@ -102,7 +102,10 @@ export function buildTetanusSeries(course: Course, programme: Programme): Series
 export function buildPertussisSeries(course: Course, programme: Programme): Series[] {
   const lifetimeCourse = addAdultBoosters(course, programme);
   const vaccines = selectLateVaccines(programme);
-  if (!vaccines.hasPertussis) return [buildRoutineSeries(lifetimeCourse)];
+  if (!vaccines.hasPertussis) {
+    const { maxStartAge = SCHOOL_AGE } = course.nationalLimits;
+    return [{ ...buildRoutineSeries(lifetimeCourse), maxStartAge }];
+  }
 
   const routine = buildLifetimeSeries(lifetimeCourse, vaccines);
   const rules = routine.rules.map((rule) =>

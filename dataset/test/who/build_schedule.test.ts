@@ -84,7 +84,9 @@ describe('table rows', () => {
   it('spaces two doses that are listed at one age', () => {
     const schedule = importSchedule(buildRows('HPV9', 'Y12;Y12', { TARGETPOP: 'BOTH' }));
 
-    expect(listSeries(schedule, 'hpv')[0]?.rules[1]?.recommendedInterval).toBe('P6M');
+    expect(listSeries(schedule, 'hpv')[0]?.rules.at(-1)?.intervals).toMatchObject([
+      { fromRule: 1, recommendedInterval: 'P6M' },
+    ]);
   });
 
   it('turns a list of ages a decade apart into a booster for life', () => {
@@ -99,7 +101,9 @@ describe('table rows', () => {
 
   it('limits a tetanus course to women when its comment does', () => {
     const womenRows = buildRows('TD_S', '1st contact;+M1;+M6', { SOURCECOMMENT: 'women 15-49' });
-    const series = listSeries(importSchedule([...INFANT_ROWS, ...womenRows]), 'tetanus');
+    const series = listSeries(importSchedule([...INFANT_ROWS, ...womenRows]), 'tetanus').filter(
+      ({ isPregnancy }) => !isPregnancy,
+    );
 
     expect(series.map(({ sexes, rules }) => [sexes, rules.length])).toEqual([
       [['f'], 6],
@@ -178,6 +182,10 @@ describe('a correction', () => {
   it.each([
     [{ remove: ['BCG'] }, 'remove "BCG" matches no table row'],
     [{ source: 'ministry' }, 'source "ministry" is not declared'],
+    [
+      { limits: [{ diseases: 'hpv', lateCourse: 'Y15;Y16' }] },
+      'is not an age followed by intervals',
+    ],
     [{ limits: [{ diseases: 'measels' }] }, 'disease "measels" is not in the catalogue'],
   ])('fails the build with %j', (fields, message) => {
     expect(() => importSchedule(INFANT_ROWS, [{ ...correction, ...fields }])).toThrow(message);

@@ -32,11 +32,16 @@ export function createDataset(
     return loadedParts.get(partName) as Part;
   }
 
+  function getCountrySchedule(countryCode: string): CountrySchedule | undefined {
+    const schedule = getPart<CountrySchedule | undefined>(`schedules/${countryCode}`);
+    return schedule?.follows ? getPart(`schedules/${schedule.follows}`) : schedule;
+  }
+
   return {
     rulesVersion,
     getCatalogue: () => getPart('catalogue'),
     getCountryList: () => getPart('countries'),
-    getCountrySchedule: (countryCode) => getPart(`schedules/${countryCode}`),
+    getCountrySchedule,
     getInternationalSchedule: () => getPart('schedules/international'),
     getPetSchedules: () => getPart('pets'),
     getTravelRules: () => getPart('travel'),

@@ -58,6 +58,8 @@ const skipConditionSchema = v.variant('type', [
   v.object({ type: v.literal('age'), fromAge: optionalDuration, untilAge: optionalDuration }),
   /** At least `minInterval` has passed since the previous dose. */
   v.object({ type: v.literal('interval'), minInterval: duration }),
+  /** The disease has doses without `excludedValences` on at least `min` days, in any of its tracks. */
+  v.object({ type: v.literal('disease_count'), min: v.number(), excludedValences: strings }),
   /** The number of matching doses is between `min` and `max`, inclusive. Until bounds are exclusive. */
   v.object({
     type: v.literal('count'),
@@ -169,6 +171,8 @@ export const seriesSchema = v.object({
   isPregnancy: optionalFlag,
   /** A pregnancy series is omitted for someone who had this many doses before the pregnancy. */
   priorDoseLimit: v.optional(v.number()),
+  /** The same for dated doses from 15 years of age on. */
+  priorAdultDoseLimit: v.optional(v.number()),
   /** The age range, end exclusive, of the first dose (or of today, before the first dose). */
   minStartAge: optionalDuration,
   maxStartAge: optionalDuration,
@@ -231,6 +235,8 @@ const ruleSetFields = {
 /** The first source is the one shown for the schedule as a whole. */
 export const countryScheduleSchema = v.object({
   ...ruleSetFields,
+  /** A territory with no series of its own uses the schedule of the country with this code. */
+  follows: v.optional(v.string()),
   /** The year in which a disease's doses, from `fromDoseNumber` on, entered the programme. */
   introductions: v.optional(
     v.array(
