@@ -7,6 +7,7 @@ import {
   addOptionalDuration,
   findPreviousDose,
   hasCvxCode,
+  isDoseOfSeries,
   isEffective,
   isWithinAges,
 } from './rule_limits';
@@ -59,6 +60,12 @@ function isConditionMet(
       const previous = findPreviousDose(progress);
       return !!previous && day >= addDurationToDay(previous.dose.day, condition.minInterval);
     }
+    case 'disease_count': {
+      const doses = progress.track.doses.filter(
+        (dose) => dose.day <= day && isDoseOfSeries(condition, dose),
+      );
+      return new Set(doses.map((dose) => dose.day)).size >= condition.min;
+    }
     case 'count': {
       const doseCount = countDoses(progress, condition, day);
       return doseCount >= (condition.min ?? 0) && doseCount <= (condition.max ?? Infinity);
@@ -72,18 +79,22 @@ function hasDoseThisSeason({ track, series, history }: SeriesProgress): boolean 
   return history.some(({ dose, outcome }) => outcome === 'valid' && dose.day >= countingDay);
 }
 
-/** True if `day` is past the rule's `skipFromAge`, or a later booster has replaced this one. */
-export function isRuleOutgrown(
-  progress: SeriesProgress,
-  ruleIndex: number,
-  day: DayNumber,
-): boolean {
+/** The day of the rule's `skipFromAge`, or on which a later booster replaces this one. */
+export function getOutgrownDay(progress: SeriesProgress, ruleIndex: number): DayNumber {
   const rule = progress.series.rules[ruleIndex];
   const nextRule = progress.series.rules[ruleIndex + 1];
   const nextBoosterAge =
     rule?.isBooster && nextRule?.isBooster ? nextRule.recommendedAge : undefined;
   const skipFromAge = rule?.skipFromAge ?? nextBoosterAge;
-  return day >= addOptionalDuration(progress.track.originDay, skipFromAge, Infinity);
+  return addOptionalDuration(progress.track.originDay, skipFromAge, Infinity);
+}
+
+export function isRuleOutgrown(
+  progress: SeriesProgress,
+  ruleIndex: number,
+  day: DayNumber,
+): boolean {
+  return day >= getOutgrownDay(progress, ruleIndex);
 }
 
 export function hasConditionalSkip(

@@ -54,7 +54,10 @@ export function hasCvxCode(dose: HistoryDose, cvxCodes: readonly string[]): bool
   return dose.cvxCodes.some((code) => cvxCodes.includes(code));
 }
 
-export function isDoseOfSeries({ excludedValences }: TrackSeries, dose: HistoryDose): boolean {
+export function isDoseOfSeries(
+  { excludedValences }: Pick<TrackSeries, 'excludedValences'>,
+  dose: HistoryDose,
+): boolean {
   return !excludedValences?.some((valence) => dose.valences.includes(valence));
 }
 

@@ -1,4 +1,5 @@
 import type { DayNumber } from '@/domain/dates/calendar_date';
+import { addDurationToDay } from '@/domain/dates/duration';
 import type { Pregnancy, ProfileRecords } from '@/domain/records/record_types';
 
 import { groupBy } from '../group_by';
@@ -10,6 +11,8 @@ import type { Subject, Track, TrackKind, TrackSeries } from './engine_types';
 import { isDoseOfSeries } from './rule_limits';
 import { findOpenSeasonYear, getSeasonCountingDay } from './seasons';
 import { isReportedSkip, TRAVEL_OCCURRENCE_PREFIX } from './skipped_doses';
+
+const ADULT_DOSE_AGE = 'P15Y';
 
 interface TrackEntry {
   diseaseId: string;
@@ -65,24 +68,30 @@ function countDosesBefore(track: Track, series: TrackSeries, day: DayNumber): nu
   return loggedDoses.length + reportedDoses.length;
 }
 
-/** Limits `track` to one pregnancy. Returns nothing if earlier doses make the series needless. */
+function isNeededInPregnancy(track: Track, series: TrackSeries, startDay: DayNumber): boolean {
+  const { priorDoseLimit = Infinity, priorAdultDoseLimit = Infinity } = series;
+  const adultDay = addDurationToDay(track.originDay, ADULT_DOSE_AGE);
+  const adultDoses = track.doses.filter(({ day }) => day >= adultDay && day < startDay);
+  return (
+    countDosesBefore(track, series, startDay) < priorDoseLimit &&
+    adultDoses.length < priorAdultDoseLimit
+  );
+}
+
+/** Limits `track` to one pregnancy and to the first series that earlier doses leave needed. */
 function limitToPregnancy(track: Track, pregnancy: Pregnancy): Track[] {
   const { startDay, endDay } = getPregnancyDays(pregnancy);
-  const series = track.series.filter(
-    (candidate) =>
-      countDosesBefore(track, candidate, startDay) < (candidate.priorDoseLimit ?? Infinity),
-  );
-  const [firstSeries] = series;
-  if (!firstSeries) return [];
+  const series = track.series.find((candidate) => isNeededInPregnancy(track, candidate, startDay));
+  if (!series) return [];
 
   // A seasonal dose from just before the pregnancy covers that season.
-  const { season, rules } = firstSeries;
+  const { season, rules } = series;
   const firstDoseDay =
     season && rules.some((rule) => rule.repeatsEachSeason)
       ? Math.min(startDay, getSeasonCountingDay(season, findOpenSeasonYear(season, startDay)))
       : startDay;
   const doses = track.doses.filter(({ day }) => day >= firstDoseDay && day < endDay);
-  return [{ ...track, series, originDay: startDay, endDay, doses }];
+  return [{ ...track, series: [series], originDay: startDay, endDay, doses }];
 }
 
 /** A pet's vaccine outside the rules gets a booster only from its certificate's expiry date. */
