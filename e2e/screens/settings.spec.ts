@@ -49,7 +49,7 @@ test('about the app', async ({ app, captureScreen }) => {
   await app.press(t('onboarding.welcome.advice.action'));
   await app.press(t('settings.privacy.title'));
   await captureScreen('settings_privacy');
-  await app.press(t('common.back'));
+  await getExactButton(app, t('common.back')).click();
   await app.press(t('settings.sources.title'));
   await captureScreen('settings_sources');
   await app.page.getByText(t('settings.sources.cdcTerms')).scrollIntoViewIfNeeded();
@@ -66,7 +66,7 @@ test('a move abroad, then an offline sign-out', async ({ app, context, captureSc
   await captureScreen('settings_home_country_preview');
   await app.press(t('profile.changeCountry.confirm'));
   await app.page.getByText(t('profile.changeCountry.saved')).waitFor();
-  await app.press(t('common.back'));
+  await getExactButton(app, t('common.back')).click();
   await getExactButton(app, t('settings.signOut.action')).click();
   await app.page.getByText(t('profile.changeCountry.saved')).waitFor({ state: 'hidden' });
   await captureScreen('settings_sign_out_warning');
@@ -116,7 +116,7 @@ test('voices', async ({ app, page, context, captureScreen }) => {
   await app.getControl(voiceEntries[0].name, 'link').waitFor();
   await captureScreen('voices');
 
-  await app.press(t('common.back'));
+  await getExactButton(app, t('common.back')).click();
   await context.setOffline(true);
   await app.press(t('voices.subtitle'));
   await app.press(t('voices.filters.media'), 'radio');

@@ -33,7 +33,9 @@ export function AccountCard(): ReactElement | null {
             <IconAvatar icon="account" colorIndex={memberIndex + 1} size={52} />
             <Column isFlexible>
               <Text variant="section">{user.displayName}</Text>
-              <Text variant="secondary">{user.email}</Text>
+              <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle">
+                {user.email}
+              </Text>
             </Column>
             <Icon name="pencil-outline" />
           </Row>

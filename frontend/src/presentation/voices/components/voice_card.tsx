@@ -43,7 +43,7 @@ export function VoiceCard({ entry }: { entry: VoiceEntry }): ReactElement {
           <IconAvatar {...CATEGORY_AVATARS[category]} />
           <Column isFlexible>
             <Text variant="row">{name}</Text>
-            <Text variant="caption" color="link">
+            <Text variant="caption" color="link" numberOfLines={1}>
               {getSiteName(url)}
             </Text>
           </Column>
