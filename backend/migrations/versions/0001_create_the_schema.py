@@ -24,7 +24,8 @@ def build_family_reference() -> sa.ForeignKeyConstraint:
 
 def build_record_reference(column_name: str, table_name: str) -> list[SchemaItem]:
     return [
-        sa.Column(column_name, sa.Uuid, nullable=False, index=True),
+        sa.Column(column_name, sa.Uuid, nullable=False),
+        sa.Index(None, column_name, "family_id"),
         sa.ForeignKeyConstraint(
             ["family_id", column_name],
             [f"{table_name}.family_id", f"{table_name}.id"],

@@ -46,7 +46,7 @@ def build_reference(column_name: str, table_name: str) -> list[SchemaItem]:
             [f"{table_name}.family_id", f"{table_name}.id"],
             ondelete="CASCADE",
         ),
-        Index(None, column_name),
+        Index(None, column_name, "family_id"),
     ]
 
 

@@ -12,6 +12,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     Uuid,
     any_,
+    cast,
     func,
     literal,
     select,
@@ -53,7 +54,9 @@ class Snapshot:
 
 def match_any(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
     """`column = ANY(ids)`. Unlike IN, it binds one parameter for any number of ids."""
-    return column == any_(literal(list(ids), ARRAY(Uuid)))
+    # An array literal is several times faster to build than psycopg's encoding of a list.
+    array_literal = "{" + ",".join(id_.hex for id_ in ids) + "}"
+    return column == any_(cast(literal(array_literal), ARRAY(Uuid)))
 
 
 async def load_snapshot(
@@ -61,7 +64,7 @@ async def load_snapshot(
 ) -> Snapshot:
     keys = {key for change in changes for key in (change.key, *change.parent_keys)}
     records = await load_records(db, family_id, keys)
-    profile_ids = {key.id for key in keys if key.type is RecordType.PROFILE} | {
+    profile_ids = {key.id for key in records if key.type is RecordType.PROFILE} | {
         profile_id
         for stored in records.values()
         if (profile_id := getattr(stored.record, "profile_id", None))
@@ -118,6 +121,9 @@ async def count_live_records(
     profile_count = await db.scalar(
         select(func.count()).where(ProfileRow.family_id == family_id, ~ProfileRow.deleted)
     )
+    counts = Counter({RecordKey(RecordType.FAMILY, family_id): profile_count or 0})
+    if not profile_ids:
+        return counts
     live_records = union_all(
         *(
             select(table.c.profile_id).where(table.c.family_id == family_id, ~table.c.deleted)
@@ -129,8 +135,6 @@ async def count_live_records(
         .where(match_any(live_records.c.profile_id, profile_ids))
         .group_by(live_records.c.profile_id)
     )
-    counts = Counter(
-        {RecordKey(RecordType.PROFILE, profile_id): count for profile_id, count in rows}
-    )
-    counts[RecordKey(RecordType.FAMILY, family_id)] = profile_count or 0
+    for profile_id, record_count in rows:
+        counts[RecordKey(RecordType.PROFILE, profile_id)] = record_count
     return counts
