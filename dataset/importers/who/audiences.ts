@@ -25,6 +25,10 @@ function includesCohort(entry: Cohort, { bornFrom, bornUntil }: Cohort): boolean
   return startsInTime && lastsLongEnough;
 }
 
+function getEarliestDate(...dates: (string | undefined)[]): string | undefined {
+  return dates.flatMap((date) => date ?? []).sort()[0];
+}
+
 function buildForCohorts(entries: ProgrammeEntry[], buildSeries: SeriesBuilder): Series[] {
   return listCohorts(entries).flatMap((cohort) => {
     const cohortEntries = entries.filter((entry) => includesCohort(entry, cohort));
@@ -32,7 +36,7 @@ function buildForCohorts(entries: ProgrammeEntry[], buildSeries: SeriesBuilder):
     return buildSeries(cohortEntries).map((series) => ({
       ...series,
       bornFrom: cohort.bornFrom ?? series.bornFrom,
-      bornUntil: cohort.bornUntil ?? series.bornUntil,
+      bornUntil: getEarliestDate(cohort.bornUntil, series.bornUntil),
     }));
   });
 }

@@ -80,6 +80,14 @@ describe('polio in India', () => {
   });
 });
 
+describe('the second polio injection', () => {
+  it('is open in Senegal for a child born after its introduction', () => {
+    const schedule = computeAfterHistory('SN', '2024-03-05', { opv: INFANT_VISITS, ipv: '6W' });
+
+    expect(listOpenDueDates(schedule, 'polio')).toEqual(['2024-06-11']);
+  });
+});
+
 describe('Japanese encephalitis', () => {
   it('is complete in Korea after two live doses', () => {
     const history = { japanese_encephalitis_live: '12M 24M' };
