@@ -42,18 +42,36 @@ function isFulfilled(appointment: Appointment, row: ScheduleRow, records: Profil
   );
 }
 
-/** Of several appointments for `row`, the one saved last applies. */
+/**
+ * A disease can have parallel series, such as the infant and the adult pneumococcal one. The
+ * appointment is for the dose that is due first, and for any other that is due by its day.
+ */
+function coversRow(
+  appointment: Appointment,
+  row: ScheduleRow,
+  rows: readonly ScheduleRow[],
+): boolean {
+  const isDueFirst = (diseaseId: string): boolean =>
+    !rows.some(
+      (other) =>
+        other.dueDate < row.dueDate && isBookable(other) && other.diseaseIds.includes(diseaseId),
+    );
+  return row.diseaseIds.some(
+    (diseaseId) =>
+      appointment.diseaseIds.includes(diseaseId) &&
+      (row.dueDate <= appointment.date || isDueFirst(diseaseId)),
+  );
+}
+
+/** `row` is one of the schedule's `rows`. Of several appointments, the one saved last applies. */
 export function findAppointment(
   records: ProfileRecords,
+  rows: readonly ScheduleRow[],
   row: ScheduleRow,
 ): Appointment | undefined {
   if (records.appointments.length === 0 || !isBookable(row)) return undefined;
   return records.appointments
-    .filter(
-      (appointment) =>
-        appointment.diseaseIds.some((diseaseId) => row.diseaseIds.includes(diseaseId)) &&
-        !isFulfilled(appointment, row, records),
-    )
+    .filter((candidate) => coversRow(candidate, row, rows) && !isFulfilled(candidate, row, records))
     .sort((first, second) => Date.parse(first.updatedAt) - Date.parse(second.updatedAt))
     .at(-1);
 }
@@ -62,7 +80,7 @@ export function findAppointment(
 export function listBookings(records: ProfileRecords, rows: readonly ScheduleRow[]): Booking[] {
   const bookings = new Map<Appointment, Booking>();
   for (const row of rows) {
-    const appointment = findAppointment(records, row);
+    const appointment = findAppointment(records, rows, row);
     if (!appointment) continue;
     const booking = bookings.get(appointment);
     if (booking) booking.rows.push(row);

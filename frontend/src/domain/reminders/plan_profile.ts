@@ -94,7 +94,14 @@ function getFirstDate(
   return getEarliestDate(latestDate, listStoredDates(row, input));
 }
 
-/** A dose leaves the schedule at its age limit or with its season, without turning overdue. */
+function isScheduledOn({ lastAllowedDate, items }: ScheduleRow, date: CalendarDate): boolean {
+  return (
+    (lastAllowedDate === null || date <= lastAllowedDate) &&
+    items.some(({ supersededDate }) => supersededDate === null || date < supersededDate)
+  );
+}
+
+/** A seasonal dose leaves the schedule with its season, without turning overdue. */
 function turnsOverdue(row: ScheduleRow): boolean {
   const endsWithSeason = row.isSeasonal && row.windowEnd !== null;
   return row.askDoctorReason === null && !endsWithSeason;
@@ -105,20 +112,13 @@ function listDoseEntries(row: ScheduleRow, firstDate: CalendarDate): DatedEntry[
   if (turnsOverdue(row) && row.overdueDate !== firstDate) {
     entries.push(createEntry(row.overdueDate, 'overdue', row));
   }
-  const { lastAllowedDate } = row;
-  return entries.filter(({ fireDate }) => lastAllowedDate === null || fireDate <= lastAllowedDate);
+  return entries.filter(({ fireDate }) => isScheduledOn(row, fireDate));
 }
 
 /** An appointment replaces the dose's reminders until its question has been asked. */
-function listRowEntries(
-  row: ScheduleRow,
-  firstDate: CalendarDate,
-  input: ProfilePlanInput,
-): DatedEntry[] {
-  const appointment = findAppointment(input.records, row);
-  if (!appointment || addDays(appointment.date, 1) < input.startDate) {
-    return listDoseEntries(row, firstDate);
-  }
+function listAppointmentEntries(row: ScheduleRow, input: ProfilePlanInput): DatedEntry[] {
+  const appointment = findAppointment(input.records, input.rows, row);
+  if (!appointment || addDays(appointment.date, 1) < input.startDate) return [];
   return [
     createEntry(addDays(appointment.date, -1), 'appointment', row, appointment),
     createEntry(addDays(appointment.date, 1), 'appointment_question', row, appointment),
@@ -156,9 +156,14 @@ export function planProfileReminders(input: ProfilePlanInput): ProfilePlan {
   const firstDates: FirstReminderDates = {};
   const entries: DatedEntry[] = [];
   for (const row of nextRows) {
+    const appointmentEntries = listAppointmentEntries(row, input);
+    entries.push(...appointmentEntries);
+    // A booked dose stores no date, so it counts as newly seen if the appointment is missed.
+    if (appointmentEntries.length > 0) continue;
+
     const firstDate = getFirstDate(row, alreadyDueDate, input);
     for (const { key } of row.items) firstDates[key] = firstDate;
-    entries.push(...listRowEntries(row, firstDate, input));
+    entries.push(...listDoseEntries(row, firstDate));
   }
   entries.push(...listProjectedEntries(dueRows, input));
   return { reminders: mergeEntries(entries, input), firstDates };

@@ -1,6 +1,6 @@
 import type { Dataset } from '@/domain/dataset/dataset';
 import { addDays, type CalendarDate } from '@/domain/dates/calendar_date';
-import type { Dose, ProfileRecords } from '@/domain/records/record_types';
+import type { Appointment, Dose, ProfileRecords } from '@/domain/records/record_types';
 import { getDoseNumber } from '@/domain/schedule/check_dose';
 import { computeSchedule } from '@/domain/schedule/compute_schedule';
 import { DUE_SOON_DAYS } from '@/domain/schedule/schedule_rows';
@@ -12,27 +12,37 @@ export function isDueSoon(row: ScheduleRow, today: CalendarDate): boolean {
   return row.dueDate <= addDays(today, DUE_SOON_DAYS);
 }
 
-/** A visit that is near also takes the doses that are due by then. */
-function isDueTogether(row: ScheduleRow, other: ScheduleRow, today: CalendarDate): boolean {
-  if (!isBookable(other) || other.isNoRecord || other.askDoctorReason) return false;
-  const isDueEarlier = other.dueDate <= today || other.dueDate < row.dueDate;
-  return other.dueDate === row.dueDate || (isDueEarlier && isDueSoon(row, today));
+/** The doses that can be given on one occasion. */
+export interface VisitRows {
+  rows: ScheduleRow[];
+  /** The `rows` on the appointment or, without one, those that are due by the same day. */
+  suggestedRows: ScheduleRow[];
+  appointment: Appointment | undefined;
 }
 
-/** Lists `row`, the rows on its appointment, and the unbooked rows that are due together with it. */
-export function listVisitRows(
+function canShareVisit(row: ScheduleRow, other: ScheduleRow, today: CalendarDate): boolean {
+  if (!isBookable(other) || other.isNoRecord || other.askDoctorReason) return false;
+  return other.dueDate === row.dueDate || (isDueSoon(row, today) && isDueSoon(other, today));
+}
+
+/** Finds the visit of `row` in `scheduleRows`. Doses on another appointment are left out. */
+export function findVisitRows(
   records: ProfileRecords,
-  rows: readonly ScheduleRow[],
+  scheduleRows: readonly ScheduleRow[],
   row: ScheduleRow,
   today: CalendarDate,
-): ScheduleRow[] {
-  const appointment = findAppointment(records, row);
-  return rows.filter((other) => {
-    const otherAppointment = findAppointment(records, other);
-    return otherAppointment
-      ? otherAppointment === appointment
-      : other === row || isDueTogether(row, other, today);
-  });
+): VisitRows {
+  const getAppointment = (other: ScheduleRow) => findAppointment(records, scheduleRows, other);
+  const appointment = getAppointment(row);
+  const rows = scheduleRows.filter((other) =>
+    getAppointment(other)
+      ? getAppointment(other) === appointment
+      : other === row || canShareVisit(row, other, today),
+  );
+  const suggestedRows = rows.filter((other) =>
+    appointment ? getAppointment(other) : other.dueDate <= row.dueDate || other.dueDate <= today,
+  );
+  return { rows, suggestedRows, appointment };
 }
 
 export interface CheckedDose {

@@ -8,8 +8,15 @@ import { createWarning, findRepeatedDose } from './dose_evaluations';
 import type { AttributedDose, DoseAttributions } from './engine/attribute_doses';
 import type { DoseDates, EvaluatedDose, SeriesProgress, Track } from './engine/engine_types';
 import { computeDoseDates } from './engine/forecast';
+import { getOutgrownDay } from './engine/omitted_rules';
 import type { PlannedDose, TrackProjection } from './engine/project';
-import { getSourceId, getVaccineId, isBoosterRule, isWithinAges } from './engine/rule_limits';
+import {
+  addOptionalDuration,
+  getSourceId,
+  getVaccineId,
+  isBoosterRule,
+  isWithinAges,
+} from './engine/rule_limits';
 import { getSeasonEndDay } from './engine/seasons';
 import { getNextDoseNumber, getRule, getSkipDoseNumber } from './engine/series_progress';
 import { getSkipOccurrence, isReportedSkip } from './engine/skipped_doses';
@@ -116,6 +123,7 @@ function createItem(context: ItemContext, dose: SeriesDose): ScheduleItem {
     warning: null,
     skipTarget,
     skip: null,
+    supersededDate: null,
   };
 }
 
@@ -145,6 +153,15 @@ function findSevereReactionDoseId({ records }: ItemContext, track: Track): strin
   return dose?.id ?? null;
 }
 
+function findSupersededDate(progress: SeriesProgress, ruleIndex: number): CalendarDate | null {
+  const maxStartAge = progress.history.length === 0 ? progress.series.maxStartAge : undefined;
+  const day = Math.min(
+    getOutgrownDay(progress, ruleIndex),
+    addOptionalDuration(progress.track.originDay, maxStartAge, Infinity),
+  );
+  return Number.isFinite(day) ? toCalendarDate(day) : null;
+}
+
 function createPlannedItem(
   context: ItemContext,
   projection: TrackProjection,
@@ -168,6 +185,7 @@ function createPlannedItem(
     isNoRecord:
       item.status === 'overdue' &&
       addDurationToDay(dates.dueDay, NO_RECORD_AGE) <= track.subject.today,
+    supersededDate: findSupersededDate(progress, forecast.ruleIndex),
     severeReactionDoseId: findSevereReactionDoseId(context, track),
     repeatReason: findRepeatedDose(projection, context.attributions)?.problem ?? null,
   });

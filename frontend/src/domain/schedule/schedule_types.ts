@@ -106,6 +106,8 @@ export interface ScheduleItem extends ScheduleEntry {
   skipTarget: SkipTarget;
   /** The record behind a skipped or reported item. */
   skip: Skip | null;
+  /** The day from which age drops the series' next dose, or moves it to another series. */
+  supersededDate: CalendarDate | null;
 }
 
 /** The items that are given as one vaccine. */

@@ -15,15 +15,12 @@ export interface AppointmentFormValues {
   rowKeys: string[];
 }
 
-export function getAppointmentValues({
-  appointment,
-  initialRowKeys,
-}: Visit): AppointmentFormValues {
+export function getAppointmentValues({ appointment, suggestedRows }: Visit): AppointmentFormValues {
   return {
     date: appointment?.date ?? '',
     time: appointment?.time ?? '',
     clinic: appointment?.clinic ?? '',
-    rowKeys: initialRowKeys,
+    rowKeys: suggestedRows.map(({ key }) => key),
   };
 }
 

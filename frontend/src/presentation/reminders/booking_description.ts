@@ -4,7 +4,7 @@ import { findAppointment } from '@/domain/reminders/appointments';
 import type { ScheduleRow } from '@/domain/schedule/schedule_types';
 import type { Formatter } from '@/i18n/formatter';
 import { useFormatter } from '@/i18n/formatter_context';
-import { useToday } from '@/store/hooks/schedule_hooks';
+import { useProfileSchedule, useToday } from '@/store/hooks/schedule_hooks';
 
 import type { BadgeProps } from '../components/badge';
 
@@ -26,7 +26,8 @@ export function useBookingBadges(
 ): BadgeProps[] {
   const formatter = useFormatter();
   const today = useToday();
-  const appointment = records && findAppointment(records, row);
+  const schedule = useProfileSchedule(records?.profile.id ?? '');
+  const appointment = records && schedule && findAppointment(records, schedule.rows, row);
   if (!appointment) return [];
   const label = describeBooking(formatter, appointment, today);
   return [{ label, tone: 'completed', icon: 'calendar-check' }];

@@ -1,36 +1,26 @@
 import { useState } from 'react';
 
-import type { Appointment, ProfileRecords } from '@/domain/records/record_types';
-import { findAppointment, isBookable } from '@/domain/reminders/appointments';
-import { listVisitRows } from '@/domain/reminders/visits';
-import type { ScheduleRow } from '@/domain/schedule/schedule_types';
+import type { ProfileRecords } from '@/domain/records/record_types';
+import { isBookable } from '@/domain/reminders/appointments';
+import { findVisitRows, type VisitRows } from '@/domain/reminders/visits';
 import { useProfileRecords } from '@/store/hooks/record_hooks';
 import { useProfileSchedule, useToday } from '@/store/hooks/schedule_hooks';
 
 import { findRow } from '../schedule/row_groups';
 
-export interface Visit {
+export interface Visit extends VisitRows {
   records: ProfileRecords;
-  rows: ScheduleRow[];
-  /** The rows on the appointment, or all `rows` without one. */
-  initialRowKeys: string[];
-  appointment: Appointment | undefined;
 }
 
-/** The visit around `rowKey` when the page opened: saving changes the rows while the page closes. */
+/** The visit of `rowKey` when the page opened: saving changes the rows while the page closes. */
 export function useVisit(profileId: string, rowKey: string): Visit | undefined {
   const records = useProfileRecords(profileId);
   const schedule = useProfileSchedule(profileId);
   const today = useToday();
-  const [visit] = useState(() => {
+  const [visitRows] = useState(() => {
     const row = schedule && findRow(schedule, rowKey);
     if (!records || !schedule || !row || !isBookable(row)) return undefined;
-    const appointment = findAppointment(records, row);
-    const rows = listVisitRows(records, schedule.rows, row, today);
-    const initialRowKeys = rows
-      .filter((other) => findAppointment(records, other) === appointment)
-      .map(({ key }) => key);
-    return { rows, initialRowKeys, appointment };
+    return findVisitRows(records, schedule.rows, row, today);
   });
-  return records && visit && { ...visit, records };
+  return records && visitRows && { ...visitRows, records };
 }

@@ -17,11 +17,11 @@ export interface VisitFormValues {
 }
 
 export function getVisitValues(visit: Visit, today: CalendarDate): VisitFormValues {
-  const { appointment, rows, initialRowKeys } = visit;
+  const { appointment, rows, suggestedRows } = visit;
   return {
     dateGiven: appointment && appointment.date < today ? appointment.date : today,
     clinic: appointment?.clinic ?? '',
-    rowKeys: initialRowKeys,
+    rowKeys: suggestedRows.map(({ key }) => key),
     lots: rows.map(() => ''),
   };
 }

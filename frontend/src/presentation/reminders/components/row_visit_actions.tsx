@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { ProfileRecords } from '@/domain/records/record_types';
-import { findAppointment, isBookable } from '@/domain/reminders/appointments';
-import { isDueSoon, listVisitRows } from '@/domain/reminders/visits';
+import { isBookable } from '@/domain/reminders/appointments';
+import { findVisitRows, isDueSoon } from '@/domain/reminders/visits';
 import type { ScheduleRow } from '@/domain/schedule/schedule_types';
 import { useFormatter } from '@/i18n/formatter_context';
 import { useCanEdit } from '@/store/hooks/family_hooks';
@@ -26,12 +26,12 @@ export function RowVisitActions(props: RowVisitActionsProps): ReactElement | nul
   const today = useToday();
   const canEdit = useCanEdit();
   const schedule = useProfileSchedule(records.profile.id);
-  const appointment = findAppointment(records, row);
-  if (!schedule || !isBookable(row) || !(canEdit || appointment)) return null;
+  if (!schedule || !isBookable(row)) return null;
 
-  const doseCount = listVisitRows(records, schedule.rows, row, today).filter(
-    ({ vaccineId }) => vaccineId !== null,
-  ).length;
+  const { rows, appointment } = findVisitRows(records, schedule.rows, row, today);
+  if (!canEdit && !appointment) return null;
+
+  const doseCount = rows.filter(({ vaccineId }) => vaccineId !== null).length;
   const bookingTexts = appointment
     ? { title: describeBooking(formatter, appointment, today), subtitle: appointment.clinic ?? '' }
     : { title: t('reminders.appointment.book'), subtitle: t('reminders.appointment.bookHint') };
@@ -46,7 +46,7 @@ export function RowVisitActions(props: RowVisitActionsProps): ReactElement | nul
         <ListRow
           icon="checkbox-multiple-marked-outline"
           title={t('reminders.visit.title')}
-          subtitle={t('reminders.visit.hint', { count: doseCount })}
+          subtitle={t('reminders.visit.hint')}
           onPress={() => onOpenPage('LogVisit')}
         />
       )}

@@ -66,6 +66,7 @@ export function VisitFields({ form, visit, findDose }: VisitFieldsProps): ReactE
       />
       <DoseChecklist
         label={t('reminders.visit.doses')}
+        hint={t('reminders.visit.dosesHint')}
         error={form.getFieldMeta('rowKeys').error}
         rows={visit.rows}
         selectedKeys={form.values.rowKeys}

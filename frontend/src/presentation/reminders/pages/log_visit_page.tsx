@@ -81,8 +81,7 @@ function VisitForm({ visit }: { visit: Visit }): ReactElement {
 /** A vaccine outside the catalogue needs its name, which only Log dose asks for. */
 function omitCustomVaccines(visit: Visit): Visit {
   const rows = visit.rows.filter(({ vaccineId }) => vaccineId !== null);
-  const initialRowKeys = visit.initialRowKeys.filter((key) => rows.some((row) => row.key === key));
-  return { ...visit, rows, initialRowKeys };
+  return { ...visit, rows, suggestedRows: visit.suggestedRows.filter((row) => rows.includes(row)) };
 }
 
 export function LogVisitPage({ route }: PageProps<'LogVisit'>): ReactElement {

@@ -1,0 +1,118 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildId } from '@test/builders/record_builders';
+import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
+import { chooseMenuEntry } from '@test/presentation/profile/profile_actions';
+import {
+  buildBabyRecords,
+  listPending,
+  returnToForeground,
+  startReminders,
+} from '@test/store/reminders/reminder_device';
+import { pressButton, renderApp, renderSignedInApp } from '@test/support/render_app';
+import { addMemberDevice, createSignedInDevice } from '@test/support/test_device';
+
+const records = buildBabyRecords('2027-01-18');
+
+async function renderWithReminders(adapters = createFakeAdapters()) {
+  const app = await renderSignedInApp({ adapters, records });
+  await pressButton(app.user, 'Turn on reminders');
+  return { ...app, pending: await listPending(app.device) };
+}
+
+it('acceptance 12: a dose due in 7 days gives a notification at 09:00 that names the profile and the vaccine', async () => {
+  const adapters = createFakeAdapters({ now: '2027-01-11T07:00:00Z' });
+  const { services } = await renderWithReminders(adapters);
+  expect(services.preferences.store.getState().reminderLeadDays).toBe(7);
+
+  adapters.clock.setTime('2027-01-11T08:59:00Z');
+  expect(adapters.reminderScheduler.fireDue()).toEqual([]);
+  adapters.clock.setTime('2027-01-11T09:00:00Z');
+
+  expect(adapters.reminderScheduler.fireDue()).toMatchObject([
+    {
+      title: 'Vaccine reminder for Mia',
+      body: expect.stringMatching(/^Due on 18 Jan: .*Rotavirus/),
+    },
+  ]);
+});
+
+describe('a tapped reminder', () => {
+  it('opens its profile', async () => {
+    const { adapters, pending } = await renderWithReminders();
+
+    await act(async () => adapters.reminderScheduler.tap(pending[0].item));
+
+    expect(await screen.findByRole('heading', { name: 'Mia' })).toBeOnTheScreen();
+  });
+
+  it('opens its profile in another family from a cold start', async () => {
+    const device = await createSignedInDevice({ adapters: createFakeAdapters(), records });
+    const stopReminders = await startReminders(device);
+    stopReminders();
+    const [{ item }] = await listPending(device);
+    await device.services.families.create({ id: buildId(), name: 'Second', country: 'GB' });
+    await device.restart();
+
+    device.adapters.reminderScheduler.tap(item);
+    await renderApp(device);
+
+    expect(await screen.findByRole('heading', { name: 'Mia' })).toBeOnTheScreen();
+  });
+});
+
+describe('the notification permission', () => {
+  async function renderDenied() {
+    const adapters = createFakeAdapters();
+    adapters.reminderScheduler.notificationPermission.promptAnswer = 'denied';
+    return renderWithReminders(adapters);
+  }
+
+  it('is requested, with the reason, when the first schedule appears', async () => {
+    const { services } = await renderSignedInApp();
+    expect(screen.queryByText('Turn on reminders')).toBeNull();
+
+    await act(() => services.records.save(records));
+
+    expect(screen.getByText(/remind you before a dose is due/)).toBeOnTheScreen();
+  });
+
+  it('is not requested again after "Not now"', async () => {
+    const { user } = await renderSignedInApp({ records });
+
+    await pressButton(user, 'Not now');
+
+    expect(screen.queryByText('Turn on reminders')).toBeNull();
+  });
+
+  it('shows a banner on Home that opens the system settings if denied', async () => {
+    const { user, adapters } = await renderDenied();
+
+    await pressButton(user, 'Open settings');
+
+    expect(adapters.links.systemSettingsOpenCount).toBe(1);
+  });
+
+  it('takes effect on return from the system settings', async () => {
+    const { adapters, device } = await renderDenied();
+
+    adapters.reminderScheduler.notificationPermission.status = 'granted';
+    await act(async () => returnToForeground(device));
+
+    expect(screen.queryByText('Reminders are off')).toBeNull();
+    expect(await listPending(device)).not.toEqual([]);
+  });
+});
+
+it('a viewer mutes a profile', async () => {
+  const owner = await createSignedInDevice({ records });
+  const viewer = await addMemberDevice(owner, { role: 'viewer', adapters: createFakeAdapters() });
+  const user = await renderApp(viewer);
+  await pressButton(user, 'Turn on reminders');
+  await pressButton(user, /^Mia, /);
+
+  await chooseMenuEntry(user, /^Mute reminders/);
+
+  expect(screen.getByText('Reminders for Mia are muted on this phone.')).toBeOnTheScreen();
+  expect(await listPending(viewer)).toEqual([]);
+});

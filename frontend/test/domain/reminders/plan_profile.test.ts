@@ -1,0 +1,221 @@
+import { bundledDataset } from '@/dataset/bundled_dataset';
+import { planProfileReminders } from '@/domain/reminders/plan_profile';
+import { computeSchedule } from '@/domain/schedule/compute_schedule';
+import { buildAppointment, buildDose, buildReaction } from '@test/builders/record_builders';
+import {
+  buildScheduleRecords,
+  buildSeries,
+  buildVaccineDose,
+} from '@test/builders/schedule_builders';
+
+import { buildPlan, buildSingleDoseSeries, summarizePlan } from './reminder_scenario';
+
+const series = [buildSingleDoseSeries('generic_hepb')];
+const twoVaccines = [...series, buildSingleDoseSeries('generic_hib')];
+
+describe('a future dose', () => {
+  it.each([
+    [1, '2026-02-28'],
+    [3, '2026-02-26'],
+    [7, '2026-02-22'],
+    [14, '2026-02-15'],
+  ])('is reminded of %i days ahead and on the day it turns overdue', (leadDays, leadDate) => {
+    expect(summarizePlan(buildPlan('2026-01-10', { series, leadDays }))).toEqual([
+      `${leadDate} upcoming`,
+      '2026-04-01 overdue',
+    ]);
+  });
+
+  it('shares one reminder with the doses of the same day', () => {
+    expect(summarizePlan(buildPlan('2026-01-10', { series: twoVaccines }))).toEqual([
+      '2026-02-22 upcoming upcoming',
+      '2026-04-01 overdue overdue',
+    ]);
+  });
+
+  it('is reminded of the next morning if its lead time had passed when it was first seen', () => {
+    const plan = buildPlan('2026-02-25', { series, startDate: '2026-02-26' });
+
+    expect(summarizePlan(plan)).toEqual(['2026-02-26 upcoming', '2026-04-01 overdue']);
+  });
+
+  it.each(['2026-02-25', '2026-03-10'])('is not reminded of again on %s', (today) => {
+    const { firstDates } = buildPlan('2026-01-10', { series });
+
+    expect(summarizePlan(buildPlan(today, { series, firstDates }))).toEqual(['2026-04-01 overdue']);
+  });
+
+  it('keeps a reminder when a longer lead time would put it in the past', () => {
+    const { firstDates } = buildPlan('2026-02-25', { series, leadDays: 1 });
+
+    const plan = buildPlan('2026-02-25', { series, leadDays: 14, firstDates });
+
+    expect(summarizePlan(plan)).toContain('2026-02-25 upcoming');
+  });
+
+  it('has a reminder while the dose before it is still upcoming', () => {
+    expect(summarizePlan(buildPlan('2026-01-10'))).toContain('2026-04-24 upcoming');
+  });
+
+  it('has no reminder while the dose before it is overdue', () => {
+    expect(summarizePlan(buildPlan('2026-04-20'))).toEqual(['2026-04-27 overdue']);
+  });
+
+  it('has no overdue reminder after its age limit', () => {
+    const limitedSeries = [buildSingleDoseSeries('generic_hepb', 'P2M', { maxAge: 'P10W' })];
+
+    expect(summarizePlan(buildPlan('2026-01-10', { series: limitedSeries }))).toEqual([
+      '2026-02-22 upcoming',
+    ]);
+  });
+});
+
+it('a birth dose has no reminder after it has left the schedule', () => {
+  const birthSeries = [buildSeries('generic_hepb', [{ recommendedAge: 'P0D', skipFromAge: 'P4W' }])];
+
+  expect(summarizePlan(buildPlan('2026-01-02', { series: birthSeries }))).toEqual(['2026-01-09 due']);
+});
+
+describe('doses that are already due when first seen', () => {
+  const staggeredSeries = [
+    buildSingleDoseSeries('generic_hepb', 'P1M'),
+    buildSingleDoseSeries('generic_hib', 'P2M'),
+  ];
+
+  it('get one merged reminder a week later', () => {
+    expect(summarizePlan(buildPlan('2026-06-01', { series: staggeredSeries }))).toEqual([
+      '2026-06-08 overdue overdue',
+    ]);
+  });
+
+  it('keep the day of that reminder when more are seen later', () => {
+    const { firstDates } = buildPlan('2026-06-01', { series });
+
+    expect(summarizePlan(buildPlan('2026-06-04', { series: twoVaccines, firstDates }))).toEqual([
+      '2026-06-08 overdue overdue',
+    ]);
+  });
+
+  it('are not reminded of again', () => {
+    const { firstDates } = buildPlan('2026-06-01', { series });
+
+    expect(buildPlan('2026-06-09', { series, firstDates }).reminders).toEqual([]);
+  });
+
+  it('still get a reminder on the day they turn overdue', () => {
+    expect(summarizePlan(buildPlan('2026-03-05', { series }))).toEqual([
+      '2026-03-12 due',
+      '2026-04-01 overdue',
+    ]);
+  });
+
+  it('get a single reminder if they read "No record"', () => {
+    expect(summarizePlan(buildPlan('2036-06-01', { series: staggeredSeries }))).toEqual([
+      '2036-06-08 no_record no_record',
+    ]);
+  });
+});
+
+describe('an appointment', () => {
+  const appointments = [buildAppointment({ date: '2026-03-05' })];
+
+  it('replaces the reminders with one the day before and a question the day after', () => {
+    expect(summarizePlan(buildPlan('2026-01-10', { series, appointments }))).toEqual([
+      '2026-03-04 appointment',
+      '2026-03-06 appointment_question',
+    ]);
+  });
+
+  it('gives the dose's reminders back if its question stays unanswered', () => {
+    const { firstDates } = buildPlan('2026-01-10', { series, appointments });
+
+    expect(summarizePlan(buildPlan('2026-03-07', { series, appointments, firstDates }))).toEqual([
+      '2026-03-14 due',
+      '2026-04-01 overdue',
+    ]);
+  });
+});
+
+describe('safety', () => {
+  it('turns the reminder of a live vaccine into "ask your doctor" under weakened immunity', () => {
+    const liveSeries = [buildSingleDoseSeries('generic_mmr')];
+    const profile = { hasWeakenedImmunity: true };
+
+    expect(summarizePlan(buildPlan('2026-01-10', { series: liveSeries, profile }))).toEqual([
+      '2026-02-22 ask_doctor',
+    ]);
+  });
+
+  it('marks the reminder of the dose after a severe reaction', () => {
+    const dose = buildVaccineDose('generic_hepb', '2026-03-01');
+    const reactions = [buildReaction({ doseId: dose.id, severity: 'severe' })];
+
+    const [reminder] = buildPlan('2026-03-02', { doses: [dose], reactions }).reminders;
+
+    expect(reminder.entries).toMatchObject([{ kind: 'upcoming', hasSevereReaction: true }]);
+  });
+});
+
+describe('a pet', () => {
+  const dog = { kind: 'pet', species: 'dog', birthDate: '2020-01-01' };
+  const boosterSeries = [
+    buildSeries('generic_pet_rabies', [{ recommendedAge: 'P12W' }, { boosterInterval: 'P1Y' }], {
+      species: ['dog'],
+    }),
+  ];
+  const firstDose = buildVaccineDose('generic_pet_rabies', '2025-06-15');
+
+  it("of another species is reminded from its certificate's expiry", () => {
+    const profile = { ...dog, species: 'other' };
+    const doses = [buildDose({ diseaseIds: ['rabies'], validUntil: '2026-09-01' })];
+
+    expect(summarizePlan(buildPlan('2026-05-01', { series: [], profile, doses }))).toEqual([
+      '2026-08-25 certificate',
+      '2026-09-02 overdue',
+    ]);
+  });
+
+  it('loses the reminders of a June booster that is given in May', () => {
+    const doses = [firstDose, buildVaccineDose('generic_pet_rabies', '2026-05-10')];
+
+    expect(
+      summarizePlan(buildPlan('2026-05-10', { series: boosterSeries, profile: dog, doses })),
+    ).toEqual(['2027-05-03 upcoming', '2027-06-10 overdue']);
+  });
+
+  it('that has died has no reminders, even for an appointment', () => {
+    const plan = buildPlan('2026-05-10', {
+      series: boosterSeries,
+      profile: { ...dog, diedOn: '2026-05-01' },
+      doses: [firstDose],
+      appointments: [buildAppointment({ diseaseIds: ['rabies'], date: '2026-06-15' })],
+    });
+
+    expect(plan.reminders).toEqual([]);
+  });
+});
+
+describe.each(['US', 'GB', 'DE', 'IN', 'AU', 'BR'])('with the bundled schedule of %s', (country) => {
+  const today = '2027-01-11';
+
+  it.each(['2027-01-01', '2026-06-01', '2015-05-05', '1955-03-03'])(
+    'an overdue reminder names only doses that are overdue on its day (born %s)',
+    (birthDate) => {
+      const records = buildScheduleRecords({ profile: { country, birthDate } });
+      const { rows } = computeSchedule(records, bundledDataset, today);
+      const input = { leadDays: 7, today, startDate: today, familyId: 'family', firstDates: {} };
+      const { reminders } = planProfileReminders({ ...input, records, rows });
+
+      const mismatches = reminders.flatMap(({ date, entries }) => {
+        const { items } = computeSchedule(records, bundledDataset, date);
+        const isOverdue = (id) =>
+          items.some(({ diseaseId, status }) => diseaseId === id && status === 'overdue');
+        return entries
+          .filter(({ kind, diseaseIds }) => kind === 'overdue' && !diseaseIds.some(isOverdue))
+          .map(({ vaccineId }) => `${date} ${vaccineId}`);
+      });
+
+      expect(mismatches).toEqual([]);
+    },
+  );
+});
