@@ -98,16 +98,14 @@ export function RootNavigator(): ReactElement {
       <ToastProvider>
         <Portal.Host>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
-            {routeNames
-              .filter((name) => name in PAGES)
-              .map((name) => (
-                <Stack.Screen
-                  key={name}
-                  navigationKey={navigationKey}
-                  name={name}
-                  component={PAGES[name] as ComponentType}
-                />
-              ))}
+            {routeNames.map((name) => (
+              <Stack.Screen
+                key={name}
+                navigationKey={navigationKey}
+                name={name}
+                component={PAGES[name] as ComponentType}
+              />
+            ))}
           </Stack.Navigator>
           <ViewOnlyDialog />
         </Portal.Host>

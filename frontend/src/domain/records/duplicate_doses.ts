@@ -69,6 +69,9 @@ function fillMissingFields(survivor: Dose, duplicate: Dose, catalogue: Catalogue
   const isDuplicateMoreSpecific =
     duplicate.vaccineId !== null &&
     listIncludingIds(duplicate.vaccineId, catalogue).some((id) => id === survivor.vaccineId);
+  const conflictingValues = (['lot', 'clinic'] as const)
+    .filter((field) => survivor[field] !== null && survivor[field] !== duplicate[field])
+    .map((field) => duplicate[field]);
   return {
     ...survivor,
     vaccineId: isDuplicateMoreSpecific ? duplicate.vaccineId : survivor.vaccineId,
@@ -76,13 +79,14 @@ function fillMissingFields(survivor: Dose, duplicate: Dose, catalogue: Catalogue
     lot: survivor.lot ?? duplicate.lot,
     clinic: survivor.clinic ?? duplicate.clinic,
     attachmentId: survivor.attachmentId ?? duplicate.attachmentId,
-    notes: joinNotes(survivor.notes, duplicate.notes),
+    notes: [duplicate.notes, ...conflictingValues].reduce(joinNotes, survivor.notes),
   };
 }
 
 /**
  * Returns the records to save. The dose with the lowest id survives, so that every device makes
- * the same choice; it receives the others' reactions and the details that it lacks.
+ * the same choice; it receives the others' reactions and the details that it lacks. A different lot
+ * number or clinic moves to its notes.
  */
 export function mergeDoses(
   doses: readonly Dose[],

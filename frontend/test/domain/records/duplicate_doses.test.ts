@@ -55,6 +55,15 @@ describe('mergeDoses', () => {
     ]);
   });
 
+  it('keeps a conflicting lot number in the notes', () => {
+    const doses = [
+      { ...firstDose, lot: 'A1' },
+      { ...secondDose, lot: 'B2' },
+    ];
+
+    expect(mergeDoses(doses, [], catalogue).dose[0]).toMatchObject({ lot: 'A1', notes: 'B2' });
+  });
+
   it("moves the deleted dose's reactions to the survivor", () => {
     const reaction = buildReaction({ doseId: secondDose.id });
 
