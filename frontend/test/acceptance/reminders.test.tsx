@@ -77,10 +77,10 @@ describe('the notification permission', () => {
     expect(screen.getByText(/remind you before a dose is due/)).toBeOnTheScreen();
   });
 
-  it('is not requested again after "Not now"', async () => {
+  it('is not requested again after "Maybe later"', async () => {
     const { user } = await renderSignedInApp({ records });
 
-    await pressButton(user, 'Not now');
+    await pressButton(user, 'Maybe later');
 
     expect(screen.queryByText('Turn on reminders')).toBeNull();
   });

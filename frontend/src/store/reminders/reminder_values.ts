@@ -14,7 +14,7 @@ export function defineFirstDates(profileId: string): DeviceValue<FirstReminderDa
   return { name: 'firstReminderDates', schema: firstDatesSchema, defaultValue: {}, profileId };
 }
 
-/** True after "Not now" on the request for the notification permission. */
+/** True after "Maybe later" on the request for the notification permission. */
 export const IS_PERMISSION_POSTPONED: DeviceValue<boolean> = {
   name: 'isNotificationPermissionPostponed',
   schema: booleanSchema,

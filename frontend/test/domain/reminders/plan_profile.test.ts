@@ -71,9 +71,13 @@ describe('a future dose', () => {
 });
 
 it('a birth dose has no reminder after it has left the schedule', () => {
-  const birthSeries = [buildSeries('generic_hepb', [{ recommendedAge: 'P0D', skipFromAge: 'P4W' }])];
+  const birthSeries = [
+    buildSeries('generic_hepb', [{ recommendedAge: 'P0D', skipFromAge: 'P4W' }]),
+  ];
 
-  expect(summarizePlan(buildPlan('2026-01-02', { series: birthSeries }))).toEqual(['2026-01-09 due']);
+  expect(summarizePlan(buildPlan('2026-01-02', { series: birthSeries }))).toEqual([
+    '2026-01-09 due',
+  ]);
 });
 
 describe('doses that are already due when first seen', () => {
@@ -126,7 +130,7 @@ describe('an appointment', () => {
     ]);
   });
 
-  it('gives the dose's reminders back if its question stays unanswered', () => {
+  it('gives the reminders back if its question stays unanswered', () => {
     const { firstDates } = buildPlan('2026-01-10', { series, appointments });
 
     expect(summarizePlan(buildPlan('2026-03-07', { series, appointments, firstDates }))).toEqual([
@@ -195,27 +199,30 @@ describe('a pet', () => {
   });
 });
 
-describe.each(['US', 'GB', 'DE', 'IN', 'AU', 'BR'])('with the bundled schedule of %s', (country) => {
-  const today = '2027-01-11';
+describe.each(['US', 'GB', 'DE', 'IN', 'AU', 'BR'])(
+  'with the bundled schedule of %s',
+  (country) => {
+    const today = '2027-01-11';
 
-  it.each(['2027-01-01', '2026-06-01', '2015-05-05', '1955-03-03'])(
-    'an overdue reminder names only doses that are overdue on its day (born %s)',
-    (birthDate) => {
-      const records = buildScheduleRecords({ profile: { country, birthDate } });
-      const { rows } = computeSchedule(records, bundledDataset, today);
-      const input = { leadDays: 7, today, startDate: today, familyId: 'family', firstDates: {} };
-      const { reminders } = planProfileReminders({ ...input, records, rows });
+    it.each(['2027-01-01', '2026-06-01', '2015-05-05', '1955-03-03'])(
+      'an overdue reminder names only doses that are overdue on its day (born %s)',
+      (birthDate) => {
+        const records = buildScheduleRecords({ profile: { country, birthDate } });
+        const { rows } = computeSchedule(records, bundledDataset, today);
+        const input = { leadDays: 7, today, startDate: today, familyId: 'family', firstDates: {} };
+        const { reminders } = planProfileReminders({ ...input, records, rows });
 
-      const mismatches = reminders.flatMap(({ date, entries }) => {
-        const { items } = computeSchedule(records, bundledDataset, date);
-        const isOverdue = (id) =>
-          items.some(({ diseaseId, status }) => diseaseId === id && status === 'overdue');
-        return entries
-          .filter(({ kind, diseaseIds }) => kind === 'overdue' && !diseaseIds.some(isOverdue))
-          .map(({ vaccineId }) => `${date} ${vaccineId}`);
-      });
+        const mismatches = reminders.flatMap(({ date, entries }) => {
+          const { items } = computeSchedule(records, bundledDataset, date);
+          const isOverdue = (id) =>
+            items.some(({ diseaseId, status }) => diseaseId === id && status === 'overdue');
+          return entries
+            .filter(({ kind, diseaseIds }) => kind === 'overdue' && !diseaseIds.some(isOverdue))
+            .map(({ vaccineId }) => `${date} ${vaccineId}`);
+        });
 
-      expect(mismatches).toEqual([]);
-    },
-  );
-});
+        expect(mismatches).toEqual([]);
+      },
+    );
+  },
+);
