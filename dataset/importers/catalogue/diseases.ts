@@ -3,14 +3,14 @@ import { VACCINE_SPECIES, VACCINE_TARGETS } from '@/domain/catalogue/catalogue_m
 import type { LocalizedTerm } from '@/domain/catalogue/catalogue_terms';
 import { listAliases } from '@/domain/catalogue/catalogue_terms';
 import { buildSearchText } from '@/domain/catalogue/search_entry';
-import englishTerms from '@/i18n/locales/en/diseases.json';
+import english from '@/i18n/locales/en.json';
 
 import { readOverrides } from './read_overrides';
 import type { VaccineDraft } from './vaccine_draft';
 
 export type DiseaseRow = Record<'id' | 'nuva_code' | 'has_lasting_immunity', string>;
 
-const ENGLISH_TERMS: Record<string, LocalizedTerm> = englishTerms;
+const ENGLISH_TERMS: Record<string, LocalizedTerm> = english.diseases;
 
 export function readDiseaseRows(): DiseaseRow[] {
   return readOverrides<keyof DiseaseRow>('diseases.csv');
@@ -19,7 +19,7 @@ export function readDiseaseRows(): DiseaseRow[] {
 /** The targets and species of a disease are those of its vaccines. */
 export function buildDisease(row: DiseaseRow, allVaccines: readonly VaccineDraft[]): Disease {
   const term = ENGLISH_TERMS[row.id];
-  if (!term) throw new Error(`locales/en/diseases.json has no entry for ${row.id}`);
+  if (!term) throw new Error(`locales/en.json has no key diseases.${row.id}`);
   const vaccines = allVaccines.filter(({ diseaseIds }) => diseaseIds.includes(row.id));
   if (vaccines.length === 0) throw new Error(`No vaccine covers the disease ${row.id}`);
   return {

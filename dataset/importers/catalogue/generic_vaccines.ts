@@ -4,7 +4,7 @@ import { VACCINE_ROUTES, VACCINE_SPECIES } from '@/domain/catalogue/catalogue_mo
 import type { VaccineSpecies } from '@/domain/catalogue/catalogue_model';
 import type { LocalizedTerm } from '@/domain/catalogue/catalogue_terms';
 import { listAliases } from '@/domain/catalogue/catalogue_terms';
-import englishTerms from '@/i18n/locales/en/vaccines.json';
+import english from '@/i18n/locales/en.json';
 
 import { splitList } from '../../lib/split_list';
 import { readOverrides } from './read_overrides';
@@ -25,7 +25,7 @@ type GenericRow = Record<
 
 export const ANTIBODY_VALENCE = 'rsv_antibody';
 
-const ENGLISH_TERMS: Record<string, LocalizedTerm> = englishTerms;
+const ENGLISH_TERMS: Record<string, LocalizedTerm> = english.vaccines;
 
 export function parseSpecies(cell: string): VaccineSpecies[] {
   return v.parse(v.array(v.picklist(VACCINE_SPECIES)), splitList(cell));
@@ -33,7 +33,7 @@ export function parseSpecies(cell: string): VaccineSpecies[] {
 
 function createGeneric(row: GenericRow): VaccineDraft {
   const term = ENGLISH_TERMS[row.id];
-  if (!term) throw new Error(`locales/en/vaccines.json has no entry for ${row.id}`);
+  if (!term) throw new Error(`locales/en.json has no key vaccines.${row.id}`);
   const valences = splitList(row.valences);
   return createDraft({
     id: row.id,

@@ -1,8 +1,7 @@
 import { bundledDataset } from '@/dataset/bundled_dataset';
 import { CODE_SYSTEMS } from '@/domain/catalogue/catalogue_model';
 import { compactText } from '@/domain/catalogue/normalize_text';
-import englishDiseases from '@/i18n/locales/en/diseases.json';
-import englishVaccines from '@/i18n/locales/en/vaccines.json';
+import english from '@/i18n/locales/en.json';
 
 const { vaccines, diseases } = bundledDataset.getCatalogue();
 const products = vaccines.filter(({ kind, isAntibody }) => kind === 'product' && !isAntibody);
@@ -42,7 +41,7 @@ describe('the bundled catalogue', () => {
 
   it('was built from the current English names', () => {
     const names = [...diseases, ...vaccines.filter(({ kind }) => kind === 'generic')];
-    const terms = Object.entries({ ...englishDiseases, ...englishVaccines });
+    const terms = Object.entries({ ...english.diseases, ...english.vaccines });
 
     expect(names.map(({ id, name }) => [id, name]).sort()).toEqual(
       terms.map(([id, { name }]) => [id, name]).sort(),
@@ -50,7 +49,7 @@ describe('the bundled catalogue', () => {
   });
 
   it('describes each disease in two sentences', () => {
-    const sentenceCounts = Object.values(englishDiseases).map(
+    const sentenceCounts = Object.values(english.diseases).map(
       ({ description }) => description.match(/\.( |$)/g).length,
     );
 

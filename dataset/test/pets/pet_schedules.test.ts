@@ -2,7 +2,7 @@ import { bundledDataset } from '@/dataset/bundled_dataset';
 import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import { computeSchedule } from '@/domain/schedule/compute_schedule';
 import { listOptIns } from '@/domain/schedule/opt_ins';
-import englishCatalogue from '@/i18n/locales/en/catalogue.json';
+import english from '@/i18n/locales/en.json';
 import { buildDose, buildPetProfile, buildProfileRecords } from '@test/builders/record_builders';
 
 const TODAY = '2027-01-10';
@@ -208,7 +208,7 @@ describe('opt-ins', () => {
   it('has an English text for every condition', () => {
     const conditions = bundledDataset.getPetSchedules().series.flatMap((s) => s.condition ?? []);
 
-    expect(new Set(conditions)).toEqual(new Set(Object.keys(englishCatalogue.optIns)));
+    expect(new Set(conditions)).toEqual(new Set(Object.keys(english.catalogue.optIns)));
   });
 });
 

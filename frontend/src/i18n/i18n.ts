@@ -16,7 +16,7 @@ function createI18n(language: Language): i18n {
     resources: Object.fromEntries(
       [FALLBACK_LANGUAGE, language].map((code) => [
         code,
-        { translation: TRANSLATION_LOADERS[code]?.() ?? {} },
+        { translation: TRANSLATION_LOADERS[code]() },
       ]),
     ),
     initAsync: false,

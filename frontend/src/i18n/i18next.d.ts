@@ -1,6 +1,6 @@
 import 'i18next';
 
-import type english from './locales/en';
+import type english from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

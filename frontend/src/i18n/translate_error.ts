@@ -5,7 +5,7 @@ import { LIMITS } from '@/domain/records/limits';
 
 import { getI18n } from './i18n';
 import { FALLBACK_LANGUAGE } from './languages';
-import type english from './locales/en';
+import type english from './locales/en.json';
 
 type ErrorKey = keyof typeof english.errors;
 

@@ -107,7 +107,7 @@ describe('adding past vaccines', () => {
 });
 
 describe('pregnancy', () => {
-  const PREGNANCY_ROW = { name: /^Tdap.*In pregnancy/ };
+  const PREGNANCY_ROW = { name: /^Tetanus and whooping cough \(Tdap\).*In pregnancy/ };
 
   it("adds the country's pregnancy vaccines", async () => {
     const { user } = await renderProfile(ADULT);
