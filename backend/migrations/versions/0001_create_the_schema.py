@@ -42,7 +42,7 @@ def create_record_table(name: str, *items: SchemaItem) -> None:
         sa.Column("deleted_at", TIMESTAMP),
         *items,
         sa.PrimaryKeyConstraint("family_id", "id"),
-        sa.Index(None, "family_id", "revision"),
+        sa.Index(None, "family_id", "revision", postgresql_where=sa.text("revision > 0")),
         sa.Index(None, "deleted_at", postgresql_where=sa.text("deleted_at IS NOT NULL")),
     )
 
@@ -173,7 +173,7 @@ def create_sync_tables() -> None:
         *build_columns(family_id=sa.Uuid, id=sa.Uuid, type=sa.Text),
         *build_columns(revision=sa.BigInteger, updated_at=TIMESTAMP),
         sa.PrimaryKeyConstraint("family_id", "id", "type"),
-        sa.Index(None, "family_id", "revision"),
+        sa.Index(None, "family_id", "revision", postgresql_where=sa.text("revision > 0")),
         build_family_reference(),
     )
     op.create_table(

@@ -40,6 +40,13 @@ ROUTERS = (
     health_router,
 )
 MULTIPART_OVERHEAD_BYTES = 4096
+GC_ALLOCATION_THRESHOLD = 50_000
+
+
+def tune_garbage_collector() -> None:
+    """A sync page allocates many short-lived objects: collect less often, and skip the modules."""
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 
 
 @asynccontextmanager
@@ -48,8 +55,7 @@ async def run_background_services(app: FastAPI) -> AsyncIterator[None]:
     listener = asyncio.create_task(app.state.live_hub.run())
     scheduler = create_scheduler(database)
     scheduler.start()
-    # A large push triggers full collections, which need not rescan the imported modules.
-    gc.freeze()
+    tune_garbage_collector()
     yield
     scheduler.shutdown(wait=False)
     listener.cancel()

@@ -1,9 +1,11 @@
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
+
+MICROSECOND = timedelta(microseconds=1)
 
 
 def truncate_to_milliseconds(instant: datetime) -> datetime:
     """Return `instant` in UTC at the precision of a JavaScript `Date`."""
-    return instant.astimezone(UTC).replace(microsecond=instant.microsecond // 1000 * 1000)
+    return instant.astimezone(UTC) - MICROSECOND * (instant.microsecond % 1000)
 
 
 def get_current_time() -> datetime:

@@ -10,6 +10,15 @@ from sqlalchemy.schema import SchemaItem
 
 from dosekin.core.database import Base
 
+# True for every row. As the predicate of the revision index, it reserves that index for queries
+# that repeat it. The planner underestimates large families, and would otherwise use the index to
+# scan a whole family for a lookup by id.
+HAS_REVISION = "revision > 0"
+
+
+def build_revision_index() -> Index:
+    return Index(None, "family_id", "revision", postgresql_where=text(HAS_REVISION))
+
 
 class RecordRow(Base):
     __abstract__ = True
@@ -28,7 +37,7 @@ class RecordRow(Base):
     @classmethod
     def __table_args__(cls) -> tuple[SchemaItem, ...]:
         return (
-            Index(None, "family_id", "revision"),
+            build_revision_index(),
             Index(None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
             *cls.build_parent_constraints(),
         )
@@ -170,7 +179,7 @@ class ErasedRecordRow(Base):
     """The tombstone of a record whose content was erased."""
 
     __tablename__ = "erased_records"
-    __table_args__ = (Index(None, "family_id", "revision"),)
+    __table_args__ = (build_revision_index(),)
 
     family_id: Mapped[UUID] = mapped_column(
         ForeignKey("families.id", ondelete="CASCADE"), primary_key=True

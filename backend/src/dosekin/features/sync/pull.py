@@ -9,11 +9,11 @@ from dataclasses import dataclass, field
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, FromClause, bindparam, literal, select, union_all
+from sqlalchemy import ColumnElement, FromClause, and_, bindparam, literal, select, text, union_all
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from dosekin.core import limits
-from dosekin.features.sync.models import ErasedRecordRow
+from dosekin.features.sync.models import HAS_REVISION, ErasedRecordRow
 from dosekin.features.sync.record_types import RECORD_DEFINITIONS
 from dosekin.features.sync.schemas import ErasedRecord
 
@@ -25,10 +25,11 @@ TABLES_BY_SOURCE: dict[str, FromClause] = {
 
 
 def build_range_condition(table: FromClause) -> ColumnElement[bool]:
-    return (
-        (table.c.family_id == bindparam("family_id"))
-        & (table.c.revision > bindparam("after_revision"))
-        & (table.c.revision <= bindparam("last_revision"))
+    return and_(
+        table.c.family_id == bindparam("family_id"),
+        table.c.revision > bindparam("after_revision"),
+        table.c.revision <= bindparam("last_revision"),
+        text(HAS_REVISION),
     )
 
 

@@ -4,18 +4,22 @@ from collections import Counter, defaultdict
 from collections.abc import Collection, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cache
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
+    Executable,
     SQLColumnExpression,
+    Table,
     Uuid,
     any_,
-    cast,
+    bindparam,
     func,
     literal,
     select,
+    true,
     union_all,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -54,9 +58,20 @@ class Snapshot:
 
 def match_any(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
     """`column = ANY(ids)`. Unlike IN, it binds one parameter for any number of ids."""
-    # An array literal is several times faster to build than psycopg's encoding of a list.
-    array_literal = "{" + ",".join(id_.hex for id_ in ids) + "}"
-    return column == any_(cast(literal(array_literal), ARRAY(Uuid)))
+    return column == any_(literal(list(ids), ARRAY(Uuid)))
+
+
+@cache
+def build_lookup(table: Table) -> Executable:
+    """Select rows by id. LATERAL with LIMIT forces one primary key lookup per id."""
+    ids = func.unnest(bindparam("ids", type_=ARRAY(Uuid))).table_valued("id").render_derived()
+    row = (
+        select(table)
+        .where(table.c.family_id == bindparam("family_id"), table.c.id == ids.c.id)
+        .limit(1)
+        .lateral()
+    )
+    return select(row).select_from(ids.join(row, true()))
 
 
 async def load_snapshot(
@@ -92,9 +107,8 @@ async def load_records(
     records = {}
     for record_type, ids in ids_by_type.items():
         definition = RECORD_DEFINITIONS[record_type]
-        table = definition.table
         rows = await db.execute(
-            select(table).where(table.c.family_id == family_id, match_any(table.c.id, ids))
+            build_lookup(definition.table), {"family_id": family_id, "ids": ids}
         )
         for row in rows:
             record = definition.schema.model_validate(row._asdict())
