@@ -92,7 +92,8 @@ export class Formatter {
   /** "Newborn", "4 months" */
   formatAge(birthDate: CalendarDate, today: CalendarDate): string {
     const { unit, count } = getAgeQuantity(birthDate, today);
-    return count <= 0 ? this.t('time.newborn') : this.t(`time.span.${unit}`, { count });
+    if (count <= 0) return this.t('time.newborn');
+    return this.t(unit === 'years' ? 'time.ageYears' : `time.span.${unit}`, { count });
   }
 
   /** "At birth", "2 months old" */
@@ -107,7 +108,7 @@ export class Formatter {
     const texts = UNITS.filter((unit) => parts[unit] > 0).map((unit) =>
       this.t(`time.span.${unit}`, { count: parts[unit] }),
     );
-    return texts.join(' ') || this.t('time.span.days', { count: 0 });
+    return texts.join(this.t('time.unitSeparator')) || this.t('time.span.days', { count: 0 });
   }
 
   /** "Today", "In 3 days", "2 years ago" */

@@ -57,9 +57,9 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>): ReactElement
   return (
     <Sheet title={title} onClose={onClose}>
       <CardList>
-        {options.map((option) => (
+        {options.map((option, index) => (
           <ChoiceRow
-            key={String(option.value)}
+            key={index}
             role="radio"
             title={option.label}
             subtitle={option.description}

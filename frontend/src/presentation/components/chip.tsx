@@ -61,9 +61,9 @@ export function ChipGroup<Value>(props: ChipGroupProps<Value>): ReactElement {
       aria-label={label}
       style={[styles.group, !isScrollable && styles.wrapping]}
     >
-      {options.map((option) => (
+      {options.map((option, index) => (
         <Chip
-          key={String(option.value)}
+          key={index}
           role="radio"
           label={option.label}
           icon={option.icon}

@@ -20,11 +20,11 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): Re
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
           <Touchable
-            key={String(option.value)}
+            key={index}
             role="radio"
             label={option.label}
             aria-checked={isSelected}

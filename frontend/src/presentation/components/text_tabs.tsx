@@ -17,11 +17,11 @@ export function TextTabs<Value>({ options, value, onChange }: TextTabsProps<Valu
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.tabs}>
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
           <Touchable
-            key={String(option.value)}
+            key={index}
             role="tab"
             label={option.label}
             aria-selected={isSelected}
