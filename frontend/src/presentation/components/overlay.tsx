@@ -1,10 +1,24 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import {
+  BackHandler,
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/theme';
 
 interface OverlayProps {
   position: 'center' | 'flex-end';
@@ -12,31 +26,52 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** Dims the app behind `children`. A tap outside them or Android's back button calls `onClose`. */
+function useBackButton(onPress: () => void): void {
+  const handleBackPress = useEffectEvent(() => {
+    onPress();
+    return true;
+  });
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+}
+
+/**
+ * Dims the app behind `children`. A tap outside them or Android's back button calls `onClose`.
+ * Paper's Modal cannot hold full-height content: on iOS it splits the content's style between two
+ * views, so that `flex` misses the inner one and `pointerEvents` the outer one.
+ */
 export function Overlay({ position, onClose, children }: OverlayProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
+  useBackButton(onClose);
+  // KeyboardAvoidingView ignores a keyboard that is already open. A layout effect runs before the
+  // portal mounts `children`, so their `autoFocus` still applies.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel={t('common.dismiss')}
-        style={styles.wrapper}
-        contentContainerStyle={styles.container}
-      >
+      <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={styles.fill}>
+        <Pressable
+          role="button"
+          aria-label={t('common.dismiss')}
+          importantForAccessibility="no"
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+        />
         <KeyboardAvoidingView
           behavior="padding"
-          style={[styles.container, { justifyContent: position, paddingTop: top + SPACING.lg }]}
+          style={[styles.content, { justifyContent: position, paddingTop: top + SPACING.lg }]}
         >
           {children}
         </KeyboardAvoidingView>
-      </Modal>
+      </View>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  wrapper: { marginTop: 0, marginBottom: 0 },
-  container: { flex: 1, pointerEvents: 'box-none', shadowOpacity: 0 },
+  fill: { flex: 1 },
+  content: { flex: 1, pointerEvents: 'box-none' },
 });
