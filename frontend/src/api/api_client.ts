@@ -9,7 +9,7 @@ import { convertError, ServiceError, type ServerErrorCode } from './service_erro
 /** The part of the session that requests need. */
 export interface ApiSession {
   getToken(): string | null;
-  /** Changes with every sign-in, sign-out and revocation, but not when the token is renewed. */
+  /** Changes with every sign-in and sign-out, but not when the token is renewed or refused. */
   getGeneration(): number;
   end(state: 'expired' | 'revoked'): Promise<void>;
 }

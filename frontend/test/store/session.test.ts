@@ -236,6 +236,19 @@ describe('deleting the account', () => {
     expect(listProfileNames(owner)).toEqual([profile.name]);
   });
 
+  it('erases the device when a sync learns of the revocation before the response arrives', async () => {
+    const member = await addMemberDevice(await createSignedInDevice());
+    interceptNextRequest(member, '/me', async (sendRequest) => {
+      const response = await sendRequest();
+      await member.services.sync.syncNow();
+      return response;
+    });
+
+    await member.services.auth.deleteAccount();
+
+    expect(listUserData(member)).toEqual([]);
+  });
+
   it('is refused for an owner, who keeps everything', async () => {
     const owner = await createSignedInDevice();
 

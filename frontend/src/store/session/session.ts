@@ -143,6 +143,7 @@ export class Session implements ApiSession {
       }
       const userId = this.session.user.id;
       await this.persist({ ...this.session, state: 'erasing', token: '' });
+      this.generation += 1;
       this.publishStatus();
       await this.hideUserData();
       await storage.erase(userId);
@@ -177,7 +178,6 @@ export class Session implements ApiSession {
 
   private async hideUserData(): Promise<void> {
     const { adapters, storage, deviceValues, replicas } = this.dependencies;
-    this.generation += 1;
     storage.close();
     replicas.unload();
     deviceValues.unload();
