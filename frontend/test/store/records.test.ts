@@ -22,6 +22,14 @@ describe('saving', () => {
     expect(getView(device).pendingCount).toBe(1);
   });
 
+  it('removes NUL characters from text', async () => {
+    const device = await createOfflineDevice();
+
+    await device.services.records.save({ dose: [buildDose({ lot: 'A\u000012' })] });
+
+    expect(listDoses(device)).toMatchObject([{ lot: 'A12' }]);
+  });
+
   it('stamps a record with the current time', async () => {
     const device = await createOfflineDevice();
     device.adapters.clock.setTime('2027-02-03T04:05:06.000Z');

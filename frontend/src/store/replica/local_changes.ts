@@ -38,9 +38,15 @@ interface StageOptions extends SaveOptions {
 /** Far above any valid record, and small enough for one chunk and one sync request. */
 const MAX_RECORD_JSON_LENGTH = 64 * 1024;
 
+/** Text pasted from a PDF can hold NUL, which the user cannot see and the server rejects. */
+function removeNulCharacters(_key: string, value: unknown): unknown {
+  return typeof value === 'string' ? value.replaceAll('\0', '') : value;
+}
+
 /** A record that failed its schema would make its whole chunk unreadable on the next start. */
 function parseDraft(type: RecordType, draft: RecordDraft<RecordType>): SyncedRecord {
-  const json = JSON.stringify({ ...draft, updatedAt: '', deleted: draft.deleted ?? false });
+  const fields = { ...draft, updatedAt: '', deleted: draft.deleted ?? false };
+  const json = JSON.stringify(fields, removeNulCharacters);
   const result = v.safeParse(RECORD_SCHEMAS[type], JSON.parse(json));
   if (!result.success) {
     const message = `${type} ${draft.id} has an invalid ${v.getDotPath(result.issues[0])}`;
