@@ -11,6 +11,7 @@ const noticeSchema = v.object({
     'change_rejected',
     'membership_revoked',
     'family_deleted',
+    'profile_erased',
     'store_recovered',
   ]),
   familyName: v.nullable(v.string()),

@@ -3,9 +3,9 @@ import type { ApiClient } from '@/api/api_client';
 import { getErrorCode } from '@/api/service_error';
 import { moveOrphanedReactions } from '@/domain/records/duplicate_doses';
 import type { Families } from '@/store/families';
-import type { Notices } from '@/store/notices';
+import type { Notice, Notices } from '@/store/notices';
 import { stageBatch } from '@/store/replica/local_changes';
-import { groupRecords, type Replica } from '@/store/replica/replica';
+import { groupRecords, type Partition, type Replica } from '@/store/replica/replica';
 import type { Replicas } from '@/store/replica/replicas';
 
 import { selectOutgoingChanges, type OutgoingChange } from './outgoing_changes';
@@ -39,6 +39,10 @@ function repairMergedDoses(replica: Replica): Replica {
     return isProfileLive ? moveOrphanedReactions(records.dose, records.reaction) : [];
   });
   return reaction.length > 0 ? stageBatch(replica, { reaction }, { now: 0 }) : replica;
+}
+
+function hasUnsyncedEdit(partition: Partition | undefined): boolean {
+  return [...(partition?.values() ?? [])].some(({ change }) => change && !change.record.deleted);
 }
 
 /** Pushes and pulls one family. */
@@ -105,6 +109,9 @@ export class FamilySync {
     const { clock, replicas, families } = this.dependencies;
     const familyId = sentReplica.metadata.summary.id;
     for (const profileId of listErasedProfileIds(page)) {
+      if (hasUnsyncedEdit(replicas.findReplica(familyId)?.partitions.get(profileId))) {
+        await this.addNotice('profile_erased', familyId);
+      }
       await families.eraseDeviceData(profileId);
     }
     await replicas.update(familyId, (replica) => {
@@ -142,7 +149,7 @@ export class FamilySync {
     return true;
   }
 
-  private addNotice(code: 'change_discarded' | 'change_rejected', familyId: string) {
+  private addNotice(code: Notice['code'], familyId: string) {
     const { notices, replicas } = this.dependencies;
     return notices.add(code, replicas.findSummary(familyId)?.name ?? null);
   }

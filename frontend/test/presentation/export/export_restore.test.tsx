@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildDose, buildProfile, buildReaction } from '@test/builders/record_builders';
+import { buildDose, buildId, buildProfile, buildReaction } from '@test/builders/record_builders';
 import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
 import exportFixture from '@test/fixtures/export_version_1.json';
 import { openPage, pressButton, renderApp, renderSignedInApp } from '@test/support/render_app';
@@ -103,6 +103,14 @@ describe('Export and restore', () => {
 
     expect(await screen.findByText(/cut short or damaged/)).toBeOnTheScreen();
     expect(app.services.records.listAll().profile).toEqual([]);
+  });
+
+  it('tells a member of two families that the file holds one', async () => {
+    const { services } = await openExportPage(RECORDS);
+
+    await act(() => services.families.create({ id: buildId(), name: 'Rao family', country: 'IN' }));
+
+    expect(await screen.findByText(/other families aren't in this file/)).toBeOnTheScreen();
   });
 
   it('lets a viewer export but not restore', async () => {

@@ -10,11 +10,13 @@ import {
 } from '@/domain/export/export_file';
 import { collectExportedRecords } from '@/domain/export/exported_records';
 import { BYTES_PER_MEGABYTE } from '@/domain/import/file_text';
+import { useFamilies } from '@/store/hooks/family_hooks';
 import { useProfiles, useTravelPlans } from '@/store/hooks/record_hooks';
 import { useToday } from '@/store/hooks/schedule_hooks';
 import type { FamilySummary } from '@/store/replica/replica_schemas';
 import { useServices } from '@/store/services_context';
 
+import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
 import { ChoiceRow } from '../../components/list_row';
 import { Text } from '../../components/text';
@@ -33,6 +35,7 @@ export function ExportSection({ family }: { family: FamilySummary }): ReactEleme
   const [includesPhotos, setIncludesPhotos] = useState(false);
   const usedIds = new Set(records.dose.map(({ attachmentId }) => attachmentId));
   const usedAttachments = attachments.list().filter(({ id }) => usedIds.has(id));
+  const hasOtherFamilies = useFamilies().length > 1;
   const isEmpty = records.profile.length === 0;
 
   /** Stops reading once the photos alone exceed the limit. */
@@ -79,6 +82,7 @@ export function ExportSection({ family }: { family: FamilySummary }): ReactEleme
           : t('export.backup.exportMessage', { family: family.name })
       }
     >
+      {hasOtherFamilies && <Banner message={t('export.backup.otherFamilies')} />}
       {usedAttachments.length > 0 && (
         <ChoiceRow
           role="switch"
