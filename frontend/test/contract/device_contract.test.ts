@@ -1,5 +1,15 @@
+import { LIMITS } from '@/domain/records/limits';
 import { createId } from '@/domain/records/record_ids';
-import { buildDose, buildProfile, buildReaction } from '@test/builders/record_builders';
+import {
+  buildAppointment,
+  buildCountryChange,
+  buildDose,
+  buildPregnancy,
+  buildProfile,
+  buildReaction,
+  buildSkip,
+  buildTravelPlan,
+} from '@test/builders/record_builders';
 import { createFakeServiceAdapters } from '@test/fakes/adapters/fake_service_adapters';
 import {
   getFirstProfile,
@@ -58,6 +68,29 @@ describe("the app's services, with live updates only", () => {
     await waitUntil(() => listDoses(owner).length > 0);
 
     expect(listDoses(owner)).toMatchObject([{ lot: 'A12' }]);
+  });
+
+  it('delivers every record type unchanged', async () => {
+    const { owner, member } = await createSharedFamily();
+    const dose = buildDose({ notes: '💉'.repeat(LIMITS.noteLength) });
+    const batch = {
+      dose: [dose],
+      skip: [buildSkip()],
+      reaction: [buildReaction({ doseId: dose.id })],
+      countryChange: [buildCountryChange()],
+      pregnancy: [buildPregnancy()],
+      appointment: [buildAppointment()],
+      travelPlan: [buildTravelPlan()],
+    };
+
+    await member.services.records.save(batch);
+    await waitUntil(() => listDoses(owner).length > 0);
+
+    const expectedRecords = Object.entries(batch).map(([type, [record]]) => [
+      type,
+      [{ ...record, updatedAt: expect.any(String) }],
+    ]);
+    expect(owner.services.records.listAll()).toMatchObject(Object.fromEntries(expectedRecords));
   });
 
   it('delivers a merge with both reactions', async () => {

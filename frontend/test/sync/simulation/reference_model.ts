@@ -60,6 +60,13 @@ function findLastBindingWrite(writes: Write[]): Write | undefined {
   );
 }
 
+function listParentIds(record: SyncedRecord): string[] {
+  if ('doseId' in record) {
+    return [record.profileId, record.doseId];
+  }
+  return 'profileId' in record ? [record.profileId] : [];
+}
+
 function findViolation(
   writes: Write[],
   finalRecord: SyncedRecord | undefined,
@@ -68,7 +75,7 @@ function findViolation(
   const bindingRecord = findLastBindingWrite(writes)?.record;
   if (finalRecord === undefined) {
     const isParentRefused =
-      bindingRecord && 'profileId' in bindingRecord && !finalById.has(bindingRecord.profileId);
+      bindingRecord && listParentIds(bindingRecord).some((id) => !finalById.has(id));
     return bindingRecord && !isParentRefused ? 'lost' : null;
   }
   if (!writes.some(({ record }) => serializeRecord(record) === serializeRecord(finalRecord))) {

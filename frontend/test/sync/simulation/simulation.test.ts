@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import type { RecordsByType } from '@/store/records';
 
-import { EDITS, EVENTS, FAULTS, Simulation, type Step } from './simulation';
+import { EDITS } from './edits';
+import { EVENTS, FAULTS, Simulation, type Step } from './simulation';
 
 const RUN_COUNT = Number(process.env.SIMULATION_RUNS ?? 15);
 const TIMEOUT_PER_RUN_MS = 4000;
@@ -24,9 +25,14 @@ const clockSkewsArbitrary = fc.array(
   },
 );
 
-function sortRecords({ profile, dose }: RecordsByType) {
+function sortRecords({ profile, dose, skip, reaction }: RecordsByType) {
   const compareIds = (a: { id: string }, b: { id: string }) => a.id.localeCompare(b.id);
-  return { profile: profile.sort(compareIds), dose: dose.sort(compareIds) };
+  return {
+    profile: profile.sort(compareIds),
+    dose: dose.sort(compareIds),
+    skip: skip.sort(compareIds),
+    reaction: reaction.sort(compareIds),
+  };
 }
 
 async function runSimulation(clockSkewsMs: number[], steps: Step[]): Promise<void> {

@@ -1,8 +1,7 @@
 import type { Http } from '@/adapters/http';
 import { getErrorCode } from '@/api/service_error';
-import type { Dose, Profile } from '@/domain/records/record_types';
+import type { Dose } from '@/domain/records/record_types';
 import type { RecordsByType } from '@/store/records';
-import { buildDose, buildId, buildProfile } from '@test/builders/record_builders';
 import { createFakeClock } from '@test/fakes/adapters/fake_environment';
 import { createFakeServiceAdapters } from '@test/fakes/adapters/fake_service_adapters';
 import type { Database } from '@test/fakes/server/database';
@@ -15,17 +14,9 @@ import {
   type TestDevice,
 } from '@test/support/test_device';
 
+import { createDrafts, EDITS, type Edit } from './edits';
 import { ReferenceModel } from './reference_model';
 
-export const EDITS = [
-  'addProfile',
-  'editProfile',
-  'deleteProfile',
-  'restoreProfile',
-  'addDose',
-  'editDose',
-  'deleteDose',
-] as const;
 export const EVENTS = ['sync', 'toggleNetwork', 'toggleRole', 'backUp', 'restoreBackup'] as const;
 export const FAULTS = [
   'dropResponse',
@@ -35,8 +26,6 @@ export const FAULTS = [
   'crash',
 ] as const;
 
-type Edit = (typeof EDITS)[number];
-
 export interface Step {
   deviceIndex: number;
   action: Edit | (typeof EVENTS)[number];
@@ -45,44 +34,10 @@ export interface Step {
   choice: number;
 }
 
-interface DraftRecords {
-  profile?: Profile[];
-  dose?: Dose[];
-}
-
 const START_TIME = '2027-01-11T12:00:00Z';
 const STEP_DURATION_MS = 1000;
 const MAX_WRITES_BEFORE_CRASH = 5;
 const EXPECTED_SAVE_ERRORS = ['read_only', 'storage_failed'];
-
-function selectItem<Item>(items: readonly Item[], choice: number): Item[] {
-  return items.slice(choice % items.length).slice(0, 1);
-}
-
-function createDrafts(device: TestDevice, edit: Edit, choice: number): DraftRecords {
-  const { profiles, deletedProfiles } = getView(device);
-  const liveProfiles = profiles.map(({ profile }) => profile);
-  const profile = selectItem(liveProfiles, choice);
-  const dose = selectItem(
-    profiles.flatMap(({ doses }) => doses),
-    choice,
-  );
-  const deleted = selectItem(deletedProfiles, choice);
-  const draftsByEdit: Record<Edit, () => DraftRecords> = {
-    addProfile: () => ({ profile: [buildProfile({ id: buildId() })] }),
-    editProfile: () => ({ profile: profile.map((item) => ({ ...item, name: `Name ${choice}` })) }),
-    deleteProfile: () => ({ profile: profile.map((item) => ({ ...item, deleted: true })) }),
-    restoreProfile: () => ({
-      profile: deleted.map((item) => ({ ...item.profile, deleted: false })),
-    }),
-    addDose: () => ({
-      dose: liveProfiles.slice(0, 2).map(({ id }) => buildDose({ profileId: id })),
-    }),
-    editDose: () => ({ dose: dose.map((item) => ({ ...item, lot: `Lot ${choice}` })) }),
-    deleteDose: () => ({ dose: dose.map((item) => ({ ...item, deleted: true })) }),
-  };
-  return draftsByEdit[edit]();
-}
 
 /** Three devices of one family, with their own clocks, on an unreliable network. */
 export class Simulation {
@@ -198,7 +153,7 @@ export class Simulation {
       }
       throw error;
     }
-    for (const record of [...(drafts.profile ?? []), ...(drafts.dose ?? [])]) {
+    for (const record of Object.values(drafts).flat()) {
       this.model.addWrite(deviceIndex, { ...record, updatedAt }, edit === 'editProfile');
     }
   }
