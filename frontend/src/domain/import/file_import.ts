@@ -15,7 +15,7 @@ import {
   type PatientImport,
 } from '@/domain/import/patient_import';
 import type { SourceRecord } from '@/domain/import/source_record';
-import { matchVaccineName } from '@/domain/import/vaccine_matching';
+import { listDtpMeanings, matchVaccineName } from '@/domain/import/vaccine_matching';
 import { LIMITS } from '@/domain/records/limits';
 
 const JSON_START_PATTERN = /^\s*[{[]\s*(?:["{[\]}]|$)/;
@@ -58,6 +58,7 @@ function createCellClassifier(context: ImportContext): CellClassifier {
   return {
     isDate: (cell) =>
       !NON_DATE_NUMBER_PATTERN.test(cell) && listDateReadings(cell, context.today).length > 0,
-    isKnownVaccine: (cell) => matchVaccineName(cell, context) !== undefined,
+    isKnownVaccine: (cell) =>
+      matchVaccineName(cell, context) !== undefined || listDtpMeanings(cell, context).length > 0,
   };
 }

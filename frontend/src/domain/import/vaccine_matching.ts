@@ -6,6 +6,7 @@ import {
 } from '@/domain/catalogue/catalogue_lookup';
 import type { Catalogue, Vaccine } from '@/domain/catalogue/catalogue_model';
 import type { CatalogueTerms } from '@/domain/catalogue/catalogue_terms';
+import { compactText } from '@/domain/catalogue/normalize_text';
 import { isVaccineFor, type Recipient } from '@/domain/catalogue/vaccine_filter';
 import { findVaccinesByName } from '@/domain/catalogue/vaccine_name_match';
 import type { RowVaccine } from '@/domain/import/import_draft';
@@ -14,7 +15,8 @@ import { LIMITS } from '@/domain/records/limits';
 
 export interface MatchContext {
   catalogue: Catalogue;
-  recipient: Recipient;
+  /** `country` decides what "DTP" can mean. */
+  recipient: Recipient & { country?: string };
   /** The names in the app's language; English names always match. */
   terms?: CatalogueTerms;
 }
@@ -24,9 +26,26 @@ const PARENTHESIZED_NAME_PATTERN = /^([^()]+)\(([^()]+)\)$/;
 /** A dose number after a name: "MMR #2", "Hep B dose 1", "DTaP (3rd dose)", "OPV-0". */
 const DOSE_SUFFIX_PATTERN = /[ ,(-]+(?:(?:#|dose) ?\d|\d(?:st|nd|rd|th)(?: dose)?|[0-4])\)?$/i;
 
+/** On cards from France, its territories, Monaco and the Benelux, the P of "DTP" can mean polio. */
+const POLIO_DTP_COUNTRIES = new Set('FR BL GF GP MF MQ NC PF PM RE WF YT MC BE LU NL'.split(' '));
+const PERTUSSIS_DTP_ID = 'generic_dtp';
+const DTP_MEANING_IDS = ['generic_dt_ipv', 'generic_td_ipv', PERTUSSIS_DTP_ID];
+
+/** Returns the vaccines to choose from if `name` is "DTP" and is ambiguous in `context`, else none. */
+export function listDtpMeanings(name: string, context: MatchContext): Vaccine[] {
+  if (!compactText(name).includes('dtp')) return [];
+  const { catalogue, recipient } = context;
+  const matches = findVaccinesByName(catalogue, name.replace(DOSE_SUFFIX_PATTERN, ''), context);
+  const isAmbiguous =
+    matches.some(({ id }) => id === PERTUSSIS_DTP_ID) &&
+    (POLIO_DTP_COUNTRIES.has(recipient.country ?? '') || !haveSameDiseases(matches));
+  return isAmbiguous ? DTP_MEANING_IDS.flatMap((id) => findVaccine(catalogue, id) ?? []) : [];
+}
+
 /** Returns the vaccine that `name` identifies beyond doubt. A name with a typo identifies none. */
 export function matchVaccineName(name: string, context: MatchContext): Vaccine | undefined {
   if (name.length > LIMITS.shortTextLength) return undefined;
+  if (listDtpMeanings(name, context).length > 0) return undefined;
   const matches = findVaccinesByName(context.catalogue, name, context);
   if (matches.length > 0) {
     return haveSameDiseases(matches) ? matches[0] : undefined;

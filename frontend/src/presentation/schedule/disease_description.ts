@@ -23,7 +23,7 @@ function describeNextItem(
   if (item.status === 'due') {
     return t(item.isSeasonal ? 'schedule.disease.dueThisSeason' : 'schedule.status.dueNow');
   }
-  if (startAgeYears !== null) return t('schedule.disease.fromAge', { age: startAgeYears });
+  if (startAgeYears !== null) return t('schedule.disease.fromAge', { count: startAgeYears });
   return t(item.isBooster ? 'schedule.disease.nextBooster' : 'schedule.disease.nextDose', { date });
 }
 

@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import type { Vaccine } from '@/domain/catalogue/catalogue_model';
 import { hasVaccine, setRowVaccine, updateRow, type DraftRow } from '@/domain/import/import_draft';
-import { matchVaccineName } from '@/domain/import/vaccine_matching';
+import { listDtpMeanings, matchVaccineName } from '@/domain/import/vaccine_matching';
 import { LIMITS } from '@/domain/records/limits';
 import { useDataset } from '@/store/hooks/schedule_hooks';
 
@@ -40,9 +40,11 @@ export function RowVaccineInput({ review, row, onSubmit }: RowVaccineInputProps)
   const [unknownName] = useState(hasVaccine(row) ? '' : row.vaccineText);
   const [isTyping, setIsTyping] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const matchContext = { catalogue, recipient: profile, terms };
+  const dtpMeanings = hasVaccine(row) ? [] : listDtpMeanings(query, matchContext);
 
   function typeName(vaccineText: string): void {
-    const match = matchVaccineName(vaccineText, { catalogue, recipient: profile, terms });
+    const match = matchVaccineName(vaccineText, matchContext);
     const vaccine = {
       vaccineText,
       vaccineId: match?.id ?? null,
@@ -78,14 +80,16 @@ export function RowVaccineInput({ review, row, onSubmit }: RowVaccineInputProps)
       const usedIds = new Set(review.doses.flatMap(({ vaccineId }) => vaccineId ?? []).reverse());
       return [...usedIds].flatMap((id) => findVaccine(catalogue, id) ?? []).map(suggestVaccine);
     }
+    const vaccines = dtpMeanings.length > 0 ? dtpMeanings : searchResults;
     return [
-      ...searchResults.slice(0, SUGGESTION_COUNT).map(suggestVaccine),
+      ...vaccines.slice(0, SUGGESTION_COUNT).map(suggestVaccine),
       { key: 'picker', label: t('import.editor.notListed'), onPress: openPicker },
     ];
   }
 
   const name = row.vaccineText || (row.vaccineId ? getVaccineName(row.vaccineId) : '');
-  const diseaseList = formatDiseaseList(row.diseaseIds);
+  const hint =
+    dtpMeanings.length > 0 ? t('import.editor.ambiguousDtp') : formatDiseaseList(row.diseaseIds);
   const isNameOverlong = row.vaccineId === null && query !== row.vaccineText;
   return (
     <Column>
@@ -93,7 +97,7 @@ export function RowVaccineInput({ review, row, onSubmit }: RowVaccineInputProps)
         label={t('import.editor.vaccine')}
         placeholder={t('import.editor.vaccinePlaceholder')}
         value={name}
-        hint={diseaseList === name ? undefined : diseaseList}
+        hint={hint === name ? undefined : hint}
         error={isNameOverlong ? t('common.tooLong', { count: LIMITS.shortTextLength }) : undefined}
         autoFocus={!hasVaccine(row) && row.vaccineText === ''}
         autoCorrect={false}
