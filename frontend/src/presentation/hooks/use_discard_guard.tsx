@@ -1,8 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '../components/confirm_dialog';
+import { DiscardDialog } from '../components/discard_dialog';
 
 interface DiscardGuard {
   /** Render it anywhere in the page. */
@@ -13,7 +12,6 @@ interface DiscardGuard {
 
 /** Asks before the back button, a swipe or the close button drops unsaved edits. */
 export function useDiscardGuard(hasUnsavedEdits: boolean): DiscardGuard {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -31,14 +29,8 @@ export function useDiscardGuard(hasUnsavedEdits: boolean): DiscardGuard {
       isLeavingAllowed.current = true;
     },
     discardDialog: blockedAction && (
-      <ConfirmDialog
-        isDestructive
-        icon="pencil-off-outline"
-        title={t('common.discard.title')}
-        message={t('common.discard.message')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.cancel')}
-        onConfirm={() => {
+      <DiscardDialog
+        onDiscard={() => {
           setBlockedAction(null);
           navigation.dispatch(blockedAction);
         }}

@@ -103,4 +103,25 @@ describe('the vaccine picker', () => {
     expect(screen.getByText('Tick at least one disease')).toBeVisible();
     expect(onChange).not.toHaveBeenCalled();
   });
+
+  it("keeps a missing vaccine's typed name until its discarding is confirmed", async () => {
+    const { user } = await openPicker();
+    await pressButton(user, 'Not listed? Enter it by name');
+    await user.paste(screen.getByLabelText('Vaccine name'), 'Sovigripp');
+
+    await pressButton(user, 'Close');
+    await pressButton(user, 'Keep editing');
+
+    expect(screen.getByLabelText('Vaccine name')).toHaveDisplayValue('Sovigripp');
+  });
+
+  it('returns from an unedited missing vaccine to the same search', async () => {
+    const { user } = await openPicker();
+    await search(user, 'Sovigripp');
+    await pressButton(user, 'Not listed? Enter it by name');
+
+    await pressButton(user, 'Close');
+
+    expect(screen.getByLabelText('Brand, vaccine or disease')).toHaveDisplayValue('Sovigripp');
+  });
 });

@@ -1,6 +1,6 @@
 import { useFormik } from 'formik';
 import type { TFunction } from 'i18next';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import * as yup from 'yup';
@@ -33,6 +33,7 @@ interface CustomVaccineValues {
 interface CustomVaccineFormProps {
   recipient: Recipient;
   initialValues: CustomVaccineValues;
+  onDirtyChange: (isDirty: boolean) => void;
   onSubmit: (choice: VaccineChoice) => void;
 }
 
@@ -51,7 +52,7 @@ function createSchema(t: TFunction, { species }: Recipient): yup.Schema {
 
 /** Describes a vaccine that the catalogue lacks by its name and diseases. */
 export function CustomVaccineForm(props: CustomVaccineFormProps): ReactElement {
-  const { recipient, initialValues, onSubmit } = props;
+  const { recipient, initialValues, onDirtyChange, onSubmit } = props;
   const { t } = useTranslation();
   const { getDiseaseName, formatDiseaseList } = useCatalogueNames();
   const terms = useCatalogueTerms();
@@ -65,6 +66,7 @@ export function CustomVaccineForm(props: CustomVaccineFormProps): ReactElement {
       onSubmit({ vaccineId: null, customVaccineName: name.trim(), diseaseIds }),
   });
   const selectedIds = form.values.diseaseIds;
+  useEffect(() => onDirtyChange(form.dirty), [form.dirty, onDirtyChange]);
 
   function submitForm(): void {
     // The errors are in the list's header.

@@ -10,7 +10,7 @@ import { Sheet } from '../../components/sheet';
 import { SearchField } from '../../components/text_field';
 import { type SearchProfile, useVaccineSearch } from '../use_vaccine_search';
 import { toVaccineChoice, type VaccineChoice } from '../vaccine_choice';
-import { CustomVaccineForm } from './custom_vaccine_form';
+import { CustomVaccineSheet } from './custom_vaccine_sheet';
 import { VaccineRow } from './vaccine_row';
 
 interface VaccineSearchProps {
@@ -80,7 +80,8 @@ interface VaccinePickerProps {
 export function VaccinePicker(props: VaccinePickerProps): ReactElement {
   const { profile, initialQuery = '', value, onSelect, onClose } = props;
   const { t } = useTranslation();
-  const [customName, setCustomName] = useState<string | null>(null);
+  const [lastQuery, setLastQuery] = useState(initialQuery);
+  const [isEnteringByName, setIsEnteringByName] = useState(false);
   const customValue = value?.customVaccineName ? value : null;
 
   function selectVaccine(choice: VaccineChoice): void {
@@ -88,32 +89,32 @@ export function VaccinePicker(props: VaccinePickerProps): ReactElement {
     onSelect(choice);
   }
 
-  if (customName === null) {
+  function enterByName(query: string): void {
+    setLastQuery(query);
+    setIsEnteringByName(true);
+  }
+
+  if (!isEnteringByName) {
     return (
       <Sheet isFullHeight title={t('catalogue.picker.title')} onClose={onClose}>
         <VaccineSearch
           profile={profile}
-          initialQuery={initialQuery}
+          initialQuery={lastQuery}
           onSelect={selectVaccine}
-          onEnterByName={setCustomName}
+          onEnterByName={enterByName}
         />
       </Sheet>
     );
   }
   return (
-    <Sheet
-      isFullHeight
-      title={t('catalogue.picker.customTitle')}
-      onClose={() => setCustomName(null)}
-    >
-      <CustomVaccineForm
-        recipient={profile}
-        initialValues={{
-          name: customName || (customValue?.customVaccineName ?? ''),
-          diseaseIds: customValue?.diseaseIds ?? [],
-        }}
-        onSubmit={selectVaccine}
-      />
-    </Sheet>
+    <CustomVaccineSheet
+      recipient={profile}
+      initialValues={{
+        name: lastQuery || (customValue?.customVaccineName ?? ''),
+        diseaseIds: customValue?.diseaseIds ?? [],
+      }}
+      onSubmit={selectVaccine}
+      onClose={() => setIsEnteringByName(false)}
+    />
   );
 }
