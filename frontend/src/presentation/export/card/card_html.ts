@@ -70,7 +70,10 @@ function renderHeader({ profile, dataset, today, formatter }: CardContext): Mark
       profile.isBirthDateEstimated ? t('export.card.estimatedDate', { date }) : date,
     ],
     [t('export.card.species'), profile.species && t(`common.species.${profile.species}`)],
-    [t('export.card.sex'), profile.sex !== 'unknown' && t(`export.card.sexes.${profile.sex}`)],
+    [
+      t('export.card.sex'),
+      profile.sex !== 'unknown' && t(`common.sexes.${profile.kind}.${profile.sex}`),
+    ],
     [t('export.card.country'), getCountryName(dataset.getCountryList(), profile.country, language)],
     [t('export.card.issuedOn'), formatter.formatDate(today)],
   ] as const;

@@ -84,12 +84,17 @@ export function SpeciesField({ form }: FormProps): ReactElement {
 
 export function SexField({ form }: FormProps): ReactElement {
   const { t } = useTranslation();
-  const hint = form.values.kind === 'human' ? t('profile.form.sexHint') : undefined;
+  const { kind } = form.values;
+  const hint = kind === 'human' ? t('profile.form.sexHint') : undefined;
+  const options = SEXES.map((sex) => ({
+    value: sex,
+    label: t(sex === 'unknown' ? 'profile.form.sexUnknown' : `common.sexes.${kind}.${sex}`),
+  }));
   return (
     <Field label={t('profile.form.sex')} hint={hint}>
       <SegmentedControl
         label={t('profile.form.sex')}
-        options={SEXES.map((sex) => ({ value: sex, label: t(`profile.form.sexes.${sex}`) }))}
+        options={options}
         value={form.values.sex}
         onChange={(sex) => void form.setFieldValue('sex', sex)}
       />
