@@ -1,3 +1,5 @@
+import { sortByName } from '@/domain/utils/sort_by_name';
+
 import type { Country, CountryList } from './country_model';
 import { memoizeByObject } from './memoize_by_object';
 import type { SearchEntry } from './search_entry';
@@ -17,13 +19,13 @@ function getLocalName(country: Country, language: string): string {
 }
 
 function buildEntries(countries: CountryList, language: string): SearchEntry<Country>[] {
-  const { compare } = new Intl.Collator(language);
-  return countries
-    .map((country) => ({ country, name: getLocalName(country, language) }))
-    .sort((first, second) => compare(first.name, second.name))
-    .map(({ country, name }) =>
-      buildSearchEntry(country, buildSearchText([name, country.names.en, ...country.aliases])),
-    );
+  const getName = (country: Country): string => getLocalName(country, language);
+  return sortByName(countries, getName, language).map((country) =>
+    buildSearchEntry(
+      country,
+      buildSearchText([getName(country), country.names.en, ...country.aliases]),
+    ),
+  );
 }
 
 export function findCountry(countries: CountryList, code: string): Country | undefined {

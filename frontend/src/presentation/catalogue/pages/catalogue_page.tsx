@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Disease, VaccineTarget } from '@/domain/catalogue/catalogue_model';
 import { searchDiseases, searchVaccines } from '@/domain/catalogue/catalogue_search';
+import { sortByName } from '@/domain/utils/sort_by_name';
 import { useFormatter } from '@/i18n/formatter_context';
 import { useDataset } from '@/store/hooks/schedule_hooks';
 
@@ -43,11 +44,7 @@ function Results({ tab, query, target, onClearTarget }: ResultsProps): ReactElem
   function listDiseases(): Disease[] {
     const diseases = searchDiseases(catalogue, query, options);
     if (query.trim() !== '') return diseases;
-    const { compare } = new Intl.Collator(language);
-    return diseases
-      .map((disease) => ({ disease, name: getDiseaseName(disease.id) }))
-      .sort((first, second) => compare(first.name, second.name))
-      .map(({ disease }) => disease);
+    return sortByName(diseases, ({ id }) => getDiseaseName(id), language);
   }
 
   const emptyState = (
