@@ -1,5 +1,6 @@
 import { findDisease, findVaccine, getExportCodes } from '@/domain/catalogue/catalogue_lookup';
 import type { Catalogue } from '@/domain/catalogue/catalogue_model';
+import { compareDates } from '@/domain/dates/calendar_date';
 import {
   DISEASE_SYSTEM_URI,
   FHIR_SYSTEM_URIS,
@@ -12,7 +13,7 @@ const FHIR_GENDERS: Record<Sex, string> = { f: 'female', m: 'male', unknown: 'un
 /** Writes a person's dated doses as a FHIR R4 Bundle. FHIR forbids null and empty elements. */
 export function writeFhirBundle({ profile, doses }: ProfileRecords, catalogue: Catalogue): string {
   const immunizations = [...doses]
-    .sort((first, second) => first.dateGiven.localeCompare(second.dateGiven))
+    .sort((first, second) => compareDates(first.dateGiven, second.dateGiven))
     .map((dose) => createEntry(dose.id, createImmunization(dose, catalogue)));
   const entry = [createEntry(profile.id, createPatient(profile)), ...immunizations];
   return JSON.stringify({ resourceType: 'Bundle', type: 'collection', entry }, null, 2);

@@ -10,7 +10,7 @@ export interface DoseMerge {
 }
 
 function sortById(doses: readonly Dose[]): Dose[] {
-  return [...doses].sort((a, b) => (a.id < b.id ? -1 : 1));
+  return [...doses].sort((first, second) => (first.id < second.id ? -1 : 1));
 }
 
 /** Equal for doses given on one day against the same diseases. */
@@ -27,16 +27,16 @@ function listIncludingIds(vaccineId: string, catalogue: Catalogue): string[] {
 }
 
 /** A brand matches its generic entry. Oral and injected polio vaccine, given together, do not match. */
-function isSameVaccine(a: Dose, b: Dose, catalogue: Catalogue): boolean {
-  if (a.vaccineId === null || b.vaccineId === null) {
+function isSameVaccine(first: Dose, second: Dose, catalogue: Catalogue): boolean {
+  if (first.vaccineId === null || second.vaccineId === null) {
     return (
-      a.vaccineId === b.vaccineId &&
-      a.customVaccineName?.toLowerCase() === b.customVaccineName?.toLowerCase()
+      first.vaccineId === second.vaccineId &&
+      first.customVaccineName?.toLowerCase() === second.customVaccineName?.toLowerCase()
     );
   }
   return (
-    listIncludingIds(a.vaccineId, catalogue).includes(b.vaccineId) ||
-    listIncludingIds(b.vaccineId, catalogue).includes(a.vaccineId)
+    listIncludingIds(first.vaccineId, catalogue).includes(second.vaccineId) ||
+    listIncludingIds(second.vaccineId, catalogue).includes(first.vaccineId)
   );
 }
 

@@ -1,3 +1,4 @@
+import { compareDates } from '@/domain/dates/calendar_date';
 import type { Profile, ProfileRecords } from '@/domain/records/record_types';
 import { isOpenStatus } from '@/domain/schedule/item_status';
 import type { Schedule, ScheduleRow } from '@/domain/schedule/schedule_types';
@@ -17,8 +18,5 @@ export function listOpenDoses(
         .filter((row) => isOpenStatus(row.status) && !row.isNoRecord && !row.askDoctorReason)
         .map((row) => ({ profile, row })),
     )
-    .sort(
-      ({ row: first }, { row: second }) =>
-        Number(first.dueDate > second.dueDate) - Number(first.dueDate < second.dueDate),
-    );
+    .sort((first, second) => compareDates(first.row.dueDate, second.row.dueDate));
 }

@@ -19,7 +19,9 @@ import { describeDaysLeft } from '../time_descriptions';
 
 export function RecentlyDeletedPage(): ReactElement {
   const { t } = useTranslation();
-  const newestFirst = [...useDeletedProfiles()].sort((a, b) => (a.erasesAt < b.erasesAt ? 1 : -1));
+  const newestFirst = [...useDeletedProfiles()].sort(
+    (first, second) => Date.parse(second.erasesAt) - Date.parse(first.erasesAt),
+  );
   const introduction = t('family.deleted.intro', { count: LIMITS.deletedProfileRetentionDays });
   return (
     <ListScreen

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countDaysBetween } from '@/domain/dates/calendar_date';
+import { compareDates } from '@/domain/dates/calendar_date';
 import type { TravelPlan } from '@/domain/records/record_types';
 import { useFormatter } from '@/i18n/formatter_context';
 import { useProfiles, useTravelPlans } from '@/store/hooks/record_hooks';
@@ -44,7 +44,7 @@ export function TripList(): ReactElement {
   const today = useToday();
   const [showsPastTrips, setShowsPastTrips] = useState(false);
   const plans = [...useTravelPlans()].sort((first, second) =>
-    countDaysBetween(second.departure, first.departure),
+    compareDates(first.departure, second.departure),
   );
   const upcomingPlans = plans.filter(({ departure }) => departure >= today);
   const pastPlans = plans.filter(({ departure }) => departure < today).reverse();
