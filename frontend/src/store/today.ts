@@ -5,13 +5,12 @@ import type { ServiceAdapters } from '@/adapters/adapters';
 import type { Unsubscribe } from '@/adapters/subscription';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
 import { toLocalDate } from '@/domain/dates/local_time';
+import { MINUTE_MS } from '@/domain/dates/time_units';
 
 export interface TodayState {
   today: CalendarDate;
   timeZone: string;
 }
-
-const MINUTE_MS = 60_000;
 
 /** The device's local date. */
 export class Today {

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/domain/dates/time_units';
 import { buildDose, buildProfile } from '@test/builders/record_builders';
 import { getStatus, getView, listDoses, listProfileNames } from '@test/support/device_state';
 import { dropResponse, interceptNextRequest } from '@test/support/request_faults';
@@ -11,7 +12,6 @@ import {
   type TestDevice,
 } from '@test/support/test_device';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const profile = buildProfile();
 
 async function createDeviceWithPendingDose(): Promise<TestDevice> {

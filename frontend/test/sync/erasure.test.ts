@@ -1,8 +1,8 @@
+import { DAY_MS } from '@/domain/dates/time_units';
 import { buildDose, buildProfile } from '@test/builders/record_builders';
 import { listNoticeCodes } from '@test/support/device_state';
 import { addMemberDevice, createSignedInDevice, syncDevices } from '@test/support/test_device';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const profile = buildProfile();
 
 /** Returns a member who has gone offline after learning that the owner deleted the profile. */

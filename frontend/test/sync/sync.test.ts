@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@/domain/dates/time_units';
 import { LIMITS } from '@/domain/records/limits';
 import { buildDose, buildId, buildProfile, buildReaction } from '@test/builders/record_builders';
 import { InMemoryServer } from '@test/fakes/server/in_memory_server';
@@ -17,7 +18,6 @@ import {
   type TestDevice,
 } from '@test/support/test_device';
 
-const HOUR_MS = 60 * 60 * 1000;
 const profile = buildProfile();
 
 async function createSharedFamily(records = {}) {

@@ -1,10 +1,9 @@
+import { MINUTE_MS } from '@/domain/dates/time_units';
 import { buildDose, buildProfile } from '@test/builders/record_builders';
 import { InMemoryServer } from '@test/fakes/server/in_memory_server';
 import { getStatus, getView, listDoses } from '@test/support/device_state';
 import { interceptNextRequest } from '@test/support/request_faults';
 import { addMemberDevice, createSignedInDevice, type TestDevice } from '@test/support/test_device';
-
-const MINUTE_MS = 60_000;
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
 afterEach(() => jest.useRealTimers());

@@ -1,7 +1,5 @@
 import { type CalendarDate, partsToDayNumber, toCalendarDate, toDayNumber } from './calendar_date';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+import { DAY_MS, MINUTE_MS } from './time_units';
 
 const formatsByTimeZone = new Map<string | undefined, Intl.DateTimeFormat>();
 

@@ -1,10 +1,7 @@
 import type { TFunction } from 'i18next';
 
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/dates/time_units';
 import type { Formatter } from '@/i18n/formatter';
-
-export const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 
 /** "48 hours left", and in the last hour "12 minutes left". `now` is in epoch milliseconds. */
 export function describeTimeLeft(t: TFunction, expiresAt: string, now: number): string {

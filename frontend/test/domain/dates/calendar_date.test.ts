@@ -9,8 +9,8 @@ import {
   toCalendarDate,
   toDayNumber,
 } from '@/domain/dates/calendar_date';
+import { DAY_MS } from '@/domain/dates/time_units';
 
-const DAY_MS = 86_400_000;
 const dayNumbers = fc.integer({ min: -40_000, max: 70_000 });
 
 describe('day numbers', () => {

@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { HOUR_MS } from '@/domain/dates/time_units';
 import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
 import { pressButton, renderApp } from '@test/support/render_app';
 import { createSignedInDevice, MEMBER_EMAIL } from '@test/support/test_device';
 
 import { createOwnerDevice, renderJoinPage, scanQrCode } from './family_actions';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 async function createInvite() {
   const owner = await createOwnerDevice();

@@ -1,6 +1,6 @@
 import { useEffect, useReducer } from 'react';
 
-import { MINUTE_MS } from '../time_descriptions';
+import { MINUTE_MS } from '@/domain/dates/time_units';
 
 /** Returns the time of `clock` in epoch milliseconds, and re-renders once a minute. */
 export function useCurrentTime(clock: { now(): number }): number {
