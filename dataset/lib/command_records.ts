@@ -1,7 +1,7 @@
 import type { Vaccine } from '@/domain/catalogue/catalogue_model';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
+import { BLANK_DOSE_DETAILS, createEmptyRecords } from '@/domain/records/blank_records';
 import type { Dose, Profile, ProfileRecords } from '@/domain/records/record_types';
-import { BLANK_DOSE_DETAILS } from '@/domain/schedule/check_dose';
 
 const SYNCED_FIELDS = { updatedAt: '1970-01-01T00:00:00.000Z', deleted: false };
 
@@ -49,13 +49,5 @@ export function createCommandRecords(
     dateGiven,
     ...BLANK_DOSE_DETAILS,
   });
-  return {
-    profile,
-    doses: doses.map(createDose),
-    skips: [],
-    reactions: [],
-    countryChanges: [],
-    pregnancies: [],
-    appointments: [],
-  };
+  return { ...createEmptyRecords(profile), doses: doses.map(createDose) };
 }

@@ -1,3 +1,4 @@
+import { BLANK_DOSE_DETAILS, createEmptyRecords } from '@/domain/records/blank_records';
 import type {
   Appointment,
   CountryChange,
@@ -68,20 +69,13 @@ export function buildPetProfile(overrides: Partial<Profile> = {}): Profile {
 export function buildDose(overrides: Partial<Dose> = {}): Dose {
   return {
     ...buildSyncedFields(),
+    ...BLANK_DOSE_DETAILS,
     profileId: DEFAULT_PROFILE_ID,
     vaccineId: null,
     customVaccineName: overrides.vaccineId ? null : 'Hepatitis B',
     diseaseIds: ['hepatitis_b'],
     doseNumber: 1,
     dateGiven: '2026-01-01',
-    validUntil: null,
-    lot: null,
-    clinic: null,
-    notes: null,
-    source: 'manual',
-    attachmentId: null,
-    intervalWarning: false,
-    createdBy: null,
     ...overrides,
   };
 }
@@ -158,14 +152,5 @@ export function buildTravelPlan(overrides: Partial<TravelPlan> = {}): TravelPlan
 }
 
 export function buildProfileRecords(overrides: Partial<ProfileRecords> = {}): ProfileRecords {
-  return {
-    profile: buildProfile(),
-    doses: [],
-    skips: [],
-    reactions: [],
-    countryChanges: [],
-    pregnancies: [],
-    appointments: [],
-    ...overrides,
-  };
+  return { ...createEmptyRecords(buildProfile()), ...overrides };
 }

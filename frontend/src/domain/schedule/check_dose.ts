@@ -1,5 +1,6 @@
 import type { Dataset } from '@/domain/dataset/dataset';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
+import { BLANK_DOSE_DETAILS } from '@/domain/records/blank_records';
 import type { Dose, ProfileRecords } from '@/domain/records/record_types';
 
 import { computeSchedule } from './compute_schedule';
@@ -7,19 +8,6 @@ import { selectDoseNumber } from './schedule_rows';
 import type { DiseaseEvaluation, DoseEvaluation, SkipTarget } from './schedule_types';
 
 const NEW_DOSE_ID = 'new';
-
-/** The fields of a dose that has only a catalogue vaccine, a number and a date. */
-export const BLANK_DOSE_DETAILS = {
-  customVaccineName: null,
-  validUntil: null,
-  lot: null,
-  clinic: null,
-  notes: null,
-  source: 'manual',
-  attachmentId: null,
-  intervalWarning: false,
-  createdBy: null,
-} as const;
 
 export interface DoseDraft extends Pick<Dose, 'vaccineId' | 'diseaseIds' | 'dateGiven'> {
   /** The id of the stored dose that the draft replaces. */

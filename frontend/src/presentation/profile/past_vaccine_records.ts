@@ -1,6 +1,7 @@
 import { findGenericVaccine, findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import type { Dataset } from '@/domain/dataset/dataset';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
+import { BLANK_DOSE_DETAILS } from '@/domain/records/blank_records';
 import { createId } from '@/domain/records/record_ids';
 import type { ProfileRecords } from '@/domain/records/record_types';
 import { checkDose } from '@/domain/schedule/check_dose';
@@ -42,6 +43,7 @@ function createDose(
   const vaccineId = findVaccineId(context, vaccine.vaccineId, diseaseIds);
   const { warning } = checkDose(records, dataset, today, { vaccineId, diseaseIds, dateGiven });
   return {
+    ...BLANK_DOSE_DETAILS,
     id: createId(),
     profileId: records.profile.id,
     vaccineId,
@@ -49,12 +51,6 @@ function createDose(
     diseaseIds,
     doseNumber: vaccine.doseNumber,
     dateGiven,
-    validUntil: null,
-    lot: null,
-    clinic: null,
-    notes: null,
-    source: 'manual',
-    attachmentId: null,
     intervalWarning: warning !== null,
     createdBy: context.userId,
   };

@@ -2,6 +2,7 @@ import * as yup from 'yup';
 
 import type { Dataset } from '@/domain/dataset/dataset';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
+import { createEmptyRecords } from '@/domain/records/blank_records';
 import { LIMITS } from '@/domain/records/limits';
 import { createId } from '@/domain/records/record_ids';
 import type { Dose, Profile } from '@/domain/records/record_types';
@@ -77,15 +78,7 @@ export function createProfile(
     updatedAt: createdAt,
     deleted: false,
   };
-  const records = {
-    profile,
-    doses: [],
-    skips: [],
-    reactions: [],
-    countryChanges: [],
-    pregnancies: [],
-    appointments: [],
-  };
+  const records = createEmptyRecords(profile);
   const schedule = computeSchedule(records, dataset, today);
   return { ...profile, isHistoryReviewed: !shouldOfferPastVaccines(records, schedule, today) };
 }
