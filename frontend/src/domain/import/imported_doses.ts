@@ -3,8 +3,7 @@ import type { CalendarDate } from '@/domain/dates/calendar_date';
 import type { DraftRow } from '@/domain/import/import_draft';
 import type { ReviewedRow } from '@/domain/import/row_review';
 import type { Dose, ProfileRecords } from '@/domain/records/record_types';
-import { getDoseNumber } from '@/domain/schedule/check_dose';
-import { computeSchedule } from '@/domain/schedule/compute_schedule';
+import { checkNewDoses } from '@/domain/schedule/check_dose';
 
 export interface DoseContext {
   records: ProfileRecords;
@@ -23,16 +22,11 @@ export function createImportedDoses(rows: readonly ReviewedRow[], context: DoseC
   const readyRows = rows.flatMap(({ row, status, date }) =>
     status === 'ready' && date !== null ? [{ row, dose: createDose(row, date, context) }] : [],
   );
-  const doses = [...records.doses, ...readyRows.map(({ dose }) => dose)];
-  const { doseEvaluations } = computeSchedule({ ...records, doses }, dataset, today);
-  return readyRows.map(({ row, dose }) => {
-    const evaluation = doseEvaluations.get(dose.id);
-    return {
-      ...dose,
-      doseNumber: row.doseNumber ?? getDoseNumber(evaluation?.diseases ?? []),
-      intervalWarning: Boolean(evaluation?.warning),
-    };
-  });
+  const drafts = readyRows.map(({ dose }) => dose);
+  return checkNewDoses(records, dataset, today, drafts).map(({ dose }, index) => ({
+    ...dose,
+    doseNumber: readyRows[index]?.row.doseNumber ?? dose.doseNumber,
+  }));
 }
 
 function createDose(row: DraftRow, dateGiven: CalendarDate, context: DoseContext): Dose {

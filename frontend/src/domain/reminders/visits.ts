@@ -1,10 +1,7 @@
-import type { Dataset } from '@/domain/dataset/dataset';
 import { addDays, type CalendarDate } from '@/domain/dates/calendar_date';
-import type { Appointment, Dose, ProfileRecords } from '@/domain/records/record_types';
-import { getDoseNumber } from '@/domain/schedule/check_dose';
-import { computeSchedule } from '@/domain/schedule/compute_schedule';
+import type { Appointment, ProfileRecords } from '@/domain/records/record_types';
 import { DUE_SOON_DAYS } from '@/domain/schedule/schedule_rows';
-import type { DoseWarning, ScheduleRow } from '@/domain/schedule/schedule_types';
+import type { ScheduleRow } from '@/domain/schedule/schedule_types';
 
 import { findAppointment, isBookable } from './appointments';
 
@@ -43,27 +40,4 @@ export function findVisitRows(
     appointment ? getAppointment(other) : other.dueDate <= row.dueDate || other.dueDate <= today,
   );
   return { rows, suggestedRows, appointment };
-}
-
-export interface CheckedDose {
-  /** The draft with its `doseNumber` and `intervalWarning`. */
-  dose: Dose;
-  warning: DoseWarning | null;
-}
-
-/** Evaluates the new doses of one visit, in one pass, as the schedule will once they are saved. */
-export function checkVisitDoses(
-  records: ProfileRecords,
-  dataset: Dataset,
-  today: CalendarDate,
-  drafts: readonly Dose[],
-): CheckedDose[] {
-  const storedDoses = records.doses.filter(({ id }) => !drafts.some((draft) => draft.id === id));
-  const doses = [...storedDoses, ...drafts];
-  const { doseEvaluations } = computeSchedule({ ...records, doses }, dataset, today);
-  return drafts.map((draft) => {
-    const { diseases = [], warning = null } = doseEvaluations.get(draft.id) ?? {};
-    const doseNumber = getDoseNumber(diseases);
-    return { dose: { ...draft, doseNumber, intervalWarning: warning !== null }, warning };
-  });
 }

@@ -5,7 +5,7 @@ import type { Dose, ProfileRecords } from '@/domain/records/record_types';
 
 import { computeSchedule } from './compute_schedule';
 import { selectDoseNumber } from './schedule_rows';
-import type { DiseaseEvaluation, DoseEvaluation, SkipTarget } from './schedule_types';
+import type { DiseaseEvaluation, DoseEvaluation, DoseWarning, SkipTarget } from './schedule_types';
 
 const NEW_DOSE_ID = 'new';
 
@@ -101,5 +101,28 @@ export function listMissingEarlierDoses(
       doseNumbers: offsets.map((offset) => doseNumber + offset),
       targets: offsets.map((offset) => ({ ...target, doseNumber: target.doseNumber + offset })),
     };
+  });
+}
+
+export interface CheckedDose {
+  /** The draft with its `doseNumber` and `intervalWarning`. */
+  dose: Dose;
+  warning: DoseWarning | null;
+}
+
+/** Evaluates several new doses, in one pass, as the schedule will once they are saved. */
+export function checkNewDoses(
+  records: ProfileRecords,
+  dataset: Dataset,
+  today: CalendarDate,
+  drafts: readonly Dose[],
+): CheckedDose[] {
+  const storedDoses = records.doses.filter(({ id }) => !drafts.some((draft) => draft.id === id));
+  const doses = [...storedDoses, ...drafts];
+  const { doseEvaluations } = computeSchedule({ ...records, doses }, dataset, today);
+  return drafts.map((draft) => {
+    const { diseases = [], warning = null } = doseEvaluations.get(draft.id) ?? {};
+    const doseNumber = getDoseNumber(diseases);
+    return { dose: { ...draft, doseNumber, intervalWarning: warning !== null }, warning };
   });
 }

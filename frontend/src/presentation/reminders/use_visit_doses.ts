@@ -2,8 +2,7 @@ import { useMemo, useState } from 'react';
 
 import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import { createId } from '@/domain/records/record_ids';
-import { type CheckedDose, checkVisitDoses } from '@/domain/reminders/visits';
-import { createDraftDose } from '@/domain/schedule/check_dose';
+import { type CheckedDose, checkNewDoses, createDraftDose } from '@/domain/schedule/check_dose';
 import { validateDoseDate } from '@/domain/schedule/date_validation';
 import type { ScheduleRow } from '@/domain/schedule/schedule_types';
 import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
@@ -29,7 +28,7 @@ export function useVisitDoses(
       const { diseaseIds } = vaccine;
       return createDraftDose(records, { id, vaccineId: vaccine.id, diseaseIds, dateGiven });
     });
-    return checkVisitDoses(records, dataset, today, drafts);
+    return checkNewDoses(records, dataset, today, drafts);
   }, [records, dataset, today, doseIdsByRow, dateGiven, rowKeys]);
 
   return (row) => checkedDoses.find(({ dose }) => dose.id === doseIdsByRow.get(row));

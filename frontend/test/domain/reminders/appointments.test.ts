@@ -1,5 +1,6 @@
 import { listBookings } from '@/domain/reminders/appointments';
-import { checkVisitDoses, findVisitRows } from '@/domain/reminders/visits';
+import { findVisitRows } from '@/domain/reminders/visits';
+import { checkNewDoses } from '@/domain/schedule/check_dose';
 import { buildAppointment, buildSkip } from '@test/builders/record_builders';
 import { buildVaccineDose } from '@test/builders/schedule_builders';
 
@@ -121,7 +122,7 @@ describe('a visit', () => {
     const { records, dataset } = buildScenario(today, { series, doses });
     const drafts = ['generic_hepb', 'generic_hib'].map((id) => buildVaccineDose(id, today));
 
-    expect(checkVisitDoses(records, dataset, today, drafts)).toMatchObject([
+    expect(checkNewDoses(records, dataset, today, drafts)).toMatchObject([
       { dose: { doseNumber: 2, intervalWarning: true }, warning: { code: 'too_soon' } },
       { dose: { doseNumber: 1, intervalWarning: false }, warning: null },
     ]);

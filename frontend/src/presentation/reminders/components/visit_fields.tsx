@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { CheckedDose } from '@/domain/reminders/visits';
+import type { CheckedDose } from '@/domain/schedule/check_dose';
 import type { ScheduleRow } from '@/domain/schedule/schedule_types';
 import { useToday } from '@/store/hooks/schedule_hooks';
 
