@@ -11,6 +11,11 @@ import type { Tone } from '../theme/palette';
 type DosePosition = Pick<ScheduleRow, 'doseNumber' | 'doseCount' | 'isBooster'> &
   Partial<Pick<ScheduleRow, 'isSeasonal' | 'isPregnancy'>>;
 
+/** "Birth dose", "Dose 2" */
+export function describeDoseNumber(t: TFunction, doseNumber: number): string {
+  return doseNumber === 0 ? t('schedule.dose.birth') : t('schedule.dose.numbered', { doseNumber });
+}
+
 /** "Dose 2 of 3", "Booster" */
 export function describeDosePosition(t: TFunction, position: DosePosition): string {
   const { doseNumber, doseCount } = position;

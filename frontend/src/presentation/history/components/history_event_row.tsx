@@ -11,7 +11,7 @@ import { IconCircle } from '../../components/icon';
 import { StatusRow } from '../../components/status_row';
 import { describeSymptoms, SEVERITY_TONES } from '../../dose/reaction_description';
 import { useCountryName } from '../../hooks/use_country_name';
-import { describeWarningBadge } from '../../schedule/row_description';
+import { describeDoseNumber, describeWarningBadge } from '../../schedule/row_description';
 
 const ICON_SIZE = 30;
 
@@ -65,16 +65,14 @@ export function HistoryEventRow({ event, profile, schedule }: HistoryEventRowPro
   }
 
   const warning = schedule.doseEvaluations.get(dose.id)?.warning;
-  const { doseNumber } = dose;
+
   return (
     <StatusRow
       {...timing}
       tone="completed"
       leading={<IconCircle name="needle" tone="completed" size={ICON_SIZE} />}
       title={names.getDoseName(dose)}
-      subtitle={
-        doseNumber === 0 ? t('schedule.dose.birth') : t('schedule.dose.numbered', { doseNumber })
-      }
+      subtitle={describeDoseNumber(t, dose.doseNumber)}
       badges={warning ? [describeWarningBadge(t, warning)] : []}
       onPress={openDose}
     />

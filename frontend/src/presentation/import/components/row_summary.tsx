@@ -10,6 +10,7 @@ import { useFormatter } from '@/i18n/formatter_context';
 import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import type { BadgeProps } from '../../components/badge';
 import { StatusRow } from '../../components/status_row';
+import { describeDoseNumber } from '../../schedule/row_description';
 import type { Tone } from '../../theme/palette';
 
 const STATUS_TONES: Record<RowStatus, Tone> = {
@@ -68,8 +69,7 @@ export function RowSummary({
   }
 
   function getSubtitle(): string | undefined {
-    if (dose?.doseNumber === 0) return t('schedule.dose.birth');
-    if (dose) return t('schedule.dose.numbered', { doseNumber: dose.doseNumber });
+    if (dose) return describeDoseNumber(t, dose.doseNumber);
     if (status !== 'proposed' || !row.scheduledDate) return undefined;
     return t('import.review.dueAround', { date: formatter.formatDate(row.scheduledDate) });
   }
