@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionDialog } from '../../components/action_dialog';
 import { Button } from '../../components/button';
-import { ConfirmDialog } from '../../components/confirm_dialog';
-import { useActionRunner } from '../../hooks/use_action_runner';
 
 interface DeleteRecordButtonProps {
   label: string;
@@ -15,7 +14,6 @@ interface DeleteRecordButtonProps {
 /** Deletes after a confirmation, and shows a failure. */
 export function DeleteRecordButton(props: DeleteRecordButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { runAction, isRunning } = useActionRunner();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -26,15 +24,14 @@ export function DeleteRecordButton(props: DeleteRecordButtonProps): ReactElement
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ConfirmDialog
+        <ActionDialog
           isDestructive
           icon="trash-can-outline"
           title={props.dialogTitle}
           message={props.dialogMessage}
           confirmLabel={t('common.delete')}
-          isLoading={isRunning}
-          onConfirm={() => void runAction(props.onDelete)}
-          onCancel={() => setIsConfirming(false)}
+          action={props.onDelete}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

@@ -1,11 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionDialog } from '../../components/action_dialog';
 import { Button } from '../../components/button';
-import { ConfirmDialog } from '../../components/confirm_dialog';
 import { Column } from '../../components/stack';
 import { Text } from '../../components/text';
-import { useActionRunner } from '../../hooks/use_action_runner';
 
 interface DraftFooterProps {
   onImportDigital: () => void;
@@ -14,7 +13,6 @@ interface DraftFooterProps {
 
 export function DraftFooter({ onImportDigital, onDiscard }: DraftFooterProps): ReactElement {
   const { t } = useTranslation();
-  const { runAction, isRunning } = useActionRunner();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Column>
@@ -28,15 +26,14 @@ export function DraftFooter({ onImportDigital, onDiscard }: DraftFooterProps): R
       />
       <Button variant="link" label={t('import.paper.digital')} onPress={onImportDigital} />
       {isConfirming && (
-        <ConfirmDialog
+        <ActionDialog
           isDestructive
           icon="trash-can-outline"
           title={t('import.paper.discardTitle')}
           message={t('import.paper.discardMessage')}
           confirmLabel={t('common.discard.confirm')}
-          isLoading={isRunning}
-          onConfirm={() => void runAction(onDiscard)}
-          onCancel={() => setIsConfirming(false)}
+          action={onDiscard}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </Column>
