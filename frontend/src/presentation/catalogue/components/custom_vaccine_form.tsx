@@ -19,6 +19,7 @@ import { Column } from '../../components/stack';
 import { Text } from '../../components/text';
 import { SearchField, TextField } from '../../components/text_field';
 import { bindTextField, getFieldError } from '../../hooks/form_fields';
+import { createTextSchema } from '../../hooks/text_rules';
 import { toggleValue } from '../../profile/toggle_value';
 import { SPACING } from '../../theme/metrics';
 import { useCatalogueNames } from '../use_catalogue_names';
@@ -41,11 +42,7 @@ function createSchema(t: TFunction, { species }: Recipient): yup.Schema {
   // The catalogue cannot list the diseases of every species.
   const minDiseaseCount = species === 'other' ? 0 : 1;
   return yup.object({
-    name: yup
-      .string()
-      .trim()
-      .required(t('catalogue.picker.nameRequired'))
-      .max(LIMITS.shortTextLength, t('common.tooLong', { count: LIMITS.shortTextLength })),
+    name: createTextSchema(t, LIMITS.shortTextLength).required(t('catalogue.picker.nameRequired')),
     diseaseIds: yup.array().min(minDiseaseCount, t('catalogue.picker.diseasesRequired')),
   });
 }
