@@ -25,10 +25,7 @@ const nativeProject = {
     '<rootDir>/frontend/test/**/*.test.tsx',
     '<rootDir>/frontend/test/adapters/**/*.test.ts',
   ],
-  transformIgnorePatterns: [
-    expoIgnorePattern.replace('(?!(', '(?!(uuid|@shopify/flash-list|'),
-    ...otherIgnorePatterns,
-  ],
+  transformIgnorePatterns: [expoIgnorePattern.replace('(?!(', '(?!(uuid|'), ...otherIgnorePatterns],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/frontend/test/support/native_setup.ts'],
