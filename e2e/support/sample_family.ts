@@ -1,5 +1,6 @@
 import { bundledDataset } from '@/dataset/bundled_dataset';
 import { findVaccinesByName } from '@/domain/catalogue/vaccine_name_match';
+import { addDays } from '@/domain/dates/calendar_date';
 import { addDuration } from '@/domain/dates/duration';
 import { listPastVaccines } from '@/domain/schedule/past_vaccines';
 import {
@@ -52,13 +53,36 @@ export function buildOnTimeDoses(profile) {
     );
 }
 
-/** A baby who has missed one dose, an adult and a dog. */
-export function buildSampleRecords() {
-  const babyDoses = buildOnTimeDoses(BABY).filter(
-    (dose) => !(dose.diseaseIds.includes('rotavirus') && dose.doseNumber === 2),
+/** The puppy's doses, then yearly leptospirosis boosters of which the next is due in five days. */
+function buildDogDoses() {
+  const puppyDoses = buildOnTimeDoses(DOG);
+  const { vaccineId, diseaseIds, doseNumber } = puppyDoses.findLast((dose) =>
+    dose.diseaseIds.includes('leptospirosis'),
   );
+  const boosters = ['P-2Y', 'P-1Y'].map((offset, index) =>
+    buildDose({
+      profileId: DOG.id,
+      vaccineId,
+      diseaseIds,
+      doseNumber: doseNumber + index + 1,
+      dateGiven: addDuration(addDays(TODAY, 5), offset),
+    }),
+  );
+  return [...puppyDoses, ...boosters];
+}
+
+/** MenB is overdue, the second rotavirus dose is due, and the next visit is in three days. */
+function buildBabyDoses() {
+  return buildOnTimeDoses(BABY).filter(
+    ({ vaccineId, diseaseIds, doseNumber }) =>
+      vaccineId !== 'generic_menb' && !(diseaseIds.includes('rotavirus') && doseNumber === 2),
+  );
+}
+
+/** A baby who has missed doses, an adult who is up to date and a dog whose booster is near. */
+export function buildSampleRecords() {
   return {
     profile: [BABY, ADULT, DOG],
-    dose: [...babyDoses, ...buildOnTimeDoses(ADULT), ...buildOnTimeDoses(DOG)],
+    dose: [...buildBabyDoses(), ...buildOnTimeDoses(ADULT), ...buildDogDoses()],
   };
 }

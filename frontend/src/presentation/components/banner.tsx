@@ -37,7 +37,8 @@ export function Banner({
   actions = [],
 }: BannerProps): ReactElement {
   const { tone, icon: defaultIcon } = VARIANTS[variant];
-  const { fill, text } = useTheme().tones[tone];
+  const { colors, tones } = useTheme();
+  const { fill, text } = tones[tone];
   const isUrgent = variant === 'error' || variant === 'warning';
   return (
     <View
@@ -54,12 +55,14 @@ export function Banner({
         <Text variant="secondary" tone={tone}>
           {message}
         </Text>
-        <Row gap="xl" isWrapping>
+        <Row isWrapping style={actions.length > 0 && styles.actions}>
           {actions.map(({ label, onPress }) => (
             <Touchable key={label} label={label} onPress={() => onPress()} style={styles.action}>
-              <Text variant="label" weight="semibold" tone={tone} style={styles.actionLabel}>
-                {label}
-              </Text>
+              <View style={[styles.pill, { backgroundColor: colors.card }]}>
+                <Text variant="label" tone={tone} align="center">
+                  {label}
+                </Text>
+              </View>
             </Touchable>
           ))}
         </Row>
@@ -75,7 +78,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     padding: SPACING.md,
   },
-  withActions: { paddingBottom: 0 },
+  withActions: { paddingBottom: SPACING.sm },
+  actions: { marginTop: SPACING.xs, rowGap: 0 },
   action: { maxWidth: '100%' },
-  actionLabel: { textDecorationLine: 'underline' },
+  pill: { borderRadius: RADIUS.dialog, paddingHorizontal: SPACING.md, paddingVertical: 7 },
 });

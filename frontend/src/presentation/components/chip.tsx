@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING } from '../theme/metrics';
+import { PAGE_MARGIN, RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -79,6 +79,7 @@ export function ChipGroup<Value>(props: ChipGroupProps<Value>): ReactElement {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
+      contentContainerStyle={styles.scrolledContent}
     >
       {chips}
     </ScrollView>
@@ -101,5 +102,7 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', columnGap: SPACING.sm },
   wrapping: { flexWrap: 'wrap' },
-  scroller: { flexGrow: 0, flexShrink: 0 },
+  // The chips scroll through the page's margins to the edges of the screen.
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -PAGE_MARGIN },
+  scrolledContent: { paddingHorizontal: PAGE_MARGIN },
 });

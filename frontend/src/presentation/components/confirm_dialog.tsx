@@ -1,11 +1,12 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { RADIUS, SPACING } from '../theme/metrics';
 import { createStylesHook } from '../theme/theme';
 import { Button } from './button';
+import { FormScrollView } from './form_scroll_view';
 import { IconCircle, type IconName } from './icon';
 import { Overlay } from './overlay';
 import { Text } from './text';
@@ -58,7 +59,7 @@ function DialogContent(props: ConfirmDialogProps): ReactElement {
       entering={FadeIn.duration(150)}
       style={styles.dialog}
     >
-      <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+      <FormScrollView contentStyle={styles.content}>
         <View style={styles.icon}>
           <IconCircle name={props.icon} size={60} tone={isDestructive ? 'overdue' : 'upcoming'} />
         </View>
@@ -96,7 +97,7 @@ function DialogContent(props: ConfirmDialogProps): ReactElement {
             style={styles.button}
           />
         </View>
-      </ScrollView>
+      </FormScrollView>
     </Animated.View>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../theme/metrics';
 import { createStylesHook } from '../theme/theme';
-import { Column } from './stack';
+import { useRevealedField } from './form_scroll_view';
 import { Text } from './text';
 
 export interface FieldProps {
@@ -12,10 +13,13 @@ export interface FieldProps {
 }
 
 /** A label above a control, and its error or hint below. */
-export function Field(props: FieldProps & { children: ReactNode }): ReactElement {
-  const { label, error, hint, children } = props;
+export function Field(
+  props: FieldProps & { isFocused?: boolean; children: ReactNode },
+): ReactElement {
+  const { label, error, hint, isFocused = false, children } = props;
+  const fieldRef = useRevealedField({ hasError: Boolean(error), isFocused });
   return (
-    <Column gap="xs">
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
       <Text variant="label">{label}</Text>
       {children}
       {error ? (
@@ -24,9 +28,11 @@ export function Field(props: FieldProps & { children: ReactNode }): ReactElement
         </Text>
       ) : null}
       {hint && !error ? <Text variant="caption">{hint}</Text> : null}
-    </Column>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: SPACING.xs } });
 
 export const useFieldStyles = createStylesHook(({ colors, tones, fonts, isRtl }) => ({
   outline: {

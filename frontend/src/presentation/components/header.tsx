@@ -12,6 +12,8 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { joinLabelParts, Touchable } from './touchable';
 
+const MAX_LARGE_TITLE_LENGTH = 22;
+
 export interface HeaderProps {
   title: string;
   /** `close` for forms, `none` for tabs. */
@@ -32,7 +34,7 @@ export function Header(props: HeaderProps): ReactElement {
   const styles = useStyles();
   const titleText = (
     <Text
-      variant="title"
+      variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}
       weight="bold"
       color="onHeader"
       align="center"

@@ -15,6 +15,7 @@ import {
   View,
 } from 'react-native';
 import { Portal } from 'react-native-paper';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../theme/metrics';
@@ -53,13 +54,15 @@ export function Overlay({ position, onClose, children }: OverlayProps): ReactEle
   return (
     <Portal>
       <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={styles.fill}>
-        <Pressable
-          role="button"
-          aria-label={t('common.dismiss')}
-          importantForAccessibility="no"
-          onPress={onClose}
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
-        />
+        <Animated.View entering={FadeIn.duration(180)} style={StyleSheet.absoluteFill}>
+          <Pressable
+            role="button"
+            aria-label={t('common.dismiss')}
+            importantForAccessibility="no"
+            onPress={onClose}
+            style={[styles.fill, { backgroundColor: colors.backdrop }]}
+          />
+        </Animated.View>
         <KeyboardAvoidingView
           behavior="padding"
           style={[styles.content, { justifyContent: position, paddingTop: top + SPACING.lg }]}

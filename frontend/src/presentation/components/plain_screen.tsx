@@ -1,10 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { SPACING } from '../theme/metrics';
 import { createStylesHook, useTheme } from '../theme/theme';
+import { FormScrollView } from './form_scroll_view';
 import { Column } from './stack';
 
 interface PlainScreenProps {
@@ -26,9 +27,9 @@ export function PlainScreen({
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       {isFocused && <StatusBar style={isDark ? 'light' : 'dark'} />}
       <SafeAreaView style={styles.page}>
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <FormScrollView contentStyle={styles.content} hasFooter={Boolean(footer)}>
           {children}
-        </ScrollView>
+        </FormScrollView>
         {footer ? (
           <Column gap="sm" style={styles.footer}>
             {footer}

@@ -1,6 +1,11 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedProps,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
 import { useTheme } from '../theme/theme';
@@ -8,6 +13,9 @@ import { useTheme } from '../theme/theme';
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 const STROKE_WIDTH = 3;
+
+/** The ring waits until the form that changed it has closed. */
+const PAGE_TRANSITION_MS = 300;
 
 interface ProgressRingProps {
   size: number;
@@ -27,7 +35,7 @@ export function ProgressRing({ size, progress }: ProgressRingProps): ReactElemen
   }));
 
   useEffect(() => {
-    shownProgress.set(withTiming(progress, { duration: 600 }));
+    shownProgress.set(withDelay(PAGE_TRANSITION_MS, withTiming(progress, { duration: 600 })));
   }, [progress, shownProgress]);
 
   const circle = { cx: centre, cy: centre, r: radius, fill: 'none', strokeWidth: STROKE_WIDTH };

@@ -1,10 +1,17 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, type Ref, useContext, useState } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  type ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PAGE_MARGIN, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
+import { FormScrollView } from './form_scroll_view';
 import { Header, type HeaderProps } from './header';
 
 interface ScreenProps extends HeaderProps {
@@ -14,11 +21,21 @@ interface ScreenProps extends HeaderProps {
   /** False if `children` scroll on their own, as a virtualised list does. */
   isScrollable?: boolean;
   onRefresh?: () => Promise<unknown>;
-  scrollViewRef?: Ref<ScrollView>;
+  scrollViewRef?: Ref<ScrollView | null>;
+  /** Formik's `submitCount`, for a form that can be taller than the screen. */
+  submitCount?: number;
 }
 
 export function Screen(props: ScreenProps): ReactElement {
-  const { children, footer, isScrollable = true, onRefresh, scrollViewRef, ...header } = props;
+  const {
+    children,
+    footer,
+    isScrollable = true,
+    onRefresh,
+    scrollViewRef,
+    submitCount,
+    ...header
+  } = props;
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -30,14 +47,15 @@ export function Screen(props: ScreenProps): ReactElement {
     >
       <Header {...header} />
       {isScrollable ? (
-        <ScrollView
+        <FormScrollView
           ref={scrollViewRef}
-          contentContainerStyle={styles.content}
-          keyboardShouldPersistTaps="handled"
+          contentStyle={styles.content}
+          hasFooter={Boolean(footer)}
+          submitCount={submitCount}
           refreshControl={refreshControl}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}

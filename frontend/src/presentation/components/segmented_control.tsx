@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/use_large_text';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { createStylesHook } from '../theme/theme';
 import type { Option } from './chip';
@@ -18,8 +19,13 @@ interface SegmentedControlProps<Value> {
 export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): ReactElement {
   const { label, options, value, onChange } = props;
   const styles = useStyles();
+  const isStacked = useIsLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, !isStacked && styles.sideBySide]}
+    >
       {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
@@ -29,7 +35,11 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): Re
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              !isStacked && styles.equalWidth,
+              isSelected && styles.selectedSegment,
+            ]}
           >
             {option.icon && <Icon name={option.icon} size={18} />}
             <Text
@@ -48,14 +58,14 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): Re
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  sideBySide: { flexDirection: 'row' },
+  equalWidth: { flex: 1 },
   track: {
-    flexDirection: 'row',
     backgroundColor: colors.tint,
     borderRadius: RADIUS.card,
     padding: 3,
   },
   segment: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TOUCH_SIZE, PAGE_MARGIN, RADIUS, SPACING } from '../theme/metrics';
 import { createStylesHook } from '../theme/theme';
 import { IconButton } from './button';
+import { FormScrollView } from './form_scroll_view';
 import { Overlay } from './overlay';
 import { Text } from './text';
 
@@ -51,11 +52,11 @@ export function Sheet(props: SheetProps): ReactElement {
         {isFullHeight ? (
           <View style={[styles.fill, styles.content]}>{children}</View>
         ) : (
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <FormScrollView contentStyle={styles.content} hasFooter={Boolean(footer)}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         )}
-        {footer ? <View style={styles.content}>{footer}</View> : null}
+        {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
       </Animated.View>
     </Overlay>
   );
@@ -69,6 +70,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopEndRadius: RADIUS.sheet,
   },
   fill: { flex: 1 },
+  footer: { paddingTop: SPACING.sm },
   titleBar: {
     flexDirection: 'row',
     alignItems: 'center',

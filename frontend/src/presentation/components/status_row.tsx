@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/use_large_text';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
 import type { Tone } from '../theme/palette';
 import { useTheme } from '../theme/theme';
@@ -11,12 +12,11 @@ import { Column, Row } from './stack';
 import { Text } from './text';
 import { joinLabelParts, Touchable } from './touchable';
 
-/** Below this width, in points at the default text size, the status moves under the title. */
-const SIDE_BY_SIDE_MIN_WIDTH = 300;
-
 interface StatusRowProps {
   tone: Tone;
   title: string;
+  /** Whose dose it is. It precedes `subtitle`, and a long name is cut short. */
+  profileName?: string;
   subtitle?: string;
   badges?: readonly BadgeProps[];
   /** The coloured text at the end of the row, such as "In 3 days". */
@@ -33,7 +33,7 @@ export function StatusRow({ leading, onPress, ...content }: StatusRowProps): Rea
   const { surface } = useCardStyles();
   const label = joinLabelParts(
     content.title,
-    content.subtitle,
+    [content.profileName, content.subtitle].filter(Boolean).join(' · '),
     ...(content.badges ?? []).map((badge) => badge.label),
     content.status,
     content.statusDetail,
@@ -56,19 +56,16 @@ export function StatusRow({ leading, onPress, ...content }: StatusRowProps): Rea
 }
 
 function StatusRowContent(props: StatusRowProps): ReactElement {
-  const { tone, title, subtitle, badges = [], status, statusDetail } = props;
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < SIDE_BY_SIDE_MIN_WIDTH;
+  const { tone, title, profileName, subtitle, badges = [], status, statusDetail } = props;
+  const isStacked = useIsLargeText();
   const statusAlignment = isStacked ? undefined : styles.statusText;
   return (
     <View style={isStacked ? styles.stacked : styles.sideBySide}>
       <Column isFlexible={!isStacked}>
         <Text variant="row">{title}</Text>
         <Row isWrapping>
-          {subtitle ? (
-            <Text variant="caption" style={styles.subtitle}>
-              {subtitle}
-            </Text>
+          {profileName || subtitle ? (
+            <Subtitle profileName={profileName} subtitle={subtitle} />
           ) : null}
           {badges.map((badge) => (
             <Badge key={badge.label} {...badge} />
@@ -88,6 +85,26 @@ function StatusRowContent(props: StatusRowProps): ReactElement {
         ) : null}
       </View>
     </View>
+  );
+}
+
+function Subtitle(props: Pick<StatusRowProps, 'profileName' | 'subtitle'>): ReactElement {
+  const { profileName, subtitle } = props;
+  const hasBothParts = Boolean(profileName && subtitle);
+  return (
+    <Row gap="xs" style={[styles.subtitle, hasBothParts && styles.fullWidth]}>
+      {profileName ? (
+        <Text variant="caption" numberOfLines={1} style={hasBothParts && styles.profileName}>
+          {profileName}
+        </Text>
+      ) : null}
+      {hasBothParts && <Text variant="caption">·</Text>}
+      {subtitle ? (
+        <Text variant="caption" style={styles.shrinking}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </Row>
   );
 }
 
@@ -123,7 +140,10 @@ const styles = StyleSheet.create({
   bodyWithoutLeading: { paddingStart: SPACING.md },
   sideBySide: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   stacked: { gap: SPACING.xs },
-  subtitle: { flexShrink: 1 },
+  subtitle: { flexShrink: 1, alignItems: 'flex-start' },
+  fullWidth: { width: '100%' },
+  profileName: { maxWidth: '50%' },
+  shrinking: { flexShrink: 1 },
   status: { maxWidth: '40%' },
   statusText: { alignSelf: 'flex-end', textAlign: 'right' },
   check: { alignItems: 'center' },

@@ -11,13 +11,24 @@ import { Icon } from './icon';
 interface OutlinedInputProps extends TextInputProps {
   label: string;
   isInvalid?: boolean;
+  onFocusChange?: (isFocused: boolean) => void;
   leading?: ReactNode;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
 function OutlinedInput(props: OutlinedInputProps): ReactElement {
-  const { label, isInvalid, leading, trailing, style, onFocus, onBlur, ...inputProps } = props;
+  const {
+    label,
+    isInvalid,
+    leading,
+    trailing,
+    style,
+    onFocus,
+    onBlur,
+    onFocusChange,
+    ...inputProps
+  } = props;
   const { colors, isDark } = useTheme();
   const field = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -33,10 +44,12 @@ function OutlinedInput(props: OutlinedInputProps): ReactElement {
         style={[field.input, inputProps.multiline && field.multiline, style]}
         onFocus={(event) => {
           setIsFocused(true);
+          onFocusChange?.(true);
           onFocus?.(event);
         }}
         onBlur={(event) => {
           setIsFocused(false);
+          onFocusChange?.(false);
           onBlur?.(event);
         }}
       />
@@ -45,12 +58,13 @@ function OutlinedInput(props: OutlinedInputProps): ReactElement {
   );
 }
 
-type TextFieldProps = FieldProps & Omit<OutlinedInputProps, 'isInvalid'>;
+type TextFieldProps = FieldProps & Omit<OutlinedInputProps, 'isInvalid' | 'onFocusChange'>;
 
 export function TextField({ error, hint, ...inputProps }: TextFieldProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <Field label={inputProps.label} error={error} hint={hint}>
-      <OutlinedInput {...inputProps} isInvalid={Boolean(error)} />
+    <Field label={inputProps.label} error={error} hint={hint} isFocused={isFocused}>
+      <OutlinedInput {...inputProps} isInvalid={Boolean(error)} onFocusChange={setIsFocused} />
     </Field>
   );
 }

@@ -8,10 +8,10 @@ import {
   useState,
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import Animated, { FadeInUp, FadeOut, ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MIN_TOUCH_SIZE, PAGE_MARGIN, RADIUS, SPACING } from '../theme/metrics';
+import { PAGE_MARGIN, RADIUS, SPACING } from '../theme/metrics';
 import { createStylesHook } from '../theme/theme';
 import { IconCircle } from './icon';
 import { Text } from './text';
@@ -60,6 +60,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
+/** Lies over the header, so that the change it reports stays in view. */
 function Toast({ message, variant }: ToastContent): ReactElement {
   const { top } = useSafeAreaInsets();
   const styles = useStyles();
@@ -67,10 +68,13 @@ function Toast({ message, variant }: ToastContent): ReactElement {
   return (
     <Animated.View
       entering={FadeInUp.duration(200)}
+      exiting={FadeOut.duration(200)}
       pointerEvents="none"
-      style={[styles.toast, { top: top + MIN_TOUCH_SIZE + SPACING.lg }]}
+      style={[styles.toast, { top: top + SPACING.xs }]}
     >
-      <IconCircle name={icon} tone={tone} size={32} />
+      <Animated.View entering={ZoomIn.delay(120).duration(220)}>
+        <IconCircle name={icon} tone={tone} size={32} />
+      </Animated.View>
       <Text variant="row" style={styles.message}>
         {message}
       </Text>
@@ -91,7 +95,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.divider,
     borderWidth: 1,
     borderRadius: RADIUS.dialog,
-    boxShadow: `0 6px 24px ${colors.backdrop}`,
+    boxShadow: `0 4px 16px ${colors.shadow}, 0 1px 4px ${colors.shadow}`,
   },
   message: { flex: 1 },
 }));

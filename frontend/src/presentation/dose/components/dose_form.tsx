@@ -94,6 +94,7 @@ export function DoseForm({
     <Screen
       title={title}
       leading="close"
+      submitCount={form.submitCount}
       footer={
         <Button
           icon="check"

@@ -1,7 +1,6 @@
 import type { FormikProps } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { LIMITS } from '@/domain/records/limits';
 import type { Profile } from '@/domain/records/record_types';
@@ -12,13 +11,12 @@ import { Banner } from '../../components/banner';
 import { CardList } from '../../components/card';
 import { DateField } from '../../components/date_field';
 import { Field } from '../../components/field';
+import { FieldPair } from '../../components/field_pair';
 import { ChoiceRow } from '../../components/list_row';
-import { Column, Row } from '../../components/stack';
 import { StepperField } from '../../components/stepper_field';
 import { getFieldError } from '../../hooks/form_fields';
 import { toggleValue } from '../../profile/toggle_value';
 import { describeDoseWarning } from '../../schedule/row_explanation';
-import { SPACING } from '../../theme/metrics';
 import type { DoseFormValues } from '../dose_form_values';
 import type { DoseAssessment } from '../use_dose_assessment';
 
@@ -36,28 +34,24 @@ export function DoseTimingFields(props: DoseTimingFieldsProps): ReactElement {
   const { dateGiven } = form.values;
   return (
     <>
-      <Row isWrapping style={styles.fields}>
-        <Column style={styles.date}>
-          <DateField
-            label={t('dose.fields.dateGiven')}
-            value={dateGiven}
-            error={dateGiven ? form.errors.dateGiven : getFieldError(form, 'dateGiven')}
-            minimum={profile.birthDate}
-            maximum={today}
-            hasWarning={assessment.warning !== null}
-            onChange={(date) => void form.setFieldValue('dateGiven', date)}
-          />
-        </Column>
-        <Column style={styles.number}>
-          <StepperField
-            label={t('dose.fields.doseNumber')}
-            value={assessment.doseNumber}
-            minimum={1}
-            maximum={LIMITS.doseNumber}
-            onChange={(doseNumber) => void form.setFieldValue('doseNumber', doseNumber)}
-          />
-        </Column>
-      </Row>
+      <FieldPair isSecondShort>
+        <DateField
+          label={t('dose.fields.dateGiven')}
+          value={dateGiven}
+          error={dateGiven ? form.errors.dateGiven : getFieldError(form, 'dateGiven')}
+          minimum={profile.birthDate}
+          maximum={today}
+          hasWarning={assessment.warning !== null}
+          onChange={(date) => void form.setFieldValue('dateGiven', date)}
+        />
+        <StepperField
+          label={t('dose.fields.doseNumber')}
+          value={assessment.doseNumber}
+          minimum={1}
+          maximum={LIMITS.doseNumber}
+          onChange={(doseNumber) => void form.setFieldValue('doseNumber', doseNumber)}
+        />
+      </FieldPair>
       {assessment.warning && (
         <Banner
           variant="warning"
@@ -92,9 +86,3 @@ function EarlierDosesField({ form, assessment }: DoseTimingFieldsProps): ReactEl
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { alignItems: 'flex-start', rowGap: SPACING.md },
-  date: { flexGrow: 3, flexBasis: 156 },
-  number: { flexGrow: 1, flexBasis: 120 },
-});

@@ -11,8 +11,9 @@ import { useToday } from '@/store/hooks/schedule_hooks';
 import { Chip } from '../../components/chip';
 import { DateField } from '../../components/date_field';
 import { Field } from '../../components/field';
+import { FieldPair } from '../../components/field_pair';
 import { SegmentedControl } from '../../components/segmented_control';
-import { Column, Row } from '../../components/stack';
+import { Row } from '../../components/stack';
 import { TextField } from '../../components/text_field';
 import { bindTextField, getFieldError } from '../../hooks/form_fields';
 import { toggleValue } from '../../profile/toggle_value';
@@ -75,32 +76,25 @@ function OnsetFields({ form, dose }: ReactionFieldsProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   return (
-    <Row isWrapping style={styles.onset}>
-      <Column style={styles.date}>
-        <DateField
-          label={t('dose.reaction.onsetDate')}
-          value={form.values.onsetDate}
-          error={form.errors.onsetDate}
-          minimum={dose.dateGiven}
-          maximum={today}
-          onChange={(date) => void form.setFieldValue('onsetDate', date)}
-        />
-      </Column>
-      <Column style={styles.time}>
-        <DateField
-          mode="time"
-          label={t('dose.reaction.onsetTime')}
-          value={form.values.onsetTime}
-          onChange={(time) => void form.setFieldValue('onsetTime', time)}
-        />
-      </Column>
-    </Row>
+    <FieldPair isSecondShort>
+      <DateField
+        label={t('dose.reaction.onsetDate')}
+        value={form.values.onsetDate}
+        error={form.errors.onsetDate}
+        minimum={dose.dateGiven}
+        maximum={today}
+        onChange={(date) => void form.setFieldValue('onsetDate', date)}
+      />
+      <DateField
+        mode="time"
+        label={t('dose.reaction.onsetTime')}
+        value={form.values.onsetTime}
+        onChange={(time) => void form.setFieldValue('onsetTime', time)}
+      />
+    </FieldPair>
   );
 }
 
 const styles = StyleSheet.create({
   chips: { rowGap: 0 },
-  onset: { alignItems: 'flex-start' },
-  date: { flexGrow: 3, flexBasis: 156 },
-  time: { flexGrow: 1, flexBasis: 120 },
 });

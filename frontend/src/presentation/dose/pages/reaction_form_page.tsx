@@ -83,6 +83,7 @@ function ReactionForm({ title, profile, dose, reaction }: ReactionFormProps): Re
     <Screen
       title={title}
       leading="close"
+      submitCount={form.submitCount}
       footer={
         <Button
           icon="check"

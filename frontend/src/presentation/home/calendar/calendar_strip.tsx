@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useAdapters } from '@/adapters/adapters_context';
 import { getMonthStart, listMonthWeeks, listWeekDates } from '@/domain/calendar/calendar_grid';
-import type { CalendarDate } from '@/domain/dates/calendar_date';
+import { type CalendarDate, getWeekday } from '@/domain/dates/calendar_date';
 import { useFormatter } from '@/i18n/formatter_context';
 import { useToday } from '@/store/hooks/schedule_hooks';
 
 import { IconButton } from '../../components/button';
 import { Row } from '../../components/stack';
+import { SwipeDetector } from '../../components/swipe_detector';
 import { Text } from '../../components/text';
 import { SPACING } from '../../theme/metrics';
-import { useTheme } from '../../theme/theme';
 import { CalendarDay, MAX_FONT_SCALE } from './calendar_day';
 import type { HomeCalendar } from './use_home_calendar';
 
@@ -96,33 +95,27 @@ function CalendarWeek({ calendar, week }: CalendarProps & { week: CalendarDate[]
   );
 }
 
-/** The week or the month in Home's header. A swipe turns the page. */
+/** The seven days from today, or the month, in Home's header. A swipe turns the page. */
 export function CalendarStrip({ calendar }: CalendarProps): ReactElement {
   const { isExpanded, visibleDate, turnPage } = calendar;
   const firstWeekday = useAdapters().localization.getFirstWeekday();
-  const forwardCount = useTheme().isRtl ? -1 : 1;
-  const visibleWeek = listWeekDates(visibleDate, firstWeekday);
-  const weeks = isExpanded ? listMonthWeeks(visibleDate, firstWeekday) : [visibleWeek];
-  const createSwipe = (direction: Directions, pageCount: number) =>
-    Gesture.Fling()
-      .direction(direction)
-      .runOnJS(true)
-      .onStart(() => turnPage(pageCount));
-  const swipes = Gesture.Race(
-    createSwipe(Directions.LEFT, forwardCount),
-    createSwipe(Directions.RIGHT, -forwardCount),
-  );
+  const todayWeekday = getWeekday(useToday());
+  const weeks = isExpanded
+    ? listMonthWeeks(visibleDate, firstWeekday)
+    : [listWeekDates(visibleDate, todayWeekday)];
   return (
-    <GestureDetector gesture={swipes}>
+    <SwipeDetector onTurnPage={turnPage}>
       <View collapsable={false} style={styles.calendar}>
-        {isExpanded && <MonthHeading calendar={calendar} week={visibleWeek} />}
+        {isExpanded && (
+          <MonthHeading calendar={calendar} week={listWeekDates(visibleDate, firstWeekday)} />
+        )}
         {weeks.map((week) => (
           <Animated.View key={week[0]} entering={FadeIn.duration(FADE_DURATION_MS)}>
             <CalendarWeek calendar={calendar} week={week} />
           </Animated.View>
         ))}
       </View>
-    </GestureDetector>
+    </SwipeDetector>
   );
 }
 

@@ -34,7 +34,8 @@ function AppointmentRow({ event, appointment }: AppointmentRowProps): ReactEleme
     <StatusRow
       tone="completed"
       title={formatDoseNames(formatter.t, useCatalogueNames(), rows)}
-      subtitle={[profile.name, appointment.clinic].filter(Boolean).join(' · ')}
+      profileName={profile.name}
+      subtitle={appointment.clinic ?? undefined}
       status={formatter.formatTime(appointment.time)}
       statusDetail={formatter.t('reminders.appointment.title')}
       leading={<Avatar profile={profile} size={30} />}

@@ -1,5 +1,6 @@
 import { type RefObject, useMemo, useState } from 'react';
 import type { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAdapters } from '@/adapters/adapters_context';
 import {
@@ -33,6 +34,7 @@ const listProfileEvents = memoizeByObject(({ records, schedule }: ProfileSchedul
 /** The selected day's doses are at the top of `scrollViewRef`, so a selection scrolls there. */
 export function useHomeCalendar(scrollViewRef: RefObject<ScrollView | null>): HomeCalendar {
   const { haptics } = useAdapters();
+  const isMotionReduced = useReducedMotion();
   const today = useToday();
   const schedules = useFamilySchedules();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -63,7 +65,7 @@ export function useHomeCalendar(scrollViewRef: RefObject<ScrollView | null>): Ho
       haptics.play('selection');
       setSelectedDate(date);
       setPageDate(null);
-      scrollViewRef.current?.scrollTo({ y: 0 });
+      scrollViewRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
     },
   };
 }

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { addDays } from '@/domain/dates/calendar_date';
+import { DUE_SOON_DAYS } from '@/domain/schedule/schedule_rows';
 import { useFormatter } from '@/i18n/formatter_context';
 import { useProfileRecords } from '@/store/hooks/record_hooks';
 import { useToday } from '@/store/hooks/schedule_hooks';
@@ -22,11 +24,18 @@ export function FamilyDoseRow({ profile, row }: FamilyDose): ReactElement {
   const navigation = useNavigation();
   const records = useProfileRecords(profile.id);
   const bookingBadges = useBookingBadges(records, row);
+  const today = useToday();
+  const description = describeRowStatus(row, useFormatter(), today);
+  // Orange like the "due" count on the profile's card, which includes these doses.
+  const isImminent =
+    description.tone === 'upcoming' && row.dueDate <= addDays(today, DUE_SOON_DAYS);
   return (
     <StatusRow
-      {...describeRowStatus(row, useFormatter(), useToday())}
+      {...description}
+      tone={isImminent ? 'due' : description.tone}
       title={useRowTitle(records?.doses)(row)}
-      subtitle={`${profile.name} · ${describeDosePosition(t, row)}`}
+      profileName={profile.name}
+      subtitle={describeDosePosition(t, row)}
       badges={[...listWarningBadges(t, row), ...bookingBadges]}
       leading={<Avatar profile={profile} size={30} />}
       onPress={() => navigation.navigate('Profile', { profileId: profile.id, rowKey: row.key })}

@@ -57,6 +57,7 @@ export function NewFamilyPage({ navigation }: PageProps<'NewFamily'>): ReactElem
   return (
     <Screen
       title={t('onboarding.newFamily.title')}
+      submitCount={form.submitCount}
       footer={
         <Button
           label={t('onboarding.newFamily.submit')}

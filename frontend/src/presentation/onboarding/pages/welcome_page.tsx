@@ -8,6 +8,7 @@ import { useServices } from '@/store/services_context';
 import { Button } from '../../components/button';
 import { SceneIllustration } from '../../components/illustrations/scene_illustration';
 import { PlainScreen } from '../../components/plain_screen';
+import { SwipeDetector } from '../../components/swipe_detector';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
@@ -32,6 +33,10 @@ export function WelcomePage(): ReactElement {
     }
   }
 
+  function turnPage(pageCount: number): void {
+    setStep(STEPS[STEPS.indexOf(step) + pageCount] ?? step);
+  }
+
   return (
     <PlainScreen
       footer={
@@ -41,15 +46,19 @@ export function WelcomePage(): ReactElement {
         </>
       }
     >
-      <Animated.View key={step} entering={FadeIn}>
-        <Introduction
-          illustration={<SceneIllustration scene={step} />}
-          title={t(`onboarding.welcome.${step}.title`)}
-          message={t(
-            step === 'advice' ? 'common.disclaimer' : `onboarding.welcome.${step}.message`,
-          )}
-        />
-      </Animated.View>
+      <SwipeDetector onTurnPage={turnPage}>
+        <View collapsable={false}>
+          <Animated.View key={step} entering={FadeIn}>
+            <Introduction
+              illustration={<SceneIllustration scene={step} />}
+              title={t(`onboarding.welcome.${step}.title`)}
+              message={t(
+                step === 'advice' ? 'common.disclaimer' : `onboarding.welcome.${step}.message`,
+              )}
+            />
+          </Animated.View>
+        </View>
+      </SwipeDetector>
     </PlainScreen>
   );
 }

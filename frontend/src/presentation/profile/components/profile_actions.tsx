@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Profile } from '@/domain/records/record_types';
 import { useCanEdit } from '@/store/hooks/family_hooks';
@@ -9,16 +9,14 @@ import { useCanEdit } from '@/store/hooks/family_hooks';
 import { IconCircle } from '../../components/icon';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
+import { useIsLargeText } from '../../hooks/use_large_text';
 import { SPACING } from '../../theme/metrics';
-
-/** From this text scale on, the actions take two lines. */
-const LARGE_FONT_SCALE = 1.3;
 
 export function ProfileActions({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canEdit = useCanEdit();
-  const isLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const isLargeText = useIsLargeText();
   const actions = [
     { page: 'LogDose', icon: 'needle', label: t('schedule.detail.logDose'), isVisible: canEdit },
     {

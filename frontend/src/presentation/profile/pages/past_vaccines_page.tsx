@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAdapters } from '@/adapters/adapters_context';
 import type { ProfileRecords } from '@/domain/records/record_types';
 import { listPastVaccines } from '@/domain/schedule/past_vaccines';
 import { useProfileRecords } from '@/store/hooks/record_hooks';
@@ -28,6 +29,7 @@ function PastVaccinesForm({ records }: { records: ProfileRecords }): ReactElemen
   const { profile } = records;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { haptics } = useAdapters();
   const services = useServices();
   const showToast = useToast();
   const dataset = useDataset();
@@ -54,7 +56,10 @@ function PastVaccinesForm({ records }: { records: ProfileRecords }): ReactElemen
     await services.records.save(createPastVaccineBatch(context, tickedVaccines, selection));
     allowLeaving();
     navigation.goBack();
-    if (count > 0) showToast(t('schedule.updated'));
+    if (count > 0) {
+      haptics.play('success');
+      showToast(t('schedule.updated'));
+    }
   }
 
   return (

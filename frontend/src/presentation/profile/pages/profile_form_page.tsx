@@ -73,6 +73,7 @@ function ProfileForm({ records, initialValues }: ProfileFormProps): ReactElement
     <Screen
       title={t(profile ? 'profile.form.editTitle' : 'profile.form.addTitle')}
       leading="close"
+      submitCount={form.submitCount}
       footer={<Button label={t('common.save')} isLoading={isRunning} onPress={form.submitForm} />}
     >
       {isKindEditable && <KindField form={form} />}

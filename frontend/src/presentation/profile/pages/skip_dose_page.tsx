@@ -83,6 +83,7 @@ function SkipDoseForm({ profileId, row }: { profileId: string; row: ScheduleRow 
     <Screen
       title={t('schedule.skip.title')}
       leading="close"
+      submitCount={form.submitCount}
       footer={<Button label={t('common.save')} isLoading={isRunning} onPress={form.submitForm} />}
     >
       <StatusRow

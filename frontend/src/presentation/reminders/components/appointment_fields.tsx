@@ -1,6 +1,5 @@
 import type { FormikProps } from 'formik';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { ScheduleRow } from '@/domain/schedule/schedule_types';
 import { useFormatter } from '@/i18n/formatter_context';
@@ -8,11 +7,10 @@ import { useToday } from '@/store/hooks/schedule_hooks';
 
 import { Banner } from '../../components/banner';
 import { DateField } from '../../components/date_field';
-import { Column, Row } from '../../components/stack';
+import { FieldPair } from '../../components/field_pair';
 import { TextField } from '../../components/text_field';
 import { bindTextField, getFieldError } from '../../hooks/form_fields';
 import { useRowTitle } from '../../schedule/use_row_title';
-import { SPACING } from '../../theme/metrics';
 import type { AppointmentFormValues } from '../appointment_form_values';
 import { DoseChecklist } from './dose_checklist';
 
@@ -32,28 +30,24 @@ export function AppointmentFields({ form, rows }: AppointmentFieldsProps): React
   const earlyRow = selectedRows.find(({ earliestDate }) => date >= today && date < earliestDate);
   return (
     <>
-      <Row isWrapping style={styles.fields}>
-        <Column style={styles.field}>
-          <DateField
-            label={t('reminders.appointment.date')}
-            value={date}
-            suggestedValue={lastDueDate}
-            minimum={today}
-            error={getFieldError(form, 'date')}
-            hasWarning={earlyRow !== undefined}
-            onChange={(value) => void form.setFieldValue('date', value)}
-          />
-        </Column>
-        <Column style={styles.field}>
-          <DateField
-            mode="time"
-            label={t('reminders.appointment.time')}
-            value={time}
-            error={getFieldError(form, 'time')}
-            onChange={(value) => void form.setFieldValue('time', value)}
-          />
-        </Column>
-      </Row>
+      <FieldPair>
+        <DateField
+          label={t('reminders.appointment.date')}
+          value={date}
+          suggestedValue={lastDueDate}
+          minimum={today}
+          error={getFieldError(form, 'date')}
+          hasWarning={earlyRow !== undefined}
+          onChange={(value) => void form.setFieldValue('date', value)}
+        />
+        <DateField
+          mode="time"
+          label={t('reminders.appointment.time')}
+          value={time}
+          error={getFieldError(form, 'time')}
+          onChange={(value) => void form.setFieldValue('time', value)}
+        />
+      </FieldPair>
       {earlyRow && (
         <Banner
           variant="warning"
@@ -78,8 +72,3 @@ export function AppointmentFields({ form, rows }: AppointmentFieldsProps): React
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { alignItems: 'flex-start', rowGap: SPACING.md },
-  field: { flexGrow: 1, flexBasis: 160 },
-});

@@ -67,6 +67,7 @@ function AppointmentForm({ visit }: { visit: Visit }): ReactElement {
     <Screen
       title={t(appointment ? 'reminders.appointment.title' : 'reminders.appointment.book')}
       leading="close"
+      submitCount={form.submitCount}
       footer={
         <Button
           icon="check"

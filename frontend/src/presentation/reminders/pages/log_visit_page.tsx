@@ -62,6 +62,7 @@ function VisitForm({ visit }: { visit: Visit }): ReactElement {
     <Screen
       title={t('reminders.visit.title')}
       leading="close"
+      submitCount={form.submitCount}
       footer={
         <Button
           icon="check"
