@@ -11,6 +11,7 @@ import { isVaccineFor, type Recipient } from '@/domain/catalogue/vaccine_filter'
 import { findVaccinesByName } from '@/domain/catalogue/vaccine_name_match';
 import type { RowVaccine } from '@/domain/import/import_draft';
 import type { SourceRecord } from '@/domain/import/source_record';
+import { filterByStrength } from '@/domain/import/vaccine_strength';
 import { LIMITS } from '@/domain/records/limits';
 
 export interface MatchContext {
@@ -48,7 +49,9 @@ export function matchVaccineName(name: string, context: MatchContext): Vaccine |
   if (listDtpMeanings(name, context).length > 0) return undefined;
   const matches = findVaccinesByName(context.catalogue, name, context);
   if (matches.length > 0) {
-    return haveSameDiseases(matches) ? matches[0] : undefined;
+    return haveSameDiseases(matches)
+      ? filterByStrength(name, matches, context.terms)[0]
+      : undefined;
   }
   if (DOSE_SUFFIX_PATTERN.test(name)) {
     return matchVaccineName(name.replace(DOSE_SUFFIX_PATTERN, ''), context);

@@ -39,6 +39,33 @@ describe('matchVaccineName', () => {
     expect(matchVaccineName('DTP-IPV', IN_FRANCE)?.id).toBe('generic_dtap_ipv');
   });
 
+  it.each([
+    ['pt', 'dTpa', 'generic_tdap'],
+    ['pt', 'DTPa', 'generic_dtap'],
+    ['pt', 'dT', 'generic_td'],
+    ['pt', 'DT', 'generic_dt'],
+    ['es', 'dTpa #2', 'generic_tdap'],
+    ['fr', 'dcaT', 'generic_tdap'],
+    ['fr', 'DTCaP', 'generic_dtap_ipv'],
+  ])('takes the strength from the letter case in %s: %s', (language, name, expectedId) => {
+    const terms = TRANSLATION_LOADERS[language]();
+
+    expect(matchVaccineName(name, { ...IN_INDIA, terms })?.id).toBe(expectedId);
+  });
+
+  it.each([
+    ['pt', 'DTPA'],
+    ['de', '4-fach'],
+  ])('matches nothing when the strength is open in %s: %s', (language, name) => {
+    const terms = TRANSLATION_LOADERS[language]();
+
+    expect(matchVaccineName(name, { ...IN_INDIA, terms })).toBeUndefined();
+  });
+
+  it.each(['dTpa', 'dT'])("does not read %s as the children's vaccine in English", (name) => {
+    expect(matchVaccineName(name, IN_INDIA)).toBeUndefined();
+  });
+
   it.each(Object.keys(TRANSLATION_LOADERS))('matches nothing for "Oral" in %s', (language) => {
     const terms = TRANSLATION_LOADERS[language]();
 
