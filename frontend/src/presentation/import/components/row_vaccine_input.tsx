@@ -2,8 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
-import type { Vaccine } from '@/domain/catalogue/catalogue_model';
 import { hasVaccine, setRowVaccine, updateRow, type DraftRow } from '@/domain/import/import_draft';
 import { listDtpMeanings, matchVaccineName } from '@/domain/import/vaccine_matching';
 import { LIMITS } from '@/domain/records/limits';
@@ -12,15 +10,12 @@ import { useDataset } from '@/store/hooks/schedule_hooks';
 import { VaccinePicker } from '../../catalogue/components/vaccine_picker';
 import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { useCatalogueTerms } from '../../catalogue/use_catalogue_terms';
-import { useVaccineSearch } from '../../catalogue/use_vaccine_search';
-import { toVaccineChoice, type VaccineChoice } from '../../catalogue/vaccine_choice';
+import type { VaccineChoice } from '../../catalogue/vaccine_choice';
 import { IconButton } from '../../components/button';
 import { Column } from '../../components/stack';
 import { TextField } from '../../components/text_field';
 import type { ImportReview } from '../hooks/use_import_review';
-import { SuggestionChips, type Suggestion } from './suggestion_chips';
-
-const SUGGESTION_COUNT = 6;
+import { RowVaccineSuggestions } from './row_vaccine_suggestions';
 
 interface RowVaccineInputProps {
   review: ImportReview;
@@ -36,7 +31,6 @@ export function RowVaccineInput({ review, row, onSubmit }: RowVaccineInputProps)
   const terms = useCatalogueTerms();
   const { getVaccineName, formatDiseaseList } = useCatalogueNames();
   const query = row.vaccineText.slice(0, LIMITS.shortTextLength);
-  const searchResults = useVaccineSearch(profile, query).vaccines;
   const [unknownName] = useState(hasVaccine(row) ? '' : row.vaccineText);
   const [isTyping, setIsTyping] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -64,27 +58,6 @@ export function RowVaccineInput({ review, row, onSubmit }: RowVaccineInputProps)
   function openPicker(): void {
     Keyboard.dismiss();
     setIsPickerOpen(true);
-  }
-
-  function suggestVaccine(vaccine: Vaccine): Suggestion {
-    const genericId = vaccine.kind === 'product' ? vaccine.genericId : null;
-    const label = [vaccine.id, genericId]
-      .flatMap((id) => (id ? getVaccineName(id) : []))
-      .join(' · ');
-    return { key: vaccine.id, label, onPress: () => chooseVaccine(toVaccineChoice(vaccine)) };
-  }
-
-  function listSuggestions(): Suggestion[] {
-    if (hasVaccine(row) && !isTyping) return [];
-    if (query.trim() === '') {
-      const usedIds = new Set(review.doses.flatMap(({ vaccineId }) => vaccineId ?? []).reverse());
-      return [...usedIds].flatMap((id) => findVaccine(catalogue, id) ?? []).map(suggestVaccine);
-    }
-    const vaccines = dtpMeanings.length > 0 ? dtpMeanings : searchResults;
-    return [
-      ...vaccines.slice(0, SUGGESTION_COUNT).map(suggestVaccine),
-      { key: 'picker', label: t('import.editor.notListed'), onPress: openPicker },
-    ];
   }
 
   const name = row.vaccineText || (row.vaccineId ? getVaccineName(row.vaccineId) : '');
@@ -118,7 +91,14 @@ export function RowVaccineInput({ review, row, onSubmit }: RowVaccineInputProps)
           />
         }
       />
-      <SuggestionChips suggestions={listSuggestions()} />
+      {(isTyping || !hasVaccine(row)) && (
+        <RowVaccineSuggestions
+          review={review}
+          query={query}
+          onSelect={chooseVaccine}
+          onBrowse={openPicker}
+        />
+      )}
       {isPickerOpen && (
         <VaccinePicker
           profile={profile}
