@@ -20,6 +20,35 @@ import { useCountryDateOrder } from '../hooks/use_country_date_order';
 import { useFileReader } from '../hooks/use_file_reader';
 import { CardScanner } from './card_scanner';
 
+interface FileStatusProps {
+  profile: Profile;
+  isReading: boolean;
+  refusal: string | null;
+}
+
+function FileStatus({ profile, isReading, refusal }: FileStatusProps): ReactElement {
+  const { t } = useTranslation();
+  if (isReading) return <LoadingState />;
+  if (refusal) {
+    return (
+      <Column role="alert" style={styles.refusal}>
+        <EmptyState
+          illustration="file-alert-outline"
+          title={t('import.digital.refused')}
+          message={refusal}
+        />
+      </Column>
+    );
+  }
+  return (
+    <EmptyState
+      illustration="file-import-outline"
+      title={t('import.digital.introTitle', { name: profile.name })}
+      message={t('import.digital.introMessage')}
+    />
+  );
+}
+
 interface DigitalStartProps {
   profile: Profile;
   onRead: (patients: PatientImport[]) => void;
@@ -64,31 +93,9 @@ export function DigitalStart({ profile, onRead }: DigitalStartProps): ReactEleme
     );
   }
 
-  function renderStatus(): ReactElement {
-    if (isReading) return <LoadingState />;
-    if (refusal) {
-      return (
-        <Column role="alert" style={styles.refusal}>
-          <EmptyState
-            illustration="file-alert-outline"
-            title={t('import.digital.refused')}
-            message={refusal}
-          />
-        </Column>
-      );
-    }
-    return (
-      <EmptyState
-        illustration="file-import-outline"
-        title={t('import.digital.introTitle', { name: profile.name })}
-        message={t('import.digital.introMessage')}
-      />
-    );
-  }
-
   return (
     <Screen title={t('import.digital.title')} leading="close">
-      {renderStatus()}
+      <FileStatus profile={profile} isReading={isReading} refusal={refusal} />
       <CardList>
         <ListRow
           icon="file-outline"
