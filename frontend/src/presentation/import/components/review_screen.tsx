@@ -2,9 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAdapters } from '@/adapters/adapters_context';
 import type { Dose } from '@/domain/records/record_types';
-import { useServices } from '@/store/services_context';
 
 import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
@@ -12,9 +10,8 @@ import { ConfirmDialog } from '../../components/confirm_dialog';
 import type { HeaderProps } from '../../components/header';
 import { Screen } from '../../components/screen';
 import { Row } from '../../components/stack';
-import { useToast } from '../../components/toast';
-import { useActionRunner } from '../../hooks/use_action_runner';
 import type { ImportReview } from '../hooks/use_import_review';
+import { useImportSave } from '../hooks/use_import_save';
 import { useIsKeyboardOpen } from '../hooks/use_is_keyboard_open';
 import { ReviewList } from './review_list';
 
@@ -31,32 +28,13 @@ interface ReviewScreenProps extends Pick<HeaderProps, 'title' | 'action'> {
 export function ReviewScreen(props: ReviewScreenProps): ReactElement {
   const { review, viewer, listHeader, listFooter, onSaved, ...header } = props;
   const { t } = useTranslation();
-  const showToast = useToast();
-  const { haptics } = useAdapters();
-  const { records } = useServices();
-  const { runAction, isRunning } = useActionRunner();
+  const { saveDoses, isSaving } = useImportSave(review, onSaved);
   const isKeyboardOpen = useIsKeyboardOpen();
   const [isConfirming, setIsConfirming] = useState(false);
   const count = review.doses.length;
   const isAllRecorded =
     review.reviewedRows.length > 0 &&
     review.reviewedRows.every(({ status }) => status === 'duplicate');
-
-  async function saveDoses(): Promise<void> {
-    setIsConfirming(false);
-    // A row that was typed before any photo was taken belongs to the first page.
-    const firstPageId = review.draft.pages[0]?.attachmentId ?? null;
-    const doses = review.doses.map((dose) => ({
-      ...dose,
-      attachmentId: dose.attachmentId ?? firstPageId,
-    }));
-    if (count > 0) {
-      await records.save({ dose: doses });
-      haptics.play('success');
-      showToast(t('import.review.saved', { count }));
-    }
-    await onSaved(doses);
-  }
 
   const buttons = (
     <Row>
@@ -74,10 +52,8 @@ export function ReviewScreen(props: ReviewScreenProps): ReactElement {
             : t(isAllRecorded ? 'common.done' : 'common.save')
         }
         isDisabled={count === 0 && !isAllRecorded}
-        isLoading={isRunning}
-        onPress={() =>
-          review.unfinishedRows.length > 0 ? setIsConfirming(true) : void runAction(saveDoses)
-        }
+        isLoading={isSaving}
+        onPress={() => (review.unfinishedRows.length > 0 ? setIsConfirming(true) : saveDoses())}
         style={styles.button}
       />
     </Row>
@@ -91,7 +67,7 @@ export function ReviewScreen(props: ReviewScreenProps): ReactElement {
           review={review}
           header={
             <>
-              {isAllRecorded && !isRunning && (
+              {isAllRecorded && !isSaving && (
                 <Banner variant="success" message={t('import.review.allRecorded')} />
               )}
               {listHeader}
@@ -107,7 +83,10 @@ export function ReviewScreen(props: ReviewScreenProps): ReactElement {
           message={t('import.review.unfinishedMessage')}
           confirmLabel={t('import.review.saveFinished')}
           cancelLabel={t('common.discard.cancel')}
-          onConfirm={() => void runAction(saveDoses)}
+          onConfirm={() => {
+            setIsConfirming(false);
+            saveDoses();
+          }}
           onCancel={() => {
             setIsConfirming(false);
             review.activateRow(review.unfinishedRows[0]?.row.id ?? null);
