@@ -10,7 +10,7 @@ import type { ScheduleRow } from '@/domain/schedule/schedule_types';
 import type { Formatter } from '@/i18n/formatter';
 
 import { toVaccineChoice, type VaccineChoice } from '../catalogue/vaccine_choice';
-import { createTextSchema } from '../hooks/text_rules';
+import { createTextSchema, trimToNull } from '../hooks/text_rules';
 
 export interface DoseFormValues {
   vaccine: VaccineChoice | null;
@@ -61,6 +61,18 @@ export function getNewDoseValues(
     lot: '',
     clinic: '',
     notes: '',
+  };
+}
+
+export function convertDoseDetails(
+  values: DoseFormValues,
+): Pick<Dose, 'dateGiven' | 'validUntil' | 'lot' | 'clinic' | 'notes'> {
+  return {
+    dateGiven: values.dateGiven,
+    validUntil: values.validUntil,
+    lot: trimToNull(values.lot),
+    clinic: trimToNull(values.clinic),
+    notes: trimToNull(values.notes),
   };
 }
 

@@ -15,10 +15,9 @@ import { Button } from '../../components/button';
 import { Screen } from '../../components/screen';
 import { useToast } from '../../components/toast';
 import { getFieldError } from '../../hooks/form_fields';
-import { trimToNull } from '../../hooks/text_rules';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { useDiscardGuard } from '../../hooks/use_discard_guard';
-import { createDoseSchema, type DoseFormValues } from '../dose_form_values';
+import { convertDoseDetails, createDoseSchema, type DoseFormValues } from '../dose_form_values';
 import { useDoseAssessment } from '../use_dose_assessment';
 import { CertificateField, DoseTextFields } from './dose_detail_fields';
 import { DoseTimingFields } from './dose_timing_fields';
@@ -56,15 +55,8 @@ export function DoseForm({
   const assessment = useDoseAssessment(records, form.values, doseId);
   const { discardDialog, allowLeaving } = useDiscardGuard(form.dirty);
 
-  async function saveDose({
-    vaccine,
-    dateGiven,
-    validUntil,
-    lot,
-    clinic,
-    notes,
-  }: DoseFormValues): Promise<void> {
-    if (!vaccine) return;
+  async function saveDose(values: DoseFormValues): Promise<void> {
+    if (!values.vaccine) return;
     const origin = storedDose ?? {
       source: 'manual' as const,
       attachmentId: null,
@@ -72,16 +64,12 @@ export function DoseForm({
     };
     const dose = {
       ...origin,
-      ...vaccine,
+      ...values.vaccine,
+      ...convertDoseDetails(values),
       id: doseId,
       profileId: profile.id,
-      dateGiven,
-      validUntil,
       doseNumber: assessment.doseNumber,
       intervalWarning: assessment.warning !== null,
-      lot: trimToNull(lot),
-      clinic: trimToNull(clinic),
-      notes: trimToNull(notes),
     };
     await services.records.save({ dose: [dose], skip: assessment.earlierDoseSkips });
     haptics.play('success');
