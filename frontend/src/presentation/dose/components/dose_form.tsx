@@ -12,6 +12,7 @@ import { useServices } from '@/store/services_context';
 
 import { VaccineField } from '../../catalogue/components/vaccine_field';
 import { Button } from '../../components/button';
+import { ProfileHeading } from '../../components/profile_heading';
 import { Screen } from '../../components/screen';
 import { useToast } from '../../components/toast';
 import { getFieldError } from '../../hooks/form_fields';
@@ -21,7 +22,6 @@ import { convertDoseDetails, createDoseSchema, type DoseFormValues } from '../do
 import { useDoseAssessment } from '../use_dose_assessment';
 import { CertificateField, DoseTextFields } from './dose_detail_fields';
 import { DoseTimingFields } from './dose_timing_fields';
-import { ProfileHeading } from './profile_heading';
 
 interface DoseFormProps {
   title: string;

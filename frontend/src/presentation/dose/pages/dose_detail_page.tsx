@@ -9,17 +9,17 @@ import { useServices } from '@/store/services_context';
 import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { Banner } from '../../components/banner';
 import { CardList } from '../../components/card';
+import { DeleteRecordButton } from '../../components/delete_record_button';
 import { IconCircle } from '../../components/icon';
 import { ListRow } from '../../components/list_row';
 import { NotFoundScreen } from '../../components/not_found_screen';
+import { ProfileHeading } from '../../components/profile_heading';
 import { Screen } from '../../components/screen';
 import { useToast } from '../../components/toast';
 import { AttachmentViewer } from '../../import/components/attachment_viewer';
 import type { PageProps } from '../../navigation/route_types';
 import { describeDoseWarning } from '../../schedule/row_explanation';
-import { DeleteRecordButton } from '../components/delete_record_button';
 import { DoseFacts } from '../components/dose_facts';
-import { ProfileHeading } from '../components/profile_heading';
 import { ReactionsSection } from '../components/reactions_section';
 
 export function DoseDetailPage({ navigation, route }: PageProps<'DoseDetail'>): ReactElement {

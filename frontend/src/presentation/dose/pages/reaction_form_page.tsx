@@ -12,14 +12,14 @@ import { useServices } from '@/store/services_context';
 
 import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { Button } from '../../components/button';
+import { DeleteRecordButton } from '../../components/delete_record_button';
 import { NotFoundScreen } from '../../components/not_found_screen';
+import { ProfileHeading } from '../../components/profile_heading';
 import { Screen } from '../../components/screen';
 import { useToast } from '../../components/toast';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { useDiscardGuard } from '../../hooks/use_discard_guard';
 import type { PageProps } from '../../navigation/route_types';
-import { DeleteRecordButton } from '../components/delete_record_button';
-import { ProfileHeading } from '../components/profile_heading';
 import { ReactionFields } from '../components/reaction_fields';
 import {
   convertReactionValues,

@@ -12,10 +12,10 @@ import { useCanEdit } from '@/store/hooks/family_hooks';
 import { useToday } from '@/store/hooks/schedule_hooks';
 
 import { Banner } from '../../components/banner';
-import { ProfileReminderNotices } from '../../reminders/components/reminder_notices';
+import { FallbackNotice } from '../../components/fallback_notice';
 import { MergeOffer } from '../../family/components/merge_offer';
+import { ProfileReminderNotices } from '../../reminders/components/reminder_notices';
 import { BirthCountryQuestion } from './birth_country_question';
-import { FallbackNotice } from './fallback_notice';
 import { PastVaccinesOffer } from './past_vaccines_offer';
 
 /** The date of an infant's first dose, if it is still ahead. A seasonal dose is no fixed visit. */

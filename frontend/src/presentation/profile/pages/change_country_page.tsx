@@ -12,15 +12,15 @@ import { useServices } from '@/store/services_context';
 import { Button } from '../../components/button';
 import { CountryField } from '../../components/country_picker';
 import { EmptyState } from '../../components/empty_state';
+import { FallbackNotice } from '../../components/fallback_notice';
 import { NotFoundScreen } from '../../components/not_found_screen';
+import { ProfileHeading } from '../../components/profile_heading';
 import { Screen } from '../../components/screen';
 import { useToast } from '../../components/toast';
-import { ProfileHeading } from '../../dose/components/profile_heading';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { useCountryName } from '../../hooks/use_country_name';
 import type { PageProps } from '../../navigation/route_types';
 import { CountryChangePreview } from '../components/country_change_preview';
-import { FallbackNotice } from '../components/fallback_notice';
 
 interface ChangeCountryFormProps {
   records: ProfileRecords;

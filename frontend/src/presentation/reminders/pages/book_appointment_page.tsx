@@ -9,12 +9,12 @@ import { useToday } from '@/store/hooks/schedule_hooks';
 import { useServices } from '@/store/services_context';
 
 import { Button } from '../../components/button';
+import { DeleteRecordButton } from '../../components/delete_record_button';
 import { NotFoundScreen } from '../../components/not_found_screen';
+import { ProfileHeading } from '../../components/profile_heading';
 import { Screen } from '../../components/screen';
 import { Text } from '../../components/text';
 import { useToast } from '../../components/toast';
-import { DeleteRecordButton } from '../../dose/components/delete_record_button';
-import { ProfileHeading } from '../../dose/components/profile_heading';
 import { trimToNull } from '../../hooks/text_rules';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { useDiscardGuard } from '../../hooks/use_discard_guard';

@@ -11,9 +11,9 @@ import { useServices } from '@/store/services_context';
 
 import { Button } from '../../components/button';
 import { NotFoundScreen } from '../../components/not_found_screen';
+import { ProfileHeading } from '../../components/profile_heading';
 import { Screen } from '../../components/screen';
 import { useToast } from '../../components/toast';
-import { ProfileHeading } from '../../dose/components/profile_heading';
 import { trimToNull } from '../../hooks/text_rules';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { useDiscardGuard } from '../../hooks/use_discard_guard';

@@ -7,8 +7,8 @@ import { useDataset } from '@/store/hooks/schedule_hooks';
 
 import { CardList } from '../../components/card';
 import { CountryField } from '../../components/country_picker';
+import { FallbackNotice } from '../../components/fallback_notice';
 import { LinkRow } from '../../components/link_row';
-import { FallbackNotice } from '../../profile/components/fallback_notice';
 import { formatSourceDate } from '../../schedule/row_explanation';
 
 /** Lists the documents behind the schedule of a chosen country, as the dataset records them. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/banner';
-import { useCountryName } from '../../hooks/use_country_name';
+import { useCountryName } from '../hooks/use_country_name';
+import { Banner } from './banner';
 
 /** For a country that has no national schedule in the dataset. */
 export function FallbackNotice({ countryCode }: { countryCode: string }): ReactElement {

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionDialog } from '../../components/action_dialog';
-import { Button } from '../../components/button';
+import { ActionDialog } from './action_dialog';
+import { Button } from './button';
 
 interface DeleteRecordButtonProps {
   label: string;

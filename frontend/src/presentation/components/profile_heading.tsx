@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import type { Profile } from '@/domain/records/record_types';
 
-import { Avatar } from '../../components/avatar';
-import { Column, Row } from '../../components/stack';
-import { Text } from '../../components/text';
+import { Avatar } from './avatar';
+import { Column, Row } from './stack';
+import { Text } from './text';
 
 /** Says whose record a page shows. */
 export function ProfileHeading({
