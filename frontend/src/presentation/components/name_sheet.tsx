@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 
-import { bindTextField } from '../hooks/form_fields';
+import { bindTextField } from '../forms/form_fields';
 import { useActionRunner } from '../hooks/use_action_runner';
 import { Button } from './button';
 import { Sheet } from './sheet';

@@ -10,7 +10,7 @@ import type { ScheduleRow } from '@/domain/schedule/schedule_types';
 import type { Formatter } from '@/i18n/formatter';
 
 import { toVaccineChoice, type VaccineChoice } from '../catalogue/vaccine_choice';
-import { createTextSchema, trimToNull } from '../hooks/text_rules';
+import { createTextSchema, trimToNull } from '../forms/text_rules';
 
 export interface DoseFormValues {
   vaccine: VaccineChoice | null;

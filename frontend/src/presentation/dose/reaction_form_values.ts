@@ -8,7 +8,7 @@ import { LIMITS } from '@/domain/records/limits';
 import type { Dose, Reaction, Severity } from '@/domain/records/record_types';
 import type { Formatter } from '@/i18n/formatter';
 
-import { createTextSchema, trimToNull } from '../hooks/text_rules';
+import { createTextSchema, trimToNull } from '../forms/text_rules';
 
 /** A reaction logged later than this is being entered from memory, so it defaults to the dose's day. */
 const RECENT_DOSE_DAY_COUNT = 14;

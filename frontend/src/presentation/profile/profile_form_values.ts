@@ -11,7 +11,7 @@ import { validateBirthDate } from '@/domain/schedule/date_validation';
 import { shouldOfferPastVaccines } from '@/domain/schedule/past_vaccines';
 import type { Formatter } from '@/i18n/formatter';
 
-import { createTextSchema } from '../hooks/text_rules';
+import { createTextSchema } from '../forms/text_rules';
 import { AVATAR_COLORS } from '../theme/palette';
 
 export type ProfileFormValues = Pick<

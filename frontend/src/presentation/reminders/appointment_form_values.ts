@@ -4,7 +4,7 @@ import * as yup from 'yup';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
 import { LIMITS } from '@/domain/records/limits';
 
-import { createTextSchema } from '../hooks/text_rules';
+import { createTextSchema } from '../forms/text_rules';
 import type { Visit } from './use_visit';
 
 export interface AppointmentFormValues {

@@ -5,7 +5,7 @@ import { LIMITS } from '@/domain/records/limits';
 import type { Formatter } from '@/i18n/formatter';
 
 import { createDoseSchema } from '../dose/dose_form_values';
-import { createTextSchema } from '../hooks/text_rules';
+import { createTextSchema } from '../forms/text_rules';
 import type { Visit } from './use_visit';
 
 export interface VisitFormValues {

@@ -7,7 +7,7 @@ import { addDuration } from '@/domain/dates/duration';
 import { Button } from '../../components/button';
 import { DateField } from '../../components/date_field';
 import { TextField } from '../../components/text_field';
-import { bindTextField } from '../../hooks/form_fields';
+import { bindTextField } from '../../forms/form_fields';
 import type { DoseFormValues } from '../dose_form_values';
 
 interface FormProps {

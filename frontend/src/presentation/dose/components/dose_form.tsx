@@ -15,7 +15,7 @@ import { Button } from '../../components/button';
 import { ProfileHeading } from '../../components/profile_heading';
 import { Screen } from '../../components/screen';
 import { useToast } from '../../components/toast';
-import { getFieldError } from '../../hooks/form_fields';
+import { getFieldError } from '../../forms/form_fields';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { useDiscardGuard } from '../../hooks/use_discard_guard';
 import { convertDoseDetails, createDoseSchema, type DoseFormValues } from '../dose_form_values';

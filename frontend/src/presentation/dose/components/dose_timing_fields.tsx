@@ -14,7 +14,7 @@ import { Field } from '../../components/field';
 import { FieldPair } from '../../components/field_pair';
 import { ChoiceRow } from '../../components/list_row';
 import { StepperField } from '../../components/stepper_field';
-import { getFieldError } from '../../hooks/form_fields';
+import { getFieldError } from '../../forms/form_fields';
 import { toggleValue } from '../../profile/toggle_value';
 import { describeDoseWarning } from '../../schedule/row_explanation';
 import type { DoseFormValues } from '../dose_form_values';

@@ -15,7 +15,7 @@ import { FieldPair } from '../../components/field_pair';
 import { SegmentedControl } from '../../components/segmented_control';
 import { Row } from '../../components/stack';
 import { TextField } from '../../components/text_field';
-import { bindTextField, getFieldError } from '../../hooks/form_fields';
+import { bindTextField, getFieldError } from '../../forms/form_fields';
 import { toggleValue } from '../../profile/toggle_value';
 import type { ReactionFormValues } from '../reaction_form_values';
 import { UrgentCareBanner } from './urgent_care_banner';

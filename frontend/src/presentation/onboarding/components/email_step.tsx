@@ -13,7 +13,7 @@ import { Button } from '../../components/button';
 import { IconIllustration } from '../../components/illustrations/icon_illustration';
 import { PlainScreen } from '../../components/plain_screen';
 import { TextField } from '../../components/text_field';
-import { bindTextField } from '../../hooks/form_fields';
+import { bindTextField } from '../../forms/form_fields';
 import { EraseDeviceButton } from '../../settings/components/erase_device_button';
 import { Introduction } from './introduction';
 

@@ -16,7 +16,7 @@ import { Screen } from '../../components/screen';
 import { Column } from '../../components/stack';
 import { TextField } from '../../components/text_field';
 import { createFamilyNameSchema } from '../../family/family_name_schema';
-import { bindTextField, getFieldError } from '../../hooks/form_fields';
+import { bindTextField, getFieldError } from '../../forms/form_fields';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { useDiscardGuard } from '../../hooks/use_discard_guard';
 import type { PageProps } from '../../navigation/route_types';

@@ -9,7 +9,7 @@ import { useToday } from '@/store/hooks/schedule_hooks';
 import { CardList } from '../../components/card';
 import { DateField } from '../../components/date_field';
 import { ChoiceRow } from '../../components/list_row';
-import { getFieldError } from '../../hooks/form_fields';
+import { getFieldError } from '../../forms/form_fields';
 import type { ProfileFormValues } from '../profile_form_values';
 import { ApproximateAgeField } from './approximate_age_field';
 

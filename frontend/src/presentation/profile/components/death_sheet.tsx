@@ -10,7 +10,7 @@ import { Button } from '../../components/button';
 import { DateField } from '../../components/date_field';
 import { Sheet } from '../../components/sheet';
 import { Text } from '../../components/text';
-import { getFieldError } from '../../hooks/form_fields';
+import { getFieldError } from '../../forms/form_fields';
 import { createDateRangeSchema } from '../date_range';
 import { useProfileUpdate } from '../use_profile_update';
 

@@ -11,7 +11,7 @@ import { Field } from '../../components/field';
 import { SegmentedControl } from '../../components/segmented_control';
 import { Column, Row } from '../../components/stack';
 import { TextField } from '../../components/text_field';
-import { bindTextField, getFieldError } from '../../hooks/form_fields';
+import { bindTextField, getFieldError } from '../../forms/form_fields';
 import { SPACING } from '../../theme/metrics';
 import { normalizeValues, type ProfileFormValues } from '../profile_form_values';
 

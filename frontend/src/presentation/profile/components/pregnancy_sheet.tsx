@@ -18,7 +18,7 @@ import { ListRow } from '../../components/list_row';
 import { Sheet } from '../../components/sheet';
 import { Text } from '../../components/text';
 import { useToast } from '../../components/toast';
-import { getFieldError } from '../../hooks/form_fields';
+import { getFieldError } from '../../forms/form_fields';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { createDateRangeSchema } from '../date_range';
 

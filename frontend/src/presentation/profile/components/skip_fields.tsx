@@ -8,7 +8,7 @@ import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { CardList } from '../../components/card';
 import { Field } from '../../components/field';
 import { ChoiceRow } from '../../components/list_row';
-import { getFieldError } from '../../hooks/form_fields';
+import { getFieldError } from '../../forms/form_fields';
 import { toggleValue } from '../toggle_value';
 
 export interface SkipFormValues {

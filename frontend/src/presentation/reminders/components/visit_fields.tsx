@@ -11,7 +11,7 @@ import { Banner } from '../../components/banner';
 import { DateField } from '../../components/date_field';
 import { Column } from '../../components/stack';
 import { TextField } from '../../components/text_field';
-import { bindTextField } from '../../hooks/form_fields';
+import { bindTextField } from '../../forms/form_fields';
 import { describeDoseWarning } from '../../schedule/row_explanation';
 import { useRowTitle } from '../../schedule/use_row_title';
 import { SPACING } from '../../theme/metrics';

@@ -15,7 +15,7 @@ import { ProfileHeading } from '../../components/profile_heading';
 import { Screen } from '../../components/screen';
 import { Text } from '../../components/text';
 import { useToast } from '../../components/toast';
-import { trimToNull } from '../../hooks/text_rules';
+import { trimToNull } from '../../forms/text_rules';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { useDiscardGuard } from '../../hooks/use_discard_guard';
 import type { PageProps } from '../../navigation/route_types';

@@ -13,7 +13,7 @@ import { NameSheet } from '../../components/name_sheet';
 import { Column, Row } from '../../components/stack';
 import { Text } from '../../components/text';
 import { joinLabelParts, Touchable } from '../../components/touchable';
-import { createTextSchema } from '../../hooks/text_rules';
+import { createTextSchema } from '../../forms/text_rules';
 
 export function AccountCard(): ReactElement | null {
   const { t } = useTranslation();
