@@ -11,10 +11,6 @@ export type TripValues = Pick<TravelPlan, 'profileIds' | 'countries' | 'departur
 
 export type TripForm = FormikProps<TripValues>;
 
-export function toggleEntry(entries: readonly string[], entry: string): string[] {
-  return entries.includes(entry) ? entries.filter((other) => other !== entry) : [...entries, entry];
-}
-
 interface TripFormOptions {
   initialValues: TripValues;
   /** A read-only form follows the changes that sync brings. */

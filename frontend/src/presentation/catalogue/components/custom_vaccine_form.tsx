@@ -9,6 +9,7 @@ import type { Disease } from '@/domain/catalogue/catalogue_model';
 import { searchDiseases } from '@/domain/catalogue/catalogue_search';
 import type { Recipient } from '@/domain/catalogue/vaccine_filter';
 import { LIMITS } from '@/domain/records/limits';
+import { toggleValue } from '@/domain/utils/toggle_value';
 import { useDataset } from '@/store/hooks/schedule_hooks';
 
 import { Button } from '../../components/button';
@@ -20,7 +21,6 @@ import { Text } from '../../components/text';
 import { SearchField, TextField } from '../../components/text_field';
 import { bindTextField, getFieldError } from '../../forms/form_fields';
 import { createTextSchema } from '../../forms/text_rules';
-import { toggleValue } from '../../profile/toggle_value';
 import { SPACING } from '../../theme/metrics';
 import { useCatalogueNames } from '../use_catalogue_names';
 import { useCatalogueTerms } from '../use_catalogue_terms';

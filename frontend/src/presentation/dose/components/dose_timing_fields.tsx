@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LIMITS } from '@/domain/records/limits';
 import type { Profile } from '@/domain/records/record_types';
+import { toggleValue } from '@/domain/utils/toggle_value';
 import { useToday } from '@/store/hooks/schedule_hooks';
 
 import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
@@ -15,7 +16,6 @@ import { FieldPair } from '../../components/field_pair';
 import { ChoiceRow } from '../../components/list_row';
 import { StepperField } from '../../components/stepper_field';
 import { getFieldError } from '../../forms/form_fields';
-import { toggleValue } from '../../profile/toggle_value';
 import { describeDoseWarning } from '../../schedule/row_explanation';
 import type { DoseFormValues } from '../dose_form_values';
 import type { DoseAssessment } from '../use_dose_assessment';

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { SEVERITIES } from '@/domain/records/record_schemas';
 import type { Dose, Profile } from '@/domain/records/record_types';
 import { needsUrgentCare, SYMPTOMS_BY_KIND } from '@/domain/records/symptoms';
+import { toggleValue } from '@/domain/utils/toggle_value';
 import { useToday } from '@/store/hooks/schedule_hooks';
 
 import { Chip } from '../../components/chip';
@@ -16,7 +17,6 @@ import { SegmentedControl } from '../../components/segmented_control';
 import { Row } from '../../components/stack';
 import { TextField } from '../../components/text_field';
 import { bindTextField, getFieldError } from '../../forms/form_fields';
-import { toggleValue } from '../../profile/toggle_value';
 import type { ReactionFormValues } from '../reaction_form_values';
 import { UrgentCareBanner } from './urgent_care_banner';
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Profile } from '@/domain/records/record_types';
 import { listOptIns } from '@/domain/schedule/opt_ins';
+import { toggleValue } from '@/domain/utils/toggle_value';
 import { useDataset } from '@/store/hooks/schedule_hooks';
 
 import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
@@ -11,7 +12,6 @@ import { CardList } from '../../components/card';
 import { ChoiceRow } from '../../components/list_row';
 import { Sheet } from '../../components/sheet';
 import { Text } from '../../components/text';
-import { toggleValue } from '../toggle_value';
 import { useProfileUpdate } from '../use_profile_update';
 
 interface LifestyleSheetProps {

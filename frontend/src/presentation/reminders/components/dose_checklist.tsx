@@ -2,12 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScheduleRow } from '@/domain/schedule/schedule_types';
+import { toggleValue } from '@/domain/utils/toggle_value';
 
 import { CardList } from '../../components/card';
 import { Field, type FieldProps } from '../../components/field';
 import { ChoiceRow } from '../../components/list_row';
 import { Column } from '../../components/stack';
-import { toggleValue } from '../../profile/toggle_value';
 import { useRowTitle } from '../../schedule/use_row_title';
 import { describeDoseWithCautions } from '../dose_names';
 

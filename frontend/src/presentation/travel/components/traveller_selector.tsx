@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { toggleValue } from '@/domain/utils/toggle_value';
 import { useProfiles } from '@/store/hooks/record_hooks';
 
 import { ProfileSelector } from '../../components/profile_selector';
-import { toggleEntry, type TripForm } from '../use_trip_form';
+import type { TripForm } from '../use_trip_form';
 
 interface TravellerSelectorProps {
   form: TripForm;
@@ -19,7 +20,7 @@ export function TravellerSelector({ form, onAdd }: TravellerSelectorProps): Reac
     <ProfileSelector
       profiles={profiles}
       selectedIds={profileIds}
-      onToggle={(id) => void form.setFieldValue('profileIds', toggleEntry(profileIds, id))}
+      onToggle={(id) => void form.setFieldValue('profileIds', toggleValue(profileIds, id))}
       onAdd={onAdd}
     />
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { assessTraveller } from '@/domain/travel/assess_traveller';
 import { findNextDeadline } from '@/domain/travel/item_groups';
+import { toggleValue } from '@/domain/utils/toggle_value';
 import { useCanEdit } from '@/store/hooks/family_hooks';
 import { useProfiles } from '@/store/hooks/record_hooks';
 import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
@@ -12,7 +13,7 @@ import { Banner } from '../../components/banner';
 import { ChipGroup } from '../../components/chip';
 import { EmptyState } from '../../components/empty_state';
 import { SectionHeader } from '../../components/section_header';
-import { toggleEntry, type TripForm } from '../use_trip_form';
+import type { TripForm } from '../use_trip_form';
 import { TravellerSelector } from './traveller_selector';
 import { TripAdvice } from './trip_advice';
 import { TripCard } from './trip_card';
@@ -56,7 +57,7 @@ export function TripBody({ form, isReadOnly }: TripBodyProps): ReactElement {
   const isUpcoming = isDescribed && trip.departure >= today;
   const items = isUpcoming ? assessTraveller(shown, trip, dataset, today) : [];
   const toggleOptIn = (optInKey: string): void =>
-    void form.setFieldValue('conditions', toggleEntry(trip.conditions, optInKey));
+    void form.setFieldValue('conditions', toggleValue(trip.conditions, optInKey));
 
   return (
     <>
