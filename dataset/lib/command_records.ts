@@ -17,7 +17,7 @@ export interface DoseFacts {
 }
 
 /** Ids sort in input order. */
-export function getCommandDoseId(doseIndex: number): string {
+function getCommandDoseId(doseIndex: number): string {
   return String(doseIndex).padStart(4, '0');
 }
 

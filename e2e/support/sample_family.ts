@@ -45,7 +45,7 @@ export function buildNamedDose(profile, vaccineName, dateGiven, overrides = {}) 
 }
 
 /** The doses of someone who had every vaccine on its due date. */
-export function buildOnTimeDoses(profile) {
+function buildOnTimeDoses(profile) {
   return listPastVaccines(buildProfileRecords({ profile }), bundledDataset, TODAY)
     .filter(({ wasOffered }) => wasOffered)
     .map(({ vaccineId, diseaseIds, doseNumber, dueDate }) =>

@@ -1,4 +1,4 @@
-export interface SocialLink {
+interface SocialLink {
   /** The network's own name, such as `Instagram`. */
   name: string;
   url: string;

@@ -1,7 +1,7 @@
 import type { Photo } from '@/adapters/photo_picker';
 
 /** Whole pixels of the source photo, from its top left corner. */
-export interface CropRectangle {
+interface CropRectangle {
   originX: number;
   originY: number;
   width: number;

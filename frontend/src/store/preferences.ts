@@ -6,7 +6,7 @@ import type { KeyValueStorage } from '@/adapters/key_value_storage';
 import type { UserStorage } from './persistence/user_storage';
 import { parseVersioned, serializeVersioned } from './persistence/versioned_json';
 
-export const APPEARANCES = ['system', 'light', 'dark'] as const;
+const APPEARANCES = ['system', 'light', 'dark'] as const;
 export const REMINDER_LEAD_DAYS = [1, 3, 7, 14] as const;
 
 const preferencesSchema = v.object({

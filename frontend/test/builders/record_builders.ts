@@ -3,7 +3,6 @@ import type {
   Appointment,
   CountryChange,
   Dose,
-  Family,
   Pregnancy,
   Profile,
   ProfileRecords,
@@ -26,17 +25,6 @@ export function buildId(sequenceNumber: number = ++lastSequenceNumber): string {
 
 function buildSyncedFields(): Pick<Profile, 'id' | 'updatedAt' | 'deleted'> {
   return { id: buildId(), updatedAt: TIMESTAMP, deleted: false };
-}
-
-export function buildFamily(overrides: Partial<Family> = {}): Family {
-  return {
-    ...buildSyncedFields(),
-    name: 'Sharma family',
-    country: 'IN',
-    ownerId: buildId(),
-    createdAt: TIMESTAMP,
-    ...overrides,
-  };
 }
 
 /** A test with several profiles passes `id: buildId()` for each one after the first. */

@@ -34,7 +34,7 @@ const getVaccinesByCode = memoizeByObject((catalogue: Catalogue) => {
   return vaccinesByCode;
 });
 
-export const listGenericVaccines = memoizeByObject((catalogue: Catalogue): readonly Vaccine[] =>
+const listGenericVaccines = memoizeByObject((catalogue: Catalogue): readonly Vaccine[] =>
   catalogue.vaccines.filter((vaccine) => vaccine.kind === 'generic'),
 );
 

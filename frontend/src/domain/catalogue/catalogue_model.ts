@@ -8,9 +8,9 @@ export const CODE_SYSTEMS = ['cvx', 'snomedCt', 'atc', 'nuva'] as const;
  * `product` is a brand. `generic` stands for any brand of a combination ("MMR") and has a translated
  * name. `formulation` is a CVX code that is narrower than a generic entry.
  */
-export const VACCINE_KINDS = ['generic', 'product', 'formulation'] as const;
+const VACCINE_KINDS = ['generic', 'product', 'formulation'] as const;
 export const VACCINE_ROUTES = ['injection', 'oral', 'nasal'] as const;
-export const VACCINE_SOURCES = ['nuva', 'cdc', 'regulator', 'label', 'model-labelled'] as const;
+const VACCINE_SOURCES = ['nuva', 'cdc', 'regulator', 'label', 'model-labelled'] as const;
 
 const strings = v.array(v.string());
 

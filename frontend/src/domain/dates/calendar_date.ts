@@ -58,7 +58,7 @@ export function getDateParts(date: CalendarDate): DateParts {
   };
 }
 
-export function formatDateParts({ year, month, day }: DateParts): CalendarDate {
+function formatDateParts({ year, month, day }: DateParts): CalendarDate {
   const paddedYear = year < 1000 ? String(year).padStart(4, '0') : year;
   return `${paddedYear}-${month < 10 ? '0' : ''}${month}-${day < 10 ? '0' : ''}${day}`;
 }

@@ -4,7 +4,7 @@ import { type CalendarDate, compareDates } from '@/domain/dates/calendar_date';
 import type { Dose, ProfileRecords, Skip, SkipReason } from '@/domain/records/record_types';
 import type { Schedule } from '@/domain/schedule/schedule_types';
 
-export interface CardDate {
+interface CardDate {
   date: CalendarDate;
   /** False if the schedule does not accept the dose for this disease. */
   isCounted: boolean;

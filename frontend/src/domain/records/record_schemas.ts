@@ -4,7 +4,7 @@ export const ROLES = ['owner', 'editor', 'viewer'] as const;
 export const PROFILE_KINDS = ['human', 'pet'] as const;
 export const SEXES = ['f', 'm', 'unknown'] as const;
 export const SPECIES = ['dog', 'cat', 'ferret', 'horse', 'other'] as const;
-export const DOSE_SOURCES = ['manual', 'paper_import', 'digital_import'] as const;
+const DOSE_SOURCES = ['manual', 'paper_import', 'digital_import'] as const;
 export const SEVERITIES = ['mild', 'moderate', 'severe'] as const;
 export const SKIP_REASONS = [
   'given_date_unknown',

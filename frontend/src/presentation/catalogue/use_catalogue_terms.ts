@@ -4,7 +4,7 @@ import { type CatalogueTerms, NO_TERMS } from '@/domain/catalogue/catalogue_term
 import { memoizeByObject } from '@/domain/catalogue/memoize_by_object';
 import { useFormatter } from '@/i18n/formatter_context';
 import { getI18n } from '@/i18n/i18n';
-import { FALLBACK_LANGUAGE, type Language } from '@/i18n/languages';
+import { FALLBACK_LANGUAGE } from '@/i18n/languages';
 
 const readTerms = memoizeByObject((instance: i18n): CatalogueTerms => {
   const { diseases = {}, vaccines = {} }: Partial<CatalogueTerms> = instance.getResourceBundle(
@@ -15,10 +15,7 @@ const readTerms = memoizeByObject((instance: i18n): CatalogueTerms => {
 });
 
 /** Returns the same object for each call with one language, so that its search index is built once. */
-export function getCatalogueTerms(language: Language): CatalogueTerms {
-  return language === FALLBACK_LANGUAGE ? NO_TERMS : readTerms(getI18n(language));
-}
-
 export function useCatalogueTerms(): CatalogueTerms {
-  return getCatalogueTerms(useFormatter().language);
+  const { language } = useFormatter();
+  return language === FALLBACK_LANGUAGE ? NO_TERMS : readTerms(getI18n(language));
 }

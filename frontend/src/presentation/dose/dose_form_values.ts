@@ -77,7 +77,7 @@ export function convertDoseDetails(
 }
 
 /** Returns the message for an impossible `dateGiven`, which names the dates. */
-export function describeDoseDateError(
+function describeDoseDateError(
   formatter: Formatter,
   dates: { dateGiven: CalendarDate; birthDate: CalendarDate; today: CalendarDate },
 ): string | undefined {

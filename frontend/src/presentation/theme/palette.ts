@@ -1,6 +1,6 @@
 export type Tone = 'overdue' | 'due' | 'completed' | 'upcoming' | 'catchUp' | 'neutral' | 'warning';
 
-export interface ToneColors {
+interface ToneColors {
   text: string;
   fill: string;
   stripe: string;

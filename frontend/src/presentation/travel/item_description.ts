@@ -24,7 +24,7 @@ export interface TripDates {
   departure: CalendarDate;
 }
 
-export function describeLevel(level: TravelLevel, { t }: Formatter): BadgeProps {
+function describeLevel(level: TravelLevel, { t }: Formatter): BadgeProps {
   return { label: t(`travel.level.${level}`), tone: LEVEL_TONES[level] };
 }
 

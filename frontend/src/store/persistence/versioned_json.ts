@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 /** The version of every persisted value. A change of any stored schema raises it. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 export function serializeVersioned(value: unknown): string {
   return JSON.stringify({ formatVersion: FORMAT_VERSION, value });

@@ -3,8 +3,8 @@ import { Button, TextInput, View } from 'react-native';
 
 import type { DatePickerProps } from '@/adapters/date_picker';
 
-export const DATE_PICKER_LABEL = 'Date picker';
-export const TIME_PICKER_LABEL = 'Time picker';
+const DATE_PICKER_LABEL = 'Date picker';
+const TIME_PICKER_LABEL = 'Time picker';
 
 /**
  * A text input that takes `YYYY-MM-DD` or `HH:mm`; submitting it confirms the value.

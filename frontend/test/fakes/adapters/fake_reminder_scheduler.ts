@@ -7,7 +7,7 @@ import type {
 import { createEmitter } from '@test/fakes/adapters/emitter';
 import { createFakePermission, type FakePermission } from '@test/fakes/adapters/fake_permission';
 
-export type ReminderCall = { method: 'schedule' | 'cancel'; key: string } | { method: 'cancelAll' };
+type ReminderCall = { method: 'schedule' | 'cancel'; key: string } | { method: 'cancelAll' };
 
 export interface FakeReminderScheduler extends ReminderScheduler {
   calls: ReminderCall[];

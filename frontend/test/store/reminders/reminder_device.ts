@@ -16,7 +16,7 @@ export function buildRotavirusDose(dateGiven) {
 }
 
 /** The fakes resolve in microtasks, so one turn of the event loop ends every reconciliation. */
-export function waitForReconciliation() {
+function waitForReconciliation() {
   return new Promise((resolve) => setImmediate(resolve));
 }
 
