@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { getAge } from '@/domain/dates/age';
 import { type CalendarDate, countDaysBetween } from '@/domain/dates/calendar_date';
 import { type Duration, parseDuration } from '@/domain/dates/duration';
+import { memoizeByValue } from '@/domain/utils/memoize';
 
 import { getI18n } from './i18n';
 import type { Language } from './languages';
@@ -58,7 +59,10 @@ export class Formatter {
   readonly t: TFunction;
   /** The language with the device's region, which decides between "2 Dec" and "Dec 2". */
   readonly locale: string;
-  private readonly dateFormats = new Map<DateStyle, Intl.DateTimeFormat>();
+  private readonly getDateFormat = memoizeByValue(
+    (style: DateStyle) =>
+      new Intl.DateTimeFormat(this.getDateLocale(), { ...DATE_STYLES[style], timeZone: 'UTC' }),
+  );
 
   constructor(
     readonly language: Language,
@@ -130,13 +134,5 @@ export class Formatter {
   /** Records use the Gregorian calendar and the same digits as counts, in every region. */
   private getDateLocale(): string {
     return `${this.locale}-u-ca-gregory-nu-latn`;
-  }
-
-  private getDateFormat(style: DateStyle): Intl.DateTimeFormat {
-    const dateFormat =
-      this.dateFormats.get(style) ??
-      new Intl.DateTimeFormat(this.getDateLocale(), { ...DATE_STYLES[style], timeZone: 'UTC' });
-    this.dateFormats.set(style, dateFormat);
-    return dateFormat;
   }
 }

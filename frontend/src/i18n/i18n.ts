@@ -3,10 +3,10 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n } from 'i18next';
 
+import { memoizeByValue } from '@/domain/utils/memoize';
+
 import { FALLBACK_LANGUAGE, type Language } from './languages';
 import { TRANSLATION_LOADERS } from './translations';
-
-const instancesByLanguage = new Map<Language, i18n>();
 
 function createI18n(language: Language): i18n {
   const instance = createInstance();
@@ -27,8 +27,4 @@ function createI18n(language: Language): i18n {
 }
 
 /** Returns the instance that translates into `language`, and into English where a key is missing. */
-export function getI18n(language: Language): i18n {
-  const instance = instancesByLanguage.get(language) ?? createI18n(language);
-  instancesByLanguage.set(language, instance);
-  return instance;
-}
+export const getI18n = memoizeByValue(createI18n);

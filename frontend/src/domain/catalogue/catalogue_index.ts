@@ -1,7 +1,8 @@
+import { memoizeByObject } from '@/domain/utils/memoize';
+
 import type { Catalogue, Disease, Vaccine } from './catalogue_model';
 import type { CatalogueTerms, LocalizedTerm } from './catalogue_terms';
 import { listAliases } from './catalogue_terms';
-import { memoizeByObject } from './memoize_by_object';
 import type { SearchEntry } from './search_entry';
 import { buildSearchEntry, buildSearchText } from './search_entry';
 

@@ -1,6 +1,7 @@
+import { memoizeByObject } from '@/domain/utils/memoize';
+
 import type { Catalogue, CodeSystem, Disease, Vaccine, VaccineTarget } from './catalogue_model';
 import { CODE_SYSTEMS } from './catalogue_model';
-import { memoizeByObject } from './memoize_by_object';
 
 export interface VaccineCode {
   system: CodeSystem;

@@ -1,7 +1,7 @@
+import { memoizeByObject, memoizeByValue } from '@/domain/utils/memoize';
 import { sortByName } from '@/domain/utils/sort_by_name';
 
 import type { Country, CountryList } from './country_model';
-import { memoizeByObject } from './memoize_by_object';
 import type { SearchEntry } from './search_entry';
 import { buildSearchEntry, buildSearchText } from './search_entry';
 import { searchEntries, splitQuery } from './text_search';
@@ -10,8 +10,8 @@ const getCountriesByCode = memoizeByObject(
   (countries: CountryList) => new Map(countries.map((country) => [country.code, country])),
 );
 
-const getEntriesByLanguage = memoizeByObject(
-  (_countries: CountryList) => new Map<string, SearchEntry<Country>[]>(),
+const getEntryBuilder = memoizeByObject((countries: CountryList) =>
+  memoizeByValue((language: string) => buildEntries(countries, language)),
 );
 
 function getLocalName(country: Country, language: string): string {
@@ -44,8 +44,5 @@ export function searchCountries(
   query: string,
   language: string,
 ): Country[] {
-  const entriesByLanguage = getEntriesByLanguage(countries);
-  const entries = entriesByLanguage.get(language) ?? buildEntries(countries, language);
-  entriesByLanguage.set(language, entries);
-  return searchEntries(entries, splitQuery(query));
+  return searchEntries(getEntryBuilder(countries)(language), splitQuery(query));
 }

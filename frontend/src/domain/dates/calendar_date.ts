@@ -1,3 +1,5 @@
+import { memoizeByValue } from '@/domain/utils/memoize';
+
 /** `YYYY-MM-DD`, without a time zone. Two such strings compare in date order with `<` and `>`. */
 export type CalendarDate = string;
 
@@ -68,16 +70,9 @@ export function toDayNumber(date: CalendarDate): DayNumber {
   return partsToDayNumber(year, month, day);
 }
 
-const datesByDayNumber = new Map<DayNumber, CalendarDate>();
-
-export function toCalendarDate(dayNumber: DayNumber): CalendarDate {
-  const cachedDate = datesByDayNumber.get(dayNumber);
-  if (cachedDate !== undefined) return cachedDate;
-
-  const date = formatDateParts(dayNumberToParts(dayNumber));
-  datesByDayNumber.set(dayNumber, date);
-  return date;
-}
+export const toCalendarDate = memoizeByValue((dayNumber: DayNumber): CalendarDate =>
+  formatDateParts(dayNumberToParts(dayNumber)),
+);
 
 /** True if `text` has the form `YYYY-MM-DD` and names a day that exists. */
 export function isCalendarDate(text: string): boolean {

@@ -1,3 +1,5 @@
+import { memoizeByValue } from '@/domain/utils/memoize';
+
 import {
   type CalendarDate,
   type DayNumber,
@@ -19,23 +21,16 @@ export interface DurationParts {
 
 export const DURATION_PATTERN = /^P(?=.)(?:(-?\d+)Y)?(?:(-?\d+)M)?(?:(-?\d+)W)?(?:(-?\d+)D)?$/;
 
-const parsedDurations = new Map<Duration, DurationParts>();
-
-export function parseDuration(duration: Duration): DurationParts {
-  const cachedParts = parsedDurations.get(duration);
-  if (cachedParts) return cachedParts;
-
+export const parseDuration = memoizeByValue((duration: Duration): DurationParts => {
   const match = DURATION_PATTERN.exec(duration);
   if (!match) throw new Error(`duration "${duration}" is not an ISO 8601 date duration`);
-  const parts = {
+  return {
     years: Number(match[1] ?? 0),
     months: Number(match[2] ?? 0),
     weeks: Number(match[3] ?? 0),
     days: Number(match[4] ?? 0),
   };
-  parsedDurations.set(duration, parts);
-  return parts;
-}
+});
 
 export function formatDuration(parts: Partial<DurationParts>): Duration {
   const { years, months, weeks, days } = parts;

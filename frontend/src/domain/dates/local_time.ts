@@ -1,11 +1,10 @@
+import { memoizeByValue } from '@/domain/utils/memoize';
+
 import { type CalendarDate, partsToDayNumber, toCalendarDate, toDayNumber } from './calendar_date';
 import { DAY_MS, MINUTE_MS } from './time_units';
 
-const formatsByTimeZone = new Map<string | undefined, Intl.DateTimeFormat>();
-
-function getFormat(timeZone: string | undefined): Intl.DateTimeFormat {
-  const format =
-    formatsByTimeZone.get(timeZone) ??
+const getFormat = memoizeByValue(
+  (timeZone: string | undefined) =>
     new Intl.DateTimeFormat('en-US', {
       timeZone,
       year: 'numeric',
@@ -14,10 +13,8 @@ function getFormat(timeZone: string | undefined): Intl.DateTimeFormat {
       hour: 'numeric',
       minute: 'numeric',
       hour12: false,
-    });
-  formatsByTimeZone.set(timeZone, format);
-  return format;
-}
+    }),
+);
 
 /**
  * The wall-clock time at `instant`, to the minute, as milliseconds since 1970-01-01 00:00. Hermes

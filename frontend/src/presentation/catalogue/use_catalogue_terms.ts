@@ -1,7 +1,7 @@
 import type { i18n } from 'i18next';
 
 import { type CatalogueTerms, NO_TERMS } from '@/domain/catalogue/catalogue_terms';
-import { memoizeByObject } from '@/domain/catalogue/memoize_by_object';
+import { memoizeByObject } from '@/domain/utils/memoize';
 import { useFormatter } from '@/i18n/formatter_context';
 import { getI18n } from '@/i18n/i18n';
 import { FALLBACK_LANGUAGE } from '@/i18n/languages';

@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import type { StyleSheet } from 'react-native';
 
+import { memoizeByObject } from '@/domain/utils/memoize';
 import { type Language, LANGUAGES } from '@/i18n/languages';
 
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './palette';
@@ -32,11 +33,8 @@ export function useTheme(): Theme {
 export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: Theme) => Styles,
 ): () => Styles {
-  const stylesByTheme = new WeakMap<Theme, Styles>();
+  const getStyles = memoizeByObject(buildStyles);
   return function useStyles() {
-    const theme = useTheme();
-    const styles = stylesByTheme.get(theme) ?? buildStyles(theme);
-    stylesByTheme.set(theme, styles);
-    return styles;
+    return getStyles(useTheme());
   };
 }

@@ -1,6 +1,5 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { memoizeByObject } from '@/domain/catalogue/memoize_by_object';
 import { LIMITS } from '@/domain/records/limits';
 import type {
   Family,
@@ -9,6 +8,7 @@ import type {
   RecordType,
   TravelPlan,
 } from '@/domain/records/record_types';
+import { memoizeByObject } from '@/domain/utils/memoize';
 
 import {
   FAMILY_PARTITION_ID,

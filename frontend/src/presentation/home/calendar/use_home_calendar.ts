@@ -9,8 +9,8 @@ import {
   listCalendarEvents,
 } from '@/domain/calendar/calendar_events';
 import { DAYS_PER_WEEK, shiftMonth } from '@/domain/calendar/calendar_grid';
-import { memoizeByObject } from '@/domain/catalogue/memoize_by_object';
 import { addDays, type CalendarDate } from '@/domain/dates/calendar_date';
+import { memoizeByObject } from '@/domain/utils/memoize';
 import { useFamilySchedules, useToday } from '@/store/hooks/schedule_hooks';
 import type { ProfileSchedule } from '@/store/schedules';
 
