@@ -1,5 +1,5 @@
 import { hasSameDiseases } from '@/domain/catalogue/catalogue_lookup';
-import { compactText } from '@/domain/catalogue/normalize_text';
+import { compactText } from '@/domain/utils/normalize_text';
 
 import { buildAccount } from '../../lib/build_account';
 import type { RowOutcome } from '../../lib/import_result';

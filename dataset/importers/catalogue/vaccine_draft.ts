@@ -1,6 +1,6 @@
 import { hasSameDiseases } from '@/domain/catalogue/catalogue_lookup';
 import type { Vaccine } from '@/domain/catalogue/catalogue_model';
-import { compactText } from '@/domain/catalogue/normalize_text';
+import { compactText } from '@/domain/utils/normalize_text';
 
 import type { SourceAccount } from '../../lib/import_result';
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { VACCINE_ROUTES } from '@/domain/catalogue/catalogue_model';
-import { compactText, normalizeText } from '@/domain/catalogue/normalize_text';
+import { compactText, normalizeText } from '@/domain/utils/normalize_text';
 
 import { buildAccount } from '../../lib/build_account';
 import type { RowOutcome } from '../../lib/import_result';

@@ -1,6 +1,6 @@
 import { bundledDataset } from '@/dataset/bundled_dataset';
 import { CODE_SYSTEMS } from '@/domain/catalogue/catalogue_model';
-import { compactText } from '@/domain/catalogue/normalize_text';
+import { compactText } from '@/domain/utils/normalize_text';
 import english from '@/i18n/locales/en.json';
 
 const { vaccines, diseases } = bundledDataset.getCatalogue();

@@ -1,4 +1,4 @@
-import { normalizeText } from './normalize_text';
+import { normalizeText } from '@/domain/utils/normalize_text';
 
 /** One searchable item. Its texts are delimited so that every comparison is one substring test. */
 export interface SearchEntry<Item> {

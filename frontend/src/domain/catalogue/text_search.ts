@@ -1,4 +1,5 @@
-import { normalizeText } from './normalize_text';
+import { normalizeText } from '@/domain/utils/normalize_text';
+
 import type { MatchLevel, SearchEntry } from './search_entry';
 import { buildSearchQuery, getMatchLevel } from './search_entry';
 import { listCorrections } from './typo_correction';

@@ -1,7 +1,7 @@
 import type { DateOrder } from '@/domain/catalogue/country_model';
 import { isCalendarDate, type CalendarDate } from '@/domain/dates/calendar_date';
 import { findMonth } from '@/domain/import/month_names';
-import { convertToLatinDigits } from '@/domain/records/latin_digits';
+import { convertToLatinDigits } from '@/domain/utils/latin_digits';
 
 /** One way to read a written date. `order` is null if the spelling itself fixes the order. */
 export interface DateReading {

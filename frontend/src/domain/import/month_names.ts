@@ -1,4 +1,4 @@
-import { normalizeText } from '@/domain/catalogue/normalize_text';
+import { normalizeText } from '@/domain/utils/normalize_text';
 
 /** January to December in the app's languages, then in others that share the Latin script. */
 const MONTH_NAME_LISTS = [

@@ -1,5 +1,4 @@
 import type { DateOrder } from '@/domain/catalogue/country_model';
-import { normalizeText } from '@/domain/catalogue/normalize_text';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
 import { createDraftRow, type DraftRow, type RowVaccine } from '@/domain/import/import_draft';
 import { ImportError } from '@/domain/import/import_error';
@@ -7,6 +6,7 @@ import type { SourceRecord } from '@/domain/import/source_record';
 import { identifyVaccine, type MatchContext } from '@/domain/import/vaccine_matching';
 import { inferDateOrder, readWrittenDate, type DateContext } from '@/domain/import/written_date';
 import { LIMITS } from '@/domain/records/limits';
+import { normalizeText } from '@/domain/utils/normalize_text';
 
 /** `dateOrder` is the custom of the profile's country. */
 export interface ImportContext extends MatchContext, DateContext {

@@ -1,5 +1,5 @@
 import type { VaccineCode } from '@/domain/catalogue/catalogue_lookup';
-import { normalizeText } from '@/domain/catalogue/normalize_text';
+import { normalizeText } from '@/domain/utils/normalize_text';
 
 /** Whom a file names. Either field is empty if the file does not state it. */
 export interface SourcePatient {

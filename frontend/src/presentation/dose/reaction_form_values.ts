@@ -3,9 +3,9 @@ import * as yup from 'yup';
 import type { Clock } from '@/adapters/clock';
 import { addDays, type CalendarDate } from '@/domain/dates/calendar_date';
 import { combineDateAndTime, toLocalDate, toLocalTime } from '@/domain/dates/local_time';
-import { convertToLatinDigits } from '@/domain/records/latin_digits';
 import { LIMITS } from '@/domain/records/limits';
 import type { Dose, Reaction, Severity } from '@/domain/records/record_types';
+import { convertToLatinDigits } from '@/domain/utils/latin_digits';
 import type { Formatter } from '@/i18n/formatter';
 
 import { createTextSchema, trimToNull } from '../forms/text_rules';

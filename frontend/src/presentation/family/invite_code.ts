@@ -1,4 +1,4 @@
-import { convertToLatinDigits } from '@/domain/records/latin_digits';
+import { convertToLatinDigits } from '@/domain/utils/latin_digits';
 
 /** The server's alphabet, which has no look-alike characters. */
 const CODE_PATTERN = /^[A-HJKMNP-Z2-9]{8}$/;

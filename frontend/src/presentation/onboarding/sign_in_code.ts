@@ -1,4 +1,4 @@
-import { convertToLatinDigits } from '@/domain/records/latin_digits';
+import { convertToLatinDigits } from '@/domain/utils/latin_digits';
 
 export const CODE_LENGTH = 8;
 

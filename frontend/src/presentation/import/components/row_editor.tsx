@@ -4,8 +4,8 @@ import { Keyboard, type TextInput, View } from 'react-native';
 
 import { isBlankRow, updateRow, type DraftRow } from '@/domain/import/import_draft';
 import { needsInput, type ReviewedRow } from '@/domain/import/row_review';
-import { convertToLatinDigits } from '@/domain/records/latin_digits';
 import { LIMITS } from '@/domain/records/limits';
+import { convertToLatinDigits } from '@/domain/utils/latin_digits';
 
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
