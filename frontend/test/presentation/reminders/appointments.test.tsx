@@ -10,6 +10,7 @@ import {
   TODAY,
 } from '@test/presentation/profile/profile_actions';
 import { buildBabyRecords } from '@test/store/reminders/reminder_device';
+import { getFirstProfile } from '@test/support/device_state';
 import { pickDate, pressButton, renderApp, renderSignedInApp } from '@test/support/render_app';
 import { addMemberDevice, createSignedInDevice } from '@test/support/test_device';
 
@@ -49,15 +50,24 @@ describe('booking', () => {
     expect(screen.queryByRole('button', { name: /^6-in-1, .*Booked/ })).toBeNull();
   });
 
-  it('refuses a past date and a missing time', async () => {
+  it('refuses a past date', async () => {
     const { user, services } = await openRowAction(/^Book appointment/);
 
     await pickDate(user, /^Date/, '2027-01-10');
+    await pickTime(user, '10:30');
     await pressButton(user, 'Save appointment');
 
     expect(screen.getByText('Choose today or a later date')).toBeOnTheScreen();
+    expect(getFirstProfile({ services }).appointments).toEqual([]);
+  });
+
+  it('asks for the time', async () => {
+    const { user } = await openRowAction(/^Book appointment/);
+
+    await pickDate(user, /^Date/, '2027-01-14');
+    await pressButton(user, 'Save appointment');
+
     expect(screen.getByText('Choose the time')).toBeOnTheScreen();
-    expect(getStoredRecords(services).appointments).toEqual([]);
   });
 
   it('changes the date of a stored appointment', async () => {
