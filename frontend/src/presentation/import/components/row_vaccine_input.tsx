@@ -95,6 +95,7 @@ export function RowVaccineInput({ review, row, onSubmit }: RowVaccineInputProps)
         <RowVaccineSuggestions
           review={review}
           query={query}
+          candidates={dtpMeanings}
           onSelect={chooseVaccine}
           onBrowse={openPicker}
         />

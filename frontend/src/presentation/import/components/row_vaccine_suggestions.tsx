@@ -16,13 +16,15 @@ const SUGGESTION_COUNT = 6;
 interface RowVaccineSuggestionsProps {
   review: ImportReview;
   query: string;
+  /** Offered instead of the search results, unless it is empty. */
+  candidates: readonly Vaccine[];
   onSelect: (choice: VaccineChoice) => void;
   onBrowse: () => void;
 }
 
 /** The best matches for `query` or, while it is blank, the vaccines of the other rows. */
 export function RowVaccineSuggestions(props: RowVaccineSuggestionsProps): ReactElement {
-  const { review, query, onSelect, onBrowse } = props;
+  const { review, query, candidates, onSelect, onBrowse } = props;
   const { t } = useTranslation();
   const catalogue = useDataset().getCatalogue();
   const { getVaccineName } = useCatalogueNames();
@@ -41,7 +43,7 @@ export function RowVaccineSuggestions(props: RowVaccineSuggestionsProps): ReactE
       const usedIds = new Set(review.doses.flatMap(({ vaccineId }) => vaccineId ?? []).reverse());
       return [...usedIds].flatMap((id) => findVaccine(catalogue, id) ?? []).map(suggestVaccine);
     }
-    const vaccines = dtpMeanings.length > 0 ? dtpMeanings : searchResults;
+    const vaccines = candidates.length > 0 ? candidates : searchResults;
     return [
       ...vaccines.slice(0, SUGGESTION_COUNT).map(suggestVaccine),
       { key: 'picker', label: t('import.editor.notListed'), onPress: onBrowse },
