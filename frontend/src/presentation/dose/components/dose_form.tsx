@@ -19,7 +19,7 @@ import { getFieldError } from '../../forms/form_fields';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { useDiscardGuard } from '../../hooks/use_discard_guard';
 import { convertDoseDetails, createDoseSchema, type DoseFormValues } from '../dose_form_values';
-import { useDoseAssessment } from '../use_dose_assessment';
+import { useDoseAssessment } from '../hooks/use_dose_assessment';
 import { CertificateField, DoseTextFields } from './dose_detail_fields';
 import { DoseTimingFields } from './dose_timing_fields';
 

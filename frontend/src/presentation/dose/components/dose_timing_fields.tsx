@@ -18,7 +18,7 @@ import { StepperField } from '../../components/stepper_field';
 import { getFieldError } from '../../forms/form_fields';
 import { describeDoseWarning } from '../../schedule/row_explanation';
 import type { DoseFormValues } from '../dose_form_values';
-import type { DoseAssessment } from '../use_dose_assessment';
+import type { DoseAssessment } from '../hooks/use_dose_assessment';
 
 interface DoseTimingFieldsProps {
   form: FormikProps<DoseFormValues>;

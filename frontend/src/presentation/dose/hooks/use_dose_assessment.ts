@@ -11,7 +11,7 @@ import type { DoseWarning } from '@/domain/schedule/schedule_types';
 import { createSkipFields, type SkipFields } from '@/domain/schedule/skips';
 import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
 
-import type { DoseFormValues } from './dose_form_values';
+import type { DoseFormValues } from '../dose_form_values';
 
 export interface DoseAssessment {
   doseNumber: number;
