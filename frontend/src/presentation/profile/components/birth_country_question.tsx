@@ -8,7 +8,7 @@ import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { Banner } from '../../components/banner';
 import { CountryPicker } from '../../components/country_picker';
 import { useCountryName } from '../../hooks/use_country_name';
-import { useProfileUpdate } from '../use_profile_update';
+import { useProfileUpdate } from '../hooks/use_profile_update';
 
 interface BirthCountryQuestionProps {
   profile: Profile;

@@ -12,7 +12,7 @@ import { Sheet } from '../../components/sheet';
 import { Text } from '../../components/text';
 import { getFieldError } from '../../forms/form_fields';
 import { createDateRangeSchema } from '../date_range';
-import { useProfileUpdate } from '../use_profile_update';
+import { useProfileUpdate } from '../hooks/use_profile_update';
 
 interface DeathSheetProps {
   records: ProfileRecords;

@@ -12,7 +12,7 @@ import { CardList } from '../../components/card';
 import { ChoiceRow } from '../../components/list_row';
 import { Sheet } from '../../components/sheet';
 import { Text } from '../../components/text';
-import { useProfileUpdate } from '../use_profile_update';
+import { useProfileUpdate } from '../hooks/use_profile_update';
 
 interface LifestyleSheetProps {
   profile: Profile;

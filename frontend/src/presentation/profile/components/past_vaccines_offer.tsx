@@ -9,7 +9,7 @@ import { Card } from '../../components/card';
 import { IconCircle } from '../../components/icon';
 import { Column, Row } from '../../components/stack';
 import { Text } from '../../components/text';
-import { useProfileUpdate } from '../use_profile_update';
+import { useProfileUpdate } from '../hooks/use_profile_update';
 
 export function PastVaccinesOffer({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();

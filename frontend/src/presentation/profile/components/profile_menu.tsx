@@ -12,7 +12,7 @@ import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
 
 import { ActionSheet, type SheetAction } from '../../components/action_sheet';
 import { useReminderActions } from '../../reminders/use_reminder_actions';
-import { useProfileUpdate } from '../use_profile_update';
+import { useProfileUpdate } from '../hooks/use_profile_update';
 
 export type ProfileOverlayName = 'menu' | 'pregnancy' | 'lifestyle' | 'death' | 'delete';
 

@@ -1,7 +1,7 @@
 import type { Profile } from '@/domain/records/record_types';
 import { useServices } from '@/store/services_context';
 
-import { useActionRunner } from '../hooks/use_action_runner';
+import { useActionRunner } from '../../hooks/use_action_runner';
 
 interface ProfileUpdate {
   /** Saves `changes` and then calls `onSaved`. A failure is shown in a toast. */
