@@ -5,7 +5,7 @@ import { CataloguePage } from '@/presentation/catalogue/pages/catalogue_page';
 import { FamilyPage } from '@/presentation/family/pages/family_page';
 import { HomePage } from '@/presentation/home/pages/home_page';
 import type { TabRoutes } from '@/presentation/navigation/route_types';
-import { useReminderTaps } from '@/presentation/reminders/use_reminder_taps';
+import { useReminderTaps } from '@/presentation/reminders/hooks/use_reminder_taps';
 import { SettingsPage } from '@/presentation/settings/pages/settings_page';
 import { useAccountLanguage } from '@/presentation/settings/use_account_language';
 

@@ -5,7 +5,7 @@ import type { CalendarDate } from '@/domain/dates/calendar_date';
 import { LIMITS } from '@/domain/records/limits';
 
 import { createTextSchema } from '../forms/text_rules';
-import type { Visit } from './use_visit';
+import type { Visit } from './hooks/use_visit';
 
 export interface AppointmentFormValues {
   /** Empty until chosen. */

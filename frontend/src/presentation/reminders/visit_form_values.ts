@@ -6,7 +6,7 @@ import type { Formatter } from '@/i18n/formatter';
 
 import { createDoseSchema } from '../dose/dose_form_values';
 import { createTextSchema } from '../forms/text_rules';
-import type { Visit } from './use_visit';
+import type { Visit } from './hooks/use_visit';
 
 export interface VisitFormValues {
   dateGiven: CalendarDate;

@@ -16,7 +16,7 @@ import { Column } from '../../components/stack';
 import { StatusRow } from '../../components/status_row';
 import { Text } from '../../components/text';
 import { formatDoseNames } from '../../reminders/dose_names';
-import { useCalendarExport } from '../../reminders/use_calendar_export';
+import { useCalendarExport } from '../../reminders/hooks/use_calendar_export';
 import { FamilyDoseRow } from '../components/family_dose_row';
 import type { HomeCalendar } from './use_home_calendar';
 

@@ -11,7 +11,7 @@ import { useCanEdit } from '@/store/hooks/family_hooks';
 import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
 
 import { ActionSheet, type SheetAction } from '../../components/action_sheet';
-import { useReminderActions } from '../../reminders/use_reminder_actions';
+import { useReminderActions } from '../../reminders/hooks/use_reminder_actions';
 import { useProfileUpdate } from '../hooks/use_profile_update';
 
 export type ProfileOverlayName = 'menu' | 'pregnancy' | 'lifestyle' | 'death' | 'delete';

@@ -14,7 +14,7 @@ import { Banner } from '../../components/banner';
 import { useToast } from '../../components/toast';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { formatDoseNames } from '../dose_names';
-import { useLocalTime } from '../use_local_time';
+import { useLocalTime } from '../hooks/use_local_time';
 
 interface AppointmentQuestionProps extends Booking {
   profile: Profile;

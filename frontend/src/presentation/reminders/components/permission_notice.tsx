@@ -7,7 +7,7 @@ import { useServices } from '@/store/services_context';
 
 import { Banner } from '../../components/banner';
 import { useActionRunner } from '../../hooks/use_action_runner';
-import { useNotificationPermission } from '../use_notification_permission';
+import { useNotificationPermission } from '../hooks/use_notification_permission';
 
 /** Gives the reason for the notification permission before the system's prompt. */
 export function PermissionRequest(): ReactElement | null {

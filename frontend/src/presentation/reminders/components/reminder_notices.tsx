@@ -5,7 +5,7 @@ import { useFamilySchedules } from '@/store/hooks/schedule_hooks';
 import type { ProfileSchedule } from '@/store/schedules';
 
 import { Banner } from '../../components/banner';
-import { useMuting } from '../use_muting';
+import { useMuting } from '../hooks/use_muting';
 import { AppointmentQuestions } from './appointment_questions';
 import { PermissionDeniedBanner, PermissionRequest } from './permission_notice';
 

@@ -15,7 +15,7 @@ import { bindTextField } from '../../forms/form_fields';
 import { describeDoseWarning } from '../../schedule/row_explanation';
 import { useRowTitle } from '../../schedule/use_row_title';
 import { SPACING } from '../../theme/metrics';
-import type { Visit } from '../use_visit';
+import type { Visit } from '../hooks/use_visit';
 import type { VisitFormValues } from '../visit_form_values';
 import { DoseChecklist } from './dose_checklist';
 

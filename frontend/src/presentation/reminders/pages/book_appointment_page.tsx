@@ -25,7 +25,7 @@ import {
   getAppointmentValues,
 } from '../appointment_form_values';
 import { AppointmentFields } from '../components/appointment_fields';
-import { useVisit, type Visit } from '../use_visit';
+import { useVisit, type Visit } from '../hooks/use_visit';
 
 function AppointmentForm({ visit }: { visit: Visit }): ReactElement {
   const { records, rows, appointment } = visit;

@@ -19,8 +19,8 @@ import { useActionRunner } from '../../hooks/use_action_runner';
 import { useDiscardGuard } from '../../hooks/use_discard_guard';
 import type { PageProps } from '../../navigation/route_types';
 import { VisitFields } from '../components/visit_fields';
-import { useVisit, type Visit } from '../use_visit';
-import { useVisitDoses } from '../use_visit_doses';
+import { useVisit, type Visit } from '../hooks/use_visit';
+import { useVisitDoses } from '../hooks/use_visit_doses';
 import { createVisitSchema, getVisitValues, type VisitFormValues } from '../visit_form_values';
 
 function VisitForm({ visit }: { visit: Visit }): ReactElement {

@@ -8,7 +8,7 @@ import { REMINDER_LEAD_DAYS } from '@/store/preferences';
 import { CardList } from '../../components/card';
 import { ListRow } from '../../components/list_row';
 import { SectionHeader } from '../../components/section_header';
-import { useNotificationPermission } from '../../reminders/use_notification_permission';
+import { useNotificationPermission } from '../../reminders/hooks/use_notification_permission';
 import { PreferenceRow } from './preference_row';
 
 const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(([value, { nativeName }]) => ({

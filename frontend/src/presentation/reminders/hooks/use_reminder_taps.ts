@@ -5,8 +5,8 @@ import { useAdapters } from '@/adapters/adapters_context';
 import type { ReminderItem } from '@/adapters/reminder_scheduler';
 import { useServices } from '@/store/services_context';
 
-import { useActionRunner } from '../hooks/use_action_runner';
-import { navigationRef } from '../navigation/navigation_ref';
+import { useActionRunner } from '../../hooks/use_action_runner';
+import { navigationRef } from '../../navigation/navigation_ref';
 
 /** Opens the profile of a tapped reminder. A tap that launched the app waits for the first call. */
 export function useReminderTaps(): void {

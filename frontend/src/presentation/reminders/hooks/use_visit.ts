@@ -6,7 +6,7 @@ import { findVisitRows, type VisitRows } from '@/domain/reminders/visits';
 import { useProfileRecords } from '@/store/hooks/record_hooks';
 import { useProfileSchedule, useToday } from '@/store/hooks/schedule_hooks';
 
-import { findRow } from '../schedule/row_groups';
+import { findRow } from '../../schedule/row_groups';
 
 export interface Visit extends VisitRows {
   records: ProfileRecords;

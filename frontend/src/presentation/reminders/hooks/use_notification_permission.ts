@@ -5,7 +5,7 @@ import { useAdapters } from '@/adapters/adapters_context';
 import type { PermissionStatus } from '@/adapters/permission';
 import { useServices } from '@/store/services_context';
 
-import { useActionRunner } from '../hooks/use_action_runner';
+import { useActionRunner } from '../../hooks/use_action_runner';
 
 interface NotificationPermissionState {
   /** Null until known. It is read again whenever the app returns to the foreground. */

@@ -7,8 +7,8 @@ import { validateDoseDate } from '@/domain/schedule/date_validation';
 import type { ScheduleRow } from '@/domain/schedule/schedule_types';
 import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
 
+import type { VisitFormValues } from '../visit_form_values';
 import type { Visit } from './use_visit';
-import type { VisitFormValues } from './visit_form_values';
 
 /** Returns the function that finds the dose of a selected row, while the form's date is valid. */
 export function useVisitDoses(

@@ -2,7 +2,7 @@ import { useDeviceValue } from '@/store/hooks/device_hooks';
 import { defineIsMuted } from '@/store/reminders/reminder_values';
 import { useServices } from '@/store/services_context';
 
-import { useActionRunner } from '../hooks/use_action_runner';
+import { useActionRunner } from '../../hooks/use_action_runner';
 
 interface Muting {
   isMuted: boolean;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ProfileRecords } from '@/domain/records/record_types';
 import { useProfileSchedule } from '@/store/hooks/schedule_hooks';
 
-import type { SheetAction } from '../components/action_sheet';
+import type { SheetAction } from '../../components/action_sheet';
 import { useCalendarExport } from './use_calendar_export';
 import { useMuting } from './use_muting';
 
