@@ -11,12 +11,12 @@ import { useToday } from '@/store/hooks/schedule_hooks';
 import { Avatar } from '../../components/avatar';
 import { StatusRow } from '../../components/status_row';
 import { useBookingBadges } from '../../reminders/booking_description';
+import { useRowTitle } from '../../schedule/hooks/use_row_title';
 import {
   describeDosePosition,
   describeRowStatus,
   listWarningBadges,
 } from '../../schedule/row_description';
-import { useRowTitle } from '../../schedule/use_row_title';
 import type { FamilyDose } from '../next_doses';
 
 export function FamilyDoseRow({ profile, row }: FamilyDose): ReactElement {

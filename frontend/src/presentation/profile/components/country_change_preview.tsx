@@ -15,13 +15,13 @@ import { SectionHeader } from '../../components/section_header';
 import { Column, Row } from '../../components/stack';
 import { StatusRow } from '../../components/status_row';
 import { SourceRow } from '../../schedule/components/source_row';
+import { useCoverageTitle } from '../../schedule/hooks/use_row_title';
 import {
   describeCategory,
   describeDosePosition,
   describeRowStatus,
   type RowStatusDescription,
 } from '../../schedule/row_description';
-import { useCoverageTitle } from '../../schedule/use_row_title';
 
 /** In display order. */
 const CHANGE_KINDS = ['added', 'removed', 'reclassified', 'rescheduled'] as const;

@@ -13,8 +13,8 @@ import { ChoiceRow, ListRow } from '../../components/list_row';
 import { Column, Row } from '../../components/stack';
 import { StatusCheck } from '../../components/status_row';
 import { useToast } from '../../components/toast';
+import { useCoverageTitle } from '../../schedule/hooks/use_row_title';
 import { describeDosePosition } from '../../schedule/row_description';
-import { useCoverageTitle } from '../../schedule/use_row_title';
 import { SPACING } from '../../theme/metrics';
 import { describeDateRange } from '../date_range';
 

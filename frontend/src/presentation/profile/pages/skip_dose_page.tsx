@@ -28,9 +28,9 @@ import { createTextSchema, trimToNull } from '../../forms/text_rules';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { useDiscardGuard } from '../../hooks/use_discard_guard';
 import type { PageProps } from '../../navigation/route_types';
+import { useRowTitle } from '../../schedule/hooks/use_row_title';
 import { describeDosePosition, describeRowStatus } from '../../schedule/row_description';
 import { findRow } from '../../schedule/row_groups';
-import { useRowTitle } from '../../schedule/use_row_title';
 import { SkipDiseaseField, type SkipFormValues, SkipReasonField } from '../components/skip_fields';
 
 function createSkipSchema(t: TFunction): yup.AnyObjectSchema {

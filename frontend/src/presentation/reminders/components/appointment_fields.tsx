@@ -10,7 +10,7 @@ import { DateField } from '../../components/date_field';
 import { FieldPair } from '../../components/field_pair';
 import { TextField } from '../../components/text_field';
 import { bindTextField, getFieldError } from '../../forms/form_fields';
-import { useRowTitle } from '../../schedule/use_row_title';
+import { useRowTitle } from '../../schedule/hooks/use_row_title';
 import type { AppointmentFormValues } from '../appointment_form_values';
 import { DoseChecklist } from './dose_checklist';
 

@@ -8,7 +8,7 @@ import { CardList } from '../../components/card';
 import { Field, type FieldProps } from '../../components/field';
 import { ChoiceRow } from '../../components/list_row';
 import { Column } from '../../components/stack';
-import { useRowTitle } from '../../schedule/use_row_title';
+import { useRowTitle } from '../../schedule/hooks/use_row_title';
 import { describeDoseWithCautions } from '../dose_names';
 
 interface DoseChecklistProps extends FieldProps {

@@ -11,8 +11,8 @@ import { useToday } from '@/store/hooks/schedule_hooks';
 
 import { StatusCheck, StatusRow } from '../../components/status_row';
 import { useBookingBadges } from '../../reminders/booking_description';
+import { useRowTitle } from '../hooks/use_row_title';
 import { describeDosePosition, describeRowStatus, listRowBadges } from '../row_description';
-import { useRowTitle } from '../use_row_title';
 
 interface DoseRowProps {
   records: ProfileRecords;
