@@ -6,8 +6,8 @@ import { FamilyPage } from '@/presentation/family/pages/family_page';
 import { HomePage } from '@/presentation/home/pages/home_page';
 import type { TabRoutes } from '@/presentation/navigation/route_types';
 import { useReminderTaps } from '@/presentation/reminders/hooks/use_reminder_taps';
+import { useAccountLanguage } from '@/presentation/settings/hooks/use_account_language';
 import { SettingsPage } from '@/presentation/settings/pages/settings_page';
-import { useAccountLanguage } from '@/presentation/settings/use_account_language';
 
 import { TabBar } from './tab_bar';
 
