@@ -8,13 +8,13 @@ import { useFormatter } from '@/i18n/formatter_context';
 import { Icon, type IconName } from '../../components/icon';
 import { StatusCheck, StatusRow } from '../../components/status_row';
 import { useTheme } from '../../theme/theme';
+import { useItemNames } from '../hooks/use_item_names';
 import {
   describeSubtitle,
   describeTiming,
   listItemBadges,
   type TripDates,
 } from '../item_description';
-import { useItemNames } from '../use_item_names';
 
 /** The statuses for which logging a dose is not the next step. */
 const STATUS_ICONS: Partial<Record<Timing['status'], IconName>> = {

@@ -11,8 +11,8 @@ import { Button } from '../../components/button';
 import { CardList } from '../../components/card';
 import { ChoiceRow } from '../../components/list_row';
 import { Sheet } from '../../components/sheet';
+import { useItemNames } from '../hooks/use_item_names';
 import { describeObstacle, listItemNotes } from '../item_notes';
-import { useItemNames } from '../use_item_names';
 import { ItemFacts } from './item_facts';
 import { ItemReasons } from './item_reasons';
 

@@ -4,7 +4,7 @@ import { toggleValue } from '@/domain/utils/toggle_value';
 import { useProfiles } from '@/store/hooks/record_hooks';
 
 import { ProfileSelector } from '../../components/profile_selector';
-import type { TripForm } from '../use_trip_form';
+import type { TripForm } from '../hooks/use_trip_form';
 
 interface TravellerSelectorProps {
   form: TripForm;

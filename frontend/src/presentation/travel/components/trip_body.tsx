@@ -13,7 +13,7 @@ import { Banner } from '../../components/banner';
 import { ChipGroup } from '../../components/chip';
 import { EmptyState } from '../../components/empty_state';
 import { SectionHeader } from '../../components/section_header';
-import type { TripForm } from '../use_trip_form';
+import type { TripForm } from '../hooks/use_trip_form';
 import { TravellerSelector } from './traveller_selector';
 import { TripAdvice } from './trip_advice';
 import { TripCard } from './trip_card';

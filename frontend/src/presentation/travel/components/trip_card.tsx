@@ -11,7 +11,7 @@ import { Icon } from '../../components/icon';
 import { Sheet } from '../../components/sheet';
 import { Row } from '../../components/stack';
 import { joinLabelParts, Touchable } from '../../components/touchable';
-import type { TripForm } from '../use_trip_form';
+import type { TripForm } from '../hooks/use_trip_form';
 import { DepartureHeading } from './departure_heading';
 import { Itinerary } from './itinerary';
 import { TravellerAvatars } from './traveller_avatars';

@@ -19,7 +19,7 @@ import { useActionRunner } from '../../hooks/use_action_runner';
 import { useDiscardGuard } from '../../hooks/use_discard_guard';
 import type { PageProps } from '../../navigation/route_types';
 import { TripBody } from '../components/trip_body';
-import { type TripValues, useTripForm } from '../use_trip_form';
+import { type TripValues, useTripForm } from '../hooks/use_trip_form';
 
 interface TripEditorProps {
   /** Absent for a new trip. */
