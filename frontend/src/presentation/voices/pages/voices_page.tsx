@@ -5,7 +5,7 @@ import { EmptyState, LoadingState } from '../../components/empty_state';
 import { Screen } from '../../components/screen';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { VoiceList } from '../components/voice_list';
-import { useVoices } from '../use_voices';
+import { useVoices } from '../hooks/use_voices';
 
 export function VoicesPage(): ReactElement {
   const { t } = useTranslation();
