@@ -1,4 +1,4 @@
-import { getAge } from '@/domain/dates/age';
+import { isAdultOn } from '@/domain/dates/age';
 import { estimateDayCount } from '@/domain/dates/duration';
 import { groupBy } from '@/domain/schedule/group_by';
 import type { Schedule } from '@/domain/schedule/schedule_types';
@@ -10,8 +10,6 @@ import { assessRoutineStatus, computeRoutineSchedule } from './routine_gaps';
 import type { Regimen } from './travel_model';
 import type { Timing, TravelGoal, TravelItem } from './travel_types';
 import { compareLevels, isTripCondition, listTripGoals } from './trip_goals';
-
-const ADULT_AGE_YEARS = 18;
 
 const IMMUNE: Timing = { status: 'covered', validUntil: null, isLifelong: true, isImmune: true };
 
@@ -117,7 +115,7 @@ function mergeItems(items: [TravelItem, ...TravelItem[]]): TravelItem {
 
 export function assessPerson(context: TravelContext): TravelItem[] {
   const { records, trip, dataset, today } = context;
-  const isChild = getAge(records.profile.birthDate, today).years < ADULT_AGE_YEARS;
+  const isChild = !isAdultOn(records.profile.birthDate, today);
   const goals = listTripGoals(records.profile, trip, dataset.getTravelRules());
   const routineIds = goals
     .filter(({ purpose }) => purpose === 'routine')

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getAge } from '@/domain/dates/age';
+import { isAdultOn } from '@/domain/dates/age';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
 import type { Profile } from '@/domain/records/record_types';
 import { groupBy } from '@/domain/schedule/group_by';
@@ -16,8 +16,6 @@ import { SectionHeader } from '../../components/section_header';
 import { Column } from '../../components/stack';
 import type { PastVaccineSelection } from '../past_vaccine_records';
 import { PastVaccineRow } from './past_vaccine_row';
-
-const ADULT_AGE_YEARS = 18;
 
 interface ChecklistProps {
   profile: Profile;
@@ -35,7 +33,7 @@ function listLaterAdditions(
     wasOffered ? diseaseIds : [],
   );
   return vaccines.filter(({ dueDate, diseaseIds, isBooster, wasOffered, isRecorded }) => {
-    const isChildhoodDose = getAge(birthDate, dueDate).years < ADULT_AGE_YEARS;
+    const isChildhoodDose = !isAdultOn(birthDate, dueDate);
     const continuesOfferedSeries =
       isBooster && diseaseIds.some((id) => offeredDiseaseIds.includes(id));
     return isChildhoodDose && !continuesOfferedSeries && !wasOffered && !isRecorded;
@@ -46,7 +44,7 @@ function listLaterAdditions(
 function SelectAllRow(props: ChecklistProps): ReactElement | null {
   const { profile, vaccines, selection, onChange } = props;
   const { t } = useTranslation();
-  const isAdult = getAge(profile.birthDate, useToday()).years >= ADULT_AGE_YEARS;
+  const isAdult = isAdultOn(profile.birthDate, useToday());
   const offeredKeys = vaccines
     .filter(({ wasOffered, isRecorded }) => wasOffered && !isRecorded)
     .map(({ key }) => key);
