@@ -1,6 +1,6 @@
 import { type CalendarDate, type DayNumber, toDayNumber } from '@/domain/dates/calendar_date';
 
-import type { ItemStatus } from './schedule_types';
+import type { ItemStatus, ScheduleRow } from './schedule_types';
 
 /** A dose without a window is overdue once this many days have passed since its due date. */
 const DEFAULT_WINDOW_DAYS = 30;
@@ -14,6 +14,11 @@ export type OpenStatus = Extract<ItemStatus, 'overdue' | 'due' | 'upcoming'>;
 
 export function isOpenStatus(status: ItemStatus): status is OpenStatus {
   return status !== 'completed' && status !== 'skipped';
+}
+
+/** True for a dose that is due or overdue and needs no medical advice first. */
+export function isOutstanding({ status, askDoctorReason }: ScheduleRow): boolean {
+  return (status === 'due' || status === 'overdue') && !askDoctorReason;
 }
 
 export function getOverdueDay(dueDay: DayNumber, windowEndDay: DayNumber | null): DayNumber {

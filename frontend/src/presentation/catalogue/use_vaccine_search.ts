@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import type { Vaccine } from '@/domain/catalogue/catalogue_model';
 import { searchVaccines } from '@/domain/catalogue/catalogue_search';
 import type { Recipient } from '@/domain/catalogue/vaccine_filter';
+import { isOutstanding } from '@/domain/schedule/item_status';
 import type { Schedule } from '@/domain/schedule/schedule_types';
 import { useDataset, useProfileSchedule } from '@/store/hooks/schedule_hooks';
 
@@ -17,9 +18,7 @@ interface DueVaccines {
 }
 
 function listDueVaccines(schedule: Schedule | undefined): DueVaccines {
-  const dueRows = (schedule?.rows ?? []).filter(
-    ({ status, askDoctorReason }) => (status === 'due' || status === 'overdue') && !askDoctorReason,
-  );
+  const dueRows = (schedule?.rows ?? []).filter(isOutstanding);
   return {
     dueVaccineIds: dueRows.flatMap(({ vaccineId }) => vaccineId ?? []),
     dueDiseaseIds: dueRows.flatMap(({ diseaseIds }) => diseaseIds),

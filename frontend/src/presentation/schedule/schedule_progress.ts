@@ -1,3 +1,4 @@
+import { isOutstanding } from '@/domain/schedule/item_status';
 import type { Schedule } from '@/domain/schedule/schedule_types';
 
 export interface ScheduleProgress {
@@ -9,9 +10,7 @@ export interface ScheduleProgress {
 }
 
 export function getScheduleProgress({ rows, counts }: Schedule): ScheduleProgress {
-  const outstandingCount = rows.filter(
-    (row) => (row.status === 'due' || row.status === 'overdue') && !row.askDoctorReason,
-  ).length;
+  const outstandingCount = rows.filter(isOutstanding).length;
   const expectedCount = counts.completed + outstandingCount;
   return {
     completedCount: counts.completed,
