@@ -3,6 +3,7 @@ import type { Catalogue } from '@/domain/catalogue/catalogue_model';
 import { type CalendarDate, compareDates } from '@/domain/dates/calendar_date';
 import type { Dose, ProfileRecords, Skip, SkipReason } from '@/domain/records/record_types';
 import type { Schedule } from '@/domain/schedule/schedule_types';
+import { hasHadDisease } from '@/domain/schedule/skips';
 
 interface CardDate {
   date: CalendarDate;
@@ -46,7 +47,7 @@ export function buildVaccinationCard(
       dates: listDates(diseaseId, doses, schedule),
       reportedCount:
         summary?.reportedDoseCount ?? countSkips(records.skips, diseaseId, 'given_date_unknown'),
-      hadDisease: countSkips(records.skips, diseaseId, 'had_disease') > 0,
+      hadDisease: hasHadDisease(records.skips, diseaseId),
     };
     if (history.dates.length === 0 && history.reportedCount === 0 && !history.hadDisease) continue;
     const key = JSON.stringify(history);

@@ -7,12 +7,13 @@ import { groupBy } from './group_by';
 import { isOpenStatus } from './item_status';
 import type { ItemContext } from './schedule_items';
 import type { DiseaseStatus, DiseaseSummary, ScheduleItem } from './schedule_types';
+import { hasHadDisease } from './skips';
 
 function isImmune({ rules, records }: ItemContext, diseaseId: string): boolean {
   const immunity = findCohortImmunity(rules, records.profile, diseaseId);
   return (
     (immunity !== undefined && isImmunityConfirmed(immunity, records.profile)) ||
-    records.skips.some((skip) => skip.diseaseId === diseaseId && skip.reason === 'had_disease')
+    hasHadDisease(records.skips, diseaseId)
   );
 }
 

@@ -29,6 +29,10 @@ export function createSkipFields(
   return { id, profileId, diseaseId, doseNumber, occurrence, reason, notes };
 }
 
+export function hasHadDisease(skips: readonly Skip[], diseaseId: string): boolean {
+  return skips.some((skip) => skip.diseaseId === diseaseId && skip.reason === 'had_disease');
+}
+
 export function listLastingImmunityDiseaseIds(
   catalogue: Catalogue,
   diseaseIds: readonly string[],

@@ -2,6 +2,7 @@ import { isAdultOn } from '@/domain/dates/age';
 import { estimateDayCount } from '@/domain/dates/duration';
 import { groupBy } from '@/domain/schedule/group_by';
 import type { Schedule } from '@/domain/schedule/schedule_types';
+import { hasHadDisease } from '@/domain/schedule/skips';
 
 import { outlineCourse, selectCourse } from './course_selection';
 import { spaceLiveVaccines } from './live_spacing';
@@ -54,9 +55,7 @@ function createItem(
 function isImmune(goal: TravelGoal, regimens: Regimen[], { records }: TravelContext): boolean {
   if (goal.purpose === 'certificate') return false;
   return (
-    records.skips.some(
-      ({ diseaseId, reason }) => diseaseId === goal.diseaseKey && reason === 'had_disease',
-    ) ||
+    hasHadDisease(records.skips, goal.diseaseKey) ||
     regimens.some(({ immuneIfBornBefore = '' }) => records.profile.birthDate < immuneIfBornBefore)
   );
 }

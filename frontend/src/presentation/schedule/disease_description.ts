@@ -3,6 +3,7 @@ import { type CalendarDate, compareDates } from '@/domain/dates/calendar_date';
 import type { ProfileRecords } from '@/domain/records/record_types';
 import { isOpenStatus } from '@/domain/schedule/item_status';
 import type { DiseaseSummary, ScheduleItem } from '@/domain/schedule/schedule_types';
+import { hasHadDisease } from '@/domain/schedule/skips';
 import type { Formatter } from '@/i18n/formatter';
 
 /** A series that starts at this age or later is described by the age instead of the date. */
@@ -42,9 +43,7 @@ export function describeDisease(
   const { t } = formatter;
   const { diseaseId, status, nextItem, lastDoseDate } = summary;
   if (status === 'immune') {
-    const hadDisease = skips.some(
-      (skip) => skip.diseaseId === diseaseId && skip.reason === 'had_disease',
-    );
+    const hadDisease = hasHadDisease(skips, diseaseId);
     return t(hadDisease ? 'schedule.skipReasons.had_disease' : 'schedule.disease.presumedImmune');
   }
   if (nextItem) {
