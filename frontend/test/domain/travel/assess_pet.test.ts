@@ -1,6 +1,7 @@
 import type { Profile } from '@/domain/records/record_types';
+import { buildVaccineDose } from '@test/builders/schedule_builders';
 
-import { buildVaccineDose, findItem, type Scenario } from './travel_scenario';
+import { findItem, type Scenario } from './travel_scenario';
 
 function assessDog(scenario: Scenario) {
   const profile: Partial<Profile> = { kind: 'pet', species: 'dog', birthDate: '2022-01-01' };

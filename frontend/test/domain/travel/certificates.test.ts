@@ -1,8 +1,9 @@
 import { bundledDataset } from '@/dataset/bundled_dataset';
 import { needsCertificateOnReturn } from '@/domain/travel/trip_goals';
 import { buildPregnancy, buildProfile } from '@test/builders/record_builders';
+import { buildVaccineDose } from '@test/builders/schedule_builders';
 
-import { buildReportedDoses, buildVaccineDose, findItem } from './travel_scenario';
+import { buildReportedDoses, findItem } from './travel_scenario';
 
 describe('yellow fever', () => {
   it('is too late for Uganda in 9 days', () => {

@@ -1,4 +1,6 @@
-import { buildDoses, buildReportedDoses, buildVaccineDose, findItem } from './travel_scenario';
+import { buildVaccineDose } from '@test/builders/schedule_builders';
+
+import { buildDoses, buildReportedDoses, findItem } from './travel_scenario';
 
 describe('routine gaps', () => {
   it('finds two missing measles doses in an adult without records', () => {

@@ -1,15 +1,10 @@
 import { bundledDataset } from '@/dataset/bundled_dataset';
-import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import { addDays } from '@/domain/dates/calendar_date';
 import type { Dose, Profile, ProfileRecords, Skip } from '@/domain/records/record_types';
 import { assessTraveller } from '@/domain/travel/assess_traveller';
 import type { TravelItem } from '@/domain/travel/travel_types';
-import {
-  buildDose,
-  buildProfile,
-  buildProfileRecords,
-  buildSkip,
-} from '@test/builders/record_builders';
+import { buildProfile, buildProfileRecords, buildSkip } from '@test/builders/record_builders';
+import { buildVaccineDose } from '@test/builders/schedule_builders';
 
 export const TODAY = '2027-01-11';
 
@@ -18,16 +13,6 @@ export interface Scenario extends Partial<Omit<ProfileRecords, 'profile'>> {
   countries: string[];
   daysToDeparture?: number;
   conditions?: string[];
-}
-
-export function buildVaccineDose(
-  vaccineId: string,
-  dateGiven: string,
-  overrides: Partial<Dose> = {},
-): Dose {
-  const vaccine = findVaccine(bundledDataset.getCatalogue(), vaccineId);
-  if (!vaccine) throw new Error(`the catalogue has no vaccine "${vaccineId}"`);
-  return buildDose({ vaccineId, diseaseIds: vaccine.diseaseIds, dateGiven, ...overrides });
 }
 
 export function buildDoses(vaccineId: string, ...dates: string[]): Dose[] {

@@ -13,8 +13,9 @@ import {
   buildTravelPlan,
   DEFAULT_PROFILE_ID,
 } from '@test/builders/record_builders';
+import { buildVaccineDose } from '@test/builders/schedule_builders';
 
-import { buildReportedDoses, buildTraveller, buildVaccineDose, TODAY } from './travel_scenario';
+import { buildReportedDoses, buildTraveller, TODAY } from './travel_scenario';
 
 function buildPlan(overrides: Partial<TravelPlan> = {}) {
   const createdAt = `${TODAY}T12:00:00.000Z`;
