@@ -23,7 +23,7 @@ import {
 
 export const TEST_SOURCE = { id: 'test', name: 'Test schedule', date: '2026' };
 
-function getDiseaseIds(vaccineId: string): string[] {
+export function listVaccineDiseaseIds(vaccineId: string): string[] {
   const vaccine = findVaccine(bundledDataset.getCatalogue(), vaccineId);
   if (!vaccine) throw new Error(`vaccineId ${vaccineId} is not in the catalogue`);
   return vaccine.diseaseIds;
@@ -35,7 +35,7 @@ export function buildSeries(
   rules: Series['rules'],
   overrides: Partial<Series> = {},
 ): Series {
-  const diseaseIds = getDiseaseIds(vaccineId);
+  const diseaseIds = listVaccineDiseaseIds(vaccineId);
   return { diseaseIds, vaccineId, sourceId: TEST_SOURCE.id, rules, ...overrides };
 }
 
@@ -53,7 +53,12 @@ export function buildVaccineDose(
   dateGiven: string,
   overrides: Partial<Dose> = {},
 ): Dose {
-  return buildDose({ vaccineId, diseaseIds: getDiseaseIds(vaccineId), dateGiven, ...overrides });
+  return buildDose({
+    vaccineId,
+    diseaseIds: listVaccineDiseaseIds(vaccineId),
+    dateGiven,
+    ...overrides,
+  });
 }
 
 export function buildVaccineDoses(vaccineId: string, dates: string[]): Dose[] {

@@ -1,13 +1,8 @@
-import { buildPregnancy } from '@test/builders/record_builders';
-
 import { addDuration } from '@/domain/dates/duration';
+import { buildPregnancy } from '@test/builders/record_builders';
+import { buildVaccineDose, listDueDates } from '@test/builders/schedule_builders';
 
-import {
-  buildGivenDose,
-  computeNationalSchedule,
-  listOpenDueDates,
-  listOpenItems,
-} from './national_schedule_helpers';
+import { computeNationalSchedule, listOpenItems } from './national_schedule_helpers';
 
 const INFANT_VISITS = '6W 10W 14W';
 
@@ -16,7 +11,7 @@ function computeAfterHistory(country: string, birthDate: string, history: Record
   const doses = Object.entries(history).flatMap(([vaccine, ages]) =>
     ages
       .split(' ')
-      .map((age) => buildGivenDose(`generic_${vaccine}`, addDuration(birthDate, `P${age}`))),
+      .map((age) => buildVaccineDose(`generic_${vaccine}`, addDuration(birthDate, `P${age}`))),
   );
   return computeNationalSchedule({ country, birthDate, sex: 'm' }, { doses });
 }
@@ -26,7 +21,7 @@ function listPregnancyTetanusDoses(country: string, earlierDates: string[]) {
     { country, birthDate: '1996-02-01', sex: 'f' },
     {
       pregnancies: [buildPregnancy({ dueDate: '2027-05-20' })],
-      doses: earlierDates.map((date) => buildGivenDose('generic_td', date)),
+      doses: earlierDates.map((date) => buildVaccineDose('generic_td', date)),
     },
   );
   return listOpenItems(schedule, 'tetanus')
@@ -52,7 +47,7 @@ describe('someone vaccinated on time under the schedule of their birth cohort', 
   ])('in %s has no open dose against %s (born %s)', (country, diseaseId, birthDate, history) => {
     const schedule = computeAfterHistory(country, birthDate, history);
 
-    expect(listOpenDueDates(schedule, diseaseId)).toEqual([]);
+    expect(listDueDates(schedule, diseaseId)).toEqual([]);
   });
 });
 
@@ -60,7 +55,7 @@ describe('polio in India', () => {
   it('needs no oral dose after a full injected series', () => {
     const history = { dtap_hib_hepb_ipv: '2M 4M 11M' };
 
-    expect(listOpenDueDates(computeAfterHistory('IN', '2024-03-05', history), 'polio')).toEqual([]);
+    expect(listDueDates(computeAfterHistory('IN', '2024-03-05', history), 'polio')).toEqual([]);
   });
 
   it('keeps the oral doses that were given beside a full injected series', () => {
@@ -84,7 +79,7 @@ describe('the second polio injection', () => {
   it('is open in Senegal for a child born after its introduction', () => {
     const schedule = computeAfterHistory('SN', '2024-03-05', { opv: INFANT_VISITS, ipv: '6W' });
 
-    expect(listOpenDueDates(schedule, 'polio')).toEqual(['2024-06-11']);
+    expect(listDueDates(schedule, 'polio')).toEqual(['2024-06-11']);
   });
 });
 
@@ -93,17 +88,14 @@ describe('Japanese encephalitis', () => {
     const history = { japanese_encephalitis_live: '12M 24M' };
     const schedule = computeAfterHistory('KR', '2022-03-05', history);
 
-    expect(listOpenDueDates(schedule, 'japanese_encephalitis')).toEqual([]);
+    expect(listDueDates(schedule, 'japanese_encephalitis')).toEqual([]);
   });
 
   it('continues in China after two inactivated doses', () => {
     const history = { japanese_encephalitis_inactivated: '8M 8M8D' };
     const schedule = computeAfterHistory('CN', '2026-01-05', history);
 
-    expect(listOpenDueDates(schedule, 'japanese_encephalitis')).toEqual([
-      '2028-01-05',
-      '2032-01-05',
-    ]);
+    expect(listDueDates(schedule, 'japanese_encephalitis')).toEqual(['2028-01-05', '2032-01-05']);
   });
 });
 
@@ -117,7 +109,7 @@ describe('Japan', () => {
   it('offers zoster vaccine to a 68-year-old at 70', () => {
     const schedule = computeNationalSchedule({ country: 'JP', birthDate: '1958-06-01' });
 
-    expect(listOpenDueDates(schedule, 'zoster')[0]).toBe('2028-06-01');
+    expect(listDueDates(schedule, 'zoster')[0]).toBe('2028-06-01');
   });
 });
 

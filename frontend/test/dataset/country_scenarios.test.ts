@@ -1,14 +1,8 @@
-import { buildPregnancy } from '@test/builders/record_builders';
-
 import type { Schedule } from '@/domain/schedule/schedule_types';
+import { buildPregnancy } from '@test/builders/record_builders';
+import { buildVaccineDose, listDueDates } from '@test/builders/schedule_builders';
 
-import {
-  buildGivenDose,
-  computeNationalSchedule,
-  listOpenDueDates,
-  listOpenItems,
-  TODAY,
-} from './national_schedule_helpers';
+import { computeNationalSchedule, listOpenItems, TODAY } from './national_schedule_helpers';
 
 function listVaccinesDueOn(schedule: Schedule, dueDate: string) {
   return schedule.rows
@@ -25,21 +19,21 @@ function listLateDiseaseIds(schedule: Schedule) {
 describe('a 4-year-old who moves from Ukraine to Germany', () => {
   const profile = { birthDate: '2022-09-15' };
   const doses = [
-    buildGivenDose('generic_hepb', '2022-09-16'),
-    buildGivenDose('generic_bcg', '2022-09-18'),
-    buildGivenDose('generic_dtwp_hib_hepb', '2022-11-15'),
-    buildGivenDose('generic_ipv', '2022-11-15'),
-    buildGivenDose('generic_dtwp', '2023-01-15'),
-    buildGivenDose('generic_hib', '2023-01-15'),
-    buildGivenDose('generic_ipv', '2023-01-15'),
-    buildGivenDose('generic_dtwp', '2023-03-15'),
-    buildGivenDose('generic_hepb', '2023-03-15'),
-    buildGivenDose('generic_opv', '2023-03-15'),
-    buildGivenDose('generic_hib', '2023-09-15'),
-    buildGivenDose('generic_mmr', '2023-09-15'),
-    buildGivenDose('generic_dtwp', '2024-03-15'),
-    buildGivenDose('generic_opv', '2024-03-15'),
-    buildGivenDose('generic_mmr', '2026-09-15'),
+    buildVaccineDose('generic_hepb', '2022-09-16'),
+    buildVaccineDose('generic_bcg', '2022-09-18'),
+    buildVaccineDose('generic_dtwp_hib_hepb', '2022-11-15'),
+    buildVaccineDose('generic_ipv', '2022-11-15'),
+    buildVaccineDose('generic_dtwp', '2023-01-15'),
+    buildVaccineDose('generic_hib', '2023-01-15'),
+    buildVaccineDose('generic_ipv', '2023-01-15'),
+    buildVaccineDose('generic_dtwp', '2023-03-15'),
+    buildVaccineDose('generic_hepb', '2023-03-15'),
+    buildVaccineDose('generic_opv', '2023-03-15'),
+    buildVaccineDose('generic_hib', '2023-09-15'),
+    buildVaccineDose('generic_mmr', '2023-09-15'),
+    buildVaccineDose('generic_dtwp', '2024-03-15'),
+    buildVaccineDose('generic_opv', '2024-03-15'),
+    buildVaccineDose('generic_mmr', '2026-09-15'),
   ];
   const schedule = computeNationalSchedule({ ...profile, country: 'DE' }, { doses });
 
@@ -54,7 +48,7 @@ describe('a 4-year-old who moves from Ukraine to Germany', () => {
   });
 
   it('keeps the German boosters at 5 and 9 years', () => {
-    expect(listOpenDueDates(schedule, 'tetanus').slice(0, 2)).toEqual(['2027-09-15', '2031-09-15']);
+    expect(listDueDates(schedule, 'tetanus').slice(0, 2)).toEqual(['2027-09-15', '2031-09-15']);
   });
 
   it('catches up only on what Ukraine does not give', () => {
@@ -70,7 +64,7 @@ describe('a 4-year-old who moves from Ukraine to Germany', () => {
 
 describe('a 10-month-old in the United Kingdom with no rotavirus dose', () => {
   const doses = ['2026-05-05', '2026-06-02', '2026-06-30'].map((dateGiven) =>
-    buildGivenDose('generic_dtap_hib_hepb_ipv', dateGiven),
+    buildVaccineDose('generic_dtap_hib_hepb_ipv', dateGiven),
   );
   const schedule = computeNationalSchedule({ country: 'GB', birthDate: '2026-03-10' }, { doses });
 
@@ -115,7 +109,7 @@ describe('a 45-year-old in Brazil with no card', () => {
   });
 
   it('gets three Td doses and then a booster after 10 years', () => {
-    expect(listOpenDueDates(schedule, 'tetanus').slice(1)).toEqual([
+    expect(listDueDates(schedule, 'tetanus').slice(1)).toEqual([
       '2027-02-07',
       '2027-08-07',
       '2037-08-07',
@@ -133,7 +127,7 @@ describe('a 45-year-old in Brazil with no card', () => {
   });
 
   it('gets influenza vaccine from the southern season after turning 60', () => {
-    expect(listOpenDueDates(schedule, 'influenza')).toEqual(['2041-06-01']);
+    expect(listDueDates(schedule, 'influenza')).toEqual(['2041-06-01']);
   });
 });
 
@@ -162,7 +156,7 @@ describe('a newborn in India', () => {
 describe('a child in India who had hepatitis B vaccine at birth, 1 and 6 months', () => {
   it('needs no fourth dose', () => {
     const doses = ['2025-01-10', '2025-02-10', '2025-07-10'].map((dateGiven) =>
-      buildGivenDose('generic_hepb', dateGiven),
+      buildVaccineDose('generic_hepb', dateGiven),
     );
     const schedule = computeNationalSchedule({ country: 'IN', birthDate: '2025-01-10' }, { doses });
 
@@ -190,6 +184,6 @@ describe('a pregnancy', () => {
     const pregnancies = [buildPregnancy({ dueDate: '2027-05-20' })];
     const schedule = computeNationalSchedule({ country, birthDate: '1996-02-01' }, { pregnancies });
 
-    expect(listOpenDueDates(schedule, 'pertussis')).toEqual([expectedDate]);
+    expect(listDueDates(schedule, 'pertussis')).toEqual([expectedDate]);
   });
 });

@@ -2,12 +2,11 @@ import { addDuration } from '@/domain/dates/duration';
 import type { Dose } from '@/domain/records/record_types';
 import { isOpenStatus } from '@/domain/schedule/item_status';
 import type { Schedule } from '@/domain/schedule/schedule_types';
+import { buildVaccineDose, listVaccineDiseaseIds } from '@test/builders/schedule_builders';
 
 import {
-  buildGivenDose,
   computeNationalSchedule,
   listOpenItems,
-  listVaccineDiseaseIds,
   NATIONAL_COUNTRY_CODES,
   TODAY,
 } from './national_schedule_helpers';
@@ -63,7 +62,7 @@ function findOnTimeFault(country: string, sex: (typeof SEXES)[number], birthDate
     const visitDate = openRows[0]?.dueDate;
     if (!visitDate || visitDate > lastDate) return undefined;
     const visitRows = openRows.filter((row) => row.dueDate === visitDate);
-    doses.push(...visitRows.map((row) => buildGivenDose(row.vaccineId ?? '', visitDate)));
+    doses.push(...visitRows.map((row) => buildVaccineDose(row.vaccineId ?? '', visitDate)));
     lastVisitDate = visitDate;
   }
 }

@@ -1,19 +1,16 @@
-import { buildProfile, buildProfileRecords, buildSkip } from '@test/builders/record_builders';
-
 import { bundledDataset } from '@/dataset/bundled_dataset';
 import { addDuration } from '@/domain/dates/duration';
 import { listPastVaccines } from '@/domain/schedule/past_vaccines';
 import { describeSeries } from '@/domain/schedule/series_description';
 import { createSkipFields } from '@/domain/schedule/skips';
-
+import { buildProfile, buildProfileRecords, buildSkip } from '@test/builders/record_builders';
 import {
-  buildGivenDose,
-  computeNationalSchedule,
-  listOpenDueDates,
-  listOpenItems,
+  buildVaccineDose,
+  listDueDates,
   listVaccineDiseaseIds,
-  TODAY,
-} from './national_schedule_helpers';
+} from '@test/builders/schedule_builders';
+
+import { computeNationalSchedule, listOpenItems, TODAY } from './national_schedule_helpers';
 
 /** `history` maps a vaccine id without `generic_` to the ages of its doses, such as `2M 4M`. */
 function computeVaccinatedSchedule(profile, history: Record<string, string>) {
@@ -21,7 +18,7 @@ function computeVaccinatedSchedule(profile, history: Record<string, string>) {
     ages
       .split(' ')
       .map((age) =>
-        buildGivenDose(`generic_${vaccine}`, addDuration(profile.birthDate, `P${age}`)),
+        buildVaccineDose(`generic_${vaccine}`, addDuration(profile.birthDate, `P${age}`)),
       ),
   );
   return computeNationalSchedule(profile, { doses });
@@ -63,7 +60,7 @@ describe('HPV', () => {
   it.each(['DE', 'FR', 'IT', 'NZ', 'PT'])('has three doses from 15 in %s', (country) => {
     const schedule = computeNationalSchedule({ country, sex: 'f', birthDate: '2010-06-01' });
 
-    expect(listOpenDueDates(schedule, 'hpv').slice(1)).toEqual(['2027-03-10', '2027-07-10']);
+    expect(listDueDates(schedule, 'hpv').slice(1)).toEqual(['2027-03-10', '2027-07-10']);
   });
 
   it.each([
@@ -108,7 +105,7 @@ describe('infant ages', () => {
   it("are completed months in Italy, not the table's months of life", () => {
     const schedule = computeNationalSchedule({ country: 'IT', birthDate: TODAY });
 
-    expect(listOpenDueDates(schedule, 'hib')).toEqual(['2027-03-10', '2027-05-10', '2027-11-10']);
+    expect(listDueDates(schedule, 'hib')).toEqual(['2027-03-10', '2027-05-10', '2027-11-10']);
   });
 
   it('ask for no fourth hepatitis B dose in the UK after a complete Polish series', () => {
