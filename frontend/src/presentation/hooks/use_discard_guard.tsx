@@ -2,17 +2,21 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { type ReactElement, useRef, useState } from 'react';
 
 import { DiscardDialog } from '../components/discard_dialog';
+import { useToast } from '../components/toast';
 
 interface DiscardGuard {
   /** Render it anywhere in the page. */
   discardDialog: ReactElement | null;
-  /** Call it after a save, before navigating away. */
+  /** Goes back without the question, after a save or a deletion, and shows `message` in a toast. */
+  closePage: (message?: string) => void;
+  /** Call it after a save, before navigating to another page. */
   allowLeaving: () => void;
 }
 
 /** Asks before the back button, a swipe or the close button drops unsaved edits. */
 export function useDiscardGuard(hasUnsavedEdits: boolean): DiscardGuard {
   const navigation = useNavigation();
+  const showToast = useToast();
   const isLeavingAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -24,10 +28,19 @@ export function useDiscardGuard(hasUnsavedEdits: boolean): DiscardGuard {
     }
   });
 
+  function allowLeaving(): void {
+    isLeavingAllowed.current = true;
+  }
+
+  function closePage(message?: string): void {
+    if (message) showToast(message);
+    allowLeaving();
+    navigation.goBack();
+  }
+
   return {
-    allowLeaving: () => {
-      isLeavingAllowed.current = true;
-    },
+    allowLeaving,
+    closePage,
     discardDialog: blockedAction && (
       <DiscardDialog
         onDiscard={() => {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import { type ReactElement, useState } from 'react';
 
@@ -14,7 +13,6 @@ import { VaccineField } from '../../catalogue/components/vaccine_field';
 import { Button } from '../../components/button';
 import { ProfileHeading } from '../../components/profile_heading';
 import { Screen } from '../../components/screen';
-import { useToast } from '../../components/toast';
 import { getFieldError } from '../../forms/form_fields';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { useDiscardGuard } from '../../hooks/use_discard_guard';
@@ -38,12 +36,10 @@ export function DoseForm({
 }: DoseFormProps): ReactElement {
   const { profile } = records;
   const formatter = useFormatter();
-  const navigation = useNavigation();
   const { haptics } = useAdapters();
   const services = useServices();
   const user = useUser();
   const today = useToday();
-  const showToast = useToast();
   const { runAction, isRunning } = useActionRunner();
   const [doseId] = useState(() => storedDose?.id ?? createId());
 
@@ -53,7 +49,7 @@ export function DoseForm({
     onSubmit: (values): Promise<void> => runAction(() => saveDose(values)),
   });
   const assessment = useDoseAssessment(records, form.values, doseId);
-  const { discardDialog, allowLeaving } = useDiscardGuard(form.dirty);
+  const { discardDialog, closePage } = useDiscardGuard(form.dirty);
 
   async function saveDose(values: DoseFormValues): Promise<void> {
     if (!values.vaccine) return;
@@ -73,9 +69,7 @@ export function DoseForm({
     };
     await services.records.save({ dose: [dose], skip: assessment.earlierDoseSkips });
     haptics.play('success');
-    showToast(formatter.t('dose.form.saved'));
-    allowLeaving();
-    navigation.goBack();
+    closePage(formatter.t('dose.form.saved'));
   }
 
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +15,6 @@ import { DeleteRecordButton } from '../../components/delete_record_button';
 import { NotFoundScreen } from '../../components/not_found_screen';
 import { ProfileHeading } from '../../components/profile_heading';
 import { Screen } from '../../components/screen';
-import { useToast } from '../../components/toast';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { useDiscardGuard } from '../../hooks/use_discard_guard';
 import type { PageProps } from '../../navigation/route_types';
@@ -51,11 +49,9 @@ interface ReactionFormProps {
 function ReactionForm({ title, profile, dose, reaction }: ReactionFormProps): ReactElement {
   const formatter = useFormatter();
   const { t } = formatter;
-  const navigation = useNavigation();
   const { clock } = useAdapters();
   const services = useServices();
   const { getDoseName } = useCatalogueNames();
-  const showToast = useToast();
   const { runAction, isRunning } = useActionRunner();
   const [id] = useState(() => reaction?.id ?? createId());
 
@@ -68,16 +64,10 @@ function ReactionForm({ title, profile, dose, reaction }: ReactionFormProps): Re
         await services.records.save({
           reaction: [{ ...fields, id, profileId: profile.id, doseId: dose.id }],
         });
-        showToast(t('dose.reaction.saved'));
-        closePage();
+        closePage(t('dose.reaction.saved'));
       }),
   });
-  const { discardDialog, allowLeaving } = useDiscardGuard(form.dirty);
-
-  function closePage(): void {
-    allowLeaving();
-    navigation.goBack();
-  }
+  const { discardDialog, closePage } = useDiscardGuard(form.dirty);
 
   return (
     <Screen
@@ -103,7 +93,7 @@ function ReactionForm({ title, profile, dose, reaction }: ReactionFormProps): Re
           label={t('dose.reaction.delete')}
           dialogTitle={t('dose.reaction.deleteTitle')}
           dialogMessage={t('dose.reaction.deleteMessage')}
-          onDelete={() => services.records.delete('reaction', id).then(closePage)}
+          onDelete={() => services.records.delete('reaction', id).then(() => closePage())}
         />
       )}
       {discardDialog}

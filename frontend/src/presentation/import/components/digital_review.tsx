@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -24,7 +23,6 @@ export function DigitalReview({ records, patient }: DigitalReviewProps): ReactEl
   const { profile } = records;
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const navigation = useNavigation();
   const [draft, setDraft] = useState<ImportDraft>({
     rows: patient.rows,
     dateOrder: patient.dateOrder,
@@ -36,7 +34,7 @@ export function DigitalReview({ records, patient }: DigitalReviewProps): ReactEl
     draft,
     updateDraft: setDraft,
   });
-  const { discardDialog, allowLeaving } = useDiscardGuard(
+  const { discardDialog, closePage } = useDiscardGuard(
     review.doses.length + review.unfinishedRows.length > 0,
   );
 
@@ -81,10 +79,7 @@ export function DigitalReview({ records, patient }: DigitalReviewProps): ReactEl
             {t('import.digital.notVerified')}
           </Text>
         }
-        onSaved={() => {
-          allowLeaving();
-          navigation.goBack();
-        }}
+        onSaved={() => closePage()}
       />
       {discardDialog}
     </>

@@ -49,13 +49,12 @@ function PastVaccinesForm({ records }: { records: ProfileRecords }): ReactElemen
     ({ key, isRecorded }) => selection.has(key) && !isRecorded,
   );
   const count = tickedVaccines.length;
-  const { discardDialog, allowLeaving } = useDiscardGuard(count > 0);
+  const { discardDialog, closePage } = useDiscardGuard(count > 0);
 
   async function saveVaccines(): Promise<void> {
     const context = { records, dataset, today, userId, formatDiseaseList };
     await services.records.save(createPastVaccineBatch(context, tickedVaccines, selection));
-    allowLeaving();
-    navigation.goBack();
+    closePage();
     if (count > 0) {
       haptics.play('success');
       showToast(t('schedule.updated'));

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import type { TFunction } from 'i18next';
 import { type ReactElement, useState } from 'react';
@@ -22,7 +21,6 @@ import { NotFoundScreen } from '../../components/not_found_screen';
 import { Screen } from '../../components/screen';
 import { StatusRow } from '../../components/status_row';
 import { TextField } from '../../components/text_field';
-import { useToast } from '../../components/toast';
 import { bindTextField } from '../../forms/form_fields';
 import { createTextSchema, trimToNull } from '../../forms/text_rules';
 import { useActionRunner } from '../../hooks/use_action_runner';
@@ -54,9 +52,7 @@ function createSkips(profileId: string, row: ScheduleRow, values: SkipFormValues
 
 function SkipDoseForm({ profileId, row }: { profileId: string; row: ScheduleRow }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const services = useServices();
-  const showToast = useToast();
   const today = useToday();
   const catalogue = useDataset().getCatalogue();
   const { runAction, isRunning } = useActionRunner();
@@ -70,13 +66,11 @@ function SkipDoseForm({ profileId, row }: { profileId: string; row: ScheduleRow 
     validationSchema: createSkipSchema(t),
     onSubmit: (values) => runAction(() => saveSkips(values)),
   });
-  const { discardDialog, allowLeaving } = useDiscardGuard(form.values.notes !== '');
+  const { discardDialog, closePage } = useDiscardGuard(form.values.notes !== '');
 
   async function saveSkips(values: SkipFormValues): Promise<void> {
     await services.records.save({ skip: createSkips(profileId, row, values) });
-    allowLeaving();
-    navigation.goBack();
-    showToast(t('schedule.updated'));
+    closePage(t('schedule.updated'));
   }
 
   return (

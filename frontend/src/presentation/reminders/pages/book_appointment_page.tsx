@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +13,6 @@ import { NotFoundScreen } from '../../components/not_found_screen';
 import { ProfileHeading } from '../../components/profile_heading';
 import { Screen } from '../../components/screen';
 import { Text } from '../../components/text';
-import { useToast } from '../../components/toast';
 import { trimToNull } from '../../forms/text_rules';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { useDiscardGuard } from '../../hooks/use_discard_guard';
@@ -30,9 +28,7 @@ import { useVisit, type Visit } from '../hooks/use_visit';
 function AppointmentForm({ visit }: { visit: Visit }): ReactElement {
   const { records, rows, appointment } = visit;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const services = useServices();
-  const showToast = useToast();
   const { runAction, isRunning } = useActionRunner();
   const [id] = useState(() => appointment?.id ?? createId());
   const form = useFormik({
@@ -40,13 +36,7 @@ function AppointmentForm({ visit }: { visit: Visit }): ReactElement {
     validationSchema: createAppointmentSchema(t, useToday()),
     onSubmit: (values): Promise<void> => runAction(() => saveAppointment(values)),
   });
-  const { discardDialog, allowLeaving } = useDiscardGuard(form.dirty);
-
-  function closePage(message: string): void {
-    showToast(message);
-    allowLeaving();
-    navigation.goBack();
-  }
+  const { discardDialog, closePage } = useDiscardGuard(form.dirty);
 
   async function saveAppointment(values: AppointmentFormValues): Promise<void> {
     const { date, time, clinic, rowKeys } = values;

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +12,6 @@ import { Button } from '../../components/button';
 import { NotFoundScreen } from '../../components/not_found_screen';
 import { ProfileHeading } from '../../components/profile_heading';
 import { Screen } from '../../components/screen';
-import { useToast } from '../../components/toast';
 import { trimToNull } from '../../forms/text_rules';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { useDiscardGuard } from '../../hooks/use_discard_guard';
@@ -27,12 +25,10 @@ function VisitForm({ visit }: { visit: Visit }): ReactElement {
   const { records, rows, appointment } = visit;
   const formatter = useFormatter();
   const { t } = formatter;
-  const navigation = useNavigation();
   const { haptics } = useAdapters();
   const services = useServices();
   const createdBy = useUser()?.id ?? null;
   const today = useToday();
-  const showToast = useToast();
   const { runAction, isRunning } = useActionRunner();
   const form = useFormik({
     initialValues: getVisitValues(visit, today),
@@ -40,7 +36,7 @@ function VisitForm({ visit }: { visit: Visit }): ReactElement {
     onSubmit: (values): Promise<void> => runAction(() => saveVisit(values)),
   });
   const findDose = useVisitDoses(visit, form.values);
-  const { discardDialog, allowLeaving } = useDiscardGuard(form.dirty);
+  const { discardDialog, closePage } = useDiscardGuard(form.dirty);
 
   /** A past appointment is removed, so that the doses left out get their reminders back. */
   async function saveVisit({ clinic, lots }: VisitFormValues): Promise<void> {
@@ -53,9 +49,7 @@ function VisitForm({ visit }: { visit: Visit }): ReactElement {
       appointment && appointment.date <= today ? [{ ...appointment, deleted: true }] : [];
     await services.records.save({ dose: doses, appointment: tombstones });
     haptics.play('success');
-    showToast(t('reminders.visit.saved', { count: doses.length }));
-    allowLeaving();
-    navigation.goBack();
+    closePage(t('reminders.visit.saved', { count: doses.length }));
   }
 
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,12 +8,11 @@ import { useCanEdit } from '@/store/hooks/family_hooks';
 import { useProfiles, useTravelPlans } from '@/store/hooks/record_hooks';
 import { useServices } from '@/store/services_context';
 
+import { ActionDialog } from '../../components/action_dialog';
 import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
-import { ConfirmDialog } from '../../components/confirm_dialog';
 import { NotFoundScreen } from '../../components/not_found_screen';
 import { Screen } from '../../components/screen';
-import { useToast } from '../../components/toast';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { useDiscardGuard } from '../../hooks/use_discard_guard';
 import type { PageProps } from '../../navigation/route_types';
@@ -44,40 +42,30 @@ function getInitialValues(profiles: Profile[], plan?: TravelPlan, profileId?: st
 
 function TripEditor({ plan, initialValues, onBeforeDelete }: TripEditorProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const services = useServices();
   const { clock } = useAdapters();
-  const showToast = useToast();
   const canEdit = useCanEdit();
   const { runAction, isRunning } = useActionRunner();
   const [isDeleting, setIsDeleting] = useState(false);
   const isReadOnly = plan !== undefined && !canEdit;
 
   const form = useTripForm({ initialValues, isReadOnly, onSubmit: saveTrip });
-  const { discardDialog, allowLeaving } = useDiscardGuard(form.dirty && canEdit);
+  const { discardDialog, closePage } = useDiscardGuard(form.dirty && canEdit);
   const [error] = form.submitCount > 0 ? Object.values(form.errors).flat() : [];
-
-  function leavePage(message: string): void {
-    showToast(message);
-    allowLeaving();
-    navigation.goBack();
-  }
 
   function saveTrip(values: TripValues): Promise<void> {
     return runAction(async () => {
       const id = plan?.id ?? createId();
       const createdAt = plan?.createdAt ?? new Date(clock.now()).toISOString();
       await services.records.save({ travelPlan: [{ ...values, id, createdAt }] });
-      leavePage(t('travel.trip.saved'));
+      closePage(t('travel.trip.saved'));
     });
   }
 
-  function deleteTrip(planId: string): Promise<void> {
-    return runAction(async () => {
-      onBeforeDelete();
-      await services.records.delete('travelPlan', planId);
-      leavePage(t('travel.trip.deleted'));
-    });
+  async function deleteTrip(planId: string): Promise<void> {
+    onBeforeDelete();
+    await services.records.delete('travelPlan', planId);
+    closePage(t('travel.trip.deleted'));
   }
 
   const deleteAction = {
@@ -106,15 +94,14 @@ function TripEditor({ plan, initialValues, onBeforeDelete }: TripEditorProps): R
       <TripBody form={form} isReadOnly={isReadOnly} />
       {discardDialog}
       {plan && isDeleting && (
-        <ConfirmDialog
+        <ActionDialog
           isDestructive
           icon="trash-can-outline"
           title={t('travel.trip.deleteTitle')}
           message={t('travel.trip.deleteMessage')}
           confirmLabel={t('common.delete')}
-          isLoading={isRunning}
-          onConfirm={() => void deleteTrip(plan.id)}
-          onCancel={() => setIsDeleting(false)}
+          action={() => deleteTrip(plan.id)}
+          onClose={() => setIsDeleting(false)}
         />
       )}
     </Screen>
