@@ -1,5 +1,6 @@
 import { bundledDataset } from '@/dataset/bundled_dataset';
 import { Formatter } from '@/i18n/formatter';
+import type { Language } from '@/i18n/languages';
 import { renderCardHtml } from '@/presentation/export/card/card_html';
 import {
   buildDose,
@@ -11,7 +12,7 @@ import {
 
 const MMR = { vaccineId: 'generic_mmr', diseaseIds: ['measles', 'mumps', 'rubella'] };
 
-function renderCard(records: object, language: 'en' | 'ar' = 'en') {
+function renderCard(records: object, language: Language = 'en') {
   const formatter = new Formatter(language, 'GB');
   return renderCardHtml(buildProfileRecords(records), {
     dataset: bundledDataset,
@@ -39,6 +40,13 @@ describe('renderCardHtml', () => {
     expect(renderCardText({ doses: [buildDose({ ...MMR, dateGiven: '2026-10-05' })] })).toContain(
       'Measles, mumps, rubella 5 Oct 2026 ',
     );
+  });
+
+  it.each([
+    ['a person', buildProfile({ sex: 'm' }), '男'],
+    ['a pet', buildPetProfile({ sex: 'm' }), '公'],
+  ])('states the sex of %s in the words for that kind', (_kind, profile, expectedWord) => {
+    expect(renderCard({ profile }, 'zh')).toContain(`<dd>${expectedWord}</dd>`);
   });
 
   it('marks a dose that does not count', () => {
