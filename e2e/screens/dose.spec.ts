@@ -70,4 +70,6 @@ test('a pet without doses', async ({ app, captureScreen }) => {
   await app.press(app.t('common.back'));
   await app.press(app.t('schedule.logDose', { vaccine: app.t('vaccines.generic_dog_dhp.name') }));
   await captureScreen('dose_log_pet');
+  await app.press(app.t('dose.form.save'));
+  await captureScreen('dose_saved');
 });

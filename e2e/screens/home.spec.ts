@@ -1,6 +1,15 @@
+import { API_URL } from '../support/addresses';
 import { addMember, createFamily } from '../support/api';
 import { test } from '../support/fixtures';
 import { BABY, buildSampleRecords } from '../support/sample_family';
+
+const GRANTED = { notificationPermission: 'granted' };
+
+const EXPIRED_SESSION_RESPONSE = {
+  status: 401,
+  headers: { 'Access-Control-Allow-Origin': '*' },
+  json: { code: 'session_expired', message: 'The session has expired.' },
+};
 
 test('home of an empty family', async ({ app, captureScreen }) => {
   await app.signIn((await createFamily()).email);
@@ -8,16 +17,28 @@ test('home of an empty family', async ({ app, captureScreen }) => {
   await captureScreen('home_empty');
 });
 
-test('home of a family', async ({ app, captureScreen }) => {
-  await app.signIn((await createFamily(buildSampleRecords())).email);
+test('home of a family, and after its session has expired', async ({
+  app,
+  page,
+  captureScreen,
+}) => {
+  await app.signIn((await createFamily(buildSampleRecords())).email, GRANTED);
   await app.getControl(BABY.name).waitFor();
   await captureScreen('home');
+  await page.route(`${API_URL}/**`, (route) => route.fulfill(EXPIRED_SESSION_RESPONSE));
+  await page.reload();
+  await page.getByText(app.t('home.sessionExpired.message')).waitFor();
+  await captureScreen('home_session_expired');
+  await page
+    .getByRole('button', { name: app.t('home.sessionExpired.action'), exact: true })
+    .click();
+  await captureScreen('home_sign_in_again');
 });
 
 test('home of a viewer, with a 60-character name', async ({ app, captureScreen }) => {
   const name = 'Maria del Carmen Esperanza Fernández de Córdoba y Villanueva';
   const family = await createFamily({ profile: [{ ...BABY, name }] }, { name });
-  await app.signIn((await addMember(family, 'viewer')).email);
+  await app.signIn((await addMember(family, 'viewer')).email, GRANTED);
   await app.page.getByText(app.t('home.nextDoses')).waitFor();
   await captureScreen('home_viewer_long_name');
 });

@@ -39,3 +39,31 @@ test('family setup', async ({ app, captureScreen }) => {
   await app.press(app.t('onboarding.newFamily.country'));
   await captureScreen('onboarding_country_picker');
 });
+
+test('start-up with unreadable storage', async ({ app, page, captureScreen }) => {
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key.startsWith('preview.secure.')) throw new Error('injected storage failure');
+      return getItem.call(this, key);
+    };
+  });
+  await app.open();
+  await page.getByText(app.t('common.startupFailed')).waitFor();
+  await captureScreen('onboarding_startup_failed');
+});
+
+test('crash of a screen', async ({ app, page, captureScreen }) => {
+  await app.open();
+  await app.getControl(app.t('onboarding.welcome.family.action')).waitFor();
+  await page.evaluate(() => {
+    const createElement = document.createElement.bind(document);
+    document.createElement = (tagName) => {
+      if (tagName === 'input') throw new Error('injected render failure');
+      return createElement(tagName);
+    };
+  });
+  await app.passWelcome();
+  await page.getByText(app.t('common.crash.title')).waitFor();
+  await captureScreen('onboarding_crash');
+});

@@ -2,7 +2,7 @@ import { addDuration } from '@/domain/dates/duration';
 import { buildPregnancy, buildReaction } from '@test/builders/record_builders';
 
 import { addMember, createFamily } from '../support/api';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import {
   ADULT,
   BABY,
@@ -31,7 +31,9 @@ test('profile form', async ({ app, captureScreen }) => {
   await app.press(app.t('home.empty.action'));
   await captureScreen('profile_form');
   await app.press(app.t('profile.form.kinds.pet'), 'radio');
+  await app.page.getByRole('radio').last().scrollIntoViewIfNeeded();
   await app.press(app.t('common.save'));
+  await expect(app.page.getByText(app.t('profile.form.nameRequired'))).toBeInViewport();
   await captureScreen('profile_form_errors');
   await app.fill(app.t('profile.form.name'), 'Biscuit');
   await app.press(app.t('common.species.dog'), 'radio');

@@ -49,7 +49,7 @@ test('permission request and calendar', async ({ app, captureScreen }) => {
 
 test('booking an appointment', async ({ app, captureScreen }) => {
   await app.signIn((await createFamily(buildSampleRecords())).email, GRANTED);
-  await openFirstDose(app, 'generic_rotavirus');
+  await openFirstDose(app, 'generic_rotavirus_1');
   await captureScreen('reminders_row_actions');
   await app.press(app.t('reminders.appointment.book'));
   await app.press(app.t('reminders.appointment.save'));

@@ -14,6 +14,14 @@ interface TextProps extends NativeTextProps {
   align?: 'center';
 }
 
+const RIGHT_TO_LEFT_MARK = '\u200F';
+
+/** Keeps the parts of "Infanrix hexa · 18 ديسمبر" in right-to-left order, whatever their script. */
+function orderPartsRightToLeft(text: string): string {
+  const parts = text.split(' · ');
+  return parts.length > 1 ? parts.map((part) => RIGHT_TO_LEFT_MARK + part).join(' · ') : text;
+}
+
 export function Text({
   variant = 'body',
   color,
@@ -21,6 +29,7 @@ export function Text({
   weight,
   align,
   style,
+  children,
   ...textProps
 }: TextProps): ReactElement {
   const { colors, tones, fonts, isRtl } = useTheme();
@@ -39,6 +48,8 @@ export function Text({
         },
         style,
       ]}
-    />
+    >
+      {isRtl && typeof children === 'string' ? orderPartsRightToLeft(children) : children}
+    </NativeText>
   );
 }

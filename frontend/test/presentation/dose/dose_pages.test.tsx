@@ -43,6 +43,14 @@ describe('Log dose', () => {
     expect(await screen.findByText('Choose the vaccine')).toBeOnTheScreen();
   });
 
+  it('confirms a saved dose with a haptic', async () => {
+    const { user, adapters } = await renderPage('LogDose', { params: ROTAVIRUS });
+
+    await pressButton(user, 'Save dose');
+
+    expect(adapters.haptics.playedEffects).toEqual(['success']);
+  });
+
   it('records an earlier dose that the user confirms', async () => {
     const { user, services } = await renderPage('LogDose', { params: ROTAVIRUS });
 

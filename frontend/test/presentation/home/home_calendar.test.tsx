@@ -18,7 +18,7 @@ function listDayLabels() {
     .map(({ props }) => props.accessibilityLabel.replace(/^\w+,? /, ''));
 }
 
-it('shows this week and marks the days that have doses', async () => {
+it('shows the seven days from today and marks those that have doses', async () => {
   await renderHome();
 
   expect(listDayLabels()).toEqual([

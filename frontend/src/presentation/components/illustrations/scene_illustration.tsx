@@ -13,6 +13,9 @@ const HEIGHT = 250;
 /** The drawn objects are paper, so they keep their colours in the dark theme. */
 const { colors: INK, tones: TONES } = LIGHT_PALETTE;
 
+/** The background follows the bubbles, whose positions mirror with the layout. */
+const MIRROR_TRANSFORM = `translate(${WIDTH} 0) scale(-1 1)`;
+
 const BUBBLE_POSITIONS = [
   { start: 0, top: 88 },
   { end: 0, top: 32 },
@@ -119,14 +122,16 @@ const SCENES = {
 export type SceneName = keyof typeof SCENES;
 
 export function SceneIllustration({ scene }: { scene: SceneName }): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isRtl } = useTheme();
   const { Drawing, icons } = SCENES[scene];
   return (
     <View aria-hidden style={styles.frame}>
       <Svg width={WIDTH} height={HEIGHT}>
-        <Circle cx={136} cy={125} r={118} fill={colors.tint} />
-        <Circle cx={22} cy={32} r={11} fill={AVATAR_COLORS[2]} opacity={0.45} />
-        <Circle cx={34} cy={222} r={7} fill={AVATAR_COLORS[4]} opacity={0.45} />
+        <G transform={isRtl ? MIRROR_TRANSFORM : undefined}>
+          <Circle cx={136} cy={125} r={118} fill={colors.tint} />
+          <Circle cx={22} cy={32} r={11} fill={AVATAR_COLORS[2]} opacity={0.45} />
+          <Circle cx={34} cy={222} r={7} fill={AVATAR_COLORS[4]} opacity={0.45} />
+        </G>
         <Drawing />
       </Svg>
       {icons.map((icon, index) => (

@@ -47,9 +47,8 @@ export function ReactionsSection({
           key={reaction.id}
           tone={SEVERITY_TONES[reaction.severity]}
           title={t(`dose.reaction.titles.${reaction.severity}`)}
-          subtitle={describeSymptoms(t, reaction)}
-          status={formatter.formatInstant(reaction.onset)}
-          statusDetail={
+          subtitle={`${formatter.formatInstant(reaction.onset)}\n${describeSymptoms(t, reaction)}`}
+          status={
             reaction.durationHours === null
               ? undefined
               : t('dose.reaction.lasted', { count: reaction.durationHours })
