@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { BABY, buildRotavirusDose, renderPage } from '@test/presentation/dose/dose_actions';
-import { getStoredRecords } from '@test/presentation/profile/profile_actions';
+import { BABY } from '@test/builders/sample_profiles';
+import { buildRotavirusDose, renderPage } from '@test/presentation/dose/dose_actions';
+import { getFirstProfile } from '@test/support/device_state';
 import { pickDate, pressButton, renderSignedInApp } from '@test/support/render_app';
 
 function readOverdueCount() {
@@ -31,7 +32,7 @@ it('acceptance 4: a second dose 5 days after the first is saved with a warning b
   expect(
     await screen.findByRole('button', { name: /^Rotavirus, .*Given early/ }),
   ).toBeOnTheScreen();
-  expect(getStoredRecords(services).doses).toContainEqual(
+  expect(getFirstProfile({ services }).doses).toContainEqual(
     expect.objectContaining({ dateGiven: '2027-01-11', doseNumber: 2, intervalWarning: true }),
   );
 });
@@ -44,7 +45,7 @@ it('acceptance 5: a dose dated before birth shows an error and is not saved', as
   await pressButton(user, 'Save dose');
 
   expect(screen.getByText('1 Oct 2026 is before the birth date, 25 Oct 2026')).toBeOnTheScreen();
-  expect(getStoredRecords(services).doses).toEqual([]);
+  expect(getFirstProfile({ services }).doses).toEqual([]);
 });
 
 it('acceptance 8: a moderate reaction shows on Dose detail and in History', async () => {

@@ -5,12 +5,12 @@ import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import { buildDose, buildProfile } from '@test/builders/record_builders';
 import {
   chooseMenuEntry,
-  getStoredRecords,
   pickCountry,
   pressChoice,
   renderProfile,
   TODAY,
 } from '@test/presentation/profile/profile_actions';
+import { getFirstProfile } from '@test/support/device_state';
 import { pickDate, pressButton, renderSignedInApp } from '@test/support/render_app';
 
 it('acceptance 1: a new account shows the empty state with an Add profile button', async () => {
@@ -58,7 +58,9 @@ it('acceptance 6: a country change keeps three doses and applies the new schedul
   expect(await screen.findByText('United Kingdom schedule')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^MenB, Dose 1 / })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^5-in-1, / })).toBeNull();
-  expect(getStoredRecords(services).doses.map(({ id }) => id)).toEqual(doses.map(({ id }) => id));
+  expect(getFirstProfile({ services }).doses.map(({ id }) => id)).toEqual(
+    doses.map(({ id }) => id),
+  );
 });
 
 it('acceptance 7: a dog has only veterinary vaccines for dogs', async () => {

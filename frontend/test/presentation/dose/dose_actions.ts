@@ -1,8 +1,6 @@
-import { buildDose, buildProfile } from '@test/builders/record_builders';
+import { buildDose } from '@test/builders/record_builders';
+import { BABY } from '@test/builders/sample_profiles';
 import { openPage, renderSignedInApp } from '@test/support/render_app';
-
-/** Eleven weeks old on the fake clock's 11 January 2027. */
-export const BABY = buildProfile({ name: 'Asha', country: 'IN', birthDate: '2026-10-25' });
 
 export function buildRotavirusDose(overrides = {}) {
   return buildDose({

@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDose, buildPetProfile, buildReaction } from '@test/builders/record_builders';
+import { BABY } from '@test/builders/sample_profiles';
 import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
-import { getStoredRecords } from '@test/presentation/profile/profile_actions';
+import { getFirstProfile } from '@test/support/device_state';
 import { openPage, pickDate, pressButton, renderApp } from '@test/support/render_app';
 import { addMemberDevice, createSignedInDevice } from '@test/support/test_device';
 
-import { BABY, buildRotavirusDose, renderPage } from './dose_actions';
+import { buildRotavirusDose, renderPage } from './dose_actions';
 
 const DOSE = buildRotavirusDose();
 const ROTAVIRUS = { vaccineId: 'generic_rotavirus' };
@@ -58,7 +59,7 @@ describe('Log dose', () => {
     await user.press(screen.getByRole('checkbox', { name: 'Rotavirus, 1 earlier dose' }));
     await pressButton(user, 'Save dose');
 
-    expect(getStoredRecords(services).skips).toMatchObject([
+    expect(getFirstProfile({ services }).skips).toMatchObject([
       { diseaseId: 'rotavirus', doseNumber: 1, reason: 'given_date_unknown' },
     ]);
   });
@@ -69,7 +70,7 @@ describe('Log dose', () => {
     await pressButton(user, 'Increase: Dose number');
     await pressButton(user, 'Save dose');
 
-    expect(getStoredRecords(services)).toMatchObject({ doses: [{ doseNumber: 2 }], skips: [] });
+    expect(getFirstProfile({ services })).toMatchObject({ doses: [{ doseNumber: 2 }], skips: [] });
   });
 
   it('keeps the typed text when the write fails', async () => {
@@ -90,7 +91,7 @@ describe('Log dose', () => {
     await pickDate(user, /^Valid until/, '2030-01-11');
     await pressButton(user, 'Save dose');
 
-    expect(getStoredRecords(services).doses).toMatchObject([{ validUntil: '2030-01-11' }]);
+    expect(getFirstProfile({ services }).doses).toMatchObject([{ validUntil: '2030-01-11' }]);
   });
 });
 
@@ -112,7 +113,7 @@ describe('Dose detail', () => {
     await pressButton(user, 'Delete dose');
     await pressButton(user, 'Delete');
 
-    expect(getStoredRecords(services)).toMatchObject({ doses: [], reactions: [] });
+    expect(getFirstProfile({ services })).toMatchObject({ doses: [], reactions: [] });
   });
 
   it('names the member who logged the dose', async () => {
@@ -121,7 +122,7 @@ describe('Dose detail', () => {
 
     await openPage('DoseDetail', {
       profileId: BABY.id,
-      doseId: getStoredRecords(services).doses[0].id,
+      doseId: getFirstProfile({ services }).doses[0].id,
     });
 
     expect(screen.getByText('priya')).toBeOnTheScreen();
@@ -166,7 +167,7 @@ describe('Reaction form', () => {
     await user.paste(screen.getByLabelText(/^Other symptoms/), 'Hiccups');
     await pressButton(user, 'Save reaction');
 
-    expect(getStoredRecords(services).reactions).toMatchObject([
+    expect(getFirstProfile({ services }).reactions).toMatchObject([
       { symptoms: [], notes: 'Hiccups' },
     ]);
   });

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildProfile } from '@test/builders/record_builders';
+import { BABY } from '@test/builders/sample_profiles';
 import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
 import { pressButton, renderApp } from '@test/support/render_app';
 import {
@@ -9,8 +9,6 @@ import {
   MEMBER_EMAIL,
   syncDevices,
 } from '@test/support/test_device';
-
-export const BABY = buildProfile({ name: 'Asha', country: 'IN', birthDate: '2026-10-25' });
 
 /** Returns the devices of priya, the owner, and arjun. Either one can be rendered. */
 export async function createSharedFamily({ role = 'editor', records = {} } = {}) {

@@ -1,5 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { buildDose } from '@test/builders/record_builders';
+import { BABY } from '@test/builders/sample_profiles';
 import {
   getStatus,
   getUserId,
@@ -7,12 +9,10 @@ import {
   listDoses,
   listProfileNames,
 } from '@test/support/device_state';
-import { buildDose } from '@test/builders/record_builders';
 import { pressButton } from '@test/support/render_app';
 import { createSignedInDevice, MEMBER_EMAIL } from '@test/support/test_device';
 
 import {
-  BABY,
   createOwnerDevice,
   createSharedFamily,
   renderFamilyTab,

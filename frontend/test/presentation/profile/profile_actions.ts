@@ -12,10 +12,6 @@ export async function renderProfile(profile, records = {}) {
   return app;
 }
 
-export function getStoredRecords(services) {
-  return services.replicas.getActiveView().profiles[0];
-}
-
 export async function pressChoice(user, role, name) {
   await user.press(await screen.findByRole(role, { name }));
 }

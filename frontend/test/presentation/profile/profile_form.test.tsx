@@ -1,16 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDose, buildProfile } from '@test/builders/record_builders';
+import { getFirstProfile } from '@test/support/device_state';
 import { pickDate, pressButton, renderSignedInApp } from '@test/support/render_app';
 
-import {
-  chooseMenuEntry,
-  getStoredRecords,
-  pickCountry,
-  pressChoice,
-  renderProfile,
-  TODAY,
-} from './profile_actions';
+import { chooseMenuEntry, pickCountry, pressChoice, renderProfile, TODAY } from './profile_actions';
 
 async function renderNewProfileForm(options = {}) {
   const app = await renderSignedInApp(options);
@@ -50,7 +44,7 @@ describe('adding a profile', () => {
     await pressButton(user, 'Save');
 
     await screen.findByText('Germany schedule');
-    expect(getStoredRecords(services).profile).toMatchObject({
+    expect(getFirstProfile({ services }).profile).toMatchObject({
       name: 'Lena',
       birthDate: '2020-05-04',
       sex: 'f',
@@ -72,7 +66,7 @@ describe('adding a profile', () => {
     await pressButton(user, 'Save');
 
     expect(await screen.findByText(/born around Nov 2026/)).toBeOnTheScreen();
-    expect(getStoredRecords(services).profile.birthDate).toBe('2026-11-11');
+    expect(getFirstProfile({ services }).profile.birthDate).toBe('2026-11-11');
   });
 
   it.each([
@@ -86,7 +80,7 @@ describe('adding a profile', () => {
     await pressButton(user, 'Save');
 
     await screen.findByText('India schedule');
-    expect(getStoredRecords(services).profile.isHistoryReviewed).toBe(isHistoryReviewed);
+    expect(getFirstProfile({ services }).profile.isHistoryReviewed).toBe(isHistoryReviewed);
   });
 
   it('keeps the form and says so when the save fails', async () => {
@@ -120,7 +114,7 @@ describe('editing a profile', () => {
     await pressButton(user, 'Save');
 
     expect(await screen.findByText(/2 Feb 2026, is after .* 1 Jan 2026/)).toBeOnTheScreen();
-    expect(getStoredRecords(services).profile.birthDate).toBe('2026-01-01');
+    expect(getFirstProfile({ services }).profile.birthDate).toBe('2026-01-01');
   });
 
   it('keeps a country that was changed from within the form', async () => {
@@ -170,7 +164,7 @@ describe('changing the country', () => {
     for (const name of ['Added', 'Removed', 'Reclassified']) {
       expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
     }
-    expect(getStoredRecords(services).profile.country).toBe('IN');
+    expect(getFirstProfile({ services }).profile.country).toBe('IN');
   });
 
   it('records the change', async () => {
@@ -181,7 +175,7 @@ describe('changing the country', () => {
     await pressButton(user, 'Confirm change');
 
     await screen.findByText('Germany schedule');
-    expect(getStoredRecords(services).countryChanges).toMatchObject([
+    expect(getFirstProfile({ services }).countryChanges).toMatchObject([
       { fromCountry: 'IN', toCountry: 'DE', changedOn: TODAY },
     ]);
   });

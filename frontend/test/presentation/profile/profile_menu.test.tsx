@@ -6,16 +6,10 @@ import {
   buildPregnancy,
   buildProfile,
 } from '@test/builders/record_builders';
+import { getFirstProfile } from '@test/support/device_state';
 import { pickDate, pressButton } from '@test/support/render_app';
 
-import {
-  chooseMenuEntry,
-  getStoredRecords,
-  pickCountry,
-  pressChoice,
-  renderProfile,
-  TODAY,
-} from './profile_actions';
+import { chooseMenuEntry, pickCountry, pressChoice, renderProfile, TODAY } from './profile_actions';
 
 const ADULT = buildProfile({ country: 'GB', birthDate: '1992-10-01' });
 const DOG = buildPetProfile({ country: 'GB', birthDate: '2026-10-01' });
@@ -50,7 +44,7 @@ describe('adding past vaccines', () => {
     await pressChoice(user, 'checkbox', /^Had all childhood vaccines/);
     await saveChecklist(user);
 
-    const diseaseIds = getStoredRecords(services).skips.map(({ diseaseId }) => diseaseId);
+    const diseaseIds = getFirstProfile({ services }).skips.map(({ diseaseId }) => diseaseId);
     expect(diseaseIds).toEqual(expect.arrayContaining(['tetanus', 'polio', 'measles']));
     expect(diseaseIds).not.toContain('rotavirus');
   });
@@ -62,7 +56,7 @@ describe('adding past vaccines', () => {
     await pressChoice(user, 'checkbox', /^Had all childhood vaccines/);
     await saveChecklist(user);
 
-    const { profile, skips } = getStoredRecords(services);
+    const { profile, skips } = getFirstProfile({ services });
     expect(skips.map(({ diseaseId }) => diseaseId)).toContain('tuberculosis');
     expect(profile.country).toBe('GB');
   });
@@ -90,7 +84,7 @@ describe('adding past vaccines', () => {
     await pickDate(user, 'Add date (optional)', '2026-12-02');
     await saveChecklist(user);
 
-    expect(getStoredRecords(services)).toMatchObject({
+    expect(getFirstProfile({ services })).toMatchObject({
       doses: [{ vaccineId: 'generic_bcg', dateGiven: '2026-12-02' }],
       skips: [],
     });
@@ -149,7 +143,7 @@ describe('pregnancy', () => {
     await pressButton(user, 'Save');
 
     await screen.findByText('Schedule updated');
-    expect(getStoredRecords(services).pregnancies).toHaveLength(2);
+    expect(getFirstProfile({ services }).pregnancies).toHaveLength(2);
   });
 
   it('is not offered for a man', async () => {

@@ -8,10 +8,11 @@ import {
   buildReaction,
 } from '@test/builders/record_builders';
 import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
+import { getFirstProfile } from '@test/support/device_state';
 import { openPage, pressButton, renderApp } from '@test/support/render_app';
 import { addMemberDevice, createSignedInDevice } from '@test/support/test_device';
 
-import { getStoredRecords, pressChoice, renderProfile, TODAY } from './profile_actions';
+import { pressChoice, renderProfile, TODAY } from './profile_actions';
 
 const NEWBORN = buildProfile({ birthDate: TODAY });
 const ADULT = buildProfile({ country: 'GB', birthDate: '1992-10-01' });
@@ -225,7 +226,7 @@ describe('skipping a dose', () => {
     await pressButton(user, 'Save');
 
     await screen.findByRole('button', { name: /^Mumps, .*Had the disease/ });
-    expect(getStoredRecords(services).skips).toMatchObject([{ diseaseId: 'mumps' }]);
+    expect(getFirstProfile({ services }).skips).toMatchObject([{ diseaseId: 'mumps' }]);
   });
 });
 

@@ -4,7 +4,6 @@ import { buildAppointment } from '@test/builders/record_builders';
 import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
 import {
   chooseMenuEntry,
-  getStoredRecords,
   pressChoice,
   renderProfile,
   TODAY,
@@ -79,7 +78,7 @@ describe('booking', () => {
     await pickDate(user, /^Date/, '2027-01-20');
     await pressButton(user, 'Save appointment');
 
-    expect(getStoredRecords(services).appointments).toMatchObject([
+    expect(getFirstProfile({ services }).appointments).toMatchObject([
       { date: '2027-01-20', time: '10:30', clinic: 'Riverside' },
     ]);
   });
@@ -93,7 +92,7 @@ describe('booking', () => {
     await pressButton(user, 'Delete appointment');
     await pressButton(user, 'Delete');
 
-    expect(getStoredRecords(services).appointments).toEqual([]);
+    expect(getFirstProfile({ services }).appointments).toEqual([]);
   });
 
   it('is read-only for a viewer', async () => {
@@ -117,7 +116,7 @@ describe('a visit', () => {
     await user.paste(screen.getByLabelText(/^Lot number: Rotavirus/), 'RV42');
     await pressButton(user, 'Save visit');
 
-    const { doses } = getStoredRecords(services);
+    const { doses } = getFirstProfile({ services });
     expect(doses.map(({ dateGiven }) => dateGiven)).toEqual(Array(doseCount).fill(TODAY));
     expect(doses.filter(({ lot }) => lot)).toMatchObject([
       { diseaseIds: ['rotavirus'], doseNumber: 1, lot: 'RV42' },
@@ -131,7 +130,7 @@ describe('a visit', () => {
     await pressButton(user, 'Save visit');
 
     expect(screen.getByText(/is before the birth date/)).toBeOnTheScreen();
-    expect(getStoredRecords(services).doses).toEqual([]);
+    expect(getFirstProfile({ services }).doses).toEqual([]);
   });
 });
 
@@ -156,7 +155,7 @@ describe('the question after an appointment', () => {
     await pressButton(user, 'Save visit');
 
     const expectedDose = { dateGiven: '2027-01-09', clinic: 'Riverside' };
-    expect(getStoredRecords(services).doses).toMatchObject([expectedDose, expectedDose]);
+    expect(getFirstProfile({ services }).doses).toMatchObject([expectedDose, expectedDose]);
     expect(screen.queryByText('Was it given?')).toBeNull();
   });
 
@@ -165,7 +164,7 @@ describe('the question after an appointment', () => {
 
     await pressButton(user, 'No');
 
-    expect(getStoredRecords(services)).toMatchObject({ appointments: [], doses: [] });
+    expect(getFirstProfile({ services })).toMatchObject({ appointments: [], doses: [] });
   });
 });
 

@@ -3,11 +3,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { bundledDataset } from '@/dataset/bundled_dataset';
 import { buildProfile } from '@test/builders/record_builders';
 import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
-import {
-  getStoredRecords,
-  pickCountry,
-  pressChoice,
-} from '@test/presentation/profile/profile_actions';
+import { pickCountry, pressChoice } from '@test/presentation/profile/profile_actions';
+import { getFirstProfile } from '@test/support/device_state';
 import { pressButton, renderApp } from '@test/support/render_app';
 
 import { renderMemberSettings, renderSettings } from './settings_actions';
@@ -142,7 +139,7 @@ describe('home country', () => {
     const { services } = await moveToGermany();
 
     expect(services.replicas.getActiveView().summary.country).toBe('DE');
-    expect(getStoredRecords(services).profile.country).toBe('IN');
+    expect(getFirstProfile({ services }).profile.country).toBe('IN');
   });
 
   it("moves a profile once that profile's preview is confirmed", async () => {
@@ -151,7 +148,7 @@ describe('home country', () => {
     await pressButton(user, 'Asha, India, Review');
     await pressButton(user, 'Confirm change');
 
-    expect(getStoredRecords(services).profile.country).toBe('DE');
+    expect(getFirstProfile({ services }).profile.country).toBe('DE');
   });
 
   it('is not a control for a viewer', async () => {
