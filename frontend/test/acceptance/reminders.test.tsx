@@ -9,8 +9,13 @@ import {
   returnToForeground,
   startReminders,
 } from '@test/store/reminders/reminder_device';
-import { pressButton, renderApp, renderSignedInApp } from '@test/support/render_app';
-import { addMemberDevice, createSignedInDevice } from '@test/support/test_device';
+import {
+  pressButton,
+  renderApp,
+  renderMemberApp,
+  renderSignedInApp,
+} from '@test/support/render_app';
+import { createSignedInDevice } from '@test/support/test_device';
 
 const records = buildBabyRecords('2027-01-18');
 
@@ -105,9 +110,7 @@ describe('the notification permission', () => {
 });
 
 it('a viewer mutes a profile', async () => {
-  const owner = await createSignedInDevice({ records });
-  const viewer = await addMemberDevice(owner, { role: 'viewer', adapters: createFakeAdapters() });
-  const user = await renderApp(viewer);
+  const { member: viewer, user } = await renderMemberApp('viewer', records);
   await pressButton(user, 'Turn on reminders');
   await pressButton(user, /^Mia, /);
 

@@ -6,7 +6,7 @@ import { App } from '@/app/app';
 import { navigationRef } from '@/presentation/navigation/navigation_ref';
 import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
 
-import { createSignedInDevice } from './test_device';
+import { addMemberDevice, createSignedInDevice } from './test_device';
 
 /** The tab navigator updates its state on a timer after its first render. */
 const TAB_TRANSITION_MS = 80;
@@ -25,6 +25,13 @@ export async function renderSignedInApp({ adapters = createFakeAdapters(), ...op
   const user = await renderApp(device);
   const { services, server } = device;
   return { device, services, server, adapters, user, setOnline: device.setOnline.bind(device) };
+}
+
+/** Renders the app on Home for a member with `role` in another user's family. */
+export async function renderMemberApp(role, records = undefined) {
+  const owner = await createSignedInDevice({ records });
+  const member = await addMemberDevice(owner, { role, adapters: createFakeAdapters() });
+  return { owner, member, user: await renderApp(member) };
 }
 
 /** Opens a page directly, for tests that are not about the way there. */

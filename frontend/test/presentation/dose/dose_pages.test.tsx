@@ -2,10 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildDose, buildPetProfile, buildReaction } from '@test/builders/record_builders';
 import { BABY } from '@test/builders/sample_profiles';
-import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
 import { getFirstProfile } from '@test/support/device_state';
-import { openPage, pickDate, pressButton, renderApp } from '@test/support/render_app';
-import { addMemberDevice, createSignedInDevice } from '@test/support/test_device';
+import { openPage, pickDate, pressButton, renderMemberApp } from '@test/support/render_app';
 
 import { buildRotavirusDose, renderPage } from './dose_actions';
 
@@ -129,10 +127,7 @@ describe('Dose detail', () => {
   });
 
   it('shows a viewer no edit control', async () => {
-    const owner = await createSignedInDevice({ records: { profile: [BABY], dose: [DOSE] } });
-    await renderApp(
-      await addMemberDevice(owner, { role: 'viewer', adapters: createFakeAdapters() }),
-    );
+    await renderMemberApp('viewer', { profile: [BABY], dose: [DOSE] });
 
     await openPage('DoseDetail', { profileId: BABY.id, doseId: DOSE.id });
 

@@ -1,10 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildDose, buildId, buildProfile, buildReaction } from '@test/builders/record_builders';
-import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
 import exportFixture from '@test/fixtures/export_version_1.json';
-import { openPage, pressButton, renderApp, renderSignedInApp } from '@test/support/render_app';
-import { addMemberDevice, createSignedInDevice } from '@test/support/test_device';
+import {
+  openPage,
+  pressButton,
+  renderMemberApp,
+  renderSignedInApp,
+} from '@test/support/render_app';
 
 const fixtureText = JSON.stringify(exportFixture);
 const dose = buildDose({ lot: '007' });
@@ -114,10 +117,7 @@ describe('Export and restore', () => {
   });
 
   it('lets a viewer export but not restore', async () => {
-    const owner = await createSignedInDevice({ records: RECORDS });
-    await renderApp(
-      await addMemberDevice(owner, { role: 'viewer', adapters: createFakeAdapters() }),
-    );
+    await renderMemberApp('viewer', RECORDS);
 
     await openPage('ExportRestore');
 

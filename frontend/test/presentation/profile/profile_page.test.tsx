@@ -7,10 +7,8 @@ import {
   buildProfile,
   buildReaction,
 } from '@test/builders/record_builders';
-import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
 import { getFirstProfile } from '@test/support/device_state';
-import { openPage, pressButton, renderApp } from '@test/support/render_app';
-import { addMemberDevice, createSignedInDevice } from '@test/support/test_device';
+import { openPage, pressButton, renderMemberApp } from '@test/support/render_app';
 
 import { pressChoice, renderProfile, TODAY } from './profile_actions';
 
@@ -92,9 +90,7 @@ describe('the schedule', () => {
 
   it('shows a viewer no edit control', async () => {
     const profile = { ...ADULT, isHistoryReviewed: false };
-    const owner = await createSignedInDevice({ records: { profile: [profile] } });
-    const viewer = await addMemberDevice(owner, { role: 'viewer', adapters: createFakeAdapters() });
-    const user = await renderApp(viewer);
+    const { user } = await renderMemberApp('viewer', { profile: [profile] });
     await openPage('Profile', { profileId: profile.id });
 
     await pressButton(user, MMR_ROW);

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAppointment } from '@test/builders/record_builders';
-import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
 import {
   chooseMenuEntry,
   pressChoice,
@@ -10,8 +9,12 @@ import {
 } from '@test/presentation/profile/profile_actions';
 import { buildBabyRecords } from '@test/store/reminders/reminder_device';
 import { getFirstProfile } from '@test/support/device_state';
-import { pickDate, pressButton, renderApp, renderSignedInApp } from '@test/support/render_app';
-import { addMemberDevice, createSignedInDevice } from '@test/support/test_device';
+import {
+  pickDate,
+  pressButton,
+  renderMemberApp,
+  renderSignedInApp,
+} from '@test/support/render_app';
 
 const [BABY] = buildBabyRecords('2027-01-08').profile;
 
@@ -97,9 +100,7 @@ describe('booking', () => {
 
   it('is read-only for a viewer', async () => {
     const records = { profile: [BABY], ...buildBooking('2027-01-09') };
-    const owner = await createSignedInDevice({ records });
-    const adapters = createFakeAdapters();
-    const user = await renderApp(await addMemberDevice(owner, { role: 'viewer', adapters }));
+    const { user } = await renderMemberApp('viewer', records);
 
     await pressButton(user, /^Rotavirus.*, Mia · Dose 1/);
 

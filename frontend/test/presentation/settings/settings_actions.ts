@@ -1,7 +1,5 @@
-import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
 import { pressChoice } from '@test/presentation/profile/profile_actions';
-import { renderApp, renderSignedInApp } from '@test/support/render_app';
-import { addMemberDevice, createSignedInDevice } from '@test/support/test_device';
+import { renderMemberApp, renderSignedInApp } from '@test/support/render_app';
 
 export async function renderSettings(options = {}) {
   const app = await renderSignedInApp(options);
@@ -11,9 +9,7 @@ export async function renderSettings(options = {}) {
 
 /** Renders Settings for a member with `role` in another user's family. */
 export async function renderMemberSettings(role) {
-  const owner = await createSignedInDevice();
-  const member = await addMemberDevice(owner, { role, adapters: createFakeAdapters() });
-  const user = await renderApp(member);
+  const { owner, user } = await renderMemberApp(role);
   await pressChoice(user, 'tab', 'Settings');
   return { owner, user };
 }
