@@ -1,13 +1,17 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
 import { useAdapters } from '@/adapters/adapters_context';
 import type { PermissionStatus } from '@/adapters/permission';
 
 import { RADIUS } from '../theme/metrics';
-import { createStylesHook } from '../theme/theme';
+import { createStylesHook, useTheme } from '../theme/theme';
 import { EmptyState, LoadingState } from './empty_state';
+
+const CORNER_MARKS =
+  'M14 30V20a6 6 0 0 1 6-6h10M70 14h10a6 6 0 0 1 6 6v10M86 70v10a6 6 0 0 1-6 6H70M30 86H20a6 6 0 0 1-6-6V70';
 
 interface QrScannerPanelProps {
   onScan: (text: string) => void;
@@ -31,6 +35,7 @@ function useCameraPermission(): PermissionStatus | null {
 /** A square camera view, or an explanation of how to allow the camera. */
 export function QrScannerPanel({ onScan, children }: QrScannerPanelProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const styles = useStyles();
   const { qrScanner, links } = useAdapters();
   const permission = useCameraPermission();
@@ -53,7 +58,15 @@ export function QrScannerPanel({ onScan, children }: QrScannerPanelProps): React
           onScan={onScan}
           style={StyleSheet.absoluteFill}
         />
-        <View style={styles.target} />
+        <Svg aria-hidden viewBox="0 0 100 100" style={styles.target}>
+          <Path
+            d={CORNER_MARKS}
+            fill="none"
+            stroke={colors.onViewer}
+            strokeWidth={1.2}
+            strokeLinecap="round"
+          />
+        </Svg>
       </View>
       {children}
     </>
@@ -67,12 +80,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.viewer,
     borderRadius: RADIUS.sheet,
   },
-  target: {
-    flex: 1,
-    margin: '12%',
-    borderColor: colors.onViewer,
-    borderRadius: RADIUS.dialog,
-    borderWidth: 3,
-    pointerEvents: 'none',
-  },
+  target: { flex: 1, pointerEvents: 'none' },
 }));

@@ -35,7 +35,15 @@ export function formatSourceDate(formatter: Formatter, { date }: Source): string
   return month ? formatter.formatDate(`${year}-${month}-01`, 'month') : date;
 }
 
+/** The sources whose names are descriptions. Other names are titles, which are not translated. */
+const DESCRIBED_SOURCE_IDS = ['who', 'who_rules', 'model'] as const;
+
+export function getSourceName(t: TFunction, source: Source): string {
+  const id = DESCRIBED_SOURCE_IDS.find((describedId) => describedId === source.id);
+  return id ? t(`schedule.source.names.${id}`) : source.name;
+}
+
 /** "WSAVA vaccination guidelines · 2024" */
 export function formatSource(formatter: Formatter, source: Source): string {
-  return `${source.name} · ${formatSourceDate(formatter, source)}`;
+  return `${getSourceName(formatter.t, source)} · ${formatSourceDate(formatter, source)}`;
 }

@@ -44,6 +44,18 @@ describe('Import file or QR code', () => {
     ]);
   });
 
+  it('asks what "DTP" means for a profile in France', async () => {
+    const profile = [{ ...MIA, country: 'FR' }];
+    const { user, services } = await chooseFile('Vaccin;Date\nDTP;2020-03-20', { profile });
+    await pressButton(user, /^DTP, Which vaccine/);
+
+    await pressButton(user, 'DT-IPV');
+    await pressButton(user, 'Save 1 dose');
+
+    await screen.findByText('1 dose saved');
+    expect(services.records.listAll().dose).toMatchObject([{ vaccineId: 'generic_dt_ipv' }]);
+  });
+
   it('says that the signature is not verified', async () => {
     await chooseFile(buildHealthCardFile());
 

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Badge, type BadgeProps } from '../../components/badge';
 import { Card } from '../../components/card';
 import type { IconName } from '../../components/icon';
 import { Column, Row } from '../../components/stack';
 import { Text } from '../../components/text';
+import { SPACING } from '../../theme/metrics';
 import { type Audience, getAudienceIcon, getAudienceName } from '../audiences';
 import { EntryIcon } from './entry_icon';
 
@@ -26,7 +28,7 @@ export function EntryCard(props: EntryCardProps): ReactElement {
     icon: getAudienceIcon(audience),
   }));
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row gap="md">
         <EntryIcon audiences={audiences} humanIcon={humanIcon} size={56} />
         <Column isFlexible gap="xs">
@@ -44,3 +46,5 @@ export function EntryCard(props: EntryCardProps): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: SPACING.md } });

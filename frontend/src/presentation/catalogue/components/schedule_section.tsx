@@ -50,7 +50,7 @@ function SeriesList({ schedule }: { schedule: DiseaseSchedule }): ReactElement {
 interface ScheduleSectionProps {
   diseaseIds: readonly string[];
   audiences: readonly Audience[];
-  /** Shown above the doses, if there are any. */
+  /** Shown below the doses, if there are any. */
   caption?: string;
 }
 
@@ -76,7 +76,6 @@ export function ScheduleSection(props: ScheduleSectionProps): ReactElement {
           onPress: () => setIsPickerOpen(true),
         }}
       />
-      {caption && schedule?.series[0] ? <Text variant="secondary">{caption}</Text> : null}
       {audiences.length > 1 && (
         <ChipGroup
           isScrollable
@@ -102,6 +101,7 @@ export function ScheduleSection(props: ScheduleSectionProps): ReactElement {
         />
       )}
       {schedule && <SeriesList schedule={schedule} />}
+      {caption && schedule?.series[0] ? <Text variant="caption">{caption}</Text> : null}
       {isPickerOpen && (
         <CountryPicker
           title={t('common.chooseCountry')}

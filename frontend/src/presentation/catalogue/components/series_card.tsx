@@ -9,6 +9,7 @@ import { Card } from '../../components/card';
 import { Icon } from '../../components/icon';
 import { Column, Row } from '../../components/stack';
 import { Text } from '../../components/text';
+import { getSourceName } from '../../schedule/row_explanation';
 import { SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 import { describeDoseCount, listSeriesSteps, type SeriesStep } from '../series_text';
@@ -77,7 +78,7 @@ export function SeriesCard({ series }: { series: SeriesDescription }): ReactElem
       {source && (
         <Text variant="caption">
           {t('catalogue.schedule.source', {
-            name: source.name,
+            name: getSourceName(t, source),
             year: source.date.slice(0, YEAR_LENGTH),
           })}
         </Text>

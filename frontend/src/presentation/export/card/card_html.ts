@@ -134,7 +134,7 @@ function renderDiseaseRow(group: CardDiseaseGroup, { formatter, names }: CardCon
 /** The name is in the table's head, which repeats on each printed page. */
 function renderDoseTable(doses: readonly Dose[], context: CardContext): Markup {
   const { t } = context.formatter;
-  const columnWidths = { date: 15, vaccine: 43, dose: 8, lot: 14, clinic: 20 };
+  const columnWidths = { date: 17, vaccine: 41, dose: 8, lot: 14, clinic: 20 };
   const columnNames = Object.keys(columnWidths) as (keyof typeof columnWidths)[];
   return html`<table>
     <colgroup>

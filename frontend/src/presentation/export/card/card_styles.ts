@@ -96,7 +96,7 @@ export const CARD_STYLES = html`<style>
   }
   .date {
     display: inline-block;
-    min-width: 70pt;
+    min-width: 25%;
     padding-inline-end: 6pt;
     white-space: nowrap;
   }

@@ -19,6 +19,7 @@ import { useToast } from '../../components/toast';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { useFileReader } from '../../import/hooks/use_file_reader';
 import { BackupCard } from './backup_card';
+import { RestoreCounts } from './restore_counts';
 
 export function RestoreSection({ family }: { family: FamilySummary }): ReactElement {
   const { t } = useTranslation();
@@ -62,23 +63,6 @@ export function RestoreSection({ family }: { family: FamilySummary }): ReactElem
     showToast(t('export.backup.restored'));
   }
 
-  function describePlan(file: ExportFile, plan: RestorePlan): string {
-    const { profile, dose } = plan.records;
-    const counts = [
-      ['profiles', profile.length],
-      ['doses', dose.length],
-      ['others', countRecords(plan.records) - profile.length - dose.length],
-      ['photos', plan.photos.length],
-    ] as const;
-    const introduction = plan.isSameFamily
-      ? t('export.backup.confirmSameFamily')
-      : t('export.backup.confirmOtherFamily', { source: file.family.name, family: family.name });
-    const lines = counts
-      .filter(([, number]) => number > 0)
-      .map(([name, number]) => t(`export.backup.counts.${name}`, { number }));
-    return [introduction, '', ...lines].join('\n');
-  }
-
   return (
     <BackupCard
       icon="backup-restore"
@@ -98,12 +82,21 @@ export function RestoreSection({ family }: { family: FamilySummary }): ReactElem
           title={t('export.backup.confirmTitle', {
             date: formatter.formatDate(pending.file.exportedOn),
           })}
-          message={describePlan(pending.file, pending.plan)}
+          message={
+            pending.plan.isSameFamily
+              ? t('export.backup.confirmSameFamily')
+              : t('export.backup.confirmOtherFamily', {
+                  source: pending.file.family.name,
+                  family: family.name,
+                })
+          }
           confirmLabel={t('export.backup.confirm')}
           isLoading={isRunning}
           onConfirm={() => void runAction(() => restoreFile(pending.file))}
           onCancel={() => setPending(null)}
-        />
+        >
+          <RestoreCounts plan={pending.plan} />
+        </ConfirmDialog>
       )}
     </BackupCard>
   );

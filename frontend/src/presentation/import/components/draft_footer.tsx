@@ -1,10 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ActionDialog } from '../../components/action_dialog';
-import { Button } from '../../components/button';
+import { CardList } from '../../components/card';
+import { ListRow } from '../../components/list_row';
 import { Column } from '../../components/stack';
 import { Text } from '../../components/text';
+import { SPACING } from '../../theme/metrics';
 
 interface DraftFooterProps {
   onImportDigital: () => void;
@@ -15,16 +18,20 @@ export function DraftFooter({ onImportDigital, onDiscard }: DraftFooterProps): R
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <Column>
+    <Column gap="sm" style={styles.footer}>
+      <CardList>
+        <ListRow icon="qrcode-scan" title={t('import.paper.digital')} onPress={onImportDigital} />
+        <ListRow
+          isDestructive
+          icon="trash-can-outline"
+          title={t('import.paper.discard')}
+          trailing={null}
+          onPress={() => setIsConfirming(true)}
+        />
+      </CardList>
       <Text variant="caption" align="center">
         {t('import.paper.draftKept')}
       </Text>
-      <Button
-        variant="dangerLink"
-        label={t('import.paper.discard')}
-        onPress={() => setIsConfirming(true)}
-      />
-      <Button variant="link" label={t('import.paper.digital')} onPress={onImportDigital} />
       {isConfirming && (
         <ActionDialog
           isDestructive
@@ -39,3 +46,5 @@ export function DraftFooter({ onImportDigital, onDiscard }: DraftFooterProps): R
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ footer: { marginTop: SPACING.lg } });

@@ -6,10 +6,11 @@ import type { PatientImport } from '@/domain/import/patient_import';
 import type { Profile } from '@/domain/records/record_types';
 import { useFormatter } from '@/i18n/formatter_context';
 
+import { Avatar, IconAvatar } from '../../components/avatar';
+import { EmptyState } from '../../components/empty_state';
+import { ListRow } from '../../components/list_row';
 import { Screen } from '../../components/screen';
-import { Column } from '../../components/stack';
-import { StatusRow } from '../../components/status_row';
-import { Text } from '../../components/text';
+import { RowCard } from '../../family/components/row_card';
 import { PAGE_MARGIN, SPACING } from '../../theme/metrics';
 
 interface PatientChoiceProps {
@@ -23,17 +24,27 @@ export function PatientChoice({ profile, patients, onChoose }: PatientChoiceProp
   const { t } = useTranslation();
   const formatter = useFormatter();
 
-  function renderPatient(patient: PatientImport): ReactElement {
+  function renderPatient(patient: PatientImport, index: number): ReactElement {
     const isSameBirthDate = patient.birthDates.includes(profile.birthDate);
     const birthDate = isSameBirthDate ? profile.birthDate : patient.birthDates[0];
     return (
-      <StatusRow
-        tone={isSameBirthDate ? 'completed' : 'neutral'}
-        title={patient.name || t('import.digital.unnamed')}
-        subtitle={birthDate && t('import.digital.born', { date: formatter.formatDate(birthDate) })}
-        status={t('import.review.rowCount', { count: patient.rows.length })}
-        onPress={() => onChoose(patient)}
-      />
+      <RowCard>
+        <ListRow
+          leading={
+            isSameBirthDate ? (
+              <Avatar profile={profile} />
+            ) : (
+              <IconAvatar icon="account" colorIndex={profile.avatarColorIndex + index + 1} />
+            )
+          }
+          title={patient.name || t('import.digital.unnamed')}
+          subtitle={
+            birthDate && t('import.digital.born', { date: formatter.formatDate(birthDate) })
+          }
+          value={t('import.review.rowCount', { count: patient.rows.length })}
+          onPress={() => onChoose(patient)}
+        />
+      </RowCard>
     );
   }
 
@@ -43,14 +54,13 @@ export function PatientChoice({ profile, patients, onChoose }: PatientChoiceProp
         data={patients}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <Column gap="xs" style={styles.heading}>
-            <Text variant="title" role="heading">
-              {t('import.digital.whoTitle', { name: profile.name })}
-            </Text>
-            <Text color="secondary">{t('import.digital.whoMessage')}</Text>
-          </Column>
+          <EmptyState
+            illustration="account-search-outline"
+            title={t('import.digital.whoTitle', { name: profile.name })}
+            message={t('import.digital.whoMessage')}
+          />
         }
-        renderItem={({ item }) => renderPatient(item)}
+        renderItem={({ item, index }) => renderPatient(item, index)}
       />
     </Screen>
   );
@@ -58,5 +68,4 @@ export function PatientChoice({ profile, patients, onChoose }: PatientChoiceProp
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.sm, padding: PAGE_MARGIN },
-  heading: { marginBottom: SPACING.sm },
 });

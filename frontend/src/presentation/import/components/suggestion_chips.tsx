@@ -21,6 +21,7 @@ export function SuggestionChips({
       horizontal
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
       contentContainerStyle={styles.content}
     >
       {suggestions.map(({ key, label, onPress }) => (
@@ -30,4 +31,8 @@ export function SuggestionChips({
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  // The chips scroll through the editor's padding to the edges of its card.
+  scroller: { marginHorizontal: -SPACING.md },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
+});

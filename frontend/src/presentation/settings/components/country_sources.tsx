@@ -9,7 +9,7 @@ import { CardList } from '../../components/card';
 import { CountryField } from '../../components/country_picker';
 import { FallbackNotice } from '../../components/fallback_notice';
 import { LinkRow } from '../../components/link_row';
-import { formatSourceDate } from '../../schedule/row_explanation';
+import { formatSourceDate, getSourceName } from '../../schedule/row_explanation';
 
 /** Lists the documents behind the schedule of a chosen country, as the dataset records them. */
 export function CountrySources(): ReactElement {
@@ -31,7 +31,7 @@ export function CountrySources(): ReactElement {
         {sources.map((source) => (
           <LinkRow
             key={source.id}
-            title={source.name}
+            title={getSourceName(t, source)}
             subtitle={
               source.isModelLabelled
                 ? t('schedule.source.unverified')
