@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
-import { searchVaccines } from '@/domain/catalogue/catalogue_search';
+import { type SearchOptions, searchVaccines } from '@/domain/catalogue/catalogue_search';
 import type { Dataset } from '@/domain/dataset/dataset';
 import { isCalendarDate } from '@/domain/dates/calendar_date';
 import { PROFILE_KINDS, SEXES, SPECIES } from '@/domain/records/record_schemas';
@@ -44,15 +44,17 @@ export type PreviewResult = { id: unknown; items: PreviewItem[] } | { id: unknow
 function resolveDoses(request: PreviewRequest, dataset: Dataset): DoseFacts[] {
   const { kind, species = null, birthDate, today } = request;
   const catalogue = dataset.getCatalogue();
+  const hasOwnVaccines = kind === 'human' || (species !== null && species !== 'other');
+  const scope: SearchOptions = hasOwnVaccines
+    ? { recipient: { kind, species } }
+    : { target: 'veterinary' };
   return request.doses.map(({ vaccine: name, dateGiven, doseNumber }) => {
     const dateError = validateDoseDate(dateGiven, birthDate, today);
     if (dateError?.code === 'before_birth') {
       throw new Error(`dateGiven ${dateGiven} is before birthDate ${birthDate}`);
     }
     if (dateError) throw new Error(`dateGiven ${dateGiven} is after today ${today}`);
-    const vaccine =
-      findVaccine(catalogue, name) ??
-      searchVaccines(catalogue, name, { recipient: { kind, species } })[0];
+    const vaccine = findVaccine(catalogue, name) ?? searchVaccines(catalogue, name, scope)[0];
     if (!vaccine) throw new Error(`vaccine "${name}" matches no catalogue entry`);
     return { vaccine, dateGiven, doseNumber: doseNumber ?? undefined };
   });

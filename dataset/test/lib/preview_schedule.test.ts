@@ -56,3 +56,12 @@ it.each([
 it('refuses a line that is not JSON', () => {
   expect(previewSchedule('{', bundledDataset)).toEqual({ id: null, error: expect.any(String) });
 });
+
+it('resolves a name among all animal vaccines for a pet without a species', () => {
+  const { items } = preview({
+    kind: 'pet',
+    doses: [{ vaccine: 'Rabisin', dateGiven: '2026-07-01' }],
+  });
+
+  expect(items).toMatchObject([{ diseaseId: 'rabies', status: 'completed' }]);
+});
