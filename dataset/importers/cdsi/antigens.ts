@@ -1,5 +1,5 @@
 import type { Duration } from '@/domain/dates/duration';
-import type { InformationRule } from '@/domain/schedule/rule_model';
+import type { CountrySchedule, InformationRule } from '@/domain/schedule/rule_model';
 
 /** What the app needs about an antigen that the supporting data does not state. Model-labelled. */
 export interface AntigenSettings {
@@ -85,3 +85,20 @@ export const ANTIGEN_SETTINGS: Record<string, AntigenSettings | null> = {
 
 /** The catalogue products that a series requires, by CVX and manufacturer code. */
 export const BRAND_VACCINE_IDS: Record<string, string> = { '43/MSD': 'nuva_1560' };
+
+/** What a generic entry stands for where CDSi doesn't accept its unspecified code. Model-labelled. */
+export const ASSUMPTIONS: CountrySchedule['assumptions'] = [
+  // The live shingles vaccine was withdrawn in November 2020.
+  {
+    vaccineIds: ['generic_zoster'],
+    assumedVaccineId: 'generic_zoster_recombinant',
+    effectiveFrom: '2020-12-01',
+  },
+  // The narrowest conjugate vaccine, so that a broader one still follows.
+  {
+    vaccineIds: ['generic_pcv', 'generic_pneumococcal'],
+    assumedVaccineId: 'generic_pcv13',
+    fromAge: 'P19Y',
+  },
+  { vaccineIds: ['generic_rsv'], assumedVaccineId: 'generic_rsv_antibody', untilAge: 'P2Y' },
+];

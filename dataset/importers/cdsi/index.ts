@@ -1,4 +1,5 @@
 import type { Catalogue } from '@/domain/catalogue/catalogue_model';
+import { getDateParts } from '@/domain/dates/calendar_date';
 import type {
   CountrySchedule,
   RequirementRule,
@@ -9,7 +10,8 @@ import type {
 import type { ImportResult, RowOutcome } from '../../lib/import_result';
 import { buildCatalogue } from '../catalogue/build_catalogue';
 import { readIntroductions } from '../who/introductions';
-import { ANTIGEN_SETTINGS, type AntigenSettings } from './antigens';
+import { listPartialIntroductions } from '../who/partial_introductions';
+import { ANTIGEN_SETTINGS, type AntigenSettings, ASSUMPTIONS } from './antigens';
 import { convertDate, convertDuration, getKnownValue } from './cdsi_notation';
 import { buildLiveVaccineGroups } from './live_groups';
 import {
@@ -138,7 +140,10 @@ function listIntroductions(
     readIntroductions(sourceDirectory, catalogue).introductionsByCountry.get('USA') ?? [];
   return [
     ...EARLY_INTRODUCTIONS,
-    ...reported.map(({ diseaseId, ...entry }) => ({ diseaseIds: [diseaseId], ...entry })),
+    ...reported
+      .filter(({ diseaseId }) => catalogue.diseases.some(({ id }) => id === diseaseId))
+      .map(({ diseaseId, ...entry }) => ({ diseaseIds: [diseaseId], ...entry })),
+    ...listPartialIntroductions(reported, getDateParts(CDSI_SOURCE.date).year),
   ];
 }
 
@@ -165,6 +170,7 @@ export function importCdsi(sourceDirectory: string): ImportResult {
       listImmunities(antigen, settings),
     ),
     substitutions: listSubstitutions(scheduleData),
+    assumptions: ASSUMPTIONS,
     liveVaccineGroups: buildLiveVaccineGroups(scheduleData.liveVirusConflicts.liveVirusConflict),
   };
   return {

@@ -134,6 +134,7 @@ export function buildRegimens(
     dosesBeforeTravel: Number(row.doses_before_travel || row.dose_count),
     leadDays: estimateDayCount(row.lead_time || 'P0D'),
     restartsAfterLapse: restartsAfterLapse || undefined,
+    isSinglePack: options.isSinglePack,
     needsDoseDate:
       options.purpose === 'certificate' || row.schedule_type === 'adult_booster' || undefined,
     isLifelong: row.protection_duration === 'lifetime' || undefined,

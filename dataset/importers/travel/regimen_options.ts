@@ -28,7 +28,12 @@ export type VaccinePredicate = (vaccine: Vaccine) => boolean;
 export interface RegimenOptions extends Partial<
   Pick<
     Regimen,
-    'purpose' | 'isOffered' | 'note' | 'immuneIfBornBefore' | 'overridesNationalSchedule'
+    | 'purpose'
+    | 'isOffered'
+    | 'isSinglePack'
+    | 'note'
+    | 'immuneIfBornBefore'
+    | 'overridesNationalSchedule'
   >
 > {
   vaccineId: string;

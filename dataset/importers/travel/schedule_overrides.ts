@@ -15,6 +15,7 @@ function coversHepatitisB(vaccine: Vaccine): boolean {
 const ORAL_TYPHOID = {
   vaccineId: 'generic_typhoid_oral',
   counts: hasValence('typhoid_oral'),
+  isSinglePack: true,
 };
 const INACTIVATED_JE = {
   vaccineId: 'generic_japanese_encephalitis_inactivated',

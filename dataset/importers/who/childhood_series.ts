@@ -7,7 +7,7 @@ import { BIRTH, countYears, getLongest, isShorter } from './durations';
 import { buildHepatitisBSeries } from './hepatitis_b_series';
 import { buildHpvSeries } from './hpv_series';
 import { getSourceYear } from './introductions';
-import { buildMeaslesSeries } from './measles_series';
+import { buildMeaslesSeries, buildRubellaSeries } from './measles_series';
 import { ADOLESCENT_TRACK, buildMeningococcalSeries } from './meningococcal_series';
 import { mergeDoses, planDoses, type PlannedDose } from './planned_doses';
 import { buildPolioSeries } from './polio_series';
@@ -84,8 +84,9 @@ function buildCohortSeries(
     case 'hpv':
       return buildHpvSeries(course);
     case 'measles':
-    case 'rubella':
       return buildMeaslesSeries(course);
+    case 'rubella':
+      return buildRubellaSeries(course, programme);
     case 'polio':
       return buildPolioSeries(course, allDoses, programme);
     case 'rotavirus':

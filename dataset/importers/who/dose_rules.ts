@@ -13,6 +13,7 @@ import {
   sumDurations,
 } from './durations';
 import { countDaysApart, countMonthsApart, type PlannedDose } from './planned_doses';
+import { coversDisease } from './programme';
 
 const MIN_BOOSTER_AGE = 'P9M';
 /** A booster due after one of these ages does not count before it. */
@@ -95,9 +96,13 @@ function buildBoosterRule(
   previous: PlannedDose,
   limits: DiseaseLimits,
 ): ScheduleRule {
+  const intervals = buildBoosterIntervals(countMonthsApart(previous, dose), limits);
+  // A tetanus combination keeps its own date, however late the oral polio dose before it was.
+  const isTimedByTetanus = previous.vaccine.id === 'generic_opv' && coversDisease(dose, 'tetanus');
   return {
     ...buildTimingFields(dose),
-    ...buildBoosterIntervals(countMonthsApart(previous, dose), limits),
+    ...intervals,
+    minInterval: isTimedByTetanus ? limits.minInterval : intervals.minInterval,
     minAge: getBoosterMinAge(dose, previous),
     isBooster: true,
   };

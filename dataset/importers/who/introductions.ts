@@ -5,6 +5,12 @@ import type { CountrySchedule } from '@/domain/schedule/rule_model';
 import type { RowOutcome, SourceAccount } from '../../lib/import_result';
 import { readCsv } from '../../lib/read_csv';
 import { FORMER_TABLE_YEAR, readFormerSerogroups } from './former_serogroups';
+import {
+  ACELLULAR_PERTUSSIS_KEY,
+  BOYS_HPV_KEY,
+  BOYS_HPV_YEARS,
+  listPartialIntroductions,
+} from './partial_introductions';
 import type { Introduction, Programme } from './programme';
 
 const INTRODUCTION_FILE = 'schedules/who_vaccine_introduction.csv';
@@ -41,7 +47,7 @@ const DISEASE_IDS: Record<string, string[]> = {
   'Typhoid conjugate vaccine': ['typhoid'],
   'Varicella vaccine': ['varicella'],
   'YF (Yellow fever) vaccine': ['yellow_fever'],
-  'aP (acellular pertussis) vaccine': [],
+  'aP (acellular pertussis) vaccine': [ACELLULAR_PERTUSSIS_KEY],
 };
 
 /** Model-labelled: the years from which these vaccines were in wide routine use. */
@@ -95,7 +101,11 @@ function listIntroductions(
       })),
     );
   const byDisease = groupBy(introductions, ({ diseaseId }) => diseaseId);
-  return [...byDisease.values()].flatMap((years) => years.slice(0, 1));
+  const boysYear = BOYS_HPV_YEARS[countryRows[0]?.ISO_3_CODE ?? ''];
+  return [
+    ...[...byDisease.values()].flatMap((years) => years.slice(0, 1)),
+    ...(boysYear ? [{ diseaseId: BOYS_HPV_KEY, year: boysYear }] : []),
+  ];
 }
 
 /** Each disease's first year in the national programme, by alpha-3 code. */
@@ -137,11 +147,16 @@ export function buildIntroductions(
 ): CountrySchedule['introductions'] {
   const introductions = diseaseIds.flatMap((id) => listDiseaseIntroductions(programme, id));
   const groups = groupBy(introductions, ({ year, fromDoseNumber }) => `${year} ${fromDoseNumber}`);
-  return [...groups.values()].flatMap((group) =>
+  const wholeIntroductions = [...groups.values()].flatMap((group) =>
     group.slice(0, 1).map(({ year, fromDoseNumber }) => ({
       diseaseIds: group.map(({ diseaseId }) => diseaseId),
       year,
       fromDoseNumber,
     })),
   );
+  const partialIntroductions = listPartialIntroductions(
+    programme.introductions,
+    getSourceYear(programme),
+  ).filter((entry) => entry.diseaseIds.some((id) => diseaseIds.includes(id)));
+  return [...wholeIntroductions, ...partialIntroductions];
 }

@@ -1,14 +1,21 @@
 import type { ConditionalSkip, ScheduleRule, Series } from '@/domain/schedule/rule_model';
 
 import { addAdultBoosters, addRecurrence } from './adult_boosters';
-import { addLateSeries, buildRoutineSeries, type Course, splitBirthDose } from './course_series';
+import {
+  addLateSeries,
+  buildIntervalRules,
+  buildRoutineSeries,
+  type Course,
+  splitBirthDose,
+} from './course_series';
 import { SCHOOL_AGE } from './disease_limits';
 import { buildTimingFields } from './dose_rules';
-import { countYears, isShorter } from './durations';
+import { countYears, getLongest, isShorter } from './durations';
 import { getSourceYear, INJECTED_POLIO_KEY, SECOND_INJECTED_POLIO_KEY } from './introductions';
 import { type LateVaccines, selectLateVaccines } from './late_vaccines';
 import { isSameVisit, mergeDoses, type PlannedDose } from './planned_doses';
 import { coversDisease, type Programme, selectEntries } from './programme';
+import { RECOMMENDATIONS_SOURCE } from './sources';
 import { listLateBoosterRules } from './tetanus_series';
 
 const ORAL_VACCINE_ID = 'generic_opv';
@@ -28,6 +35,12 @@ const FULL_INJECTED_SERIES_SKIP: ConditionalSkip = {
 const DOSE_ZERO_MAX_AGE = 'P15D';
 const MAX_AGE = 'P120Y';
 const PARALLEL_SERIES_MAX_AGE = 'P5Y';
+
+const LATE_COURSE_INTERVALS = ['P4W', 'P6M'];
+const COMPLETE_COURSE_SKIP: ConditionalSkip = {
+  context: 'forecast',
+  conditions: [{ type: 'disease_count', min: FULL_INJECTION_COUNT, includesReported: true }],
+};
 
 function buildTrack(course: Course): Series {
   const [birthDose, laterCourse] = splitBirthDose(course);
@@ -100,6 +113,32 @@ function addFullSeriesSkip(series: Series): Series {
   return { ...series, rules: series.rules.map((rule) => ({ ...rule, conditionalSkips })) };
 }
 
+/** Once the parallel series have ended, injections bring the doses of either kind up to three. */
+function buildLateTrack(course: Course, parallelSeries: readonly Series[]): Series[] {
+  const { diseaseId, limits, nationalLimits } = course;
+  const fromAge = getLongest(...parallelSeries.map(({ maxAge }) => maxAge ?? MAX_AGE));
+  const maxAge = nationalLimits.maxAge ?? limits.maxAge ?? MAX_AGE;
+  if (!isShorter(fromAge, maxAge)) return [];
+
+  const conditionalSkips: ConditionalSkip[] = [
+    { context: 'forecast', conditions: [{ type: 'age', untilAge: fromAge }] },
+    COMPLETE_COURSE_SKIP,
+  ];
+  const rules = [{ minAge: limits.minAge }, ...buildIntervalRules(LATE_COURSE_INTERVALS)];
+  return [
+    {
+      diseaseIds: [diseaseId],
+      track: 'late',
+      sourceId: RECOMMENDATIONS_SOURCE.id,
+      vaccineId: 'generic_ipv',
+      minStartAge: fromAge,
+      maxAge,
+      isCatchUp: true,
+      rules: rules.map((rule) => ({ ...rule, recommendedAge: fromAge, conditionalSkips })),
+    },
+  ];
+}
+
 /** Oral and injected vaccine are one sequence, unless the country gives both at one visit. */
 export function buildPolioSeries(
   course: Course,
@@ -123,5 +162,14 @@ export function buildPolioSeries(
     { ...oralSeries, track: 'oral', excludedValences: ['ipv', 'ipv_fractional'] },
   ];
   const hasFullSeries = countFullInjections(injectedCourse) >= FULL_INJECTION_COUNT;
-  return hasFullSeries ? allSeries : allSeries.map(addFullSeriesSkip);
+  const parallelSeries = hasFullSeries ? allSeries : allSeries.map(addFullSeriesSkip);
+  // Cohorts older than the injections had a longer oral course than the table lists today.
+  const hasShortOralCourse = oralDoses.length < FULL_INJECTION_COUNT;
+  const firstYear = findIntroductionYear(programme, INJECTED_POLIO_KEY);
+  const bornFrom = hasShortOralCourse && firstYear ? `${firstYear}-01-01` : undefined;
+  const lateSeries = buildLateTrack(course, parallelSeries).map((series) => ({
+    ...series,
+    bornFrom,
+  }));
+  return [...parallelSeries, ...lateSeries];
 }

@@ -1,12 +1,12 @@
 import type { Dataset } from '@/domain/dataset/dataset';
 import { type CalendarDate, compareDates, getDateParts } from '@/domain/dates/calendar_date';
 import { addDuration } from '@/domain/dates/duration';
-import type { ProfileRecords } from '@/domain/records/record_types';
+import type { Profile, ProfileRecords } from '@/domain/records/record_types';
 
 import { computeSchedule } from './compute_schedule';
 import { getPastVaccineId } from './row_vaccines';
 import type { CountrySchedule } from './rule_model';
-import { selectRules } from './rule_selection';
+import { isInAudience, selectRules } from './rule_selection';
 import { mergeItems } from './schedule_rows';
 import type { Schedule, ScheduleItem, ScheduleRow, SkipTarget } from './schedule_types';
 
@@ -28,18 +28,26 @@ export interface PastVaccine extends Pick<
 /** A series that entered the programme after its first dose was due counts as not offered. */
 function wasInProgramme(
   { introductions = [] }: CountrySchedule,
+  profile: Profile,
   item: ScheduleItem,
   items: readonly ScheduleItem[],
 ): boolean {
-  return introductions.every(({ diseaseIds, year, fromDoseNumber = 0 }) => {
-    if (!diseaseIds.includes(item.diseaseId) || item.doseNumber < fromDoseNumber) return true;
+  return introductions.every((introduction) => {
+    const { diseaseIds, year, fromDoseNumber = 0, fromAge } = introduction;
+    if (!diseaseIds.includes(item.diseaseId) || !isInAudience(introduction, profile)) return true;
+    if (item.doseNumber < fromDoseNumber) return true;
+    const isDueInProgramme = ({ dueDate }: ScheduleItem): boolean =>
+      getDateParts(dueDate).year >= year;
+    if (fromAge)
+      return item.dueDate < addDuration(profile.birthDate, fromAge) || isDueInProgramme(item);
+
     const firstItem = items.find(
       ({ diseaseId, doseNumber, skipTarget }) =>
         diseaseId === item.diseaseId &&
         skipTarget.occurrence === item.skipTarget.occurrence &&
         doseNumber >= fromDoseNumber,
     );
-    return getDateParts((firstItem ?? item).dueDate).year >= year;
+    return isDueInProgramme(firstItem ?? item);
   });
 }
 
@@ -70,7 +78,7 @@ export function listPastVaccines(
   const wasOffered = (item: ScheduleItem): boolean =>
     item.dueDate < adultDate &&
     item.dueReason.code !== 'booster' &&
-    wasInProgramme(rules, item, items);
+    wasInProgramme(rules, records.profile, item, items);
 
   const recordedItems = computeSchedule(childhoodRecords, dataset, today).items.filter(
     ({ status, warning }) => status === 'completed' && warning?.isCounted !== false,

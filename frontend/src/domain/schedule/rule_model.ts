@@ -1,7 +1,17 @@
 import * as v from 'valibot';
 
-import { DURATION_PATTERN } from '@/domain/dates/duration';
-import { SEXES, SPECIES } from '@/domain/records/record_schemas';
+import {
+  audienceFields,
+  calendarDate,
+  duration,
+  effectiveFields,
+  monthAndDay,
+  optionalDate,
+  optionalDuration,
+  optionalFlag,
+  optionalStrings,
+  strings,
+} from './rule_fields';
 
 export const INFORMATION_REASONS = [
   'risk_group',
@@ -11,18 +21,6 @@ export const INFORMATION_REASONS = [
   'individual_decision',
 ] as const;
 export const REQUIREMENT_KINDS = ['law', 'school_entry', 'reported'] as const;
-
-const duration = v.pipe(v.string(), v.regex(DURATION_PATTERN));
-const calendarDate = v.pipe(v.string(), v.isoDate());
-const monthAndDay = v.pipe(v.string(), v.regex(/^\d{2}-\d{2}$/));
-const optionalDuration = v.optional(duration);
-const optionalDate = v.optional(calendarDate);
-const optionalFlag = v.optional(v.boolean());
-const strings = v.array(v.string());
-const optionalStrings = v.optional(strings);
-
-/** Inclusive dates between which a limit is in force, judged at the dose date or today. */
-const effectiveFields = { effectiveFrom: optionalDate, effectiveUntil: optionalDate };
 
 const ageFields = {
   /** The age at which the dose is due. */
@@ -59,7 +57,13 @@ const skipConditionSchema = v.variant('type', [
   /** At least `minInterval` has passed since the previous dose. */
   v.object({ type: v.literal('interval'), minInterval: duration }),
   /** The disease has doses without `excludedValences` on at least `min` days, in any of its tracks. */
-  v.object({ type: v.literal('disease_count'), min: v.number(), excludedValences: strings }),
+  v.object({
+    type: v.literal('disease_count'),
+    min: v.number(),
+    excludedValences: optionalStrings,
+    /** Also counts the doses that are reported without a date. */
+    includesReported: optionalFlag,
+  }),
   /** The number of matching doses is between `min` and `max`, inclusive. Until bounds are exclusive. */
   v.object({
     type: v.literal('count'),
@@ -137,17 +141,6 @@ const seasonSchema = v.object({
   firstYear: v.optional(v.number()),
 });
 
-const audienceFields = {
-  sexes: v.optional(v.array(v.picklist(SEXES))),
-  species: v.optional(v.array(v.picklist(SPECIES))),
-  /** Countries of residence, for rules that several countries share. */
-  countries: optionalStrings,
-  excludedCountries: optionalStrings,
-  /** Inclusive birth cohort. */
-  bornFrom: optionalDate,
-  bornUntil: optionalDate,
-};
-
 export const seriesSchema = v.object({
   ...audienceFields,
   /** The series is evaluated separately for each of these diseases. */
@@ -224,6 +217,15 @@ const requirementRuleSchema = v.object({
   sourceId: v.string(),
 });
 
+/** The year in which a disease's doses, from `fromDoseNumber` or `fromAge` on, entered the programme. */
+const introductionSchema = v.object({
+  diseaseIds: strings,
+  year: v.number(),
+  fromDoseNumber: v.optional(v.number()),
+  fromAge: optionalDuration,
+  sexes: audienceFields.sexes,
+});
+
 const ruleSetFields = {
   sources: v.array(sourceSchema),
   /** Among equally good alternatives the earlier series is chosen. */
@@ -237,12 +239,7 @@ export const countryScheduleSchema = v.object({
   ...ruleSetFields,
   /** A territory with no series of its own uses the schedule of the country with this code. */
   follows: v.optional(v.string()),
-  /** The year in which a disease's doses, from `fromDoseNumber` on, entered the programme. */
-  introductions: v.optional(
-    v.array(
-      v.object({ diseaseIds: strings, year: v.number(), fromDoseNumber: v.optional(v.number()) }),
-    ),
-  ),
+  introductions: v.optional(v.array(introductionSchema)),
   /** Birth cohorts that are presumed immune, optionally only if born in `birthCountry`. */
   immunities: v.optional(
     v.array(
@@ -256,6 +253,18 @@ export const countryScheduleSchema = v.object({
   /** Before `untilAge`, a vaccine counts for these diseases instead of its own. */
   substitutions: v.optional(
     v.array(v.object({ cvxCode: v.string(), diseaseIds: strings, untilAge: duration })),
+  ),
+  /** Within these ages and dates, a dose of unknown brand counts as `assumedVaccineId`. */
+  assumptions: v.optional(
+    v.array(
+      v.object({
+        ...effectiveFields,
+        vaccineIds: strings,
+        assumedVaccineId: v.string(),
+        fromAge: optionalDuration,
+        untilAge: optionalDuration,
+      }),
+    ),
   ),
   /** Live vaccines that need spacing besides the injected ones, and where the grace period applies. */
   liveVaccineGroups: v.optional(v.array(v.object({ cvxCodes: strings, hasGrace: v.boolean() }))),

@@ -28,8 +28,8 @@ export function selectDoseNumber(doseNumbers: readonly number[]): number {
 
 /** Doses that are due or overdue are all given today, whichever day each became due. */
 export function getVisitKey(entry: ScheduleItem | ScheduleRow): string {
-  const date = entry.status === 'due' || entry.status === 'overdue' ? '' : entry.dueDate;
-  return `${entry.status}/${date}/${entry.isProjected && entry.isNoRecord}`;
+  const { status, dueDate } = entry;
+  return status === 'due' || status === 'overdue' ? 'today' : `${status}/${dueDate}`;
 }
 
 function getMergeKey(item: ScheduleItem): string {
@@ -70,13 +70,17 @@ function createSingleRow(item: ScheduleItem): ScheduleRow {
   };
 }
 
-/** A row shows the item with its dose number, and the limits and cautions of all its items. */
+/** A row shows one item, an overdue one if it has any, with the limits and cautions of them all. */
 function createRow(items: [ScheduleItem, ...ScheduleItem[]]): ScheduleRow {
   const [firstItem] = items;
   if (items.length === 1) return createSingleRow(firstItem);
 
-  const doseNumber = selectDoseNumber(items.map((item) => item.doseNumber));
-  const row = createSingleRow(items.find((item) => item.doseNumber === doseNumber) ?? firstItem);
+  const overdueItems = items.filter(({ status }) => status === 'overdue');
+  const leadItems = overdueItems.length > 0 ? overdueItems : items;
+  const doseNumber = selectDoseNumber(leadItems.map((item) => item.doseNumber));
+  const row = createSingleRow(
+    leadItems.find((item) => item.doseNumber === doseNumber) ?? firstItem,
+  );
   row.key = firstItem.key;
   row.items = items;
   row.diseaseIds = items.map(({ diseaseId }) => diseaseId);
@@ -95,6 +99,7 @@ function createRow(items: [ScheduleItem, ...ScheduleItem[]]): ScheduleRow {
     row.repeatReason ??= item.repeatReason;
     row.isPregnancy ||= item.isPregnancy;
     row.isProjected &&= item.isProjected;
+    if (row.status === 'upcoming') row.isNoRecord &&= item.isNoRecord;
   }
   return row;
 }

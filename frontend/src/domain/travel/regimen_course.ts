@@ -27,7 +27,7 @@ export interface Course {
   regimen: Regimen;
   /** The days of the doses that count, oldest first. Null stands for a reported, undated dose. */
   doseDays: (DayNumber | null)[];
-  /** True if the regimen ignores a dose on record: another product, or a lapsed course. */
+  /** True if `doseDays` differs from the doses on record: another product, a lapsed course, a pack. */
   ignoresDoses: boolean;
 }
 
@@ -80,6 +80,22 @@ function isCountedVaccine(regimen: Regimen, { vaccineId }: HistoryDose): boolean
     (regimen.countedVaccineIds?.includes(vaccineId) ?? true) &&
     !regimen.excludedVaccineIds?.includes(vaccineId)
   );
+}
+
+/** Repeats a record of a whole pack once for each dose of the course. */
+function expandPacks(
+  regimen: Regimen,
+  doseDays: Course['doseDays'],
+  today: DayNumber,
+): Course['doseDays'] {
+  if (!regimen.isSinglePack) return doseDays;
+  const isAfterLapse = (day: DayNumber | null | undefined, earlierDay: DayNumber | null): boolean =>
+    (day ?? today) > getLapseDay(regimen, 1, earlierDay);
+  return doseDays.flatMap((day, index) => {
+    const isAlone =
+      isAfterLapse(day, doseDays[index - 1] ?? null) && isAfterLapse(doseDays[index + 1], day);
+    return Array.from({ length: isAlone ? regimen.dosesBeforeTravel : 1 }, () => day);
+  });
 }
 
 /** Keeps the doses since the last lapse. None remain if the course lapses before it is needed. */
@@ -140,13 +156,14 @@ export function evaluateCourse(regimen: Regimen, context: TravelContext): Course
   // A reported dose names neither a date nor a product.
   const countsReported = !regimen.needsDoseDate && !regimen.countedVaccineIds;
   const countedRecords = countsReported ? records : { ...records, skips: [] };
-  const evaluatedDays = evaluateDoseDays(regimen, doses, countedRecords, context);
+  const recordDays = evaluateDoseDays(regimen, doses, countedRecords, context);
+  const evaluatedDays = expandPacks(regimen, recordDays, subject.today);
   const doseDays = regimen.restartsAfterLapse
     ? dropLapsedDoses(regimen, evaluatedDays, context)
     : evaluatedDays;
   const ignoresDoses =
     doses.length < allDoses.length ||
-    doseDays.length < evaluatedDays.length ||
+    doseDays.length !== recordDays.length ||
     (hasReportedDose && !countsReported);
   return { regimen, doseDays, ignoresDoses };
 }

@@ -128,6 +128,8 @@ const regimenSchema = v.object({
   leadDays: v.number(),
   /** After the protection has ended, the regimen starts again from its first dose. */
   restartsAfterLapse: optionalFlag,
+  /** The doses come in one pack, so a record that no other follows in time is the whole course. */
+  isSinglePack: optionalFlag,
   /** A dose that is reported without a date doesn't count. */
   needsDoseDate: optionalFlag,
   /** A routine regimen that a child follows too, in place of the national schedule. */

@@ -87,6 +87,24 @@ describe('typhoid', () => {
     );
   });
 
+  it('is covered by a course of capsules that was logged as one dose', () => {
+    expect(findTyphoid(buildDoses('generic_typhoid_oral', '2023-01-11'))?.timing.status).toBe(
+      'covered',
+    );
+  });
+
+  it('is not covered six years after a course of capsules that was logged as one dose', () => {
+    expect(findTyphoid(buildDoses('generic_typhoid_oral', '2021-01-11'))?.timing.status).not.toBe(
+      'covered',
+    );
+  });
+
+  it('is not yet covered two days after the first capsule', () => {
+    const item = findTyphoid(buildDoses('generic_typhoid_oral', '2027-01-09'), 12);
+
+    expect(item?.timing.plan.remainingDoseCount).toBeGreaterThan(0);
+  });
+
   it('restarts a course of capsules that was abandoned', () => {
     const item = findTyphoid(buildDoses('generic_typhoid_oral', '2026-01-11', '2026-01-13'), 13);
 

@@ -47,6 +47,14 @@ describe('a saved trip', () => {
     expect(item?.status).toBe('overdue');
   });
 
+  it('adds no capsule after a course that was logged as one dose', () => {
+    const doses = [buildVaccineDose('generic_typhoid_oral', '2027-02-01')];
+
+    expect(listOpenItems('typhoid', buildTraveller({ doses }), buildPlan(), '2027-03-01')).toEqual(
+      [],
+    );
+  });
+
   it("adds nothing to the schedule of someone who isn't travelling", () => {
     const plan = buildPlan({ profileIds: [buildId()] });
 

@@ -18,8 +18,9 @@ export type DoseAttributions = Map<HistoryDose, Map<string, AttributedDose>>;
 
 /** False before the age from which a track's first dose can count, such as an adult track's. */
 export function hasTrackBegun(track: Track, day: DayNumber): boolean {
-  const firstRule = findRoutineSeries(track)?.rules[0];
-  const minAge = firstRule?.absoluteMinAge ?? firstRule?.minAge;
+  const series = findRoutineSeries(track);
+  const firstRule = series?.rules[0];
+  const minAge = series?.minStartAge ?? firstRule?.absoluteMinAge ?? firstRule?.minAge;
   return day >= addOptionalDuration(track.originDay, minAge, track.originDay);
 }
 
@@ -46,6 +47,16 @@ function getProgressBefore(progress: SeriesProgress, historyIndex: number): Seri
   };
 }
 
+/** A combination that is needed for one disease is not too soon for another that needs no dose. */
+function removeIncidentalWarnings(byDisease: Map<string, AttributedDose>): void {
+  if (byDisease.size === 1) return;
+  for (const [diseaseId, { evaluated }] of byDisease) {
+    if (evaluated.outcome !== 'extra' || evaluated.problem?.code !== 'too_soon') continue;
+    const isNeeded = [...byDisease.values()].some((other) => other.evaluated.outcome === 'valid');
+    if (isNeeded) byDisease.delete(diseaseId);
+  }
+}
+
 /** Chooses, for each dose and disease, one of the evaluations that parallel tracks made. */
 export function attributeDoses(selectedSeries: readonly SeriesProgress[]): DoseAttributions {
   const attributions: DoseAttributions = new Map();
@@ -63,5 +74,6 @@ export function attributeDoses(selectedSeries: readonly SeriesProgress[]): DoseA
       });
     });
   }
+  attributions.forEach(removeIncidentalWarnings);
   return attributions;
 }

@@ -17,7 +17,7 @@ import {
 } from './rule_limits';
 
 /** The minimum between two doses where no rule gives a shorter one. */
-const DEFAULT_MIN_INTERVAL_DAYS = 28;
+export const DEFAULT_MIN_INTERVAL_DAYS = 28;
 
 export interface Finding {
   problem: DoseProblem;

@@ -64,6 +64,13 @@ function judgeExtraDose(progress: SeriesProgress, dose: HistoryDose): Verdict {
   return { outcome: 'extra', problem, startsInterval: true };
 }
 
+function followsOmittedRule({ series, history }: SeriesProgress, ruleIndex: number): boolean {
+  return (
+    series.rules[ruleIndex - 1]?.skipFromAge !== undefined &&
+    !history.some((earlier) => earlier.ruleIndex === ruleIndex - 1 && earlier.outcome === 'valid')
+  );
+}
+
 function judgeDose(progress: SeriesProgress, ruleIndex: number, dose: HistoryDose): Verdict {
   const rule = progress.series.rules[ruleIndex];
   if (!rule) return judgeExtraDose(progress, dose);
@@ -80,8 +87,17 @@ function judgeDose(progress: SeriesProgress, ruleIndex: number, dose: HistoryDos
   if (repeatsFreely && checkExtraDoseInterval(progress, dose))
     return judgeExtraDose(progress, dose);
 
+  const intervalFinding = checkIntervals(progress, rule, dose);
+  // Such a dose was meant as the primary dose that its age omits, like Hib in a late 6-in-1.
+  if (
+    rule.isBooster &&
+    intervalFinding?.isCounted === false &&
+    followsOmittedRule(progress, ruleIndex)
+  )
+    return judgeExtraDose(progress, dose);
+
   const finding = selectWorstFinding([
-    checkIntervals(progress, rule, dose),
+    intervalFinding,
     ageFinding,
     checkLiveSpacing(progress, dose),
     checkVaccine(progress, rule, dose),

@@ -2,7 +2,7 @@ import { type CalendarDate, type DayNumber, toDayNumber } from '@/domain/dates/c
 import { addDurationToDay, addMonthsToDay } from '@/domain/dates/duration';
 
 import type { ConditionalSkip, ScheduleRule, SkipCondition } from '../rule_model';
-import type { HistoryDose, SeriesProgress } from './engine_types';
+import type { HistoryDose, SeriesProgress, Track } from './engine_types';
 import {
   addOptionalDuration,
   findPreviousDose,
@@ -48,6 +48,14 @@ function countDoses(progress: SeriesProgress, condition: CountCondition, day: Da
   return ownDoses.length + otherDoses.length;
 }
 
+/** The same dose number in parallel tracks is one visit. */
+function countReportedDoses({ skips }: Track): number {
+  const reported = skips.filter(
+    ({ reason, doseNumber }) => reason === 'given_date_unknown' && doseNumber > 0,
+  );
+  return new Set(reported.map(({ doseNumber }) => doseNumber)).size;
+}
+
 function isConditionMet(
   progress: SeriesProgress,
   condition: SkipCondition,
@@ -64,7 +72,8 @@ function isConditionMet(
       const doses = progress.track.doses.filter(
         (dose) => dose.day <= day && isDoseOfSeries(condition, dose),
       );
-      return new Set(doses.map((dose) => dose.day)).size >= condition.min;
+      const reportedCount = condition.includesReported ? countReportedDoses(progress.track) : 0;
+      return new Set(doses.map((dose) => dose.day)).size + reportedCount >= condition.min;
     }
     case 'count': {
       const doseCount = countDoses(progress, condition, day);

@@ -1,6 +1,7 @@
 import type { DayNumber } from '@/domain/dates/calendar_date';
 import type { Skip } from '@/domain/records/record_types';
 
+import type { DueReason } from '../schedule_types';
 import type { DoseForecast, Forecast, SeriesProgress, Track } from './engine_types';
 import { evaluateDose, evaluateDoses } from './evaluate_doses';
 import { forecastNextDose } from './forecast';
@@ -30,6 +31,25 @@ export interface TrackProjection {
   isCatchUp: boolean;
   /** True if the series ends, by age, before its last dose. */
   isAgedOut: boolean;
+}
+
+export function postponeDose(dose: PlannedDose, day: DayNumber, reason: DueReason): PlannedDose {
+  return {
+    ...dose,
+    plannedDay: day,
+    forecast: { ...dose.forecast, dueDay: day, dueReason: reason },
+  };
+}
+
+export function replaceDoses(
+  projections: readonly TrackProjection[],
+  replacements: ReadonlyMap<PlannedDose, PlannedDose>,
+): TrackProjection[] {
+  if (replacements.size === 0) return [...projections];
+  return projections.map((projection) => ({
+    ...projection,
+    plannedDoses: projection.plannedDoses.map((dose) => replacements.get(dose) ?? dose),
+  }));
 }
 
 function getSeasonLastDay({ track, series }: SeriesProgress): DayNumber {

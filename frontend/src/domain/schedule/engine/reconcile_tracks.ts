@@ -2,7 +2,8 @@ import type { DayNumber } from '@/domain/dates/calendar_date';
 
 import { groupBy } from '../group_by';
 import { LIVE_VACCINE_SPACING_DAYS } from '../live_vaccines';
-import type { PlannedDose, TrackProjection } from './project';
+import { spaceCombinations } from './combination_spacing';
+import { type PlannedDose, postponeDose, replaceDoses, type TrackProjection } from './project';
 import { getVaccineId } from './rule_limits';
 
 export function findOpenDose({ plannedDoses }: TrackProjection): PlannedDose | undefined {
@@ -75,20 +76,12 @@ function spaceLiveDoses(projections: readonly TrackProjection[]): TrackProjectio
       visitDay = Math.max(dose.plannedDay, visitDay + LIVE_VACCINE_SPACING_DAYS);
     }
     if (visitDay === dose.plannedDay || dose.progress.track.kind === 'travel') continue;
-    postponedDoses.set(dose, {
-      ...dose,
-      plannedDay: visitDay,
-      forecast: { ...dose.forecast, dueDay: visitDay, dueReason: { code: 'live_vaccine' } },
-    });
+    postponedDoses.set(dose, postponeDose(dose, visitDay, { code: 'live_vaccine' }));
   }
-  if (postponedDoses.size === 0) return [...projections];
-  return projections.map((projection) => ({
-    ...projection,
-    plannedDoses: projection.plannedDoses.map((dose) => postponedDoses.get(dose) ?? dose),
-  }));
+  return replaceDoses(projections, postponedDoses);
 }
 
 /** Applies the rules that span several tracks. */
 export function reconcileTracks(projections: readonly TrackProjection[]): TrackProjection[] {
-  return spaceLiveDoses(removeDuplicateDoses(projections));
+  return spaceLiveDoses(spaceCombinations(removeDuplicateDoses(projections)));
 }

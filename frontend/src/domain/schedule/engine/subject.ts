@@ -1,12 +1,18 @@
 import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import type { Catalogue, Vaccine } from '@/domain/catalogue/catalogue_model';
-import { type CalendarDate, compareDates, toDayNumber } from '@/domain/dates/calendar_date';
+import {
+  type CalendarDate,
+  compareDates,
+  type DayNumber,
+  toDayNumber,
+} from '@/domain/dates/calendar_date';
 import { addDuration } from '@/domain/dates/duration';
 import type { Dose, ProfileRecords } from '@/domain/records/record_types';
 
 import { isInjectedLiveVaccine } from '../live_vaccines';
 import type { CountrySchedule } from '../rule_model';
 import type { HistoryDose, LiveGroup, Subject } from './engine_types';
+import { isEffective, isWithinAges } from './rule_limits';
 
 function findLiveGroup(vaccine: Vaccine | undefined, rules: CountrySchedule): LiveGroup | null {
   // Puppies and kittens get live vaccines two to four weeks apart, so spacing is for people only.
@@ -42,6 +48,21 @@ function getCountedDiseaseIds(
   return substitution?.diseaseIds ?? dose.diseaseIds;
 }
 
+/** The dose's own vaccine, unless the rules assume a narrower one for its age and date. */
+function getCountedVaccineId(
+  dose: Dose,
+  rules: CountrySchedule,
+  birthDay: DayNumber,
+): string | null {
+  const assumption = rules.assumptions?.find(
+    (candidate) =>
+      candidate.vaccineIds.includes(dose.vaccineId ?? '') &&
+      isEffective(candidate, toDayNumber(dose.dateGiven)) &&
+      isWithinAges(toDayNumber(dose.dateGiven), birthDay, candidate.fromAge, candidate.untilAge),
+  );
+  return assumption?.assumedVaccineId ?? dose.vaccineId;
+}
+
 export function createSubject(
   records: ProfileRecords,
   rules: CountrySchedule,
@@ -51,8 +72,9 @@ export function createSubject(
   const findOptionalVaccine = (vaccineId: string | null): Vaccine | undefined =>
     vaccineId === null ? undefined : findVaccine(catalogue, vaccineId);
 
+  const birthDay = toDayNumber(records.profile.birthDate);
   const doses = [...records.doses].sort(compareDoses).map((dose): HistoryDose => {
-    const vaccine = findOptionalVaccine(dose.vaccineId);
+    const vaccine = findOptionalVaccine(getCountedVaccineId(dose, rules, birthDay));
     const cvxCodes = vaccine?.equivalentCvxCodes ?? [];
     return {
       id: dose.id,
@@ -68,7 +90,7 @@ export function createSubject(
     };
   });
   return {
-    birthDay: toDayNumber(records.profile.birthDate),
+    birthDay,
     today: toDayNumber(today),
     doses,
     liveDoses: doses.filter(({ liveGroup }) => liveGroup),

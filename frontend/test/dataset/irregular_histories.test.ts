@@ -1,0 +1,175 @@
+import {
+  buildScheduleRecords,
+  buildTargetSkip,
+  buildVaccineDose,
+  buildVaccineDoses,
+  listDueDates,
+} from '@test/builders/schedule_builders';
+
+import { bundledDataset } from '@/dataset/bundled_dataset';
+import { isOpenStatus } from '@/domain/schedule/item_status';
+import { listPastVaccines } from '@/domain/schedule/past_vaccines';
+
+import { computeNationalSchedule, listOpenItems, TODAY } from './national_schedule_helpers';
+
+const HEXAVALENT_ID = 'generic_dtap_hib_hepb_ipv';
+
+function listWarnings(profile, doses, today = TODAY) {
+  const { doseEvaluations } = computeNationalSchedule(profile, { doses }, today);
+  return [...doseEvaluations.values()].flatMap(({ warning }) => warning ?? []);
+}
+
+function listOpenRows({ rows }, diseaseId) {
+  return rows.filter((row) => isOpenStatus(row.status) && row.diseaseIds.includes(diseaseId));
+}
+
+function listOfferedVaccines(profile) {
+  const records = buildScheduleRecords({ profile });
+  return listPastVaccines(records, bundledDataset, TODAY).filter(({ wasOffered }) => wasOffered);
+}
+
+function countOfferedDoses(profile, diseaseId) {
+  return listOfferedVaccines(profile).filter(({ diseaseIds }) => diseaseIds.includes(diseaseId))
+    .length;
+}
+
+describe('a late combination', () => {
+  it('has no Hib warning when the primary doses run past the first birthday', () => {
+    const doses = buildVaccineDoses(HEXAVALENT_ID, ['2026-10-10', '2026-11-07', '2026-12-05']);
+
+    expect(listWarnings({ country: 'GB', birthDate: '2025-11-03' }, doses)).toEqual([]);
+  });
+
+  it('has no warning for a disease that needs no further dose', () => {
+    const doses = buildVaccineDoses('generic_dtap_hib_ipv', ['2026-12-01', '2026-12-21']);
+
+    expect(listWarnings({ country: 'JP', birthDate: '2025-10-02' }, doses)).toEqual([]);
+  });
+
+  it('still warns when it is too soon for the diseases that need it', () => {
+    const doses = buildVaccineDoses(HEXAVALENT_ID, ['2026-11-10', '2026-11-20']);
+
+    expect(listWarnings({ country: 'GB', birthDate: '2025-11-03' }, doses)).toMatchObject([
+      { code: 'too_soon' },
+    ]);
+  });
+
+  it('has no polio warning three months after the oral booster', () => {
+    const doses = [
+      ...buildVaccineDoses(HEXAVALENT_ID, ['2025-08-01', '2025-09-01', '2025-10-01']),
+      buildVaccineDose('generic_opv', '2026-09-01'),
+      buildVaccineDose('generic_dtap_hib_ipv', '2026-12-01'),
+    ];
+
+    expect(listWarnings({ country: 'KZ', birthDate: '2025-06-01' }, doses)).toEqual([]);
+  });
+
+  it('waits 8 weeks after a late MenC dose, as one MenACWY row', () => {
+    const doses = [buildVaccineDose('generic_menc', TODAY)];
+
+    const schedule = computeNationalSchedule({ country: 'BR', birthDate: '2026-02-18' }, { doses });
+
+    expect(listOpenRows(schedule, 'meningococcal_a')[0]).toMatchObject({
+      dueDate: '2027-03-07',
+      diseaseIds: expect.arrayContaining(['meningococcal_c']),
+    });
+  });
+
+  it('takes the Hib booster that would be due two weeks before it', () => {
+    const schedule = computeNationalSchedule({ country: 'CA', birthDate: '2026-02-24' });
+
+    expect(listOpenRows(schedule, 'hib').at(-1).diseaseIds).toContain('tetanus');
+  });
+
+  it('is one overdue row when one of its diseases is overdue and the others are due', () => {
+    const schedule = computeNationalSchedule(
+      { country: 'UA', birthDate: '2025-10-16' },
+      {},
+      '2025-12-24',
+    );
+
+    expect(listOpenRows(schedule, 'hepatitis_b')[0]).toMatchObject({
+      status: 'overdue',
+      diseaseIds: expect.arrayContaining(['tetanus']),
+    });
+  });
+
+  it('is one projected row when only one of its diseases has no record', () => {
+    const schedule = computeNationalSchedule({ country: 'IQ', birthDate: '2024-02-25' });
+
+    expect(listOpenRows(schedule, 'measles')[1].diseaseIds).toEqual([
+      'measles',
+      'mumps',
+      'rubella',
+    ]);
+  });
+});
+
+describe('polio after the parallel oral and injected series have ended', () => {
+  const profile = { country: 'IN', birthDate: '2021-06-02' };
+
+  it('is three injections for an unvaccinated child', () => {
+    expect(listDueDates(computeNationalSchedule(profile), 'polio')).toEqual([
+      '2026-06-02',
+      '2027-02-07',
+      '2027-08-07',
+    ]);
+  });
+
+  it('is two injections after one oral dose', () => {
+    const doses = buildVaccineDoses('generic_opv', ['2021-07-20']);
+
+    expect(listOpenItems(computeNationalSchedule(profile, { doses }), 'polio')).toHaveLength(2);
+  });
+
+  it('is complete after three oral doses', () => {
+    const doses = buildVaccineDoses('generic_opv', ['2021-07-20', '2021-08-20', '2021-09-20']);
+
+    expect(listOpenItems(computeNationalSchedule(profile, { doses }), 'polio')).toEqual([]);
+  });
+
+  it('is complete after "had all childhood vaccines"', () => {
+    const skips = listOfferedVaccines(profile)
+      .flatMap(({ targets }) => targets)
+      .map((target) => buildTargetSkip(target, 'given_date_unknown', TODAY));
+
+    expect(listOpenItems(computeNationalSchedule(profile, { skips }), 'polio')).toEqual([]);
+  });
+});
+
+describe('"had all childhood vaccines"', () => {
+  it.each([
+    ['f', '1999-01-01', 2],
+    ['m', '1999-01-01', 0],
+    ['m', '2010-01-01', 2],
+  ])('ticks for sex %s, born in Germany on %s, %i HPV doses', (sex, birthDate, expected) => {
+    expect(countOfferedDoses({ country: 'DE', sex, birthDate }, 'hpv')).toBe(expected);
+  });
+
+  it.each([
+    ['pertussis', '1975-01-01', 5],
+    ['pertussis', '2000-01-01', 6],
+    ['mumps', '1975-01-01', 1],
+  ])('ticks against %s, for a US birth on %s, %i doses', (diseaseId, birthDate, expected) => {
+    expect(countOfferedDoses({ country: 'US', birthDate }, diseaseId)).toBe(expected);
+  });
+});
+
+describe('a dose of unknown brand in the United States', () => {
+  it.each([
+    ['generic_zoster', '1960-01-01'],
+    ['generic_pcv', '1960-01-01'],
+    ['generic_pneumococcal', '1960-01-01'],
+    ['generic_rsv', '2026-12-01'],
+  ])('counts as %s for a birth on %s', (vaccineId, birthDate) => {
+    expect(
+      listWarnings({ country: 'US', birthDate }, buildVaccineDoses(vaccineId, [TODAY])),
+    ).toEqual([]);
+  });
+
+  it('does not count against shingles while the live vaccine was in use', () => {
+    const doses = buildVaccineDoses('generic_zoster', ['2015-01-01']);
+
+    expect(listWarnings({ country: 'US', birthDate: '1950-01-01' }, doses)).toHaveLength(1);
+  });
+});
