@@ -3,6 +3,7 @@ import type { Appointment, Profile, ProfileRecords } from '@/domain/records/reco
 import { listBookings } from '@/domain/reminders/appointments';
 import { groupBy } from '@/domain/schedule/group_by';
 import { isOpenStatus } from '@/domain/schedule/item_status';
+import { getRowDate } from '@/domain/schedule/schedule_rows';
 import type { ScheduleRow } from '@/domain/schedule/schedule_types';
 
 /** An appointment, or a profile's unbooked doses of one day. */
@@ -26,7 +27,7 @@ export function listCalendarEvents(
   const datedRows = rows.filter((row) =>
     isOpenStatus(row.status) ? !row.isNoRecord && !bookedRows.has(row) : row.dateGiven !== null,
   );
-  const rowsByDate = groupBy(datedRows, (row) => row.dateGiven ?? row.dueDate);
+  const rowsByDate = groupBy(datedRows, getRowDate);
   return [
     ...bookings.map((booking) => {
       const { id, date } = booking.appointment;

@@ -104,7 +104,7 @@ function createRow(items: [ScheduleItem, ...ScheduleItem[]]): ScheduleRow {
   return row;
 }
 
-function getSortDate(row: ScheduleRow): CalendarDate {
+export function getRowDate(row: ScheduleRow): CalendarDate {
   return row.dateGiven ?? row.dueDate;
 }
 
@@ -112,7 +112,7 @@ function getSortDate(row: ScheduleRow): CalendarDate {
 export function mergeItems(items: readonly ScheduleItem[]): ScheduleRow[] {
   return [...groupBy(items, getMergeKey).values()]
     .map(createRow)
-    .sort((first, second) => compareDates(getSortDate(first), getSortDate(second)));
+    .sort((first, second) => compareDates(getRowDate(first), getRowDate(second)));
 }
 
 /** A row that needs medical advice first is neither overdue nor due. */

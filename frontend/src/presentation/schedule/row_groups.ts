@@ -1,3 +1,4 @@
+import { getRowDate } from '@/domain/schedule/schedule_rows';
 import type { ItemStatus, Schedule, ScheduleRow } from '@/domain/schedule/schedule_types';
 
 import type { Tone } from '../theme/palette';
@@ -30,10 +31,6 @@ function getGroupKey(row: ScheduleRow): RowGroupKey | null {
   if (status !== 'due' && status !== 'overdue') return status;
   if (askDoctorReason) return 'askDoctor';
   return isNoRecord ? 'noRecord' : status;
-}
-
-function getRowDate(row: ScheduleRow): string {
-  return row.dateGiven ?? row.dueDate;
 }
 
 /** A preview never ends among the doses of one day. */
