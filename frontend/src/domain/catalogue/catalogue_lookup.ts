@@ -39,8 +39,9 @@ const listGenericVaccines = memoizeByObject((catalogue: Catalogue): readonly Vac
   catalogue.vaccines.filter((vaccine) => vaccine.kind === 'generic'),
 );
 
-export function findVaccine(catalogue: Catalogue, id: string): Vaccine | undefined {
-  return getVaccinesById(catalogue).get(id);
+/** `id` is null for a custom vaccine, which has no entry. */
+export function findVaccine(catalogue: Catalogue, id: string | null): Vaccine | undefined {
+  return id === null ? undefined : getVaccinesById(catalogue).get(id);
 }
 
 export function findDisease(catalogue: Catalogue, id: string): Disease | undefined {

@@ -2,7 +2,7 @@ import { findVaccine } from './catalogue_lookup';
 import type { Catalogue, Vaccine } from './catalogue_model';
 
 function isBrandOf(catalogue: Catalogue, vaccine: Vaccine, genericId: string): boolean {
-  const parent = vaccine.genericId === null ? undefined : findVaccine(catalogue, vaccine.genericId);
+  const parent = findVaccine(catalogue, vaccine.genericId);
   return (
     parent !== undefined && (parent.id === genericId || isBrandOf(catalogue, parent, genericId))
   );

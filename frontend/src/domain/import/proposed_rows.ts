@@ -39,7 +39,7 @@ function selectVaccine(
   { vaccineId, diseaseIds }: PastVaccine,
   catalogue: Catalogue,
 ): Vaccine | undefined {
-  const vaccine = findVaccine(catalogue, vaccineId ?? '');
+  const vaccine = findVaccine(catalogue, vaccineId);
   if (vaccine && hasSameDiseases(vaccine.diseaseIds, diseaseIds)) return vaccine;
   return findGenericVaccine(catalogue, diseaseIds, vaccine?.target) ?? vaccine;
 }

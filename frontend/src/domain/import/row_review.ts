@@ -108,8 +108,8 @@ function markDuplicates(rows: readonly ReviewedRow[], context: ReviewContext): R
  * beside a 6-in-1. Oral and injected polio are two doses.
  */
 function isCoveredBy(candidate: GivenVaccine, given: GivenVaccine, catalogue: Catalogue): boolean {
-  const [candidateRoute, givenRoute] = [candidate, given].map(({ vaccineId }) =>
-    vaccineId === null ? undefined : findVaccine(catalogue, vaccineId)?.route,
+  const [candidateRoute, givenRoute] = [candidate, given].map(
+    ({ vaccineId }) => findVaccine(catalogue, vaccineId)?.route,
   );
   const isOtherRoute = candidateRoute && givenRoute && candidateRoute !== givenRoute;
   return !isOtherRoute && candidate.diseaseIds.every((id) => given.diseaseIds.includes(id));

@@ -89,7 +89,7 @@ function matchVaccineCodes(
   { catalogue, recipient }: MatchContext,
 ): Vaccine | undefined {
   return [
-    vaccineId === null ? undefined : findVaccine(catalogue, vaccineId),
+    findVaccine(catalogue, vaccineId),
     ...codes.map(({ system, code }) => findVaccineByCode(catalogue, system, code)),
   ].find((vaccine) => vaccine && isVaccineFor(vaccine, recipient));
 }

@@ -19,7 +19,7 @@ const STANDALONE_VACCINE_IDS = [
 
 /** Finds the row's vaccine if that covers more diseases than the row does. */
 function findWiderVaccine(catalogue: Catalogue, row: ScheduleRow): Vaccine | undefined {
-  const vaccine = row.vaccineId === null ? undefined : findVaccine(catalogue, row.vaccineId);
+  const vaccine = findVaccine(catalogue, row.vaccineId);
   return vaccine && vaccine.diseaseIds.length > row.diseaseIds.length ? vaccine : undefined;
 }
 
@@ -78,7 +78,7 @@ function getSharedVaccineId(
   const visitRows = partialRows.filter(
     (other) => other !== row && getVisitKey(other) === getVisitKey(row),
   );
-  const ownVaccine = visitRows.length > 0 ? findVaccine(catalogue, row.vaccineId ?? '') : undefined;
+  const ownVaccine = visitRows.length > 0 ? findVaccine(catalogue, row.vaccineId) : undefined;
   if (!ownVaccine || ownVaccine.route === 'oral') return row.vaccineId;
   const sharedRow = visitRows.find((other) => {
     const coveredIds = findWiderVaccine(catalogue, other)?.diseaseIds ?? [];

@@ -177,7 +177,7 @@ function createPlannedItem(
 
   item.status = getItemStatus(item, context.today);
   item.isProjected = isProjected;
-  if (item.vaccineId !== null && findVaccine(context.catalogue, item.vaccineId)?.isLive) {
+  if (findVaccine(context.catalogue, item.vaccineId)?.isLive) {
     item.askDoctorReason = getAskDoctorReason(context.records, toCalendarDate(plannedDay));
   }
   if (isProjected) return item;

@@ -126,7 +126,7 @@ export function countRows(
   for (const { status, dueDate, vaccineId, askDoctorReason, isNoRecord } of rows) {
     if (status === 'skipped' || askDoctorReason) continue;
     if (status === 'completed') {
-      const isAntibody = vaccineId !== null && findVaccine(catalogue, vaccineId)?.isAntibody;
+      const isAntibody = findVaccine(catalogue, vaccineId)?.isAntibody;
       counts[isAntibody ? 'completedAntibodies' : 'completed'] += 1;
     } else if (status === 'overdue') {
       counts.overdue += 1;

@@ -27,7 +27,7 @@ function findVaccineId(
   diseaseIds: readonly string[],
 ): string | null {
   const catalogue = dataset.getCatalogue();
-  const vaccine = vaccineId === null ? undefined : findVaccine(catalogue, vaccineId);
+  const vaccine = findVaccine(catalogue, vaccineId);
   if (vaccine?.diseaseIds.length === diseaseIds.length) return vaccine.id;
   const target = records.profile.kind === 'pet' ? 'veterinary' : 'human';
   return findGenericVaccine(catalogue, diseaseIds, target)?.id ?? null;

@@ -69,12 +69,9 @@ export function createSubject(
   catalogue: Catalogue,
   today: CalendarDate,
 ): Subject {
-  const findOptionalVaccine = (vaccineId: string | null): Vaccine | undefined =>
-    vaccineId === null ? undefined : findVaccine(catalogue, vaccineId);
-
   const birthDay = toDayNumber(records.profile.birthDate);
   const doses = [...records.doses].sort(compareDoses).map((dose): HistoryDose => {
-    const vaccine = findOptionalVaccine(getCountedVaccineId(dose, rules, birthDay));
+    const vaccine = findVaccine(catalogue, getCountedVaccineId(dose, rules, birthDay));
     const cvxCodes = vaccine?.equivalentCvxCodes ?? [];
     return {
       id: dose.id,
@@ -94,7 +91,8 @@ export function createSubject(
     today: toDayNumber(today),
     doses,
     liveDoses: doses.filter(({ liveGroup }) => liveGroup),
-    getCvxCodes: (vaccineId) => findOptionalVaccine(vaccineId)?.equivalentCvxCodes ?? [],
-    needsLiveSpacing: (vaccineId) => findLiveGroup(findOptionalVaccine(vaccineId), rules) !== null,
+    getCvxCodes: (vaccineId) => findVaccine(catalogue, vaccineId)?.equivalentCvxCodes ?? [],
+    needsLiveSpacing: (vaccineId) =>
+      findLiveGroup(findVaccine(catalogue, vaccineId), rules) !== null,
   };
 }

@@ -23,7 +23,7 @@ export function useVisitDoses(
   const checkedDoses = useMemo(() => {
     if (validateDoseDate(dateGiven, records.profile.birthDate, today)) return [];
     const drafts = [...doseIdsByRow].flatMap(([row, id]) => {
-      const vaccine = findVaccine(dataset.getCatalogue(), row.vaccineId ?? '');
+      const vaccine = findVaccine(dataset.getCatalogue(), row.vaccineId);
       if (!vaccine || !rowKeys.includes(row.key)) return [];
       const { diseaseIds } = vaccine;
       return createDraftDose(records, { id, vaccineId: vaccine.id, diseaseIds, dateGiven });

@@ -16,7 +16,7 @@ export function useCoverageTitle(): (coverage: Coverage) => string {
   const names = useCatalogueNames();
   const catalogue = useDataset().getCatalogue();
   return ({ vaccineId, diseaseIds }) => {
-    const vaccine = vaccineId === null ? undefined : findVaccine(catalogue, vaccineId);
+    const vaccine = findVaccine(catalogue, vaccineId);
     return vaccine && diseaseIds.length >= vaccine.diseaseIds.length
       ? names.getVaccineName(vaccine.id)
       : names.formatDiseaseList(diseaseIds);
