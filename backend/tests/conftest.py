@@ -10,8 +10,10 @@ import pytest
 from dev.databases import connect, create_temporary_database
 from dev.harness.records import build_change, build_child
 from dev.harness.servers import run_mail_sink, run_server_thread
+from dev.settings import build_settings
 from dosekin.core.database import Database
 from dosekin.core.settings import DatabaseSettings
+from tests.seeding_client import SeedingClient
 
 
 @pytest.fixture(scope="session")
@@ -33,9 +35,10 @@ def mail_sink():
 
 
 @pytest.fixture(scope="session")
-def api(database_url, mail_sink):
+def api(database_url, mail_sink, sql):
+    settings = build_settings(database_url, mail_sink.port)
     with run_server_thread(database_url, mail_sink) as client:
-        yield client
+        yield SeedingClient(client.http, mail_sink, sql, settings)
 
 
 @pytest.fixture

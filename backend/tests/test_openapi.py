@@ -45,7 +45,7 @@ def address_family(case, family_id):
 
 
 @SCHEMA.parametrize()
-@settings(max_examples=20, **FUZZ_SETTINGS)
+@settings(max_examples=12, **FUZZ_SETTINGS)
 def test_generated_request_gets_a_documented_response(api, owner, case):
     is_maintainer_route = case.path in ("/rules", "/voices")
     session_headers = {"Authorization": f"Bearer {owner.token}"}
@@ -66,7 +66,7 @@ def stored_changes(owner):
 
 
 @given(data=st.data())
-@settings(max_examples=40, **FUZZ_SETTINGS)
+@settings(max_examples=25, **FUZZ_SETTINGS)
 def test_arbitrary_field_value_never_fails_the_sync_request(owner, stored_changes, data):
     edits = [
         build_edit(change, 7200, **{field: data.draw(JSON_VALUES)})

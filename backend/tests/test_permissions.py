@@ -77,7 +77,8 @@ def target_member(api):
 def build_request(operation, owner, target_member):
     """Return a valid request of `operation` for the owner's family."""
     method, path = ROUTES_BY_OPERATION[operation]
-    invite = owner.create_invite()
+    needs_invite = operation in ("cancelInvite", "joinFamily")
+    invite = owner.create_invite() if needs_invite else {"id": None, "code": None}
     if operation in ("updateMemberRole", "removeMember", "transferOwnership"):
         target_member.join_family(owner)
     ids = {"familyId": owner.family_id, "userId": target_member.user_id, "inviteId": invite["id"]}
@@ -123,7 +124,7 @@ def callers(api):
     return {caller: create_caller(api, owner, caller) for caller in CALLERS}
 
 
-@pytest.fixture
+@pytest.fixture(scope="module")
 def stored_changes(callers):
     """One stored record of each type."""
     changes = build_record_set()

@@ -18,7 +18,7 @@ def test_deletes_only_the_expired_row(api, sql, run_job, owner, dose, table):
     for _ in range(2):
         api.request_code(create_email())
         owner.create_invite()
-    api.sign_in()
+    api.sign_in(create_email())
     run_job(delete_expired_rows)
     row_count = count_rows(sql, table)
     sql.execute(
