@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/adapters/adapters_context';
+import type { PrivateFiles } from '@/adapters/private_files';
 import {
   EXPORT_FILE_BYTE_LIMIT,
   writeExportFile,
@@ -10,6 +11,7 @@ import {
 } from '@/domain/export/export_file';
 import { collectExportedRecords } from '@/domain/export/exported_records';
 import { BYTES_PER_MEGABYTE } from '@/domain/import/file_text';
+import type { Attachment } from '@/store/attachments';
 import { useFamilies } from '@/store/hooks/family_hooks';
 import { useProfiles, useTravelPlans } from '@/store/hooks/record_hooks';
 import { useToday } from '@/store/hooks/schedule_hooks';
@@ -23,6 +25,22 @@ import { Text } from '../../components/text';
 import { useToast } from '../../components/toast';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { BackupCard } from './backup_card';
+
+/** Stops reading once the photos alone exceed the limit. */
+async function readPhotos(
+  attachments: readonly Attachment[],
+  files: PrivateFiles,
+): Promise<ExportedPhoto[]> {
+  const photos: ExportedPhoto[] = [];
+  let byteCount = 0;
+  for (const { id, profileId, localPath } of attachments) {
+    const base64 = await files.readBase64(localPath);
+    if (base64 !== null) photos.push({ id, profileId, base64 });
+    byteCount += base64?.length ?? 0;
+    if (byteCount > EXPORT_FILE_BYTE_LIMIT) break;
+  }
+  return photos;
+}
 
 export function ExportSection({ family }: { family: FamilySummary }): ReactElement {
   const { t } = useTranslation();
@@ -38,21 +56,8 @@ export function ExportSection({ family }: { family: FamilySummary }): ReactEleme
   const hasOtherFamilies = useFamilies().length > 1;
   const isEmpty = records.profile.length === 0;
 
-  /** Stops reading once the photos alone exceed the limit. */
-  async function readPhotos(): Promise<ExportedPhoto[]> {
-    const photos: ExportedPhoto[] = [];
-    let byteCount = 0;
-    for (const { id, profileId, localPath } of usedAttachments) {
-      const base64 = await files.readBase64(localPath);
-      if (base64 !== null) photos.push({ id, profileId, base64 });
-      byteCount += base64?.length ?? 0;
-      if (byteCount > EXPORT_FILE_BYTE_LIMIT) break;
-    }
-    return photos;
-  }
-
   async function shareExport(): Promise<void> {
-    const photos = includesPhotos ? await readPhotos() : [];
+    const photos = includesPhotos ? await readPhotos(usedAttachments, files) : [];
     const text = writeExportFile({ exportedOn: today, family, records, photos });
     if (photos.length > 0 && strToU8(text).length > EXPORT_FILE_BYTE_LIMIT) {
       showToast(

@@ -12,11 +12,10 @@ import { useUser } from '@/store/hooks/session_hooks';
 import type { FamilySummary } from '@/store/replica/replica_schemas';
 import { useServices } from '@/store/services_context';
 
+import { ActionDialog } from '../../components/action_dialog';
 import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
-import { ConfirmDialog } from '../../components/confirm_dialog';
 import { useToast } from '../../components/toast';
-import { useActionRunner } from '../../hooks/use_action_runner';
 import { useFileReader } from '../../import/hooks/use_file_reader';
 import { BackupCard } from './backup_card';
 import { RestoreCounts } from './restore_counts';
@@ -27,7 +26,6 @@ export function RestoreSection({ family }: { family: FamilySummary }): ReactElem
   const showToast = useToast();
   const { records, attachments } = useServices();
   const userId = useUser()?.id ?? null;
-  const { runAction, isRunning } = useActionRunner();
   const [pending, setPending] = useState<{ file: ExportFile; plan: RestorePlan } | null>(null);
 
   function planAgainstFamily(file: ExportFile): RestorePlan {
@@ -59,8 +57,6 @@ export function RestoreSection({ family }: { family: FamilySummary }): ReactElem
     for (const photo of plan.photos) {
       await attachments.addFromBase64(photo);
     }
-    setPending(null);
-    showToast(t('export.backup.restored'));
   }
 
   return (
@@ -77,7 +73,7 @@ export function RestoreSection({ family }: { family: FamilySummary }): ReactElem
         onPress={chooseFile}
       />
       {pending && (
-        <ConfirmDialog
+        <ActionDialog
           icon="backup-restore"
           title={t('export.backup.confirmTitle', {
             date: formatter.formatDate(pending.file.exportedOn),
@@ -91,12 +87,12 @@ export function RestoreSection({ family }: { family: FamilySummary }): ReactElem
                 })
           }
           confirmLabel={t('export.backup.confirm')}
-          isLoading={isRunning}
-          onConfirm={() => void runAction(() => restoreFile(pending.file))}
-          onCancel={() => setPending(null)}
+          successMessage={t('export.backup.restored')}
+          action={() => restoreFile(pending.file)}
+          onClose={() => setPending(null)}
         >
           <RestoreCounts plan={pending.plan} />
-        </ConfirmDialog>
+        </ActionDialog>
       )}
     </BackupCard>
   );
