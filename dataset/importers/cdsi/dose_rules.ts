@@ -1,12 +1,12 @@
 import type { Duration } from '@/domain/dates/duration';
 import { GRACE_PERIOD_DAYS } from '@/domain/schedule/engine/rule_limits';
-import { groupBy } from '@/domain/schedule/group_by';
 import type {
   AgeLimits,
   AllowedVaccines,
   Interval,
   ScheduleRule,
 } from '@/domain/schedule/rule_model';
+import { groupBy } from '@/domain/utils/group_by';
 
 import { BRAND_VACCINE_IDS } from './antigens';
 import { convertCvxList, convertDuration, convertPeriod, getKnownValue } from './cdsi_notation';

@@ -1,5 +1,5 @@
-import { groupBy } from '@/domain/schedule/group_by';
 import type { CountrySchedule } from '@/domain/schedule/rule_model';
+import { groupBy } from '@/domain/utils/group_by';
 
 import type { CdsiLiveConflict } from './supporting_data';
 

@@ -1,5 +1,5 @@
-import { groupBy } from '@/domain/schedule/group_by';
 import type { Series } from '@/domain/schedule/rule_model';
+import { groupBy } from '@/domain/utils/group_by';
 
 /** Names the commonest vaccine once, on the series. */
 function removeRepeatedVaccineIds(series: Series): Series {

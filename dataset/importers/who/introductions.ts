@@ -1,6 +1,6 @@
 import type { Catalogue } from '@/domain/catalogue/catalogue_model';
-import { groupBy } from '@/domain/schedule/group_by';
 import type { CountrySchedule } from '@/domain/schedule/rule_model';
+import { groupBy } from '@/domain/utils/group_by';
 
 import type { RowOutcome, SourceAccount } from '../../lib/import_result';
 import { readCsv } from '../../lib/read_csv';

@@ -1,5 +1,5 @@
-import { groupBy } from '@/domain/schedule/group_by';
 import type { RequirementRule } from '@/domain/schedule/rule_model';
+import { groupBy } from '@/domain/utils/group_by';
 
 import type { RowOutcome, SourceAccount } from '../../lib/import_result';
 import { readCsv } from '../../lib/read_csv';

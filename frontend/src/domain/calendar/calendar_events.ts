@@ -1,10 +1,10 @@
 import type { CalendarDate } from '@/domain/dates/calendar_date';
 import type { Appointment, Profile, ProfileRecords } from '@/domain/records/record_types';
 import { listBookings } from '@/domain/reminders/appointments';
-import { groupBy } from '@/domain/schedule/group_by';
 import { isOpenStatus } from '@/domain/schedule/item_status';
 import { getRowDate } from '@/domain/schedule/schedule_rows';
 import type { ScheduleRow } from '@/domain/schedule/schedule_types';
+import { groupBy } from '@/domain/utils/group_by';
 
 /** An appointment, or a profile's unbooked doses of one day. */
 export interface CalendarEvent {

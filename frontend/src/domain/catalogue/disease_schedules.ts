@@ -1,11 +1,11 @@
 import type { Dataset } from '@/domain/dataset/dataset';
-import { groupBy } from '@/domain/schedule/group_by';
 import type { Residence } from '@/domain/schedule/rule_selection';
 import {
   describeOneSeries,
   describeSeries,
   type SeriesDescription,
 } from '@/domain/schedule/series_description';
+import { groupBy } from '@/domain/utils/group_by';
 
 /** The series that the Catalogue shows for diseases that are vaccinated against in the same way. */
 export interface DiseaseSchedule {

@@ -1,8 +1,8 @@
 import { addDays, type CalendarDate } from '@/domain/dates/calendar_date';
 import type { Appointment, ProfileRecords } from '@/domain/records/record_types';
-import { groupBy } from '@/domain/schedule/group_by';
 import { isOpenStatus } from '@/domain/schedule/item_status';
 import type { ScheduleRow } from '@/domain/schedule/schedule_types';
+import { groupBy } from '@/domain/utils/group_by';
 
 import { findAppointment } from './appointments';
 import type { FirstReminderDates, Reminder, ReminderEntry, ReminderKind } from './reminder_types';

@@ -3,6 +3,7 @@ import type { Catalogue } from '@/domain/catalogue/catalogue_model';
 import type { Dataset } from '@/domain/dataset/dataset';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
 import type { ProfileRecords } from '@/domain/records/record_types';
+import { groupBy } from '@/domain/utils/group_by';
 
 import { summarizeDiseases } from './disease_summaries';
 import { findRepeatedDose, listDoseEvaluations } from './dose_evaluations';
@@ -12,7 +13,6 @@ import { reconcileTracks } from './engine/reconcile_tracks';
 import { createSubject } from './engine/subject';
 import { listRuleTracks, listTravelTracks } from './engine/tracks';
 import { applyExemptions } from './exemptions';
-import { groupBy } from './group_by';
 import { listInformation, listQuestions } from './information';
 import { createRows } from './row_vaccines';
 import type { CountrySchedule } from './rule_model';

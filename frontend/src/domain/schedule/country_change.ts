@@ -1,9 +1,9 @@
 import type { Dataset } from '@/domain/dataset/dataset';
 import { type CalendarDate, compareDates } from '@/domain/dates/calendar_date';
 import type { ProfileRecords } from '@/domain/records/record_types';
+import { groupBy } from '@/domain/utils/group_by';
 
 import { computeSchedule } from './compute_schedule';
-import { groupBy } from './group_by';
 import { isOpenStatus } from './item_status';
 import { mergeItems } from './schedule_rows';
 import type { ItemCategory, Schedule, ScheduleItem, ScheduleRow } from './schedule_types';

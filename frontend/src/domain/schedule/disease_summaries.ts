@@ -1,9 +1,9 @@
 import { sortDiseaseIds } from '@/domain/catalogue/catalogue_lookup';
 import { compareDates, toCalendarDate } from '@/domain/dates/calendar_date';
+import { groupBy } from '@/domain/utils/group_by';
 
 import type { HistoryDose } from './engine/engine_types';
 import { findCohortImmunity, isImmunityConfirmed } from './exemptions';
-import { groupBy } from './group_by';
 import { isOpenStatus } from './item_status';
 import type { ItemContext } from './schedule_items';
 import type { DiseaseStatus, DiseaseSummary, ScheduleItem } from './schedule_types';

@@ -1,10 +1,10 @@
 import { type CalendarDate, toDayNumber } from '@/domain/dates/calendar_date';
 import { addDuration } from '@/domain/dates/duration';
 import type { Profile } from '@/domain/records/record_types';
+import { groupBy } from '@/domain/utils/group_by';
 
 import { isWithinAges } from './engine/rule_limits';
 import { findCohortImmunity } from './exemptions';
-import { groupBy } from './group_by';
 import type { CountrySchedule, Series } from './rule_model';
 import { findSource, isForResidence, isInAudience, isInCohort } from './rule_selection';
 import type { InformationItem, ScheduleItem, ScheduleQuestion } from './schedule_types';

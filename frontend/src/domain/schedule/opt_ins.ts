@@ -1,6 +1,6 @@
 import type { Dataset } from '@/domain/dataset/dataset';
+import { groupBy } from '@/domain/utils/group_by';
 
-import { groupBy } from './group_by';
 import { isForResidence, type Residence, selectRules } from './rule_selection';
 
 export interface OptIn {

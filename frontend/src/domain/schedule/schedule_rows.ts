@@ -1,9 +1,9 @@
 import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import type { Catalogue } from '@/domain/catalogue/catalogue_model';
 import { addDays, type CalendarDate, compareDates } from '@/domain/dates/calendar_date';
+import { groupBy } from '@/domain/utils/group_by';
 
 import { mergeWarnings } from './dose_evaluations';
-import { groupBy } from './group_by';
 import type { ItemCategory, ScheduleCounts, ScheduleItem, ScheduleRow } from './schedule_types';
 
 export const DUE_SOON_DAYS = 30;

@@ -1,8 +1,8 @@
 import { isAdultOn } from '@/domain/dates/age';
 import { estimateDayCount } from '@/domain/dates/duration';
-import { groupBy } from '@/domain/schedule/group_by';
 import type { Schedule } from '@/domain/schedule/schedule_types';
 import { hasHadDisease } from '@/domain/schedule/skips';
+import { groupBy } from '@/domain/utils/group_by';
 
 import { outlineCourse, selectCourse } from './course_selection';
 import { spaceLiveVaccines } from './live_spacing';

@@ -1,5 +1,5 @@
 import { type CalendarDate, countDaysBetween } from '@/domain/dates/calendar_date';
-import { groupBy } from '@/domain/schedule/group_by';
+import { groupBy } from '@/domain/utils/group_by';
 
 import { getPlan } from './dose_plan';
 import type { TravelItem } from './travel_types';

@@ -1,7 +1,7 @@
 import { addDuration } from '@/domain/dates/duration';
 import type { Profile } from '@/domain/records/record_types';
-import { groupBy } from '@/domain/schedule/group_by';
 import type { Source } from '@/domain/schedule/rule_model';
+import { groupBy } from '@/domain/utils/group_by';
 
 import {
   type AdviceCondition,

@@ -1,6 +1,6 @@
 import type { Catalogue } from '@/domain/catalogue/catalogue_model';
 import type { Reminder, ReminderEntry } from '@/domain/reminders/reminder_types';
-import { groupBy } from '@/domain/schedule/group_by';
+import { groupBy } from '@/domain/utils/group_by';
 import type { Formatter } from '@/i18n/formatter';
 import type { ReminderText, ReminderTexts } from '@/store/reminders/reminder_renderer';
 

@@ -1,6 +1,6 @@
 import type { DayNumber } from '@/domain/dates/calendar_date';
+import { groupBy } from '@/domain/utils/group_by';
 
-import { groupBy } from '../group_by';
 import { LIVE_VACCINE_SPACING_DAYS } from '../live_vaccines';
 import { spaceCombinations } from './combination_spacing';
 import { type PlannedDose, postponeDose, replaceDoses, type TrackProjection } from './project';

@@ -1,8 +1,8 @@
 import type { DayNumber } from '@/domain/dates/calendar_date';
 import { addDurationToDay } from '@/domain/dates/duration';
 import type { Pregnancy, ProfileRecords } from '@/domain/records/record_types';
+import { groupBy } from '@/domain/utils/group_by';
 
-import { groupBy } from '../group_by';
 import { getPregnancyDays } from '../pregnancy';
 import type { CountrySchedule, Source } from '../rule_model';
 import { isInAudience } from '../rule_selection';

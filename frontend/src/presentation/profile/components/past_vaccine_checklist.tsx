@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { isAdultOn } from '@/domain/dates/age';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
 import type { Profile } from '@/domain/records/record_types';
-import { groupBy } from '@/domain/schedule/group_by';
 import type { PastVaccine } from '@/domain/schedule/past_vaccines';
+import { groupBy } from '@/domain/utils/group_by';
 import { useFormatter } from '@/i18n/formatter_context';
 import { useToday } from '@/store/hooks/schedule_hooks';
 

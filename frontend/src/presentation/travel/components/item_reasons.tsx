@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { groupBy } from '@/domain/schedule/group_by';
 import type { AdviceReason, TravelItem } from '@/domain/travel/travel_types';
+import { groupBy } from '@/domain/utils/group_by';
 
 import { CardList } from '../../components/card';
 import { SectionHeader } from '../../components/section_header';
