@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { BABY } from '@test/builders/sample_profiles';
 import { buildRotavirusDose, renderPage } from '@test/presentation/dose/dose_actions';
 import { getFirstProfile } from '@test/support/device_state';
-import { pickDate, pressButton, renderSignedInApp } from '@test/support/render_app';
+import { renderSignedInApp } from '@test/support/render_app';
+import { pickDate, pressButton, pressChoice } from '@test/support/user_actions';
 
 function readOverdueCount() {
   return parseInt(screen.getByText(/^\d+ overdue$/).props.children, 10);
@@ -53,8 +54,8 @@ it('acceptance 8: a moderate reaction shows on Dose detail and in History', asyn
   await pressButton(user, /^Rotavirus, Dose 1/);
 
   await pressButton(user, 'Add reaction');
-  await user.press(screen.getByRole('radio', { name: 'Moderate' }));
-  await user.press(screen.getByRole('checkbox', { name: 'Fever' }));
+  await pressChoice(user, 'radio', 'Moderate');
+  await pressChoice(user, 'checkbox', 'Fever');
   await pressButton(user, 'Save reaction');
 
   expect(

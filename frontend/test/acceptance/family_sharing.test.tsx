@@ -10,7 +10,8 @@ import {
   syncRenderedDevices,
 } from '@test/presentation/family/family_actions';
 import { listDoses } from '@test/support/device_state';
-import { pressButton, renderApp } from '@test/support/render_app';
+import { renderApp } from '@test/support/render_app';
+import { pressButton } from '@test/support/user_actions';
 
 async function logBcgDose(user) {
   await pressButton(user, /^Asha, /);

@@ -3,15 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { bundledDataset } from '@/dataset/bundled_dataset';
 import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import { buildDose, buildProfile } from '@test/builders/record_builders';
-import {
-  chooseMenuEntry,
-  pickCountry,
-  pressChoice,
-  renderProfile,
-  TODAY,
-} from '@test/presentation/profile/profile_actions';
+import { chooseMenuEntry, renderProfile, TODAY } from '@test/presentation/profile/profile_actions';
 import { getFirstProfile } from '@test/support/device_state';
-import { pickDate, pressButton, renderSignedInApp } from '@test/support/render_app';
+import { renderSignedInApp } from '@test/support/render_app';
+import { pickCountry, pickDate, pressButton, pressChoice } from '@test/support/user_actions';
 
 it('acceptance 1: a new account shows the empty state with an Add profile button', async () => {
   await renderSignedInApp();

@@ -9,13 +9,9 @@ import {
   returnToForeground,
   startReminders,
 } from '@test/store/reminders/reminder_device';
-import {
-  pressButton,
-  renderApp,
-  renderMemberApp,
-  renderSignedInApp,
-} from '@test/support/render_app';
+import { renderApp, renderMemberApp, renderSignedInApp } from '@test/support/render_app';
 import { createSignedInDevice } from '@test/support/test_device';
+import { pressButton } from '@test/support/user_actions';
 
 const records = buildBabyRecords('2027-01-18');
 

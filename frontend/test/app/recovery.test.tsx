@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { buildProfile } from '@test/builders/record_builders';
 import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
-import { pressButton, renderApp } from '@test/support/render_app';
+import { renderApp } from '@test/support/render_app';
 import { createSignedInDevice } from '@test/support/test_device';
+import { pressButton } from '@test/support/user_actions';
 
 afterEach(() => jest.restoreAllMocks());
 

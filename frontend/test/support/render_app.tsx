@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, userEvent } from '@testing-library/react-native';
 
 import { App } from '@/app/app';
 import { navigationRef } from '@/presentation/navigation/navigation_ref';
@@ -37,16 +37,4 @@ export async function renderMemberApp(role, records = undefined) {
 /** Opens a page directly, for tests that are not about the way there. */
 export async function openPage(name, params = undefined) {
   await act(async () => navigationRef.navigate(name, params));
-}
-
-export async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
-/** Opens the date field whose label matches `fieldName` and picks `date`, as `YYYY-MM-DD`. */
-export async function pickDate(user, fieldName, date) {
-  await pressButton(user, fieldName);
-  const input = screen.getByLabelText('Date picker');
-  await user.clear(input);
-  await user.type(input, date, { submitEditing: true });
 }

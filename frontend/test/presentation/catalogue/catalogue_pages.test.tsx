@@ -1,14 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { openPage, pressButton, renderSignedInApp } from '@test/support/render_app';
+import { openPage, renderSignedInApp } from '@test/support/render_app';
+import { pickCountry, pressButton, pressChoice } from '@test/support/user_actions';
 
 async function openCatalogue() {
   const { user } = await renderSignedInApp({ family: { name: 'Weber', country: 'DE' } });
-  await user.press(await screen.findByRole('tab', { name: 'Catalogue' }));
+  await pressChoice(user, 'tab', 'Catalogue');
   return user;
 }
 
-async function search(user, query) {
+async function typeQuery(user, query) {
   await user.paste(screen.getByLabelText('Search vaccines and diseases'), query);
 }
 
@@ -16,7 +17,7 @@ describe('the Catalogue tab', () => {
   it('finds a brand despite a typo', async () => {
     const user = await openCatalogue();
 
-    await search(user, 'infanrx hexa');
+    await typeQuery(user, 'infanrx hexa');
 
     expect(
       screen.getByRole('button', { name: /^Infanrix hexa, Diphtheria, tetanus/ }),
@@ -25,9 +26,9 @@ describe('the Catalogue tab', () => {
 
   it('shows only veterinary vaccines under the Animals filter', async () => {
     const user = await openCatalogue();
-    await search(user, 'rabi');
+    await typeQuery(user, 'rabi');
 
-    await user.press(screen.getByRole('radio', { name: 'Animals' }));
+    await pressChoice(user, 'radio', 'Animals');
 
     expect(screen.getByText('Rabisin')).toBeVisible();
     expect(screen.queryByText('Rabipur')).toBeNull();
@@ -36,7 +37,7 @@ describe('the Catalogue tab', () => {
   it('tells the rabies vaccine for animals from the one for people', async () => {
     const user = await openCatalogue();
 
-    await search(user, 'rabies');
+    await typeQuery(user, 'rabies');
 
     expect(screen.getByRole('button', { name: 'Rabies, Any brand' })).toBeVisible();
     expect(screen.getByRole('button', { name: 'Rabies, Any brand · Animals' })).toBeVisible();
@@ -44,8 +45,8 @@ describe('the Catalogue tab', () => {
 
   it('offers to drop the filter when it hides every match', async () => {
     const user = await openCatalogue();
-    await user.press(screen.getByRole('radio', { name: 'People' }));
-    await search(user, 'nobivac dhp');
+    await pressChoice(user, 'radio', 'People');
+    await typeQuery(user, 'nobivac dhp');
 
     await pressButton(user, 'Search people and animals');
 
@@ -54,8 +55,8 @@ describe('the Catalogue tab', () => {
 
   it('opens a disease and describes it', async () => {
     const user = await openCatalogue();
-    await user.press(screen.getByRole('tab', { name: 'Diseases' }));
-    await search(user, 'pertussis');
+    await pressChoice(user, 'tab', 'Diseases');
+    await typeQuery(user, 'pertussis');
 
     await pressButton(user, /^Whooping cough/);
 
@@ -89,9 +90,7 @@ describe('the page of a vaccine', () => {
   it('shows the schedule of another country on request', async () => {
     const user = await openVaccine('generic_measles');
 
-    await pressButton(user, 'Germany');
-    await user.paste(screen.getByLabelText('Search countries'), 'India');
-    await pressButton(user, 'India');
+    await pickCountry(user, 'Germany', 'India');
 
     expect(screen.getByText('At 9 months')).toBeVisible();
   });

@@ -9,8 +9,8 @@ import { VaccineField } from '@/presentation/catalogue/components/vaccine_field'
 import { ServicesProvider } from '@/store/services_context';
 import { buildPetProfile, buildProfile } from '@test/builders/record_builders';
 import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
-import { pressButton } from '@test/support/render_app';
 import { createSignedInDevice } from '@test/support/test_device';
+import { pressButton, pressChoice } from '@test/support/user_actions';
 
 async function openPicker(buildRecipient = buildProfile) {
   const adapters = createFakeAdapters();
@@ -41,7 +41,7 @@ async function openPicker(buildRecipient = buildProfile) {
   return { user, onChange };
 }
 
-async function search(user, query) {
+async function typeQuery(user, query) {
   await user.paste(screen.getByLabelText('Brand, vaccine or disease'), query);
 }
 
@@ -58,7 +58,7 @@ describe('the vaccine picker', () => {
 
   it('returns the chosen vaccine with its diseases', async () => {
     const { user, onChange } = await openPicker();
-    await search(user, 'priorix');
+    await typeQuery(user, 'priorix');
 
     await pressButton(user, /^Priorix,/);
 
@@ -72,17 +72,17 @@ describe('the vaccine picker', () => {
   it('offers a dog no vaccine for cats', async () => {
     const { user } = await openPicker(buildPetProfile);
 
-    await search(user, 'purevax');
+    await typeQuery(user, 'purevax');
 
     expect(screen.getByText('No vaccine found')).toBeVisible();
   });
 
   it('takes a missing vaccine by the typed name and its diseases', async () => {
     const { user, onChange } = await openPicker();
-    await search(user, ' Sovigripp ');
+    await typeQuery(user, ' Sovigripp ');
     await pressButton(user, 'Not listed? Enter it by name');
     await user.paste(screen.getByLabelText('Search diseases'), 'influenza');
-    await user.press(screen.getByRole('checkbox', { name: 'Flu' }));
+    await pressChoice(user, 'checkbox', 'Flu');
 
     await pressButton(user, 'Use this vaccine');
 
@@ -117,7 +117,7 @@ describe('the vaccine picker', () => {
 
   it('returns from an unedited missing vaccine to the same search', async () => {
     const { user } = await openPicker();
-    await search(user, 'Sovigripp');
+    await typeQuery(user, 'Sovigripp');
     await pressButton(user, 'Not listed? Enter it by name');
 
     await pressButton(user, 'Close');

@@ -1,13 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Keyboard, StyleSheet } from 'react-native';
 
-import { pressButton, renderSignedInApp } from '@test/support/render_app';
+import { renderSignedInApp } from '@test/support/render_app';
+import { pressButton, pressChoice } from '@test/support/user_actions';
 
 const SHEET_TITLE = { name: 'Language' };
 
 async function openLanguageSheet() {
   const { user } = await renderSignedInApp();
-  await user.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await pressChoice(user, 'tab', 'Settings');
   await pressButton(user, /^Language/);
   await screen.findByRole('heading', SHEET_TITLE);
   return user;

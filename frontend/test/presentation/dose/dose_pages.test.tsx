@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { buildDose, buildPetProfile, buildReaction } from '@test/builders/record_builders';
 import { BABY } from '@test/builders/sample_profiles';
 import { getFirstProfile } from '@test/support/device_state';
-import { openPage, pickDate, pressButton, renderMemberApp } from '@test/support/render_app';
+import { openPage, renderMemberApp } from '@test/support/render_app';
+import { pickDate, pressButton, pressChoice } from '@test/support/user_actions';
 
 import { buildRotavirusDose, renderPage } from './dose_actions';
 
@@ -54,7 +55,7 @@ describe('Log dose', () => {
     const { user, services } = await renderPage('LogDose', { params: ROTAVIRUS });
 
     await pressButton(user, 'Increase: Dose number');
-    await user.press(screen.getByRole('checkbox', { name: 'Rotavirus, 1 earlier dose' }));
+    await pressChoice(user, 'checkbox', 'Rotavirus, 1 earlier dose');
     await pressButton(user, 'Save dose');
 
     expect(getFirstProfile({ services }).skips).toMatchObject([
@@ -173,7 +174,7 @@ it('filters History by disease', async () => {
     dose: [DOSE, buildDose({ vaccineId: 'generic_hepb', dateGiven: BABY.birthDate })],
   });
 
-  await user.press(screen.getByRole('radio', { name: 'Rotavirus' }));
+  await pressChoice(user, 'radio', 'Rotavirus');
 
   expect(screen.getByRole('button', { name: /^Rotavirus, / })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Hepatitis B, / })).toBeNull();

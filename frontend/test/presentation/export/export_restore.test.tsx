@@ -2,12 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildDose, buildId, buildProfile, buildReaction } from '@test/builders/record_builders';
 import exportFixture from '@test/fixtures/export_version_1.json';
-import {
-  openPage,
-  pressButton,
-  renderMemberApp,
-  renderSignedInApp,
-} from '@test/support/render_app';
+import { openPage, renderMemberApp, renderSignedInApp } from '@test/support/render_app';
+import { pressButton, pressChoice } from '@test/support/user_actions';
 
 const fixtureText = JSON.stringify(exportFixture);
 const dose = buildDose({ lot: '007' });
@@ -53,7 +49,7 @@ describe('Export and restore', () => {
     const app = await openExportPage();
     await restoreFile(app, fixtureText);
 
-    await app.user.press(screen.getByRole('switch', { name: /^Include photos/ }));
+    await pressChoice(app.user, 'switch', /^Include photos/);
 
     expect(listContent(await exportFile(app))).toEqual(listContent(fixtureText));
   });

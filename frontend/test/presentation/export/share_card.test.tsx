@@ -8,7 +8,8 @@ import {
   buildProfile,
   DEFAULT_PROFILE_ID,
 } from '@test/builders/record_builders';
-import { openPage, pressButton, renderSignedInApp } from '@test/support/render_app';
+import { openPage, renderSignedInApp } from '@test/support/render_app';
+import { pressButton, pressChoice } from '@test/support/user_actions';
 
 const BCG_DOSE = buildDose({
   vaccineId: 'generic_bcg',
@@ -19,7 +20,7 @@ const BCG_DOSE = buildDose({
 async function openProfileByDisease(profile = buildProfile()) {
   const app = await renderSignedInApp({ records: { profile: [profile], dose: [BCG_DOSE] } });
   await openPage('Profile', { profileId: DEFAULT_PROFILE_ID });
-  await app.user.press(await screen.findByRole('tab', { name: 'By disease' }));
+  await pressChoice(app.user, 'tab', 'By disease');
   return app;
 }
 
@@ -50,7 +51,7 @@ describe('Share vaccination card', () => {
     const { t } = getI18n('de');
     await pressButton(user, t('export.share.title'));
 
-    await user.press(screen.getByRole('radio', { name: 'English' }));
+    await pressChoice(user, 'radio', 'English');
     await pressButton(user, t('export.share.pdf'));
 
     expect(adapters.sharing.sharedFiles[0]?.text).toContain('<html lang="en"');

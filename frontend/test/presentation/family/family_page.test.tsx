@@ -9,8 +9,8 @@ import {
   listDoses,
   listProfileNames,
 } from '@test/support/device_state';
-import { pressButton } from '@test/support/render_app';
 import { createSignedInDevice, MEMBER_EMAIL } from '@test/support/test_device';
+import { pressButton, pressChoice } from '@test/support/user_actions';
 
 import {
   createOwnerDevice,
@@ -56,7 +56,7 @@ describe('invites', () => {
   it('replaces an editor invite when "View only" is chosen', async () => {
     const { owner, user } = await openInvite();
 
-    await user.press(screen.getByRole('radio', { name: 'View only' }));
+    await pressChoice(user, 'radio', 'View only');
 
     expect(await owner.services.members.listInvites()).toMatchObject([{ role: 'viewer' }]);
   });

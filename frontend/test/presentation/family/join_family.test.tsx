@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '@/domain/dates/time_units';
 import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
-import { pressButton, renderApp } from '@test/support/render_app';
+import { renderApp } from '@test/support/render_app';
 import { createSignedInDevice, MEMBER_EMAIL } from '@test/support/test_device';
+import { pressButton, pressChoice } from '@test/support/user_actions';
 
 import { createOwnerDevice, renderJoinPage, scanQrCode } from './family_actions';
 
@@ -98,7 +99,7 @@ it('joins a second family from Home and switches back to the first', async () =>
   await submitCode(user, code);
 
   await pressButton(user, 'Sharma family, Switch family');
-  await user.press(screen.getByRole('radio', { name: 'Raos, Owner' }));
+  await pressChoice(user, 'radio', 'Raos, Owner');
 
   expect(await screen.findByText('Add your first person or pet')).toBeOnTheScreen();
 });

@@ -3,7 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { createId } from '@/domain/records/record_ids';
 import { buildDose, buildId, buildReaction } from '@test/builders/record_builders';
 import { getFirstProfile, getUserId, getView, listDoses } from '@test/support/device_state';
-import { pressButton, renderApp } from '@test/support/render_app';
+import { renderApp } from '@test/support/render_app';
+import { pressButton } from '@test/support/user_actions';
 
 import { createOwnerDevice, createSharedFamily, syncRenderedDevices } from './family_actions';
 

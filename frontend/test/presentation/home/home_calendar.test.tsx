@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildAppointment, buildId } from '@test/builders/record_builders';
 import { buildBabyRecords } from '@test/store/reminders/reminder_device';
-import { pressButton, renderSignedInApp } from '@test/support/render_app';
+import { renderSignedInApp } from '@test/support/render_app';
+import { pressButton } from '@test/support/user_actions';
 
 const [MIA] = buildBabyRecords('2027-01-14').profile;
 const [LEO] = buildBabyRecords('2027-02-19', { id: buildId(), name: 'Leo' }).profile;

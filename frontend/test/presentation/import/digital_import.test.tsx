@@ -7,7 +7,8 @@ import {
   buildQrTexts,
 } from '@test/builders/import_builders';
 import { buildDose, buildProfile, DEFAULT_PROFILE_ID } from '@test/builders/record_builders';
-import { openPage, pressButton, renderSignedInApp } from '@test/support/render_app';
+import { openPage, renderSignedInApp } from '@test/support/render_app';
+import { pressButton } from '@test/support/user_actions';
 
 const MIA = buildProfile({ name: 'Mia', birthDate: '2019-03-14', country: 'GB' });
 

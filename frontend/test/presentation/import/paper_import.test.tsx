@@ -6,7 +6,8 @@ import {
   buildProfile,
   DEFAULT_PROFILE_ID,
 } from '@test/builders/record_builders';
-import { openPage, pressButton, renderApp, renderSignedInApp } from '@test/support/render_app';
+import { openPage, renderApp, renderSignedInApp } from '@test/support/render_app';
+import { pressButton } from '@test/support/user_actions';
 
 const PHOTO_LABEL = 'Photo of the vaccination card';
 

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
-import { pressButton, renderApp, renderSignedInApp } from '@test/support/render_app';
+import { renderApp, renderSignedInApp } from '@test/support/render_app';
 import { createDevice, createSignedInDevice, OWNER_EMAIL } from '@test/support/test_device';
+import { pressButton } from '@test/support/user_actions';
 
 async function renderSignIn(server = undefined) {
   const device = await createDevice({ adapters: createFakeAdapters(), server });

@@ -1,6 +1,5 @@
-import { screen } from '@testing-library/react-native';
-
-import { openPage, pressButton, renderSignedInApp } from '@test/support/render_app';
+import { openPage, renderSignedInApp } from '@test/support/render_app';
+import { pressButton } from '@test/support/user_actions';
 
 /** The date on the fake clock. */
 export const TODAY = '2027-01-11';
@@ -12,17 +11,7 @@ export async function renderProfile(profile, records = {}) {
   return app;
 }
 
-export async function pressChoice(user, role, name) {
-  await user.press(await screen.findByRole(role, { name }));
-}
-
 export async function chooseMenuEntry(user, name) {
   await pressButton(user, 'More options');
   await pressButton(user, name);
-}
-
-export async function pickCountry(user, fieldName, countryName) {
-  await pressButton(user, fieldName);
-  await user.paste(screen.getByLabelText('Search countries'), countryName);
-  await pressButton(user, countryName);
 }

@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { buildDose, buildProfile } from '@test/builders/record_builders';
 import { getFirstProfile } from '@test/support/device_state';
-import { pickDate, pressButton, renderSignedInApp } from '@test/support/render_app';
+import { renderSignedInApp } from '@test/support/render_app';
+import { pickCountry, pickDate, pressButton, pressChoice } from '@test/support/user_actions';
 
-import { chooseMenuEntry, pickCountry, pressChoice, renderProfile, TODAY } from './profile_actions';
+import { chooseMenuEntry, renderProfile, TODAY } from './profile_actions';
 
 async function renderNewProfileForm(options = {}) {
   const app = await renderSignedInApp(options);

@@ -7,9 +7,9 @@ import {
   buildProfile,
 } from '@test/builders/record_builders';
 import { getFirstProfile } from '@test/support/device_state';
-import { pickDate, pressButton } from '@test/support/render_app';
+import { pickCountry, pickDate, pressButton, pressChoice } from '@test/support/user_actions';
 
-import { chooseMenuEntry, pickCountry, pressChoice, renderProfile, TODAY } from './profile_actions';
+import { chooseMenuEntry, renderProfile, TODAY } from './profile_actions';
 
 const ADULT = buildProfile({ country: 'GB', birthDate: '1992-10-01' });
 const DOG = buildPetProfile({ country: 'GB', birthDate: '2026-10-01' });

@@ -8,9 +8,10 @@ import {
   buildReaction,
 } from '@test/builders/record_builders';
 import { getFirstProfile } from '@test/support/device_state';
-import { openPage, pressButton, renderMemberApp } from '@test/support/render_app';
+import { openPage, renderMemberApp } from '@test/support/render_app';
+import { pressButton, pressChoice } from '@test/support/user_actions';
 
-import { pressChoice, renderProfile, TODAY } from './profile_actions';
+import { renderProfile, TODAY } from './profile_actions';
 
 const NEWBORN = buildProfile({ birthDate: TODAY });
 const ADULT = buildProfile({ country: 'GB', birthDate: '1992-10-01' });

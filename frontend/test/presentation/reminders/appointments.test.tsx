@@ -1,20 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAppointment } from '@test/builders/record_builders';
-import {
-  chooseMenuEntry,
-  pressChoice,
-  renderProfile,
-  TODAY,
-} from '@test/presentation/profile/profile_actions';
+import { chooseMenuEntry, renderProfile, TODAY } from '@test/presentation/profile/profile_actions';
 import { buildBabyRecords } from '@test/store/reminders/reminder_device';
 import { getFirstProfile } from '@test/support/device_state';
-import {
-  pickDate,
-  pressButton,
-  renderMemberApp,
-  renderSignedInApp,
-} from '@test/support/render_app';
+import { renderMemberApp, renderSignedInApp } from '@test/support/render_app';
+import { pickDate, pressButton, pressChoice } from '@test/support/user_actions';
 
 const [BABY] = buildBabyRecords('2027-01-08').profile;
 

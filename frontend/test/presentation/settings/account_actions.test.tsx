@@ -2,8 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildProfile, DEFAULT_PROFILE_ID } from '@test/builders/record_builders';
 import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
-import { pressButton, renderApp, renderSignedInApp } from '@test/support/render_app';
+import { renderApp, renderSignedInApp } from '@test/support/render_app';
 import { createSignedInDevice, MEMBER_EMAIL, OWNER_EMAIL } from '@test/support/test_device';
+import { pressButton } from '@test/support/user_actions';
 
 import { renderMemberSettings, renderSettings } from './settings_actions';
 

@@ -1,5 +1,5 @@
-import { pressChoice } from '@test/presentation/profile/profile_actions';
 import { renderMemberApp, renderSignedInApp } from '@test/support/render_app';
+import { pressChoice } from '@test/support/user_actions';
 
 export async function renderSettings(options = {}) {
   const app = await renderSignedInApp(options);

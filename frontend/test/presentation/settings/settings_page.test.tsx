@@ -3,9 +3,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { bundledDataset } from '@/dataset/bundled_dataset';
 import { buildProfile } from '@test/builders/record_builders';
 import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
-import { pickCountry, pressChoice } from '@test/presentation/profile/profile_actions';
 import { getFirstProfile } from '@test/support/device_state';
-import { pressButton, renderApp } from '@test/support/render_app';
+import { renderApp } from '@test/support/render_app';
+import { pickCountry, pressButton, pressChoice } from '@test/support/user_actions';
 
 import { renderMemberSettings, renderSettings } from './settings_actions';
 

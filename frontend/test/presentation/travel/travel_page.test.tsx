@@ -8,16 +8,9 @@ import {
   buildTravelPlan,
 } from '@test/builders/record_builders';
 import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
-import {
-  openPage,
-  pickDate,
-  pressButton,
-  renderApp,
-  renderSignedInApp,
-} from '@test/support/render_app';
+import { openPage, renderApp, renderSignedInApp } from '@test/support/render_app';
 import { addMemberDevice, createSignedInDevice } from '@test/support/test_device';
-
-import { addCountry } from './travel_actions';
+import { pickCountry, pickDate, pressButton, pressChoice } from '@test/support/user_actions';
 
 const ADA = buildProfile({ name: 'Ada', country: 'DE', birthDate: '1990-05-20' });
 const DOG = buildPetProfile({ id: buildId(), country: 'DE', birthDate: '2022-01-01' });
@@ -46,7 +39,7 @@ async function openNewTrip() {
 }
 
 async function saveTripToUganda({ user }: Awaited<ReturnType<typeof openNewTrip>>) {
-  await addCountry(user, 'Uganda');
+  await pickCountry(user, 'Add country', 'Uganda');
   await pickDate(user, /^Departure date/, '2027-01-27');
   await pressButton(user, 'Save trip and remind me');
   await screen.findByText('Trip saved');
@@ -96,7 +89,7 @@ describe('a new trip', () => {
 
   it('asks before discarding what was entered', async () => {
     const { user } = await openNewTrip();
-    await addCountry(user, 'Uganda');
+    await pickCountry(user, 'Add country', 'Uganda');
 
     await pressButton(user, 'Back');
 
@@ -119,7 +112,7 @@ describe('a saved trip', () => {
   it('requires the meningococcal vaccine once a pilgrimage is confirmed', async () => {
     const { user } = await openSavedTrip({ countries: ['SA'] });
 
-    await user.press(screen.getByRole('switch', { name: 'Going on Hajj or Umrah' }));
+    await pressChoice(user, 'switch', 'Going on Hajj or Umrah');
 
     expect(screen.getByRole('button', { name: /^MenACWY, Required for entry/ })).toBeOnTheScreen();
   });
@@ -128,7 +121,7 @@ describe('a saved trip', () => {
     const app = await openSavedTrip();
 
     await pressButton(app.user, /^Rabies/);
-    await app.user.press(screen.getByRole('switch', { name: /^This applies to the trip/ }));
+    await pressChoice(app.user, 'switch', /^This applies to the trip/);
     await pressButton(app.user, 'Close');
     await pressButton(app.user, 'Save changes');
     await screen.findByText('Trip saved');
@@ -166,7 +159,7 @@ describe('a saved trip', () => {
   it("says that a pet's entry rules are not known", async () => {
     const { user } = await openSavedTrip({ profileIds: [ADA.id, DOG.id] });
 
-    await user.press(screen.getByRole('radio', { name: DOG.name }));
+    await pressChoice(user, 'radio', DOG.name);
 
     expect(screen.getByText('Entry rules not known')).toBeOnTheScreen();
   });

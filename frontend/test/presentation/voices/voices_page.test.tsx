@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildVoiceEntry } from '@test/builders/voice_builder';
-import { pressChoice } from '@test/presentation/profile/profile_actions';
-import { openPage, pressButton, renderApp, renderSignedInApp } from '@test/support/render_app';
+import { openPage, renderApp, renderSignedInApp } from '@test/support/render_app';
+import { pressButton, pressChoice } from '@test/support/user_actions';
 
 const DOCTOR = buildVoiceEntry();
 const MEDIA = buildVoiceEntry({
