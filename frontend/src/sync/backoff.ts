@@ -1,5 +1,7 @@
+import { MINUTE_MS } from '@/domain/dates/time_units';
+
 const INITIAL_DELAY_MS = 1000;
-const MAX_DELAY_MS = 5 * 60 * 1000;
+const MAX_DELAY_MS = 5 * MINUTE_MS;
 
 /** Schedules retries with exponential delays. Jitter keeps devices from retrying in step. */
 export class Backoff {

@@ -1,4 +1,5 @@
 import { bundledDataset } from '@/dataset/bundled_dataset';
+import { DAY_MS } from '@/domain/dates/time_units';
 import { storeDataset } from '@/store/dataset/dataset_files';
 import { compareRulesVersions } from '@/store/dataset/rules_document';
 import { buildProfile } from '@test/builders/record_builders';
@@ -46,7 +47,7 @@ it('recomputes the schedules with a download', async () => {
 it('checks once a day, after a sync', async () => {
   const { services, server, adapters } = await createSignedInDevice();
   await services.sync.syncNow();
-  adapters.clock.advanceBy(24 * 60 * 60 * 1000);
+  adapters.clock.advanceBy(DAY_MS);
 
   await services.sync.syncNow();
   await services.sync.syncNow();

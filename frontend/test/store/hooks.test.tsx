@@ -1,6 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 
+import { DAY_MS } from '@/domain/dates/time_units';
 import { useCanEdit } from '@/store/hooks/family_hooks';
 import { useDeletedProfiles, useProfileRecords } from '@/store/hooks/record_hooks';
 import { useFamilySchedules, useToday } from '@/store/hooks/schedule_hooks';
@@ -88,7 +89,7 @@ it('stops offering a deleted profile after 30 days', async () => {
   const device = await createSignedInDevice({ records: { profile: [profile] } });
   device.setOnline(false);
   await device.services.records.delete('profile', profile.id);
-  device.adapters.clock.advanceBy(31 * 24 * 60 * 60 * 1000);
+  device.adapters.clock.advanceBy(31 * DAY_MS);
 
   expect(renderDeviceHook(device, useDeletedProfiles).current).toEqual([]);
 });

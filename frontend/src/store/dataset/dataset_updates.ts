@@ -5,11 +5,12 @@ import type { ApiClient } from '@/api/api_client';
 import { getErrorCode } from '@/api/service_error';
 import { bundledDataset } from '@/dataset/bundled_dataset';
 import type { Dataset } from '@/domain/dataset/dataset';
+import { DAY_MS } from '@/domain/dates/time_units';
 
 import { loadNewestDataset, storeDataset } from './dataset_files';
 import { compareRulesVersions, validateRulesDocument } from './rules_document';
 
-const CHECK_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const CHECK_INTERVAL_MS = DAY_MS;
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 /** Holds the dataset in use: the bundled one or a newer, validated download. */

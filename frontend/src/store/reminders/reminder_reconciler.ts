@@ -4,6 +4,7 @@ import type { ServiceAdapters } from '@/adapters/adapters';
 import type { PendingReminder } from '@/adapters/reminder_scheduler';
 import type { Unsubscribe } from '@/adapters/subscription';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
+import { HOUR_MS } from '@/domain/dates/time_units';
 import { MAX_PENDING_COUNT, selectNearestReminders } from '@/domain/reminders/reminder_limit';
 import { getStartDate } from '@/domain/reminders/reminder_time';
 import { WriteQueue } from '@/store/persistence/write_queue';
@@ -18,7 +19,7 @@ export type ReconcilerAdapters = Pick<
 >;
 
 /** Android can deliver a notification this long after its time, and lists it as pending meanwhile. */
-const MAX_DELIVERY_DELAY_MS = 60 * 60 * 1000;
+const MAX_DELIVERY_DELAY_MS = HOUR_MS;
 
 function isSameNotification(first: PendingReminder, second: PendingReminder | undefined): boolean {
   return (

@@ -1,5 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { DAY_MS } from '@/domain/dates/time_units';
 import { LIMITS } from '@/domain/records/limits';
 import type {
   Family,
@@ -54,7 +55,7 @@ interface PartitionView {
   pendingCount: number;
 }
 
-const RETENTION_MS = LIMITS.deletedProfileRetentionDays * 24 * 60 * 60 * 1000;
+const RETENTION_MS = LIMITS.deletedProfileRetentionDays * DAY_MS;
 
 function listLive<Item extends SyncedRecord>(records: Item[]): Item[] {
   return records.filter((record) => !record.deleted);

@@ -1,5 +1,6 @@
 import type { ApiClient } from '@/api/api_client';
 import { getErrorCode } from '@/api/service_error';
+import { DAY_MS } from '@/domain/dates/time_units';
 import type { Attachments } from '@/store/attachments';
 import type { Families } from '@/store/families';
 import type { Replicas } from '@/store/replica/replicas';
@@ -19,7 +20,7 @@ interface AuthDependencies {
   attachments: Attachments;
 }
 
-const TOKEN_RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const TOKEN_RENEWAL_INTERVAL_MS = DAY_MS;
 
 export class Auth {
   constructor(private readonly dependencies: AuthDependencies) {}

@@ -3,6 +3,7 @@ import { randomInt } from 'node:crypto';
 import { v5 as deriveUuid } from 'uuid';
 import * as v from 'valibot';
 
+import { DAY_MS, MINUTE_MS } from '@/domain/dates/time_units';
 import { createId } from '@/domain/records/record_ids';
 
 import { markMembersChanged, reviseRow, type FamilyRow, type UserRow } from './database';
@@ -17,9 +18,9 @@ import {
   type Routes,
 } from './routing';
 
-const CODE_LIFETIME_MS = 10 * 60 * 1000;
+const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const MAX_ATTEMPT_COUNT = 5;
-const TOKEN_LIFETIME_MS = 730 * 24 * 60 * 60 * 1000;
+const TOKEN_LIFETIME_MS = 730 * DAY_MS;
 
 const emailSchema = v.pipe(v.string(), v.trim(), v.toLowerCase(), v.email());
 

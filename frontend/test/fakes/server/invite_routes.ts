@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import * as v from 'valibot';
 
+import { HOUR_MS } from '@/domain/dates/time_units';
 import { LIMITS } from '@/domain/records/limits';
 import { createId } from '@/domain/records/record_ids';
 
@@ -20,7 +21,7 @@ import {
 
 const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 const CODE_LENGTH = 8;
-const INVITE_LIFETIME_MS = 48 * 60 * 60 * 1000;
+const INVITE_LIFETIME_MS = 48 * HOUR_MS;
 const MAX_PENDING_INVITE_COUNT = 50;
 
 function createCode(): string {

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { DAY_MS } from '@/domain/dates/time_units';
 import { LIMITS } from '@/domain/records/limits';
 import type { RecordType } from '@/domain/records/record_types';
 
@@ -17,7 +18,7 @@ import {
 } from './routing';
 
 const PARENT_TYPES = ['family', 'profile', 'dose'];
-const RETENTION_MS = LIMITS.deletedProfileRetentionDays * 24 * 60 * 60 * 1000;
+const RETENTION_MS = LIMITS.deletedProfileRetentionDays * DAY_MS;
 
 const requestSchema = v.object({
   familyId: uuidSchema,

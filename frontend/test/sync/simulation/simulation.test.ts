@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { DAY_MS } from '@/domain/dates/time_units';
 import type { RecordsByType } from '@/store/records';
 
 import { EDITS } from './edits';
@@ -8,7 +9,7 @@ import { EVENTS, FAULTS, Simulation, type Step } from './simulation';
 const RUN_COUNT = Number(process.env.SIMULATION_RUNS ?? 15);
 const TIMEOUT_PER_RUN_MS = 4000;
 const DEVICE_COUNT = 3;
-const MAX_CLOCK_SKEW_MS = 3 * 24 * 60 * 60 * 1000;
+const MAX_CLOCK_SKEW_MS = 3 * DAY_MS;
 
 const stepArbitrary: fc.Arbitrary<Step> = fc.record({
   deviceIndex: fc.nat(DEVICE_COUNT - 1),
