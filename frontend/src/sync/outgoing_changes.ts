@@ -42,7 +42,7 @@ export function selectOutgoingChanges({ metadata, partitions }: Replica): Outgoi
   const canEdit = metadata.summary.role !== 'viewer';
   const entries = listEntries(partitions)
     .filter((entry) => isPending(entry) || (canEdit && entry.needsUpload))
-    .sort((a, b) => RECORD_TYPES.indexOf(a.type) - RECORD_TYPES.indexOf(b.type))
+    .sort((first, second) => RECORD_TYPES.indexOf(first.type) - RECORD_TYPES.indexOf(second.type))
     .slice(0, LIMITS.changesPerSyncRequest);
   const changes = entries.flatMap((entry) => createOutgoingChanges(entry, canEdit));
   return splitBySize(changes, MAX_BATCH_BYTES)[0] ?? [];

@@ -13,12 +13,14 @@ const rulesDocumentSchema = v.object({
 /** A whole dataset, as it is published and downloaded. */
 export type RulesDocument = v.InferOutput<typeof rulesDocumentSchema>;
 
-/** Compares the dot-separated numbers from the left; positive if `a` is newer. */
-export function compareRulesVersions(a: string, b: string): number {
-  const numbersA = a.split('.').map(Number);
-  const numbersB = b.split('.').map(Number);
-  const differences = numbersA.map((number, index) => number - (numbersB[index] ?? 0));
-  return differences.find((difference) => difference !== 0) ?? numbersA.length - numbersB.length;
+/** Compares the dot-separated numbers from the left; positive if `first` is newer. */
+export function compareRulesVersions(first: string, second: string): number {
+  const firstNumbers = first.split('.').map(Number);
+  const secondNumbers = second.split('.').map(Number);
+  const differences = firstNumbers.map((number, index) => number - (secondNumbers[index] ?? 0));
+  return (
+    differences.find((difference) => difference !== 0) ?? firstNumbers.length - secondNumbers.length
+  );
 }
 
 /** Rejects if a required part is missing or a known part is invalid. Unknown parts are dropped. */

@@ -97,8 +97,9 @@ function buildPartitionView(partition: Partition): PartitionView {
 
 const getPartitionView = memoizeByObject(buildPartitionView);
 
-function compareByCreation({ profile: a }: ProfileRecords, { profile: b }: ProfileRecords): number {
-  return a.createdAt + a.id < b.createdAt + b.id ? -1 : 1;
+function compareByCreation(first: ProfileRecords, second: ProfileRecords): number {
+  const getSortKey = ({ profile }: ProfileRecords): string => profile.createdAt + profile.id;
+  return getSortKey(first) < getSortKey(second) ? -1 : 1;
 }
 
 function reuseIfEqual<Value>(value: Value, previousValue: Value | undefined): Value {

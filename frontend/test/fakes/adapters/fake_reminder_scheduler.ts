@@ -36,7 +36,7 @@ export function createFakeReminderScheduler(clock: Clock): FakeReminderScheduler
   const calls: ReminderCall[] = [];
   const notificationPermission = createFakePermission();
   const listByTime = (): PendingReminder[] =>
-    [...pending.values()].sort((a, b) => a.fireAt - b.fireAt);
+    [...pending.values()].sort((first, second) => first.fireAt - second.fireAt);
 
   const scheduler: FakeReminderScheduler = {
     ...createTapChannel(),

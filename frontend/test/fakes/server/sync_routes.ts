@@ -40,7 +40,7 @@ function pushChanges(context: RequestContext, family: FamilyRow, changes: Change
   const isForbidden = changes.length > 0 && family.members.get(userId)?.role === 'viewer';
   const orderedChanges = isForbidden
     ? []
-    : [...changes].sort((a, b) => getApplyOrder(a) - getApplyOrder(b));
+    : [...changes].sort((first, second) => getApplyOrder(first) - getApplyOrder(second));
   const pushContext = { family, userId, now: context.now };
   const outcomes = new Map(
     orderedChanges.map((change) => [change, applyChange(pushContext, change)]),
@@ -65,7 +65,7 @@ function readCursor(family: FamilyRow, cursor: string | null) {
 function pullPage(family: FamilyRow, sinceRevision: number, pageSize: number) {
   const changedRows = [...family.rows.values()]
     .filter((row) => row.revision > sinceRevision)
-    .sort((a, b) => a.revision - b.revision);
+    .sort((first, second) => first.revision - second.revision);
   const rows = changedRows.slice(0, pageSize);
   const hasMore = changedRows.length > pageSize;
   return {

@@ -27,7 +27,8 @@ const clockSkewsArbitrary = fc.array(
 );
 
 function sortRecords({ profile, dose, skip, reaction }: RecordsByType) {
-  const compareIds = (a: { id: string }, b: { id: string }) => a.id.localeCompare(b.id);
+  const compareIds = (first: { id: string }, second: { id: string }) =>
+    first.id.localeCompare(second.id);
   return {
     profile: profile.sort(compareIds),
     dose: dose.sort(compareIds),
