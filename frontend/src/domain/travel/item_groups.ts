@@ -1,4 +1,4 @@
-import { type CalendarDate, countDaysBetween } from '@/domain/dates/calendar_date';
+import { type CalendarDate, compareDates } from '@/domain/dates/calendar_date';
 import { groupBy } from '@/domain/utils/group_by';
 
 import { getPlan } from './dose_plan';
@@ -26,9 +26,7 @@ function compareItems(first: TravelItem, second: TravelItem): number {
   const [firstPlan, secondPlan] = [getPlan(first.timing), getPlan(second.timing)];
   return (
     Number(second.level === 'required') - Number(first.level === 'required') ||
-    (firstPlan && secondPlan
-      ? countDaysBetween(secondPlan.lastStartDate, firstPlan.lastStartDate)
-      : 0)
+    (firstPlan && secondPlan ? compareDates(firstPlan.lastStartDate, secondPlan.lastStartDate) : 0)
   );
 }
 

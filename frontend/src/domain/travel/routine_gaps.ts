@@ -1,4 +1,4 @@
-import { countDaysBetween, toDayNumber } from '@/domain/dates/calendar_date';
+import { compareDates, countDaysBetween, toDayNumber } from '@/domain/dates/calendar_date';
 import { computeSchedule } from '@/domain/schedule/compute_schedule';
 import { isOpenStatus } from '@/domain/schedule/item_status';
 import type { CountrySchedule } from '@/domain/schedule/rule_model';
@@ -83,7 +83,7 @@ export function assessRoutineStatus(
   const givenItems = items.filter(({ status }) => status === 'completed');
   const openItems = items
     .filter(({ status }) => isOpenStatus(status))
-    .sort((first, second) => countDaysBetween(second.dueDate, first.dueDate));
+    .sort((first, second) => compareDates(first.dueDate, second.dueDate));
   const [nextItem] = openItems;
   const shared = {
     givenDoseCount: givenItems.length,
