@@ -20,6 +20,10 @@ export function useUser(): User | null {
   return useStore(useServices().session.store, (state) => state.user);
 }
 
+export function useUserId(): string | null {
+  return useUser()?.id ?? null;
+}
+
 /** The address of the expired or revoked session. */
 export function useLastEmail(): string | null {
   return useStore(useServices().session.store, (state) => state.lastEmail);

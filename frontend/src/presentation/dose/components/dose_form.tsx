@@ -6,7 +6,7 @@ import { createId } from '@/domain/records/record_ids';
 import type { Dose, ProfileRecords } from '@/domain/records/record_types';
 import { useFormatter } from '@/i18n/formatter_context';
 import { useToday } from '@/store/hooks/schedule_hooks';
-import { useUser } from '@/store/hooks/session_hooks';
+import { useUserId } from '@/store/hooks/session_hooks';
 import { useServices } from '@/store/services_context';
 
 import { VaccineField } from '../../catalogue/components/vaccine_field';
@@ -38,7 +38,7 @@ export function DoseForm({
   const formatter = useFormatter();
   const { haptics } = useAdapters();
   const services = useServices();
-  const user = useUser();
+  const userId = useUserId();
   const today = useToday();
   const { runAction, isRunning } = useActionRunner();
   const [doseId] = useState(() => storedDose?.id ?? createId());
@@ -56,7 +56,7 @@ export function DoseForm({
     const origin = storedDose ?? {
       source: 'manual' as const,
       attachmentId: null,
-      createdBy: user?.id ?? null,
+      createdBy: userId,
     };
     const dose = {
       ...origin,

@@ -8,7 +8,7 @@ import {
 } from '@/domain/export/export_file';
 import { countRecords, planRestore, type RestorePlan } from '@/domain/export/restore_plan';
 import { useFormatter } from '@/i18n/formatter_context';
-import { useUser } from '@/store/hooks/session_hooks';
+import { useUserId } from '@/store/hooks/session_hooks';
 import type { FamilySummary } from '@/store/replica/replica_schemas';
 import { useServices } from '@/store/services_context';
 
@@ -25,7 +25,7 @@ export function RestoreSection({ family }: { family: FamilySummary }): ReactElem
   const formatter = useFormatter();
   const showToast = useToast();
   const { records, attachments } = useServices();
-  const userId = useUser()?.id ?? null;
+  const userId = useUserId();
   const [pending, setPending] = useState<{ file: ExportFile; plan: RestorePlan } | null>(null);
 
   function planAgainstFamily(file: ExportFile): RestorePlan {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useMembers } from '@/store/hooks/family_hooks';
-import { useUser } from '@/store/hooks/session_hooks';
+import { useUserId } from '@/store/hooks/session_hooks';
 import type { Member } from '@/store/replica/replica_schemas';
 
 import { IconAvatar } from '../../components/avatar';
@@ -22,7 +22,7 @@ import { RowCard } from './row_card';
 export function MembersSection({ isOwner }: { isOwner: boolean }): ReactElement {
   const { t } = useTranslation();
   const members = useMembers();
-  const userId = useUser()?.id;
+  const userId = useUserId();
   return (
     <>
       <SectionHeader title={t('family.members.title')} />

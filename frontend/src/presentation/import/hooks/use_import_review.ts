@@ -12,7 +12,7 @@ import { needsInput, reviewRows, type ReviewedRow } from '@/domain/import/row_re
 import { createId } from '@/domain/records/record_ids';
 import type { Dose, ProfileRecords } from '@/domain/records/record_types';
 import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
-import { useUser } from '@/store/hooks/session_hooks';
+import { useUserId } from '@/store/hooks/session_hooks';
 
 import type { UpdateDraft } from './use_paper_draft';
 
@@ -48,7 +48,7 @@ export function useImportReview(options: ImportReviewOptions): ImportReview {
   const { records, source, draft, updateDraft, attachmentId = null } = options;
   const dataset = useDataset();
   const today = useToday();
-  const userId = useUser()?.id ?? null;
+  const userId = useUserId();
   const [activeRowId, setActiveRowId] = useState<string | null>(null);
 
   const { reviewedRows, doses } = useMemo(() => {

@@ -7,7 +7,7 @@ import type { ProfileRecords } from '@/domain/records/record_types';
 import { listPastVaccines } from '@/domain/schedule/past_vaccines';
 import { useProfileRecords } from '@/store/hooks/record_hooks';
 import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
-import { useUser } from '@/store/hooks/session_hooks';
+import { useUserId } from '@/store/hooks/session_hooks';
 import { useServices } from '@/store/services_context';
 
 import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
@@ -34,7 +34,7 @@ function PastVaccinesForm({ records }: { records: ProfileRecords }): ReactElemen
   const showToast = useToast();
   const dataset = useDataset();
   const today = useToday();
-  const userId = useUser()?.id ?? null;
+  const userId = useUserId();
   const { formatDiseaseList } = useCatalogueNames();
   const { runAction, isRunning } = useActionRunner();
   const [country, setCountry] = useState(profile.birthCountry ?? profile.country);

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters/adapters_context';
 import { useFormatter } from '@/i18n/formatter_context';
 import { useToday } from '@/store/hooks/schedule_hooks';
-import { useUser } from '@/store/hooks/session_hooks';
+import { useUserId } from '@/store/hooks/session_hooks';
 import { useServices } from '@/store/services_context';
 
 import { Button } from '../../components/button';
@@ -27,7 +27,7 @@ function VisitForm({ visit }: { visit: Visit }): ReactElement {
   const { t } = formatter;
   const { haptics } = useAdapters();
   const services = useServices();
-  const createdBy = useUser()?.id ?? null;
+  const createdBy = useUserId();
   const today = useToday();
   const { runAction, isRunning } = useActionRunner();
   const form = useFormik({
