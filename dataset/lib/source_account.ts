@@ -1,5 +1,16 @@
 import type { RowOutcome, SourceAccount } from './import_result';
 
+export const USED: RowOutcome = { status: 'used' };
+export const INFORMATIONAL: RowOutcome = { status: 'informational' };
+
+export function buildAccount<Row>(
+  sourceFile: string,
+  rows: readonly Row[],
+  getOutcome: (row: Row) => RowOutcome = () => USED,
+): SourceAccount {
+  return { sourceFile, rowCount: rows.length, outcomes: rows.map(getOutcome) };
+}
+
 function describeOutcome(outcome: RowOutcome): string {
   return outcome.status === 'excluded' ? `excluded: ${outcome.reason}` : outcome.status;
 }

@@ -1,10 +1,11 @@
 import { sortDiseaseIds } from '@/domain/catalogue/catalogue_lookup';
 import type { Catalogue, CodeSystem, Vaccine } from '@/domain/catalogue/catalogue_model';
 import { buildSearchText } from '@/domain/catalogue/search_entry';
+import { sortByName } from '@/domain/utils/sort_by_name';
 
-import { buildAccount } from '../../lib/build_account';
-import type { RowOutcome, SourceAccount } from '../../lib/import_result';
+import type { SourceAccount } from '../../lib/import_result';
 import { readCsv } from '../../lib/read_csv';
+import { buildAccount, INFORMATIONAL, USED } from '../../lib/source_account';
 import { importFormulations } from './cvx_formulations';
 import { buildDisease, readDiseaseRows } from './diseases';
 import { readGenericVaccines } from './generic_vaccines';
@@ -33,20 +34,14 @@ function addExternalCodes(sourceDirectory: string, drafts: readonly VaccineDraft
   const draftsByNuvaCode = new Map(
     drafts.flatMap((draft) => draft.codes.nuva.map((code) => [code, draft] as const)),
   );
-  const outcomes = rows.map((row): RowOutcome => {
+  return buildAccount(NUVA_CODES_FILE, rows, (row) => {
     const system = CODE_SYSTEM_BY_NUVA_NAME[row.code_system];
-    if (!system) return { status: 'informational' };
+    if (!system) return INFORMATIONAL;
     const draft = draftsByNuvaCode.get(row.nuva_code);
     if (!draft) return { status: 'excluded', reason: 'its NUVA row is excluded' };
     draft.codes[system].push(row.code);
-    return { status: 'used' };
+    return USED;
   });
-  return { sourceFile: NUVA_CODES_FILE, rowCount: rows.length, outcomes };
-}
-
-function sortByName(drafts: readonly VaccineDraft[]): VaccineDraft[] {
-  const { compare } = new Intl.Collator('en');
-  return [...drafts].sort((first, second) => compare(first.name, second.name));
 }
 
 function assembleCatalogue(drafts: readonly VaccineDraft[]): Catalogue {
@@ -81,7 +76,11 @@ export function buildCatalogue(sourceDirectory: string): CatalogueBuild {
     product.genericId = findNarrowestGeneric(veterinaryGenerics, product)?.id ?? null;
   }
 
-  const products = sortByName([...humanProducts.drafts, ...veterinaryProducts.drafts]);
+  const products = sortByName(
+    [...humanProducts.drafts, ...veterinaryProducts.drafts],
+    ({ name }) => name,
+    'en',
+  );
   const drafts = [...generics, ...products, ...formulations.drafts];
   const codeAccount = addExternalCodes(sourceDirectory, drafts);
   const accounts = [formulations, humanProducts, veterinaryProducts].flatMap(

@@ -1,5 +1,6 @@
 import type { RowOutcome } from '../../lib/import_result';
 import { readCsv } from '../../lib/read_csv';
+import { USED } from '../../lib/source_account';
 import { splitList } from '../../lib/split_list';
 import type { CompositionReader, NuvaComposition, NuvaRow } from './nuva_composition';
 import { readOverrides } from './read_overrides';
@@ -42,7 +43,7 @@ export function importFormulations(sources: HumanSources): DraftImport {
     const owner = sources.generics.find((generic) => generic.codes.cvx.includes(cvxCode));
     if (owner) {
       addAliases(owner, [name]);
-      return { status: 'used' };
+      return USED;
     }
     const composition = readCvxComposition(cvxCode);
     if (!composition) {
@@ -60,7 +61,7 @@ export function importFormulations(sources: HumanSources): DraftImport {
         source: 'cdc',
       }),
     );
-    return { status: 'used' };
+    return USED;
   });
   return { drafts, accounts: [{ sourceFile: CVX_FILE, rowCount: rows.length, outcomes }] };
 }

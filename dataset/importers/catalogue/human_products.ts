@@ -1,9 +1,9 @@
 import { hasSameDiseases } from '@/domain/catalogue/catalogue_lookup';
 import { compactText } from '@/domain/utils/normalize_text';
 
-import { buildAccount } from '../../lib/build_account';
 import type { RowOutcome } from '../../lib/import_result';
 import { readCsv } from '../../lib/read_csv';
+import { buildAccount, INFORMATIONAL, USED } from '../../lib/source_account';
 import { splitList } from '../../lib/split_list';
 import type { HumanSources } from './cvx_formulations';
 import type { NuvaComposition, NuvaRow } from './nuva_composition';
@@ -111,7 +111,7 @@ function mergeRow(row: ProductRow, products: VaccineDraft[], context: ProductCon
   if (!entry) return { status: 'excluded', reason: 'no brand and no matching generic entry' };
   entry.codes.nuva.push(row.nuva_code);
   if (row.type === 'real') addAliases(entry, listNames(row));
-  return { status: 'used' };
+  return USED;
 }
 
 function addProduct(
@@ -122,7 +122,7 @@ function addProduct(
   const composition = context.readComposition(row);
   if (!composition) throw new Error(`${row.nuva_code} has a disease that diseases.csv lacks`);
   products.push(createProduct(row, composition, context));
-  return { status: 'used' };
+  return USED;
 }
 
 function importRow(row: ProductRow, products: VaccineDraft[], context: ProductContext): RowOutcome {
@@ -153,7 +153,7 @@ export function importHumanProducts(
   }
   const productNames = new Set(rows.map(({ name }) => compactText(name)));
   const tradeNameAccount = buildAccount(TRADE_NAMES_FILE, tradeNames, (tradeName) =>
-    productNames.has(compactText(tradeName.product_name)),
+    productNames.has(compactText(tradeName.product_name)) ? USED : INFORMATIONAL,
   );
   const nuvaAccount = { sourceFile: NUVA_VACCINES_FILE, rowCount: rows.length, outcomes };
   return { drafts, accounts: [nuvaAccount, tradeNameAccount] };

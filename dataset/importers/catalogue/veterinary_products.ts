@@ -3,9 +3,9 @@ import * as v from 'valibot';
 import { VACCINE_ROUTES } from '@/domain/catalogue/catalogue_model';
 import { compactText, normalizeText } from '@/domain/utils/normalize_text';
 
-import { buildAccount } from '../../lib/build_account';
 import type { RowOutcome } from '../../lib/import_result';
 import { readCsv } from '../../lib/read_csv';
+import { buildAccount, USED } from '../../lib/source_account';
 import { splitList } from '../../lib/split_list';
 import { parseSpecies } from './generic_vaccines';
 import { formatProductName } from './product_name';
@@ -88,7 +88,7 @@ function importUsdaProducts(sourceDirectory: string): DraftImport {
         source: 'regulator',
       }),
     );
-    return { status: 'used' };
+    return USED;
   });
   return { drafts, accounts: [{ sourceFile: USDA_FILE, rowCount: rows.length, outcomes }] };
 }
@@ -103,17 +103,15 @@ function addRussianName(
   );
   if (!product) return { status: 'excluded', reason: 'no product of that name' };
   addAliases(product, [row.name]);
-  return { status: 'used' };
+  return USED;
 }
 
 export function importVeterinaryProducts(sourceDirectory: string): DraftImport {
   const imports = [importCompanionProducts(sourceDirectory), importUsdaProducts(sourceDirectory)];
   const drafts = imports.flatMap((item) => item.drafts);
   const russianRows = readCsv<'name' | 'aliases'>(sourceDirectory, RUSSIAN_NAMES_FILE);
-  const russianAccount = {
-    sourceFile: RUSSIAN_NAMES_FILE,
-    rowCount: russianRows.length,
-    outcomes: russianRows.map((row) => addRussianName(drafts, row)),
-  };
+  const russianAccount = buildAccount(RUSSIAN_NAMES_FILE, russianRows, (row) =>
+    addRussianName(drafts, row),
+  );
   return { drafts, accounts: [...imports.flatMap((item) => item.accounts), russianAccount] };
 }

@@ -1,14 +1,14 @@
 import type { Country, DateOrder } from '@/domain/catalogue/country_model';
 import { DATE_ORDERS } from '@/domain/catalogue/country_model';
+import { LANGUAGES } from '@/i18n/languages';
 
-import { buildAccount } from '../../lib/build_account';
 import type { ImportResult } from '../../lib/import_result';
 import { readCsv } from '../../lib/read_csv';
+import { buildAccount } from '../../lib/source_account';
 import { splitList } from '../../lib/split_list';
 
 const SOURCE_FILE = 'schedules/iso_3166_1.csv';
 const KOSOVO_CODE = 'XK';
-const LANGUAGES = ['en', 'es', 'fr', 'de', 'pt', 'ru', 'uk', 'ar', 'hi', 'zh'];
 const DATE_FIELDS = ['day', 'month', 'year'];
 
 type OverrideRow = Record<'code' | 'aliases' | 'date_order', string>;
@@ -37,7 +37,7 @@ function parseDateOrder(code: string, value: string): DateOrder {
 }
 
 function buildCountry(code: string, override: OverrideRow | undefined): Country {
-  const names = LANGUAGES.map((language) => [language, getRegionName(code, language)]);
+  const names = Object.keys(LANGUAGES).map((language) => [language, getRegionName(code, language)]);
   return {
     code,
     names: { en: getRegionName(code, 'en'), ...Object.fromEntries(names) },

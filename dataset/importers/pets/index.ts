@@ -1,8 +1,8 @@
 import type { PetSchedules, Series } from '@/domain/schedule/rule_model';
 
-import { buildAccount } from '../../lib/build_account';
 import type { ImportResult } from '../../lib/import_result';
 import { readCsv } from '../../lib/read_csv';
+import { buildAccount, INFORMATIONAL, USED } from '../../lib/source_account';
 import type { GuidelineRow } from './guideline_row';
 import { GUIDELINES_FILE } from './guideline_row';
 import type { SelectionRow } from './pet_series';
@@ -44,9 +44,11 @@ export function importPets(sourceDirectory: string): ImportResult {
     parts: { pets },
     accounts: [
       buildAccount(GUIDELINES_FILE, rows, (row) =>
-        selections.some((item) => isSelected(row, item)),
+        selections.some((item) => isSelected(row, item)) ? USED : INFORMATIONAL,
       ),
-      buildAccount(LAWS_FILE, laws, (law) => law.requirement !== 'not_required'),
+      buildAccount(LAWS_FILE, laws, (law) =>
+        law.requirement === 'not_required' ? INFORMATIONAL : USED,
+      ),
       buildAccount(STATUS_FILE, statuses),
     ],
   };

@@ -3,9 +3,10 @@ import { estimateDayCount } from '@/domain/dates/duration';
 import type { CertificateRule, Regimen, TripCondition } from '@/domain/travel/travel_model';
 
 import type { SourceAccount } from '../../lib/import_result';
+import { buildAccount } from '../../lib/source_account';
 import { buildRegimens, EMPTY_SCHEDULE_ROW, subtractDays } from './regimen_builder';
 import { isPolysaccharide, type RegimenOptions, type ScheduleRow } from './regimen_options';
-import { accountForRows, COMPILATION_DATE, isModelLabelled, readTable, USED } from './source_table';
+import { COMPILATION_DATE, isModelLabelled, readTable } from './source_table';
 
 type CertificateRow = Record<
   'disease' | 'scope' | 'vaccine_type' | 'valid_after' | 'valid_for' | 'condition' | 'source',
@@ -99,6 +100,6 @@ export function importCertificates(
     rulesByCountry: Object.fromEntries(
       countryRows.map((row) => [row.scope, toCertificateRule(row)]),
     ),
-    account: accountForRows(table, () => USED),
+    account: buildAccount(table.sourceFile, table.rows),
   };
 }

@@ -10,8 +10,9 @@ import {
 } from '@/domain/travel/travel_model';
 
 import type { RowOutcome, SourceAccount } from '../../lib/import_result';
+import { buildAccount, USED } from '../../lib/source_account';
 import { splitList } from '../../lib/split_list';
-import { accountForRows, COMPILATION_DATE, isModelLabelled, readTable, USED } from './source_table';
+import { COMPILATION_DATE, isModelLabelled, readTable } from './source_table';
 
 type DestinationRow = Record<
   'country_code' | 'cdc_url' | 'nathnac_url' | 'fallback_country_code',
@@ -148,9 +149,9 @@ export function importDestinations(
       countries.rows.map((row) => [row.country_code, buildDestination(row.country_code)]),
     ),
     accounts: [
-      accountForRows(countries, () => USED),
-      accountForRows(advice, getRecommendationOutcome),
-      accountForRows(entryRules, () => USED),
+      buildAccount(countries.sourceFile, countries.rows),
+      buildAccount(advice.sourceFile, advice.rows, getRecommendationOutcome),
+      buildAccount(entryRules.sourceFile, entryRules.rows),
     ],
   };
 }

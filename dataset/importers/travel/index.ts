@@ -1,13 +1,14 @@
 import type { TravelRules } from '@/domain/travel/travel_model';
 
 import type { ImportResult } from '../../lib/import_result';
+import { buildAccount } from '../../lib/source_account';
 import { buildCatalogue } from '../catalogue/build_catalogue';
 import { importCertificates } from './certificates';
 import { importDestinations } from './destinations';
 import { importPetRules } from './pet_rules';
 import { DISEASE_GROUPS } from './regimen_builder';
 import { importRegimens } from './regimens';
-import { accountForRows, readTable, USED } from './source_table';
+import { readTable } from './source_table';
 
 export function importTravel(sourceDirectory: string): ImportResult {
   const { catalogue } = buildCatalogue(sourceDirectory);
@@ -32,7 +33,7 @@ export function importTravel(sourceDirectory: string): ImportResult {
     parts: { travel },
     accounts: [
       ...advice.accounts,
-      accountForRows(riskCountries, () => USED),
+      buildAccount(riskCountries.sourceFile, riskCountries.rows),
       schedules.account,
       certificates.account,
       ...pets.accounts,

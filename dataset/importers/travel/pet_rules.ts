@@ -11,14 +11,8 @@ import {
 } from '@/domain/travel/travel_model';
 
 import type { SourceAccount } from '../../lib/import_result';
-import {
-  accountForRows,
-  COMPILATION_DATE,
-  INFORMATIONAL,
-  isModelLabelled,
-  readTable,
-  USED,
-} from './source_table';
+import { buildAccount, INFORMATIONAL, USED } from '../../lib/source_account';
+import { COMPILATION_DATE, isModelLabelled, readTable } from './source_table';
 
 type RuleRow = Record<
   'destination' | 'origin_group' | 'species' | 'parameter' | 'value' | 'source',
@@ -143,8 +137,10 @@ export function importPetRules(
       tapeworm_free: tapewormRow?.value.split(';') ?? [],
     },
     accounts: [
-      accountForRows(rules, (row) => (isUsed(row) || row === tapewormRow ? USED : INFORMATIONAL)),
-      accountForRows(groups, () => USED),
+      buildAccount(rules.sourceFile, rules.rows, (row) =>
+        isUsed(row) || row === tapewormRow ? USED : INFORMATIONAL,
+      ),
+      buildAccount(groups.sourceFile, groups.rows),
     ],
   };
 }

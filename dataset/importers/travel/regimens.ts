@@ -2,10 +2,11 @@ import type { Catalogue } from '@/domain/catalogue/catalogue_model';
 import type { Regimen } from '@/domain/travel/travel_model';
 
 import type { SourceAccount } from '../../lib/import_result';
+import { buildAccount, INFORMATIONAL, USED } from '../../lib/source_account';
 import { buildRegimens, EMPTY_SCHEDULE_ROW } from './regimen_builder';
 import type { ScheduleRow } from './regimen_options';
 import { ADDITIONAL_SCHEDULES, SCHEDULE_OPTIONS } from './schedule_overrides';
-import { accountForRows, INFORMATIONAL, readTable, USED } from './source_table';
+import { readTable } from './source_table';
 
 function getRowKey(row: ScheduleRow): string {
   return [row.disease, row.product, row.authority, row.schedule_type, row.min_age].join('|');
@@ -16,7 +17,7 @@ export function importRegimens(
   catalogue: Catalogue,
 ): { regimens: Regimen[]; account: SourceAccount } {
   const table = readTable<ScheduleRow>(sourceDirectory, 'travel/vaccine_schedules.csv');
-  const account = accountForRows(table, (row) => {
+  const account = buildAccount(table.sourceFile, table.rows, (row) => {
     const options = SCHEDULE_OPTIONS[getRowKey(row)];
     if (options === undefined) throw new Error(`SCHEDULE_OPTIONS lacks "${getRowKey(row)}"`);
     return options ? USED : INFORMATIONAL;
