@@ -8,6 +8,7 @@ import type {
 } from '@/domain/schedule/rule_model';
 
 import type { ImportResult, RowOutcome } from '../../lib/import_result';
+import { buildAccount, INFORMATIONAL, USED } from '../../lib/source_account';
 import { buildCatalogue } from '../catalogue/build_catalogue';
 import { readIntroductions } from '../who/introductions';
 import { listPartialIntroductions } from '../who/partial_introductions';
@@ -29,7 +30,7 @@ import {
   readScheduleData,
 } from './supporting_data';
 
-export const CDSI_COUNTRY_CODE = 'US';
+const CDSI_COUNTRY_CODE = 'US';
 
 const CDSI_SOURCE: Source = {
   id: CDSI_SOURCE_ID,
@@ -77,9 +78,9 @@ function isRoutineSeries({ seriesType, selectSeries }: CdsiSeries): boolean {
 
 function getOutcome(series: CdsiSeries, settings: AntigenSettings | null): RowOutcome {
   if (!settings) return { status: 'excluded', reason: 'travel, outbreak or occupational vaccine' };
-  if (isRoutineSeries(series) || isPregnancySeries(series)) return { status: 'used' };
+  if (isRoutineSeries(series) || isPregnancySeries(series)) return USED;
   return settings.riskGroup
-    ? { status: 'informational' }
+    ? INFORMATIONAL
     : { status: 'excluded', reason: 'adapts a routine series to a medical condition' };
 }
 
@@ -175,10 +176,10 @@ export function importCdsi(sourceDirectory: string): ImportResult {
   };
   return {
     parts: { [`schedules/${CDSI_COUNTRY_CODE}`]: schedule },
-    accounts: antigens.map((antigen) => ({
-      sourceFile: antigen.sourceFile,
-      rowCount: antigen.series.length,
-      outcomes: antigen.series.map((series) => getOutcome(series, getSettings(antigen))),
-    })),
+    accounts: antigens.map((antigen) =>
+      buildAccount(antigen.sourceFile, antigen.series, (series) =>
+        getOutcome(series, getSettings(antigen)),
+      ),
+    ),
   };
 }

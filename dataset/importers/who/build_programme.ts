@@ -3,6 +3,7 @@ import type { Catalogue } from '@/domain/catalogue/catalogue_model';
 import type { RequirementRule } from '@/domain/schedule/rule_model';
 
 import type { RowOutcome } from '../../lib/import_result';
+import { INFORMATIONAL, USED } from '../../lib/source_account';
 import type { Correction, CountryOverride } from './country_overrides';
 import { ADULT_AGE } from './durations';
 import { isInformation } from './information';
@@ -29,7 +30,7 @@ function getOutcome(interpretation: Interpretation): RowOutcome {
   if ('exclusionReason' in interpretation) {
     return { status: 'excluded', reason: interpretation.exclusionReason };
   }
-  return { status: isInformation(interpretation) ? 'informational' : 'used' };
+  return isInformation(interpretation) ? INFORMATIONAL : USED;
 }
 
 function listRemovedNames(corrections: Correction[], groups: RowGroup[]): string[] {

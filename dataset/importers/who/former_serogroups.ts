@@ -3,6 +3,7 @@ import { groupBy } from '@/domain/utils/group_by';
 
 import type { RowOutcome, SourceAccount } from '../../lib/import_result';
 import { readCsv } from '../../lib/read_csv';
+import { buildAccount, USED } from '../../lib/source_account';
 import type { TableRow } from './schedule_table';
 import { resolveVaccineCode } from './vaccine_codes';
 
@@ -16,7 +17,7 @@ function isRoutineMeningococcal(row: TableRow): boolean {
 
 function getOutcome(row: TableRow): RowOutcome {
   return isRoutineMeningococcal(row)
-    ? { status: 'used' }
+    ? USED
     : { status: 'excluded', reason: 'superseded by the current table' };
 }
 
@@ -34,10 +35,6 @@ export function readFormerSerogroups(
         countryRows.flatMap((row) => resolveVaccineCode(catalogue, row.VACCINECODE).diseaseIds),
       ]),
     ),
-    account: {
-      sourceFile: FORMER_TABLE_FILE,
-      rowCount: rows.length,
-      outcomes: rows.map(getOutcome),
-    },
+    account: buildAccount(FORMER_TABLE_FILE, rows, getOutcome),
   };
 }

@@ -3,6 +3,7 @@ import { groupBy } from '@/domain/utils/group_by';
 
 import type { ImportResult, RowOutcome } from '../../lib/import_result';
 import { readCsv } from '../../lib/read_csv';
+import { buildAccount } from '../../lib/source_account';
 import { buildCatalogue } from '../catalogue/build_catalogue';
 import { buildProgramme, type CountryInput } from './build_programme';
 import { buildSchedule } from './build_schedule';
@@ -82,11 +83,10 @@ export function importWho(sourceDirectory: string): ImportResult {
     });
   }
 
-  const rowOutcomes = rows.map((row) => getRowOutcome(row, outcomes));
   return {
     parts,
     accounts: [
-      { sourceFile: SCHEDULE_FILE, rowCount: rows.length, outcomes: rowOutcomes },
+      buildAccount(SCHEDULE_FILE, rows, (row) => getRowOutcome(row, outcomes)),
       accountForChanges(sourceDirectory, (code) => overrides.get(countryCodes.get(code) ?? '')),
       accountForRecommendations(sourceDirectory),
       ...introductions.accounts,

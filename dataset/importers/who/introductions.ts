@@ -4,6 +4,7 @@ import { groupBy } from '@/domain/utils/group_by';
 
 import type { RowOutcome, SourceAccount } from '../../lib/import_result';
 import { readCsv } from '../../lib/read_csv';
+import { buildAccount, USED } from '../../lib/source_account';
 import { FORMER_TABLE_YEAR, readFormerSerogroups } from './former_serogroups';
 import {
   ACELLULAR_PERTUSSIS_KEY,
@@ -75,7 +76,7 @@ function getOutcome(row: IntroductionRow): RowOutcome {
     return { status: 'excluded', reason: 'does not date a childhood series' };
   }
   return row.INTRO === 'Yes'
-    ? { status: 'used' }
+    ? USED
     : { status: 'excluded', reason: 'not in the national programme in those years' };
 }
 
@@ -121,8 +122,7 @@ export function readIntroductions(
       listIntroductions(countryRows, former.diseaseIdsByCountry.get(code)),
     ]),
   );
-  const outcomes = rows.map(getOutcome);
-  const account = { sourceFile: INTRODUCTION_FILE, rowCount: rows.length, outcomes };
+  const account = buildAccount(INTRODUCTION_FILE, rows, getOutcome);
   return { introductionsByCountry, accounts: [account, former.account] };
 }
 

@@ -3,6 +3,7 @@ import { groupBy } from '@/domain/utils/group_by';
 
 import type { RowOutcome, SourceAccount } from '../../lib/import_result';
 import { readCsv } from '../../lib/read_csv';
+import { buildAccount, USED } from '../../lib/source_account';
 import { ADULT_AGE } from './durations';
 import { MANDATE_SOURCE } from './sources';
 
@@ -46,7 +47,7 @@ function isRequiredInBothSources(row: PolicyRow): boolean {
 
 function getOutcome(isAgreed: boolean): RowOutcome {
   return isAgreed
-    ? { status: 'used' }
+    ? USED
     : { status: 'excluded', reason: 'the two policy sources do not both report a mandate' };
 }
 
@@ -75,11 +76,8 @@ export function readMandates(sourceDirectory: string): {
   const diseaseRows: DiseaseRow[] = readCsv(sourceDirectory, DISEASE_FILE);
   const agreedCodes = new Set(policyRows.filter(isRequiredInBothSources).map((row) => row.alpha_3));
   const agreedRows = diseaseRows.filter((row) => agreedCodes.has(row.alpha_3));
-  const createAccount = (sourceFile: string, rows: { alpha_3: string }[]): SourceAccount => ({
-    sourceFile,
-    rowCount: rows.length,
-    outcomes: rows.map((row) => getOutcome(agreedCodes.has(row.alpha_3))),
-  });
+  const createAccount = (sourceFile: string, rows: { alpha_3: string }[]): SourceAccount =>
+    buildAccount(sourceFile, rows, (row) => getOutcome(agreedCodes.has(row.alpha_3)));
   return {
     requirementsByCountry: new Map(
       [...groupBy(agreedRows, (row) => row.alpha_3)].map(([code, rows]) => [

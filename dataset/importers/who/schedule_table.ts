@@ -41,7 +41,7 @@ const TARGET_GROUPS = {
   TRAVELLERS: 'TRAVELLERS',
 } as const;
 
-export type TargetGroup = (typeof TARGET_GROUPS)[keyof typeof TARGET_GROUPS];
+type TargetGroup = (typeof TARGET_GROUPS)[keyof typeof TARGET_GROUPS];
 
 /** One country's rows for one product, target group and area, in dose order. */
 export interface RowGroup {

@@ -1,5 +1,6 @@
 import type { RowOutcome, SourceAccount } from '../../lib/import_result';
 import { readCsv } from '../../lib/read_csv';
+import { INFORMATIONAL, USED } from '../../lib/source_account';
 import type { CountryOverride } from './country_overrides';
 import { LIMIT_ANTIGENS } from './disease_limits';
 
@@ -10,8 +11,8 @@ const SEASONAL_ANTIGENS = ['RSV', 'Seasonal influenza'];
 const INFORMATION_ANTIGENS = ['Cholera', 'Rabies', 'Dengue'];
 
 function getRecommendationOutcome(antigen: string): RowOutcome {
-  if (LIMIT_ANTIGENS.has(antigen) || SEASONAL_ANTIGENS.includes(antigen)) return { status: 'used' };
-  if (INFORMATION_ANTIGENS.includes(antigen)) return { status: 'informational' };
+  if (LIMIT_ANTIGENS.has(antigen) || SEASONAL_ANTIGENS.includes(antigen)) return USED;
+  if (INFORMATION_ANTIGENS.includes(antigen)) return INFORMATIONAL;
   throw new Error(`antigen "${antigen}" of ${RECOMMENDATION_FILE} has no disease limits`);
 }
 
@@ -32,7 +33,7 @@ export function accountForChanges(
     if (!findOverride(row.alpha_3)?.sources.some(({ url }) => url === row.source_url)) {
       throw new Error(`the override of ${row.alpha_3} does not cite "${row.source_url}"`);
     }
-    return { status: 'used' };
+    return USED;
   });
   return { sourceFile: CHANGE_FILE, rowCount: rows.length, outcomes };
 }
