@@ -4,8 +4,8 @@ import type { CertificateRule, Regimen, TripCondition } from '@/domain/travel/tr
 
 import type { SourceAccount } from '../../lib/import_result';
 import { buildAccount } from '../../lib/source_account';
-import { buildRegimens, EMPTY_SCHEDULE_ROW, subtractDays } from './regimen_builder';
-import { isPolysaccharide, type RegimenOptions, type ScheduleRow } from './regimen_options';
+import { buildRegimens, EMPTY_REGIMEN_ROW, subtractDays } from './regimen_builder';
+import { isPolysaccharide, type RegimenOptions, type RegimenRow } from './regimen_options';
 import { COMPILATION_DATE, isModelLabelled, readTable } from './source_table';
 
 type CertificateRow = Record<
@@ -13,7 +13,7 @@ type CertificateRow = Record<
   string
 >;
 
-type CertificateOptions = RegimenOptions & Pick<ScheduleRow, 'authority' | 'min_age'>;
+type CertificateOptions = RegimenOptions & Pick<RegimenRow, 'authority' | 'min_age'>;
 
 const PILGRIMAGE = { vaccineId: 'generic_menacwy', authority: 'Saudi Arabia', min_age: 'P2M' };
 
@@ -46,11 +46,11 @@ const CONDITIONS: Record<string, TripCondition> = {
 
 const POLIO_MIN_STAY_DAYS = 28;
 
-function toScheduleRow(row: CertificateRow, options: CertificateOptions): ScheduleRow {
+function toRegimenRow(row: CertificateRow, options: CertificateOptions): RegimenRow {
   // The polio certificate is checked on leaving, at least POLIO_MIN_STAY_DAYS after departure.
   const stayDayCount = row.disease === 'polio' ? POLIO_MIN_STAY_DAYS : 0;
   return {
-    ...EMPTY_SCHEDULE_ROW,
+    ...EMPTY_REGIMEN_ROW,
     disease: row.disease,
     authority: options.authority,
     min_age: options.min_age,
@@ -65,7 +65,7 @@ function toRegimens(row: CertificateRow, catalogue: Catalogue): Regimen[] {
   const options = CERTIFICATE_OPTIONS[`${row.disease}|${row.vaccine_type}`];
   if (!options) throw new Error(`unknown vaccine_type "${row.vaccine_type}" for ${row.disease}`);
   return buildRegimens(
-    toScheduleRow(row, options),
+    toRegimenRow(row, options),
     { ...options, purpose: 'certificate', countedFromAge: 'P0D' },
     catalogue,
   );

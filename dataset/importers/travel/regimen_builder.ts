@@ -5,18 +5,19 @@ import {
   formatDuration,
   parseDuration,
 } from '@/domain/dates/duration';
+import { GRACE_PERIOD_DAYS } from '@/domain/schedule/engine/rule_limits';
 import type { ScheduleRule } from '@/domain/schedule/rule_model';
 import type { Regimen } from '@/domain/travel/travel_model';
 
 import { splitList } from '../../lib/split_list';
-import type { RegimenOptions, ScheduleRow, VaccinePredicate } from './regimen_options';
+import type { RegimenOptions, RegimenRow, VaccinePredicate } from './regimen_options';
 import { COMPILATION_DATE, isModelLabelled } from './source_table';
 
 export const DISEASE_GROUPS: Record<string, string[]> = {
   meningococcal: ['meningococcal_a', 'meningococcal_c', 'meningococcal_w', 'meningococcal_y'],
 };
 
-export const EMPTY_SCHEDULE_ROW: ScheduleRow = {
+export const EMPTY_REGIMEN_ROW: RegimenRow = {
   disease: '',
   product: '',
   authority: 'WHO',
@@ -34,7 +35,6 @@ export const EMPTY_SCHEDULE_ROW: ScheduleRow = {
   source: '',
 };
 
-const GRACE_DAYS = 4;
 /** The intervals of accelerated schedules have no grace period. */
 const SHORTEST_INTERVAL_WITH_GRACE_DAYS = 28;
 
@@ -56,12 +56,12 @@ function toDoseRule(interval: string, countedInterval?: Duration): ScheduleRule 
   return {
     recommendedInterval: lower,
     minInterval,
-    absoluteMinInterval: hasGrace ? subtractDays(minInterval, GRACE_DAYS) : minInterval,
+    absoluteMinInterval: hasGrace ? subtractDays(minInterval, GRACE_PERIOD_DAYS) : minInterval,
     pastDueInterval: upper,
   };
 }
 
-function toFirstBoosterRules(row: ScheduleRow, intervals: string[]): ScheduleRule[] {
+function toFirstBoosterRules(row: RegimenRow, intervals: string[]): ScheduleRule[] {
   if (!row.first_booster_interval || row.first_booster_interval === row.booster_interval) return [];
   const { lower, upper } = parseRange(row.first_booster_interval);
   if (!row.condition.includes('booster_measured_from_dose_1')) {
@@ -75,7 +75,7 @@ function toFirstBoosterRules(row: ScheduleRow, intervals: string[]): ScheduleRul
   return [{ recommendedInterval: interval, minInterval: 'P4M', pastDueInterval: interval }];
 }
 
-function toRules(row: ScheduleRow, options: RegimenOptions): ScheduleRule[] {
+function toRules(row: RegimenRow, options: RegimenOptions): ScheduleRule[] {
   const intervals = splitList(row.intervals, ';');
   if (intervals.length !== Number(row.dose_count) - 1) {
     throw new Error(
@@ -111,7 +111,7 @@ function selectVaccineIds(
 
 /** Returns one regimen for each disease of `sourceRow`. */
 export function buildRegimens(
-  sourceRow: ScheduleRow,
+  sourceRow: RegimenRow,
   options: RegimenOptions,
   catalogue: Catalogue,
 ): Regimen[] {

@@ -3,7 +3,7 @@ import type { Duration } from '@/domain/dates/duration';
 import type { Regimen } from '@/domain/travel/travel_model';
 
 /** A row of `vaccine_schedules.csv`. */
-export type ScheduleRow = Record<
+export type RegimenRow = Record<
   | 'disease'
   | 'product'
   | 'authority'
@@ -45,7 +45,7 @@ export interface RegimenOptions extends Partial<
   /** The shortest intervals at which past doses count, if shorter than the row's `intervals`. */
   countedIntervals?: Duration[];
   /** Values that complete or replace the row's. They mark the regimen as model-labelled. */
-  corrections?: Partial<ScheduleRow>;
+  corrections?: Partial<RegimenRow>;
 }
 
 export function hasValence(...valences: string[]): VaccinePredicate {

@@ -3,12 +3,12 @@ import type { Regimen } from '@/domain/travel/travel_model';
 
 import type { SourceAccount } from '../../lib/import_result';
 import { buildAccount, INFORMATIONAL, USED } from '../../lib/source_account';
-import { buildRegimens, EMPTY_SCHEDULE_ROW } from './regimen_builder';
-import type { ScheduleRow } from './regimen_options';
+import { buildRegimens, EMPTY_REGIMEN_ROW } from './regimen_builder';
+import type { RegimenRow } from './regimen_options';
 import { ADDITIONAL_SCHEDULES, SCHEDULE_OPTIONS } from './schedule_overrides';
 import { readTable } from './source_table';
 
-function getRowKey(row: ScheduleRow): string {
+function getRowKey(row: RegimenRow): string {
   return [row.disease, row.product, row.authority, row.schedule_type, row.min_age].join('|');
 }
 
@@ -16,7 +16,7 @@ export function importRegimens(
   sourceDirectory: string,
   catalogue: Catalogue,
 ): { regimens: Regimen[]; account: SourceAccount } {
-  const table = readTable<ScheduleRow>(sourceDirectory, 'travel/vaccine_schedules.csv');
+  const table = readTable<RegimenRow>(sourceDirectory, 'travel/vaccine_schedules.csv');
   const account = buildAccount(table.sourceFile, table.rows, (row) => {
     const options = SCHEDULE_OPTIONS[getRowKey(row)];
     if (options === undefined) throw new Error(`SCHEDULE_OPTIONS lacks "${getRowKey(row)}"`);
@@ -29,7 +29,7 @@ export function importRegimens(
     return options ? buildRegimens(row, options, catalogue) : [];
   });
   const additionalRegimens = ADDITIONAL_SCHEDULES.flatMap(({ row, options }) =>
-    buildRegimens({ ...EMPTY_SCHEDULE_ROW, ...row }, options, catalogue),
+    buildRegimens({ ...EMPTY_REGIMEN_ROW, ...row }, options, catalogue),
   );
   return { regimens: [...sourceRegimens, ...additionalRegimens], account };
 }

@@ -5,7 +5,7 @@ import {
   hasValence,
   isPolysaccharide,
   type RegimenOptions,
-  type ScheduleRow,
+  type RegimenRow,
 } from './regimen_options';
 
 function coversHepatitisB(vaccine: Vaccine): boolean {
@@ -179,7 +179,7 @@ export const SCHEDULE_OPTIONS: Record<string, RegimenOptions | null> = {
 };
 
 /** Regimens that the travel table lacks. Their doses and intervals are WHO's routine minimums. */
-export const ADDITIONAL_SCHEDULES: { row: Partial<ScheduleRow>; options: RegimenOptions }[] = [
+export const ADDITIONAL_SCHEDULES: { row: Partial<RegimenRow>; options: RegimenOptions }[] = [
   {
     row: {
       disease: 'tetanus',

@@ -1,11 +1,11 @@
 import { bundledDataset } from '@/dataset/bundled_dataset';
 
-import { buildRegimens, EMPTY_SCHEDULE_ROW } from '../../importers/travel/regimen_builder';
-import type { RegimenOptions, ScheduleRow } from '../../importers/travel/regimen_options';
+import { buildRegimens, EMPTY_REGIMEN_ROW } from '../../importers/travel/regimen_builder';
+import type { RegimenOptions, RegimenRow } from '../../importers/travel/regimen_options';
 
-function buildRegimen(row: Partial<ScheduleRow>, options: Partial<RegimenOptions> = {}) {
+function buildRegimen(row: Partial<RegimenRow>, options: Partial<RegimenOptions> = {}) {
   const [regimen] = buildRegimens(
-    { ...EMPTY_SCHEDULE_ROW, disease: 'hepatitis_b', ...row },
+    { ...EMPTY_REGIMEN_ROW, disease: 'hepatitis_b', ...row },
     { vaccineId: 'generic_hepb', ...options },
     bundledDataset.getCatalogue(),
   );
