@@ -93,16 +93,3 @@ export function computeSchedule(
   const catalogue = dataset.getCatalogue();
   return { ...applyRules({ records, rules, catalogue, today }, travelSeries), isFallback };
 }
-
-/** Computes the schedule of `travelSeries` alone, without the national series. */
-export function computeTravelSchedule(
-  records: ProfileRecords,
-  dataset: Dataset,
-  today: CalendarDate,
-  travelSeries: readonly TravelSeries[],
-): Schedule {
-  const { immunities, liveVaccineGroups } = selectRules(dataset, records.profile).rules;
-  const rules = { sources: [], series: [], immunities, liveVaccineGroups };
-  const catalogue = dataset.getCatalogue();
-  return { ...applyRules({ records, rules, catalogue, today }, travelSeries), isFallback: false };
-}

@@ -4,9 +4,7 @@ import type { Skip } from '@/domain/records/record_types';
 
 import type { InformationRule, RequirementRule, Series, Source } from './rule_model';
 
-export const ITEM_STATUSES = ['overdue', 'due', 'upcoming', 'completed', 'skipped'] as const;
-
-export type ItemStatus = (typeof ITEM_STATUSES)[number];
+export type ItemStatus = 'overdue' | 'due' | 'upcoming' | 'completed' | 'skipped';
 export type ItemCategory = 'required' | 'recommended' | 'catch_up' | 'travel';
 export type AskDoctorReason = 'pregnancy' | 'weakened_immunity';
 

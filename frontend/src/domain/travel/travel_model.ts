@@ -34,7 +34,7 @@ export const ADVICE_CONDITIONS = [
 /** The conditions that the user confirms for a whole trip. Each makes a certificate required. */
 export const TRIP_CONDITIONS = ['hajj_umrah', 'stay_over_4_weeks'] as const;
 
-export const REGIMEN_NOTES = [
+const REGIMEN_NOTES = [
   'infant_dose_is_extra',
   'narrow_groups_only',
   'post_exposure_doses_still_needed',

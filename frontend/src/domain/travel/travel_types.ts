@@ -60,7 +60,7 @@ export interface SeriesOutline {
   lastDoseDate: CalendarDate | null;
 }
 
-export interface PetEntry {
+interface PetEntry {
   countryCode: string;
   rules: PetRule[];
   /** True if the plan includes a rabies antibody test, of which the app keeps no record. */
