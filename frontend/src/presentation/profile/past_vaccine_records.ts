@@ -3,11 +3,11 @@ import type { Dataset } from '@/domain/dataset/dataset';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
 import { BLANK_DOSE_DETAILS } from '@/domain/records/blank_records';
 import { createId } from '@/domain/records/record_ids';
-import type { ProfileRecords } from '@/domain/records/record_types';
-import { checkDose } from '@/domain/schedule/check_dose';
+import type { Dose, ProfileRecords } from '@/domain/records/record_types';
+import { checkNewDoses } from '@/domain/schedule/check_dose';
 import type { PastVaccine } from '@/domain/schedule/past_vaccines';
 import { createSkipFields } from '@/domain/schedule/skips';
-import type { RecordBatch, RecordDraft } from '@/store/records';
+import type { RecordBatch } from '@/store/records';
 
 /** The date given of each ticked vaccine by its key, or null if the date is unknown. */
 export type PastVaccineSelection = ReadonlyMap<string, CalendarDate | null>;
@@ -37,21 +37,21 @@ function createDose(
   context: PastVaccineContext,
   vaccine: PastVaccine,
   dateGiven: CalendarDate,
-): RecordDraft<'dose'> {
-  const { records, dataset, today } = context;
+): Dose {
+  const { profile } = context.records;
   const diseaseIds = vaccine.targets.map(({ diseaseId }) => diseaseId);
   const vaccineId = findVaccineId(context, vaccine.vaccineId, diseaseIds);
-  const { warning } = checkDose(records, dataset, today, { vaccineId, diseaseIds, dateGiven });
   return {
     ...BLANK_DOSE_DETAILS,
     id: createId(),
-    profileId: records.profile.id,
+    updatedAt: profile.updatedAt,
+    deleted: false,
+    profileId: profile.id,
     vaccineId,
     customVaccineName: vaccineId ? null : context.formatDiseaseList(diseaseIds),
     diseaseIds,
     doseNumber: vaccine.doseNumber,
     dateGiven,
-    intervalWarning: warning !== null,
     createdBy: context.userId,
   };
 }
@@ -62,13 +62,19 @@ export function createPastVaccineBatch(
   vaccines: readonly PastVaccine[],
   selection: PastVaccineSelection,
 ): RecordBatch {
-  const { profile } = context.records;
+  const { records, dataset, today } = context;
+  const { profile } = records;
+  const doses = vaccines.flatMap((vaccine) => {
+    const dateGiven = selection.get(vaccine.key);
+    return dateGiven ? createDose(context, vaccine, dateGiven) : [];
+  });
+  const checkedDoses = checkNewDoses(records, dataset, today, doses);
   return {
     profile: [{ ...profile, isHistoryReviewed: true }],
-    dose: vaccines.flatMap((vaccine) => {
-      const dateGiven = selection.get(vaccine.key);
-      return dateGiven ? createDose(context, vaccine, dateGiven) : [];
-    }),
+    dose: doses.map((dose, index) => ({
+      ...dose,
+      intervalWarning: Boolean(checkedDoses[index]?.warning),
+    })),
     skip: vaccines
       .filter(({ key }) => selection.get(key) === null)
       .flatMap(({ targets }) => targets)
