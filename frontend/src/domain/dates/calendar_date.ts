@@ -65,10 +65,10 @@ function formatDateParts({ year, month, day }: DateParts): CalendarDate {
   return `${paddedYear}-${month < 10 ? '0' : ''}${month}-${day < 10 ? '0' : ''}${day}`;
 }
 
-export function toDayNumber(date: CalendarDate): DayNumber {
+export const toDayNumber = memoizeByValue((date: CalendarDate): DayNumber => {
   const { year, month, day } = getDateParts(date);
   return partsToDayNumber(year, month, day);
-}
+});
 
 export const toCalendarDate = memoizeByValue((dayNumber: DayNumber): CalendarDate =>
   formatDateParts(dayNumberToParts(dayNumber)),

@@ -42,25 +42,10 @@ function isFulfilled(appointment: Appointment, row: ScheduleRow, records: Profil
   );
 }
 
-/**
- * A disease can have parallel series, such as the infant and the adult pneumococcal one. The
- * appointment is for the dose that is due first, and for any other that is due by its day.
- */
-function coversRow(
-  appointment: Appointment,
-  row: ScheduleRow,
-  rows: readonly ScheduleRow[],
-): boolean {
-  const isDueFirst = (diseaseId: string): boolean =>
-    !rows.some(
-      (other) =>
-        other.dueDate < row.dueDate && isBookable(other) && other.diseaseIds.includes(diseaseId),
-    );
-  return row.diseaseIds.some(
-    (diseaseId) =>
-      appointment.diseaseIds.includes(diseaseId) &&
-      (row.dueDate <= appointment.date || isDueFirst(diseaseId)),
-  );
+/** Lists the diseases of `row` for which no other bookable row is due earlier. */
+function listFirstDueDiseaseIds(row: ScheduleRow, rows: readonly ScheduleRow[]): string[] {
+  const earlierRows = rows.filter((other) => other.dueDate < row.dueDate && isBookable(other));
+  return row.diseaseIds.filter((id) => !earlierRows.some((other) => other.diseaseIds.includes(id)));
 }
 
 /** `row` is one of the schedule's `rows`. Of several appointments, the one saved last applies. */
@@ -70,8 +55,13 @@ export function findAppointment(
   row: ScheduleRow,
 ): Appointment | undefined {
   if (records.appointments.length === 0 || !isBookable(row)) return undefined;
+  // A disease can have parallel series, such as the infant and the adult pneumococcal one. The
+  // appointment is for the dose that is due first, and for any other that is due by its day.
+  const firstDueIds = listFirstDueDiseaseIds(row, rows);
+  const coversRow = ({ date, diseaseIds }: Appointment): boolean =>
+    (row.dueDate <= date ? row.diseaseIds : firstDueIds).some((id) => diseaseIds.includes(id));
   return records.appointments
-    .filter((candidate) => coversRow(candidate, row, rows) && !isFulfilled(candidate, row, records))
+    .filter((candidate) => coversRow(candidate) && !isFulfilled(candidate, row, records))
     .sort((first, second) => Date.parse(first.updatedAt) - Date.parse(second.updatedAt))
     .at(-1);
 }

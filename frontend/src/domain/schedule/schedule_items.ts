@@ -145,10 +145,11 @@ function createGivenItem(context: ItemContext, attributed: AttributedDose): Sche
 }
 
 function findSevereReactionDoseId({ records }: ItemContext, track: Track): string | null {
+  const severeReactions = records.reactions.filter(({ severity }) => severity === 'severe');
+  if (severeReactions.length === 0) return null;
   const dose = track.subject.doses.findLast(
     ({ id, diseaseIds }) =>
-      diseaseIds.includes(track.diseaseId) &&
-      records.reactions.some(({ doseId, severity }) => doseId === id && severity === 'severe'),
+      diseaseIds.includes(track.diseaseId) && severeReactions.some(({ doseId }) => doseId === id),
   );
   return dose?.id ?? null;
 }

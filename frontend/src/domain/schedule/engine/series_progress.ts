@@ -73,12 +73,11 @@ export function getNextDoseNumber(progress: SeriesProgress, rule: ScheduleRule):
   const { season } = progress.series;
   const { seasonYear } = progress.track;
   const fromDay = season && seasonYear ? getSeasonStartDay(season, seasonYear) : -Infinity;
-  let doseNumber = 1;
-  for (const { outcome, dose, ruleIndex } of progress.history) {
-    const isCounted = outcome === 'valid' && dose.day >= fromDay;
-    if (isCounted && !progress.series.rules[ruleIndex]?.isDoseZero) doseNumber += 1;
-  }
-  return doseNumber;
+  const countedDoses = progress.history.filter(
+    ({ outcome, dose, ruleIndex }) =>
+      dose.day >= fromDay && outcome === 'valid' && !progress.series.rules[ruleIndex]?.isDoseZero,
+  );
+  return countedDoses.length + 1;
 }
 
 /** The `doseNumber` of a skip record for the dose that follows `progress`. */
