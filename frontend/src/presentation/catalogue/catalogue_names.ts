@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { findDisease, findVaccine, sortDiseaseIds } from '@/domain/catalogue/catalogue_lookup';
 import type { Catalogue } from '@/domain/catalogue/catalogue_model';
 import type { Dose } from '@/domain/records/record_types';
+import { memoizeByValue } from '@/domain/utils/memoize';
 
 export interface CatalogueNames {
   getDiseaseName: (diseaseId: string) => string;
@@ -32,27 +33,29 @@ export function createCatalogueNames(catalogue: Catalogue, t: TFunction): Catalo
     return t(`diseases.${diseaseId}.${form}`, { defaultValue });
   }
 
+  // The rows of a list repeat a few names, and a translation costs more than the rest of a row.
+  const separator = t('catalogue.listSeparator');
+  const getInlineName = memoizeByValue((id: string) => translateDisease(id, 'inlineName'));
+  const getVaccineName = memoizeByValue(translateVaccine);
+
   function formatDiseaseList(diseaseIds: readonly string[]): string {
-    const separator = t('catalogue.listSeparator');
     const sortedIds = sortDiseaseIds(catalogue, diseaseIds);
     const groups = sortedIds
       .filter(isSerogroup)
       .map((id) => id.slice(SEROGROUP_PREFIX.length).toUpperCase())
       .join(separator);
     const names = sortedIds.map((id) =>
-      isSerogroup(id)
-        ? t('catalogue.meningococcalGroups', { groups })
-        : translateDisease(id, 'inlineName'),
+      isSerogroup(id) ? t('catalogue.meningococcalGroups', { groups }) : getInlineName(id),
     );
     return capitalize([...new Set(names)].join(separator));
   }
 
-  function getVaccineName(vaccineId: string): string {
+  function translateVaccine(vaccineId: string): string {
     const vaccine = findVaccine(catalogue, vaccineId);
     if (!vaccine) return t('catalogue.unknownVaccine');
     // CDC's names for formulations are written for clinicians.
     if (vaccine.kind === 'formulation' && vaccine.genericId)
-      return getVaccineName(vaccine.genericId);
+      return translateVaccine(vaccine.genericId);
     if (vaccine.kind !== 'generic') return vaccine.name;
     return t(`vaccines.${vaccineId}.name`, { defaultValue: vaccine.name });
   }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
@@ -31,7 +31,11 @@ export function FamilyMergeOffers(): ReactElement[] {
 }
 
 /** Offers to merge the first of a profile's groups of duplicate doses, or all of them. */
-export function MergeOffer({ profile }: { profile: Profile }): ReactElement | null {
+export const MergeOffer = memo(function MergeOffer({
+  profile,
+}: {
+  profile: Profile;
+}): ReactElement | null {
   const { t } = useTranslation();
   const services = useServices();
   const showToast = useToast();
@@ -69,7 +73,7 @@ export function MergeOffer({ profile }: { profile: Profile }): ReactElement | nu
     });
   }
   return <DuplicateBanner name={profile.name} doses={firstGroup} actions={actions} />;
-}
+});
 
 interface DuplicateBannerProps {
   name: string;

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useRef, useState } from 'react';
+import { memo, type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
@@ -43,7 +43,7 @@ export function HomePage(): ReactElement {
       titleAction={{ label: t('family.switcher.action'), onPress: () => setIsSwitcherOpen(true) }}
       onRefresh={() => services.sync.syncNow()}
     >
-      <SyncStatusLine />
+      {!isSessionExpired && <SyncStatusLine />}
       {hasProfiles && <DaySection calendar={calendar} />}
       {isSessionExpired && (
         <Banner
@@ -65,7 +65,8 @@ export function HomePage(): ReactElement {
   );
 }
 
-function HomeContent(): ReactElement {
+/** Memoized, so that a tap on the calendar does not render the sections below it again. */
+const HomeContent = memo(function HomeContent(): ReactElement {
   const hasProfiles = useProfiles().length > 0;
   const isLoading = useIsFamilyLoading();
   if (!hasProfiles) {
@@ -79,4 +80,4 @@ function HomeContent(): ReactElement {
       <TripList />
     </>
   );
-}
+});
