@@ -3,7 +3,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import {
   createOwnerDevice,
-  createSharedFamily,
+  createRenderableFamily,
   renderFamilyTab,
   renderJoinPage,
   scanQrCode,
@@ -43,7 +43,7 @@ it('acceptance 9: a second user scans the invite, sees the profiles, and their e
 });
 
 it('acceptance 10: a dose logged offline is visible at once and reaches the other device after reconnecting', async () => {
-  const { owner, member } = await createSharedFamily();
+  const { owner, member } = await createRenderableFamily();
   member.setOnline(false);
 
   await logBcgDose(await renderApp(member));

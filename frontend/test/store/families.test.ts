@@ -7,14 +7,9 @@ import {
   listProfileNames,
 } from '@test/support/device_state';
 import { dropResponse, interceptNextRequest } from '@test/support/request_faults';
-import { addMemberDevice, createSignedInDevice, syncDevices } from '@test/support/test_device';
+import { createSharedFamily, createSignedInDevice, syncDevices } from '@test/support/test_device';
 
 const profile = buildProfile();
-
-async function createSharedFamily() {
-  const owner = await createSignedInDevice({ records: { profile: [profile] } });
-  return { owner, member: await addMemberDevice(owner) };
-}
 
 describe('several families', () => {
   const secondFamily = { id: buildId(), name: 'Grandparents', country: 'DE' };

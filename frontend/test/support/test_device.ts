@@ -1,6 +1,7 @@
 import { createId } from '@/domain/records/record_ids';
 import type { InviteRole } from '@/store/members';
 import type { RecordBatch } from '@/store/records';
+import { buildProfile } from '@test/builders/record_builders';
 import {
   createFakeServiceAdapters,
   type FakeServiceAdapters,
@@ -85,6 +86,12 @@ export async function addMemberDevice<Adapters extends FakeServiceAdapters = Fak
   await device.services.families.join(invite.code);
   await syncDevices(device, owner);
   return device;
+}
+
+/** Returns the synced devices of a family's owner and an editor. The family has one profile. */
+export async function createSharedFamily(records: RecordBatch = {}) {
+  const owner = await createSignedInDevice({ records: { profile: [buildProfile()], ...records } });
+  return { owner, member: await addMemberDevice(owner), server: owner.server };
 }
 
 /** Syncs each device in turn, twice, so that every device has every other's changes. */

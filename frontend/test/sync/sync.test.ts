@@ -13,17 +13,13 @@ import {
 import { dropResponse, interceptNextRequest } from '@test/support/request_faults';
 import {
   addMemberDevice,
+  createSharedFamily,
   createSignedInDevice,
   syncDevices,
   type TestDevice,
 } from '@test/support/test_device';
 
 const profile = buildProfile();
-
-async function createSharedFamily(records = {}) {
-  const owner = await createSignedInDevice({ records: { profile: [profile], ...records } });
-  return { owner, member: await addMemberDevice(owner), server: owner.server };
-}
 
 function renameProfile(device: TestDevice, name: string): Promise<void> {
   return device.services.records.save({ profile: [{ ...profile, name }] });

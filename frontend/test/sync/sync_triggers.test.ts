@@ -8,7 +8,7 @@ import { addMemberDevice, createSignedInDevice, type TestDevice } from '@test/su
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
 afterEach(() => jest.useRealTimers());
 
-async function createSharedFamily(serverOptions = {}) {
+async function createLiveFamily(serverOptions = {}) {
   const server = new InMemoryServer(serverOptions);
   const owner = await createSignedInDevice({ server, records: { profile: [buildProfile()] } });
   const member = await addMemberDevice(owner);
@@ -27,7 +27,7 @@ function getSyncState(device: TestDevice): string {
 
 describe('live updates', () => {
   it('delivers an edit to the other device without a delay', async () => {
-    const { owner, member } = await createSharedFamily();
+    const { owner, member } = await createLiveFamily();
 
     await logDose(owner);
 
@@ -35,7 +35,7 @@ describe('live updates', () => {
   });
 
   it('costs each device one request for an edit', async () => {
-    const { server, owner } = await createSharedFamily();
+    const { server, owner } = await createLiveFamily();
     server.requests.length = 0;
 
     await logDose(owner);
@@ -44,7 +44,7 @@ describe('live updates', () => {
   });
 
   it('reconnects after the server was down', async () => {
-    const { server, owner, member } = await createSharedFamily();
+    const { server, owner, member } = await createLiveFamily();
     server.isReachable = false;
     await jest.advanceTimersByTimeAsync(MINUTE_MS);
     server.isReachable = true;
@@ -56,7 +56,7 @@ describe('live updates', () => {
   });
 
   it('pauses in the background and catches up on foreground', async () => {
-    const { owner, member } = await createSharedFamily();
+    const { owner, member } = await createLiveFamily();
     member.adapters.appLifecycle.setForeground(false);
     await logDose(owner);
     expect(listDoses(member)).toHaveLength(0);
@@ -68,7 +68,7 @@ describe('live updates', () => {
   });
 
   it('hides the data at once when another device revokes the session', async () => {
-    const { server, owner } = await createSharedFamily();
+    const { server, owner } = await createLiveFamily();
     const otherDevice = await createSignedInDevice({ server, family: null });
 
     await otherDevice.services.auth.signOutOtherDevices();
@@ -80,7 +80,7 @@ describe('live updates', () => {
 
 describe('retries', () => {
   it('reports offline while the server is unreachable, and recovers by itself', async () => {
-    const { server, owner } = await createSharedFamily({ hasLiveUpdates: false });
+    const { server, owner } = await createLiveFamily({ hasLiveUpdates: false });
     server.isReachable = false;
     await logDose(owner);
     expect(getSyncState(owner)).toBe('offline');
@@ -93,7 +93,7 @@ describe('retries', () => {
   });
 
   it('backs off to a few attempts in ten minutes', async () => {
-    const { server, owner } = await createSharedFamily({ hasLiveUpdates: false });
+    const { server, owner } = await createLiveFamily({ hasLiveUpdates: false });
     server.isReachable = false;
     const fetchSpy = jest.spyOn(server, 'fetch');
 
@@ -106,7 +106,7 @@ describe('retries', () => {
   });
 
   it('waits for Retry-After', async () => {
-    const { owner } = await createSharedFamily({ hasLiveUpdates: false });
+    const { owner } = await createLiveFamily({ hasLiveUpdates: false });
     const body = JSON.stringify({ code: 'rate_limited', message: '' });
     const response = new Response(body, { status: 429, headers: { 'Retry-After': '60' } });
     interceptNextRequest(owner, '/sync', async () => response);
@@ -120,7 +120,7 @@ describe('retries', () => {
   });
 
   it('gives up on a request that gets no response', async () => {
-    const { server, owner } = await createSharedFamily({ hasLiveUpdates: false });
+    const { server, owner } = await createLiveFamily({ hasLiveUpdates: false });
     jest
       .spyOn(server, 'fetch')
       .mockImplementationOnce(

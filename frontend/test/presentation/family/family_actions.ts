@@ -12,7 +12,7 @@ import {
 import { pressButton, pressChoice } from '@test/support/user_actions';
 
 /** Returns the devices of priya, the owner, and arjun. Either one can be rendered. */
-export async function createSharedFamily({ role = 'editor', records = {} } = {}) {
+export async function createRenderableFamily({ role = 'editor', records = {} } = {}) {
   const owner = await createOwnerDevice(records);
   const member = await addMemberDevice(owner, { role, adapters: createFakeAdapters() });
   return { owner, member };

@@ -14,7 +14,7 @@ import { pressButton, pressChoice } from '@test/support/user_actions';
 
 import {
   createOwnerDevice,
-  createSharedFamily,
+  createRenderableFamily,
   renderFamilyTab,
   syncRenderedDevices,
 } from './family_actions';
@@ -110,7 +110,7 @@ describe('invites', () => {
 
 describe('members', () => {
   async function chooseMemberAction(actionName) {
-    const { owner, member } = await createSharedFamily();
+    const { owner, member } = await createRenderableFamily();
     const user = await renderFamilyTab(owner);
     await pressButton(user, /^arjun, /);
     await pressButton(user, actionName);
@@ -145,7 +145,7 @@ describe('members', () => {
   });
 
   it('shows a viewer the members and no control that changes the family', async () => {
-    const { member } = await createSharedFamily({ role: 'viewer' });
+    const { member } = await createRenderableFamily({ role: 'viewer' });
 
     await renderFamilyTab(member);
 
@@ -169,7 +169,7 @@ describe('managing the family', () => {
   });
 
   it("sends a member's pending edits before they leave", async () => {
-    const { owner, member } = await createSharedFamily();
+    const { owner, member } = await createRenderableFamily();
     owner.server.isReachable = false;
     await member.services.records.save({ dose: [buildDose({ createdBy: getUserId(member) })] });
     const user = await renderFamilyTab(member);
@@ -184,7 +184,7 @@ describe('managing the family', () => {
   });
 
   it('asks an owner to hand over before leaving', async () => {
-    const { owner } = await createSharedFamily();
+    const { owner } = await createRenderableFamily();
 
     await pressButton(await renderFamilyTab(owner), 'Leave family');
 
@@ -205,7 +205,7 @@ describe('managing the family', () => {
 
 describe('recently deleted', () => {
   async function openRecentlyDeleted(role) {
-    const { owner, member } = await createSharedFamily({ role });
+    const { owner, member } = await createRenderableFamily({ role });
     await owner.services.records.delete('profile', BABY.id);
     await syncRenderedDevices(owner, member);
     const user = await renderFamilyTab(member);

@@ -6,7 +6,7 @@ import { getFirstProfile, getUserId, getView, listDoses } from '@test/support/de
 import { renderApp } from '@test/support/render_app';
 import { pressButton } from '@test/support/user_actions';
 
-import { createOwnerDevice, createSharedFamily, syncRenderedDevices } from './family_actions';
+import { createOwnerDevice, createRenderableFamily, syncRenderedDevices } from './family_actions';
 
 function buildBcgDose(overrides = {}) {
   return buildDose({
@@ -37,7 +37,7 @@ describe('sync status', () => {
 
 describe('losing access', () => {
   it('tells a removed member on Family setup, until they dismiss it', async () => {
-    const { owner, member } = await createSharedFamily();
+    const { owner, member } = await createRenderableFamily();
     const user = await renderApp(member);
 
     await act(() => owner.services.members.remove(getUserId(member)));
@@ -51,7 +51,7 @@ describe('losing access', () => {
   });
 
   it("closes a deleted family's open form, so that it cannot save into another family", async () => {
-    const { owner, member } = await createSharedFamily();
+    const { owner, member } = await createRenderableFamily();
     await member.services.families.create({ id: createId(), name: 'Raos', country: 'IN' });
     await member.services.families.setActive(getView(owner).summary.id);
     const user = await renderApp(member);
@@ -66,7 +66,7 @@ describe('losing access', () => {
   });
 
   it('tells an editor who is made a viewer over the open form, and again if they save', async () => {
-    const { owner, member } = await createSharedFamily();
+    const { owner, member } = await createRenderableFamily();
     const user = await renderApp(member);
     await pressButton(user, /^Asha, /);
     await pressButton(user, 'Log BCG');
@@ -83,7 +83,7 @@ describe('losing access', () => {
   });
 
   it('tells a viewer that an edit from before the role change was undone', async () => {
-    const { owner, member } = await createSharedFamily();
+    const { owner, member } = await createRenderableFamily();
     member.setOnline(false);
     await member.services.records.save({ dose: [buildBcgDose()] });
     await owner.services.members.changeRole(getUserId(member), 'viewer');
@@ -162,7 +162,7 @@ describe('duplicate doses', () => {
 
   it('merges into the lowest id on every device, with both sets of reactions', async () => {
     const reaction = doses.map(({ id }) => buildReaction({ doseId: id }));
-    const { owner, member } = await createSharedFamily({ records: { dose: doses, reaction } });
+    const { owner, member } = await createRenderableFamily({ records: { dose: doses, reaction } });
 
     await pressButton(await renderApp(member), 'Merge');
     await syncRenderedDevices(member, owner);
@@ -205,7 +205,7 @@ describe('duplicate doses', () => {
   });
 
   it('offers a viewer no merge', async () => {
-    const { member } = await createSharedFamily({ role: 'viewer', records: { dose: doses } });
+    const { member } = await createRenderableFamily({ role: 'viewer', records: { dose: doses } });
 
     await renderApp(member);
 
