@@ -15,12 +15,12 @@ import {
 const TODAY = '2027-01-11';
 const formatter = new Formatter('en', 'GB');
 
-function buildSchedule(profileFields, otherRecords = {}) {
+function buildScenario(profileFields, otherRecords = {}) {
   const records = buildProfileRecords({ profile: buildProfile(profileFields), ...otherRecords });
   return { records, schedule: computeSchedule(records, bundledDataset, TODAY) };
 }
 
-function findDisease(schedule, diseaseId) {
+function findDiseaseSummary(schedule, diseaseId) {
   return schedule.diseases.find((summary) => summary.diseaseId === diseaseId);
 }
 
@@ -30,7 +30,7 @@ function buildRotavirusDose(dateGiven) {
 
 describe('groupRows', () => {
   it('previews every dose of the next visit', () => {
-    const { schedule } = buildSchedule({ birthDate: TODAY });
+    const { schedule } = buildScenario({ birthDate: TODAY });
 
     const { rows, previewCount } = groupRows(schedule.rows).find(({ key }) => key === 'upcoming');
 
@@ -40,7 +40,7 @@ describe('groupRows', () => {
 
   it('lists completed doses latest first', () => {
     const doses = ['2026-11-01', '2026-12-01'].map(buildRotavirusDose);
-    const { schedule } = buildSchedule({ birthDate: '2026-09-01' }, { doses });
+    const { schedule } = buildScenario({ birthDate: '2026-09-01' }, { doses });
 
     const { rows } = groupRows(schedule.rows).find(({ key }) => key === 'completed');
 
@@ -48,7 +48,7 @@ describe('groupRows', () => {
   });
 
   it('keeps a live vaccine that needs advice out of the due group', () => {
-    const { schedule } = buildSchedule({ birthDate: TODAY, hasWeakenedImmunity: true });
+    const { schedule } = buildScenario({ birthDate: TODAY, hasWeakenedImmunity: true });
 
     const { rows } = groupRows(schedule.rows).find(({ key }) => key === 'due');
 
@@ -58,7 +58,7 @@ describe('groupRows', () => {
 
 describe('findRow', () => {
   it('finds a combination row by the key of its last item', () => {
-    const { schedule } = buildSchedule({ birthDate: TODAY });
+    const { schedule } = buildScenario({ birthDate: TODAY });
     const row = schedule.rows.find(({ items }) => items.length > 1);
 
     expect(findRow(schedule, row.items.at(-1).key)).toBe(row);
@@ -72,18 +72,18 @@ describe('describeDisease', () => {
     ['zoster', /^From age \d\d$/],
     ['measles', /^No record$/],
   ])('describes %s of an adult without doses', (diseaseId, expectedText) => {
-    const { records, schedule } = buildSchedule(ADULT);
+    const { records, schedule } = buildScenario(ADULT);
 
-    expect(describeDisease(formatter, findDisease(schedule, diseaseId), records)).toMatch(
+    expect(describeDisease(formatter, findDiseaseSummary(schedule, diseaseId), records)).toMatch(
       expectedText,
     );
   });
 
   it('describes immunity from infection', () => {
     const skips = [buildSkip({ diseaseId: 'measles', reason: 'had_disease' })];
-    const { records, schedule } = buildSchedule(ADULT, { skips });
+    const { records, schedule } = buildScenario(ADULT, { skips });
 
-    expect(describeDisease(formatter, findDisease(schedule, 'measles'), records)).toBe(
+    expect(describeDisease(formatter, findDiseaseSummary(schedule, 'measles'), records)).toBe(
       'Had the disease',
     );
   });
@@ -91,10 +91,10 @@ describe('describeDisease', () => {
 
 describe('a dose given 5 days after the previous one', () => {
   const doses = ['2026-12-27', '2027-01-01'].map(buildRotavirusDose);
-  const { schedule } = buildSchedule({ country: 'GB', birthDate: '2026-11-01' }, { doses });
+  const { schedule } = buildScenario({ country: 'GB', birthDate: '2026-11-01' }, { doses });
 
   it('is marked as uncounted, before the planned repeat', () => {
-    const markers = listDoseMarkers(findDisease(schedule, 'rotavirus'));
+    const markers = listDoseMarkers(findDiseaseSummary(schedule, 'rotavirus'));
 
     expect(markers).toEqual(['given', 'uncounted', 'planned']);
   });
@@ -120,7 +120,7 @@ describe('formatSource', () => {
 
 describe('listRowBadges', () => {
   it("says that a baby's RSV antibody depends on the mother's vaccination", () => {
-    const { schedule } = buildSchedule({ country: 'ES', birthDate: TODAY });
+    const { schedule } = buildScenario({ country: 'ES', birthDate: TODAY });
     const row = schedule.rows.find(({ vaccineId }) => vaccineId === 'generic_rsv_antibody');
 
     expect(listRowBadges(formatter.t, row)).toEqual([{ label: 'If mother not vaccinated' }]);
