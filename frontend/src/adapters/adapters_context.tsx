@@ -1,6 +1,6 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 
-import type { Adapters } from '@/adapters/adapters';
+import type { Adapters } from './adapters';
 
 const AdaptersContext = createContext<Adapters | null>(null);
 

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '@/adapters/subscription';
+import type { Unsubscribe } from './subscription';
 
 export interface AppLifecycle {
   isForeground(): boolean;

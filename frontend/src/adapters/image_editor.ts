@@ -1,4 +1,4 @@
-import type { Photo } from '@/adapters/photo_picker';
+import type { Photo } from './photo_picker';
 
 /** Whole pixels of the source photo, from its top left corner. */
 interface CropRectangle {

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '@/adapters/subscription';
+import type { Unsubscribe } from './subscription';
 
 /** Whether the device has a network connection; the server may still be unreachable. */
 export interface Network {

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import type { PermissionStatus } from '@/adapters/permission';
+import type { PermissionStatus } from './permission';
 
 export interface QrScannerViewProps {
   accessibilityLabel: string;

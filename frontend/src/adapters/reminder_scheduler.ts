@@ -1,5 +1,5 @@
-import type { PermissionStatus } from '@/adapters/permission';
-import type { Unsubscribe } from '@/adapters/subscription';
+import type { PermissionStatus } from './permission';
+import type { Unsubscribe } from './subscription';
 
 /** One local notification, with translated text. */
 export interface ReminderItem {

@@ -1,8 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 
-import type { DatePickerProps } from '@/adapters/date_picker';
-import { formatPickerValue, getPickerDates } from '@/adapters/expo/picker_values';
+import type { DatePickerProps } from '../date_picker';
+import { formatPickerValue, getPickerDates } from './picker_values';
 
 /** Uses the imperative API: the library's component resets the selection when a callback prop changes. */
 export function AndroidDatePicker(props: DatePickerProps): null {

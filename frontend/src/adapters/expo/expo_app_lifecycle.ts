@@ -1,6 +1,6 @@
 import { AppState, type AppStateStatus } from 'react-native';
 
-import type { AppLifecycle } from '@/adapters/app_lifecycle';
+import type { AppLifecycle } from '../app_lifecycle';
 
 /** iOS reports `inactive` under a system prompt, while the app is still on screen. */
 function isForegroundState(state: AppStateStatus): boolean {

@@ -1,7 +1,7 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
 
-import type { BackgroundRefresh } from '@/adapters/background_refresh';
+import type { BackgroundRefresh } from '../background_refresh';
 
 const TASK_NAME = 'background-refresh';
 const MINIMUM_INTERVAL_MINUTES = 12 * 60;

@@ -1,6 +1,5 @@
-import type { BuildConfig } from '@/adapters/build_config';
-
 import packageManifest from '../../../package.json';
+import type { BuildConfig } from '../build_config';
 
 export interface BuildVariables {
   apiUrl?: string;

@@ -1,6 +1,6 @@
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
 
-import type { Cipher } from '@/adapters/cipher';
+import type { Cipher } from '../cipher';
 
 /** The 12-byte IV encodes to exactly 16 base64 characters, without padding. */
 const IV_BASE64_LENGTH = 16;

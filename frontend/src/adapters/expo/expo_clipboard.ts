@@ -1,6 +1,6 @@
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
 
-import type { Clipboard } from '@/adapters/clipboard';
+import type { Clipboard } from '../clipboard';
 
 export const expoClipboard: Clipboard = {
   readText: () => getStringAsync(),

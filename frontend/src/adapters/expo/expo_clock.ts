@@ -1,6 +1,6 @@
 import { getCalendars } from 'expo-localization';
 
-import type { Clock } from '@/adapters/clock';
+import type { Clock } from '../clock';
 
 export const expoClock: Clock = {
   now: () => Date.now(),

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
-import type { DocumentPicker } from '@/adapters/document_picker';
+import type { DocumentPicker } from '../document_picker';
 
 export const expoDocumentPicker: DocumentPicker = {
   async pickDocument() {

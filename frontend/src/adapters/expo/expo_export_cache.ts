@@ -1,8 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 
-import { copyFile, deleteIfExists, writeFile } from '@/adapters/expo/file_operations';
-import type { ExportCache } from '@/adapters/export_cache';
+import type { ExportCache } from '../export_cache';
+import { copyFile, deleteIfExists, writeFile } from './file_operations';
 
 const EXPORT_DIRECTORY = 'exports';
 /** Where the Expo modules of the same names leave their output. */

@@ -6,7 +6,7 @@ import {
   selectionAsync,
 } from 'expo-haptics';
 
-import type { HapticEffect, Haptics } from '@/adapters/haptics';
+import type { HapticEffect, Haptics } from '../haptics';
 
 const EFFECTS: Record<HapticEffect, () => Promise<void>> = {
   selection: () => selectionAsync(),

@@ -1,4 +1,4 @@
-import type { Http } from '@/adapters/http';
+import type { Http } from '../http';
 
 export const expoHttp: Http = {
   fetch: (request) => fetch(request),

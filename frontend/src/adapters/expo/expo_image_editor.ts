@@ -1,7 +1,7 @@
 import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator';
 
-import type { ImageEditor } from '@/adapters/image_editor';
-import type { Photo } from '@/adapters/photo_picker';
+import type { ImageEditor } from '../image_editor';
+import type { Photo } from '../photo_picker';
 
 const JPEG_QUALITY = 0.85;
 /** About 200 dpi on an A4 page, which keeps handwriting legible. */

@@ -1,8 +1,8 @@
 import { reloadAppAsync } from 'expo';
 import { I18nManager } from 'react-native';
 
-import { expoStorage } from '@/adapters/expo/expo_storage';
-import type { Direction, LayoutDirection } from '@/adapters/layout_direction';
+import type { Direction, LayoutDirection } from '../layout_direction';
+import { expoStorage } from './expo_storage';
 
 const REQUESTED_DIRECTION_KEY = 'device.requestedDirection';
 

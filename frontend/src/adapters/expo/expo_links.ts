@@ -1,7 +1,7 @@
 import { openSettings, openURL } from 'expo-linking';
 import { openBrowserAsync } from 'expo-web-browser';
 
-import type { Links } from '@/adapters/links';
+import type { Links } from '../links';
 
 function isFulfilled(promise: Promise<unknown>): Promise<boolean> {
   return promise.then(

@@ -1,6 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
-import type { Localization } from '@/adapters/localization';
+import type { Localization } from '../localization';
 
 /** expo-localization numbers the weekdays from 1, for Sunday. */
 const EXPO_MONDAY = 2;

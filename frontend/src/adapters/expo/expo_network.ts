@@ -1,6 +1,6 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 
-import type { Network } from '@/adapters/network';
+import type { Network } from '../network';
 
 /** `isInternetReachable` is not consulted: the server may be on a network without internet access. */
 function isConnected(state: NetworkState): boolean {

@@ -1,7 +1,7 @@
 import * as ImagePicker from 'expo-image-picker';
 
-import { normalizePhoto } from '@/adapters/expo/expo_image_editor';
-import type { Photo, PhotoPicker, PhotoPickResult } from '@/adapters/photo_picker';
+import type { Photo, PhotoPicker, PhotoPickResult } from '../photo_picker';
+import { normalizePhoto } from './expo_image_editor';
 
 async function convertResult(result: ImagePicker.ImagePickerResult): Promise<PhotoPickResult> {
   if (result.canceled) {

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { copyFile, deleteIfExists, writeFile } from '@/adapters/expo/file_operations';
-import type { PrivateFiles } from '@/adapters/private_files';
+import type { PrivateFiles } from '../private_files';
+import { copyFile, deleteIfExists, writeFile } from './file_operations';
 
 function getFile(path: string): File {
   return new File(Paths.document, path);

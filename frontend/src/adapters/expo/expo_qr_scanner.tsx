@@ -1,7 +1,7 @@
 import { Camera, CameraView, type BarcodeScanningResult, type BarcodeSettings } from 'expo-camera';
 import { useRef, type ReactElement } from 'react';
 
-import type { QrScanner, QrScannerViewProps } from '@/adapters/qr_scanner';
+import type { QrScanner, QrScannerViewProps } from '../qr_scanner';
 
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr'] };
 

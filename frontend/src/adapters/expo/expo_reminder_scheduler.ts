@@ -2,16 +2,12 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import * as v from 'valibot';
 
+import type { PendingReminder, ReminderItem, ReminderScheduler } from '../reminder_scheduler';
+import type { Unsubscribe } from '../subscription';
 import {
   getNotificationPermission,
   requestNotificationPermission,
-} from '@/adapters/expo/notification_permission';
-import type {
-  PendingReminder,
-  ReminderItem,
-  ReminderScheduler,
-} from '@/adapters/reminder_scheduler';
-import type { Unsubscribe } from '@/adapters/subscription';
+} from './notification_permission';
 
 const CHANNEL_ID = 'reminders';
 

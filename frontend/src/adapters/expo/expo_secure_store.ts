@@ -1,6 +1,6 @@
 import * as ExpoSecureStore from 'expo-secure-store';
 
-import type { SecureStore } from '@/adapters/secure_store';
+import type { SecureStore } from '../secure_store';
 
 // The background task runs while the phone is locked, and a restored backup must not clone a session.
 const OPTIONS = { keychainAccessible: ExpoSecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };

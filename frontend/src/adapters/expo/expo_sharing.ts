@@ -1,7 +1,7 @@
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-import type { SharedMimeType, Sharing } from '@/adapters/sharing';
+import type { SharedMimeType, Sharing } from '../sharing';
 
 const UNIFORM_TYPE_IDENTIFIERS: Record<SharedMimeType, string> = {
   'application/json': 'public.json',

@@ -1,6 +1,6 @@
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 
-import type { SplashScreen } from '@/adapters/splash_screen';
+import type { SplashScreen } from '../splash_screen';
 
 export function createExpoSplashScreen(): SplashScreen {
   void preventAutoHideAsync();

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { KeyValueStorage } from '@/adapters/key_value_storage';
+import type { KeyValueStorage } from '../key_value_storage';
 
 export const expoStorage: KeyValueStorage = {
   getItem: (key) => AsyncStorage.getItem(key),

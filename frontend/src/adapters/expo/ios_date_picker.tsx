@@ -2,9 +2,9 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { DatePickerProps } from '@/adapters/date_picker';
-import { PickerSheet } from '@/adapters/expo/picker_sheet';
-import { formatPickerValue, getPickerDates } from '@/adapters/expo/picker_values';
+import type { DatePickerProps } from '../date_picker';
+import { PickerSheet } from './picker_sheet';
+import { formatPickerValue, getPickerDates } from './picker_values';
 
 /** Wheels rather than a calendar, since birth dates lie decades back. */
 export function IosDatePicker(props: DatePickerProps): ReactElement {

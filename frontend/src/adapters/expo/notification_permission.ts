@@ -1,8 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { expoStorage } from '@/adapters/expo/expo_storage';
-import type { PermissionStatus } from '@/adapters/permission';
+import type { PermissionStatus } from '../permission';
+import { expoStorage } from './expo_storage';
 
 const PROMPT_SHOWN_KEY = 'device.notificationPromptShown';
 

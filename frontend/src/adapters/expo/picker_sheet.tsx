@@ -3,7 +3,7 @@ import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { Button, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { DatePickerProps } from '@/adapters/date_picker';
+import type { DatePickerProps } from '../date_picker';
 
 interface PickerSheetProps extends Pick<
   DatePickerProps,

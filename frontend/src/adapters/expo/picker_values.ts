@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import type { DatePickerProps } from '@/adapters/date_picker';
+import type { DatePickerProps } from '../date_picker';
 
 /** A day without a daylight-saving transition, on which every time of day exists. */
 const TIME_MODE_DATE = '2001-01-10';
