@@ -1,5 +1,6 @@
-import type { ExportedRecords } from '@/domain/export/export_file';
 import type { ProfileRecords, TravelPlan } from '@/domain/records/record_types';
+
+import type { ExportedRecords } from './export_file';
 
 /** Collects a family's records, without references to a deleted profile or dose. */
 export function collectExportedRecords(

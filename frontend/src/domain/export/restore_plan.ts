@@ -1,7 +1,8 @@
 import { v5 as deriveUuid } from 'uuid';
 
-import type { ExportedPhoto, ExportedRecords, ExportFile } from '@/domain/export/export_file';
 import { getSkipId } from '@/domain/schedule/skips';
+
+import type { ExportedPhoto, ExportedRecords, ExportFile } from './export_file';
 
 /** The family into which an export is restored. */
 export interface RestoreTarget {

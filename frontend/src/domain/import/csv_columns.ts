@@ -1,7 +1,7 @@
-import { getHeaderRole, isPerDoseHeader, type ColumnRole } from '@/domain/import/csv_headers';
-import type { CellClassifier, CsvTable } from '@/domain/import/csv_table';
-import { ImportError } from '@/domain/import/import_error';
-import { expandSerialDate } from '@/domain/import/serial_date';
+import { getHeaderRole, isPerDoseHeader, type ColumnRole } from './csv_headers';
+import type { CellClassifier, CsvTable } from './csv_table';
+import { ImportError } from './import_error';
+import { expandSerialDate } from './serial_date';
 
 export interface CsvColumn {
   index: number;

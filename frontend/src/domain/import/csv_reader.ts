@@ -1,12 +1,8 @@
-import { assignColumnRoles, type CsvColumn } from '@/domain/import/csv_columns';
-import { getHeaderRole, type ColumnRole } from '@/domain/import/csv_headers';
-import { readCsvTable, type CellClassifier, type CsvRow } from '@/domain/import/csv_table';
-import { expandSerialDate } from '@/domain/import/serial_date';
-import {
-  isNotGivenStatus,
-  type SourcePatient,
-  type SourceRecord,
-} from '@/domain/import/source_record';
+import { assignColumnRoles, type CsvColumn } from './csv_columns';
+import { getHeaderRole, type ColumnRole } from './csv_headers';
+import { readCsvTable, type CellClassifier, type CsvRow } from './csv_table';
+import { expandSerialDate } from './serial_date';
+import { isNotGivenStatus, type SourcePatient, type SourceRecord } from './source_record';
 
 const TOTAL_PATTERN = /^(?:total|sum|summe|gesamt|итого|всего|усього|合计):?$/i;
 const PLACEHOLDER_PATTERN = /^(?:[-–—]+|n\/?a|none|null)$/i;

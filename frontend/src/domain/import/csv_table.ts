@@ -1,8 +1,9 @@
 import Papa from 'papaparse';
 
-import { getHeaderRole } from '@/domain/import/csv_headers';
-import { ImportError } from '@/domain/import/import_error';
 import { LIMITS } from '@/domain/records/limits';
+
+import { getHeaderRole } from './csv_headers';
+import { ImportError } from './import_error';
 
 export type CsvRow = readonly string[];
 

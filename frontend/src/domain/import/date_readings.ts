@@ -1,7 +1,8 @@
 import type { DateOrder } from '@/domain/catalogue/country_model';
 import { isCalendarDate, type CalendarDate } from '@/domain/dates/calendar_date';
-import { findMonth } from '@/domain/import/month_names';
 import { convertToLatinDigits } from '@/domain/utils/latin_digits';
+
+import { findMonth } from './month_names';
 
 /** One way to read a written date. `order` is null if the spelling itself fixes the order. */
 export interface DateReading {

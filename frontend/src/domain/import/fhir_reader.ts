@@ -2,17 +2,10 @@ import * as v from 'valibot';
 
 import type { VaccineCode } from '@/domain/catalogue/catalogue_lookup';
 import type { CodeSystem } from '@/domain/catalogue/catalogue_model';
-import {
-  DISEASE_SYSTEM_URI,
-  FHIR_SYSTEM_URIS,
-  VACCINE_SYSTEM_URI,
-} from '@/domain/import/fhir_systems';
-import { ImportError } from '@/domain/import/import_error';
-import {
-  isNotGivenStatus,
-  type SourcePatient,
-  type SourceRecord,
-} from '@/domain/import/source_record';
+
+import { DISEASE_SYSTEM_URI, FHIR_SYSTEM_URIS, VACCINE_SYSTEM_URI } from './fhir_systems';
+import { ImportError } from './import_error';
+import { isNotGivenStatus, type SourcePatient, type SourceRecord } from './source_record';
 
 // A missing or malformed element reads as empty, so that its row is reviewed instead of dropped.
 const text = v.fallback(v.pipe(v.union([v.string(), v.number()]), v.transform(String)), '');

@@ -1,22 +1,19 @@
 import * as v from 'valibot';
 
 import { isExportFile } from '@/domain/export/export_file';
-import { readCsv } from '@/domain/import/csv_reader';
-import type { CellClassifier } from '@/domain/import/csv_table';
-import { listDateReadings } from '@/domain/import/date_readings';
-import { isFhirResource, readFhirResource } from '@/domain/import/fhir_reader';
-import { checkFileSize, decodeFileText, parseJson } from '@/domain/import/file_text';
-import { readQrTextFile } from '@/domain/import/health_card_qr';
-import { healthCardFileSchema, readHealthCards } from '@/domain/import/health_card_reader';
-import { ImportError } from '@/domain/import/import_error';
-import {
-  groupByPatient,
-  type ImportContext,
-  type PatientImport,
-} from '@/domain/import/patient_import';
-import type { SourceRecord } from '@/domain/import/source_record';
-import { listDtpMeanings, matchVaccineName } from '@/domain/import/vaccine_matching';
 import { LIMITS } from '@/domain/records/limits';
+
+import { readCsv } from './csv_reader';
+import type { CellClassifier } from './csv_table';
+import { listDateReadings } from './date_readings';
+import { isFhirResource, readFhirResource } from './fhir_reader';
+import { checkFileSize, decodeFileText, parseJson } from './file_text';
+import { readQrTextFile } from './health_card_qr';
+import { healthCardFileSchema, readHealthCards } from './health_card_reader';
+import { ImportError } from './import_error';
+import { groupByPatient, type ImportContext, type PatientImport } from './patient_import';
+import type { SourceRecord } from './source_record';
+import { listDtpMeanings, matchVaccineName } from './vaccine_matching';
 
 const JSON_START_PATTERN = /^\s*[{[]\s*(?:["{[\]}]|$)/;
 const QR_START_PATTERN = /^\s*(?:shc:|\S*shlink:)/i;

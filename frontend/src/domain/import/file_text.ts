@@ -1,6 +1,6 @@
 import { strFromU8 } from 'fflate';
 
-import { ImportError, type ImportErrorCode } from '@/domain/import/import_error';
+import { ImportError, type ImportErrorCode } from './import_error';
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 

@@ -1,4 +1,4 @@
-import { ImportError } from '@/domain/import/import_error';
+import { ImportError } from './import_error';
 
 /** `shc:/<digits>`, or `shc:/<part number>/<part count>/<digits>` for a card in several codes. */
 const QR_PATTERN = /^shc:\/(?:([1-9]\d?)\/([1-9]\d?)\/)?(\d+)$/i;

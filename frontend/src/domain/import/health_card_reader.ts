@@ -1,11 +1,12 @@
 import { Inflate, strFromU8, strToU8 } from 'fflate';
 import * as v from 'valibot';
 
-import { isFhirResource, readFhirResource } from '@/domain/import/fhir_reader';
-import { BYTES_PER_MEGABYTE, parseJson } from '@/domain/import/file_text';
-import { ImportError } from '@/domain/import/import_error';
-import type { SourceRecord } from '@/domain/import/source_record';
 import { LIMITS } from '@/domain/records/limits';
+
+import { isFhirResource, readFhirResource } from './fhir_reader';
+import { BYTES_PER_MEGABYTE, parseJson } from './file_text';
+import { ImportError } from './import_error';
+import type { SourceRecord } from './source_record';
 
 /** DEFLATE expands at most 1,032 times, so one step overshoots the limit by about 1 MB at most. */
 const INFLATE_STEP_BYTES = 1024;

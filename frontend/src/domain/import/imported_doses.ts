@@ -1,9 +1,10 @@
 import type { Dataset } from '@/domain/dataset/dataset';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
-import type { DraftRow } from '@/domain/import/import_draft';
-import type { ReviewedRow } from '@/domain/import/row_review';
 import type { Dose, ProfileRecords } from '@/domain/records/record_types';
 import { checkNewDoses } from '@/domain/schedule/check_dose';
+
+import type { DraftRow } from './import_draft';
+import type { ReviewedRow } from './row_review';
 
 export interface DoseContext {
   records: ProfileRecords;

@@ -1,12 +1,13 @@
 import type { DateOrder } from '@/domain/catalogue/country_model';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
-import { createDraftRow, type DraftRow, type RowVaccine } from '@/domain/import/import_draft';
-import { ImportError } from '@/domain/import/import_error';
-import type { SourceRecord } from '@/domain/import/source_record';
-import { identifyVaccine, type MatchContext } from '@/domain/import/vaccine_matching';
-import { inferDateOrder, readWrittenDate, type DateContext } from '@/domain/import/written_date';
 import { LIMITS } from '@/domain/records/limits';
 import { normalizeText } from '@/domain/utils/normalize_text';
+
+import { createDraftRow, type DraftRow, type RowVaccine } from './import_draft';
+import { ImportError } from './import_error';
+import type { SourceRecord } from './source_record';
+import { identifyVaccine, type MatchContext } from './vaccine_matching';
+import { inferDateOrder, readWrittenDate, type DateContext } from './written_date';
 
 /** `dateOrder` is the custom of the profile's country. */
 export interface ImportContext extends MatchContext, DateContext {

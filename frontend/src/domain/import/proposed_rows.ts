@@ -4,10 +4,11 @@ import {
   hasSameDiseases,
 } from '@/domain/catalogue/catalogue_lookup';
 import type { Catalogue, Vaccine } from '@/domain/catalogue/catalogue_model';
-import { createDraftRow, type DraftRow } from '@/domain/import/import_draft';
-import type { DoseContext } from '@/domain/import/imported_doses';
 import type { Dose } from '@/domain/records/record_types';
 import { listPastVaccines, type PastVaccine } from '@/domain/schedule/past_vaccines';
+
+import { createDraftRow, type DraftRow } from './import_draft';
+import type { DoseContext } from './imported_doses';
 
 /**
  * Returns a row without a date for each dose that the schedule expected by today, unless it has a

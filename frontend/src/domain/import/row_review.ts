@@ -1,17 +1,13 @@
 import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import type { Catalogue } from '@/domain/catalogue/catalogue_model';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
-import type { DateReading } from '@/domain/import/date_readings';
-import {
-  hasVaccine,
-  isBlankRow,
-  type DraftRow,
-  type ImportDraft,
-} from '@/domain/import/import_draft';
-import { readWrittenDate } from '@/domain/import/written_date';
 import { LIMITS } from '@/domain/records/limits';
 import type { Dose } from '@/domain/records/record_types';
 import { validateDoseDate } from '@/domain/schedule/date_validation';
+
+import type { DateReading } from './date_readings';
+import { hasVaccine, isBlankRow, type DraftRow, type ImportDraft } from './import_draft';
+import { readWrittenDate } from './written_date';
 
 export type DateProblem =
   'missing_date' | 'invalid_date' | 'ambiguous_date' | 'before_birth' | 'in_future';

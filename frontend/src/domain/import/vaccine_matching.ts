@@ -8,11 +8,12 @@ import type { Catalogue, Vaccine } from '@/domain/catalogue/catalogue_model';
 import type { CatalogueTerms } from '@/domain/catalogue/catalogue_terms';
 import { isVaccineFor, type Recipient } from '@/domain/catalogue/vaccine_filter';
 import { findVaccinesByName } from '@/domain/catalogue/vaccine_name_match';
-import type { RowVaccine } from '@/domain/import/import_draft';
-import type { SourceRecord } from '@/domain/import/source_record';
-import { filterByStrength } from '@/domain/import/vaccine_strength';
 import { LIMITS } from '@/domain/records/limits';
 import { compactText } from '@/domain/utils/normalize_text';
+
+import type { RowVaccine } from './import_draft';
+import type { SourceRecord } from './source_record';
+import { filterByStrength } from './vaccine_strength';
 
 export interface MatchContext {
   catalogue: Catalogue;

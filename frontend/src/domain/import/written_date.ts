@@ -1,6 +1,7 @@
 import { DATE_ORDERS, type DateOrder } from '@/domain/catalogue/country_model';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
-import { listDateReadings, type DateReading } from '@/domain/import/date_readings';
+
+import { listDateReadings, type DateReading } from './date_readings';
 
 export interface DateContext {
   today: CalendarDate;
