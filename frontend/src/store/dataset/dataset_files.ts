@@ -2,8 +2,8 @@ import * as v from 'valibot';
 
 import type { ServiceAdapters } from '@/adapters/adapters';
 import { createDataset, type Dataset } from '@/domain/dataset/dataset';
-import { parseVersioned, serializeVersioned } from '@/store/persistence/versioned_json';
 
+import { parseVersioned, serializeVersioned } from '../persistence/versioned_json';
 import { compareRulesVersions, type RulesDocument } from './rules_document';
 
 type FileAdapters = Pick<ServiceAdapters, 'buildConfig' | 'files'>;

@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { ATTACHMENTS, type Attachment } from '@/store/attachments';
-import type { DeviceValue } from '@/store/device_values';
-import type { Preferences } from '@/store/preferences';
-import { useServices } from '@/store/services_context';
+import { ATTACHMENTS, type Attachment } from '../attachments';
+import type { DeviceValue } from '../device_values';
+import type { Preferences } from '../preferences';
+import { useServices } from '../services_context';
 
 export function usePreferences(): Preferences {
   return useStore(useServices().preferences.store);

@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { FamilyView } from '@/store/replica/family_view';
-import type { FamilySummary, Member } from '@/store/replica/replica_schemas';
-import type { ReplicasState } from '@/store/replica/replicas';
-import { useServices } from '@/store/services_context';
+import type { FamilyView } from '../replica/family_view';
+import type { FamilySummary, Member } from '../replica/replica_schemas';
+import type { ReplicasState } from '../replica/replicas';
+import { useServices } from '../services_context';
 
 /** Re-renders only when the selection differs in a shallow comparison. */
 export function useActiveView<Selection>(

@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 
 import { findDuplicateDoses } from '@/domain/records/duplicate_doses';
 import type { Dose, ProfileRecords, TravelPlan } from '@/domain/records/record_types';
-import type { DeletedProfile, RejectedChange } from '@/store/replica/family_view';
-import { useServices } from '@/store/services_context';
 
+import type { DeletedProfile, RejectedChange } from '../replica/family_view';
+import { useServices } from '../services_context';
 import { useActiveView } from './family_hooks';
 import { useDataset } from './schedule_hooks';
 

@@ -5,9 +5,10 @@ import { useShallow } from 'zustand/react/shallow';
 import type { Dataset } from '@/domain/dataset/dataset';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
 import type { Schedule } from '@/domain/schedule/schedule_types';
-import type { FamilyView } from '@/store/replica/family_view';
-import type { ProfileSchedule } from '@/store/schedules';
-import { useServices } from '@/store/services_context';
+
+import type { FamilyView } from '../replica/family_view';
+import type { ProfileSchedule } from '../schedules';
+import { useServices } from '../services_context';
 
 export function useToday(): CalendarDate {
   return useStore(useServices().today.store, (state) => state.today);

@@ -1,9 +1,10 @@
 import { useStore } from 'zustand';
 
 import type { ServiceErrorCode } from '@/api/service_error';
-import { useServices } from '@/store/services_context';
-import { getAppStatus, type AppStatus } from '@/store/session/app_status';
-import type { User } from '@/store/session/stored_session';
+
+import { useServices } from '../services_context';
+import { getAppStatus, type AppStatus } from '../session/app_status';
+import type { User } from '../session/stored_session';
 
 export function useAppStatus(): AppStatus {
   const { session, replicas } = useServices();

@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 
-import { NOTICES, type Notice } from '@/store/notices';
-import { useServices } from '@/store/services_context';
 import type { SyncState } from '@/sync/sync_engine';
 
+import { NOTICES, type Notice } from '../notices';
+import { useServices } from '../services_context';
 import { useDeviceValue } from './device_hooks';
 import { useActiveView } from './family_hooks';
 

@@ -2,13 +2,13 @@ import * as v from 'valibot';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { createId } from '@/domain/records/record_ids';
-import { getEntryKey, type Partition, type Replica } from '@/store/replica/replica';
+
+import { getEntryKey, type Partition, type Replica } from '../replica/replica';
 import {
   recordEntrySchema,
   replicaMetadataSchema,
   type RecordEntry,
-} from '@/store/replica/replica_schemas';
-
+} from '../replica/replica_schemas';
 import { splitBySize } from './split_by_size';
 import type { UserStorage } from './user_storage';
 

@@ -6,9 +6,9 @@ import {
   type ProfilePlan,
 } from '@/domain/reminders/plan_profile';
 import type { FirstReminderDates, Reminder } from '@/domain/reminders/reminder_types';
-import type { ProfileSchedule } from '@/store/schedules';
-import type { Services } from '@/store/services';
 
+import type { ProfileSchedule } from '../schedules';
+import type { Services } from '../services';
 import { defineFirstDates, defineIsMuted } from './reminder_values';
 
 interface CachedPlan extends ProfilePlan {

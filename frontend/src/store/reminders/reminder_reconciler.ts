@@ -7,9 +7,9 @@ import type { CalendarDate } from '@/domain/dates/calendar_date';
 import { HOUR_MS } from '@/domain/dates/time_units';
 import { MAX_PENDING_COUNT, selectNearestReminders } from '@/domain/reminders/reminder_limit';
 import { getStartDate } from '@/domain/reminders/reminder_time';
-import { WriteQueue } from '@/store/persistence/write_queue';
-import type { Services } from '@/store/services';
 
+import { WriteQueue } from '../persistence/write_queue';
+import type { Services } from '../services';
 import { ReminderPlanner } from './reminder_planner';
 import { ReminderRenderer, type ReminderTexts } from './reminder_renderer';
 

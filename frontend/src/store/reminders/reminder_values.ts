@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
 import type { FirstReminderDates } from '@/domain/reminders/reminder_types';
-import type { DeviceValue } from '@/store/device_values';
+
+import type { DeviceValue } from '../device_values';
 
 const booleanSchema = v.boolean();
 const firstDatesSchema = v.record(v.string(), v.string());

@@ -2,10 +2,10 @@ import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 
 import { ServiceError } from '@/api/service_error';
-import type { DeviceValue, DeviceValues } from '@/store/device_values';
-import { listStoredFamilyIds, ReplicaStorage } from '@/store/persistence/replica_storage';
-import type { UserStorage } from '@/store/persistence/user_storage';
 
+import type { DeviceValue, DeviceValues } from '../device_values';
+import { listStoredFamilyIds, ReplicaStorage } from '../persistence/replica_storage';
+import type { UserStorage } from '../persistence/user_storage';
 import { buildFamilyView, type FamilyView } from './family_view';
 import { createReplica, type Replica } from './replica';
 import type { FamilySummary } from './replica_schemas';

@@ -1,10 +1,10 @@
 import type { ApiClient } from '@/api/api_client';
 import { getErrorCode } from '@/api/service_error';
 import { DAY_MS } from '@/domain/dates/time_units';
-import type { Attachments } from '@/store/attachments';
-import type { Families } from '@/store/families';
-import type { Replicas } from '@/store/replica/replicas';
 
+import type { Attachments } from '../attachments';
+import type { Families } from '../families';
+import type { Replicas } from '../replica/replicas';
 import type { Session } from './session';
 
 export interface SignOutWarning {

@@ -4,11 +4,11 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { ServiceAdapters } from '@/adapters/adapters';
 import type { ApiSession } from '@/api/api_client';
 import type { ServiceErrorCode } from '@/api/service_error';
-import type { DeviceValues } from '@/store/device_values';
-import type { Notices } from '@/store/notices';
-import type { UserStorage } from '@/store/persistence/user_storage';
-import type { Replicas } from '@/store/replica/replicas';
 
+import type { DeviceValues } from '../device_values';
+import type { Notices } from '../notices';
+import type { UserStorage } from '../persistence/user_storage';
+import type { Replicas } from '../replica/replicas';
 import {
   readStoredSession,
   writeStoredSession,

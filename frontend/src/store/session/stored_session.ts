@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 
 import type { SecureStore } from '@/adapters/secure_store';
-import { readSecureItem } from '@/store/persistence/secure_store_retry';
-import { parseVersioned, serializeVersioned } from '@/store/persistence/versioned_json';
+
+import { readSecureItem } from '../persistence/secure_store_retry';
+import { parseVersioned, serializeVersioned } from '../persistence/versioned_json';
 
 const SECURE_STORE_KEY = 'session';
 
