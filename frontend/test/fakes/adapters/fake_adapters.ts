@@ -1,11 +1,12 @@
 import type { Adapters } from '@/adapters/adapters';
-import { FakeDatePicker } from '@test/fakes/adapters/fake_date_picker';
-import { createFakeQrScanner, type FakeQrScanner } from '@test/fakes/adapters/fake_qr_scanner';
+
+import { FakeDatePicker } from './fake_date_picker';
+import { createFakeQrScanner, type FakeQrScanner } from './fake_qr_scanner';
 import {
   createFakeServiceAdapters,
   type FakeAdapterOptions,
   type FakeServiceAdapters,
-} from '@test/fakes/adapters/fake_service_adapters';
+} from './fake_service_adapters';
 
 export interface FakeAdapters extends FakeServiceAdapters {
   DatePicker: Adapters['DatePicker'];

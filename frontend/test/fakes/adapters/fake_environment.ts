@@ -4,7 +4,8 @@ import type { Clock } from '@/adapters/clock';
 import type { Direction, LayoutDirection } from '@/adapters/layout_direction';
 import type { Localization } from '@/adapters/localization';
 import type { Network } from '@/adapters/network';
-import { createEmitter } from '@test/fakes/adapters/emitter';
+
+import { createEmitter } from './emitter';
 
 export interface FakeClock extends Clock {
   /** `time` is an ISO 8601 instant or epoch milliseconds. */

@@ -1,6 +1,7 @@
 import type { ExportCache } from '@/adapters/export_cache';
 import type { PrivateFiles } from '@/adapters/private_files';
-import { createFaultInjector, type FaultInjector } from '@test/fakes/adapters/fault_injector';
+
+import { createFaultInjector, type FaultInjector } from './fault_injector';
 
 const DOCUMENT_URI_PREFIX = 'file:///documents/';
 

@@ -3,7 +3,8 @@ import type { HapticEffect, Haptics } from '@/adapters/haptics';
 import type { Links, MailDraft } from '@/adapters/links';
 import type { SharedFile, Sharing } from '@/adapters/sharing';
 import type { SplashScreen } from '@/adapters/splash_screen';
-import type { FakeExportCache } from '@test/fakes/adapters/fake_files';
+
+import type { FakeExportCache } from './fake_files';
 
 export interface FakeSharing extends Sharing {
   sharedFiles: (SharedFile & { fileName: string; text: string })[];

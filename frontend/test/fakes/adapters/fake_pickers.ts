@@ -1,7 +1,8 @@
 import type { DocumentPicker, PickedDocument } from '@/adapters/document_picker';
 import type { ImageEditor } from '@/adapters/image_editor';
 import type { Photo, PhotoPicker, PhotoPickResult } from '@/adapters/photo_picker';
-import type { FakePermission } from '@test/fakes/adapters/fake_permission';
+
+import type { FakePermission } from './fake_permission';
 
 const CAMERA_PHOTO_SIZE = { width: 1200, height: 1600 };
 

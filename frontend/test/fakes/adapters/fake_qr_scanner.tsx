@@ -2,8 +2,9 @@ import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { QrScanner, QrScannerViewProps } from '@/adapters/qr_scanner';
-import { createEmitter } from '@test/fakes/adapters/emitter';
-import type { FakePermission } from '@test/fakes/adapters/fake_permission';
+
+import { createEmitter } from './emitter';
+import type { FakePermission } from './fake_permission';
 
 export interface FakeQrScanner extends QrScanner {
   /** Delivers `text` to the mounted `ScannerView`. */

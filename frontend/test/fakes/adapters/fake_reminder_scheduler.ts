@@ -4,8 +4,9 @@ import type {
   ReminderItem,
   ReminderScheduler,
 } from '@/adapters/reminder_scheduler';
-import { createEmitter } from '@test/fakes/adapters/emitter';
-import { createFakePermission, type FakePermission } from '@test/fakes/adapters/fake_permission';
+
+import { createEmitter } from './emitter';
+import { createFakePermission, type FakePermission } from './fake_permission';
 
 type ReminderCall = { method: 'schedule' | 'cancel'; key: string } | { method: 'cancelAll' };
 

@@ -1,5 +1,6 @@
 import type { ServiceAdapters } from '@/adapters/adapters';
 import type { Http } from '@/adapters/http';
+
 import {
   createFakeAppLifecycle,
   createFakeBackgroundRefresh,
@@ -7,24 +8,21 @@ import {
   createFakeLayoutDirection,
   createFakeLocalization,
   createFakeNetwork,
-} from '@test/fakes/adapters/fake_environment';
-import { createFakeExportCache, createFakeFiles } from '@test/fakes/adapters/fake_files';
-import { createFakeHttp } from '@test/fakes/adapters/fake_http';
+} from './fake_environment';
+import { createFakeExportCache, createFakeFiles } from './fake_files';
+import { createFakeHttp } from './fake_http';
 import {
   createFakeClipboard,
   createFakeHaptics,
   createFakeLinks,
   createFakeSharing,
   createFakeSplashScreen,
-} from '@test/fakes/adapters/fake_outputs';
-import { createFakePermission } from '@test/fakes/adapters/fake_permission';
-import {
-  createFakeDocumentPicker,
-  createFakePhotoServices,
-} from '@test/fakes/adapters/fake_pickers';
-import { createFakeReminderScheduler } from '@test/fakes/adapters/fake_reminder_scheduler';
-import { createFakeSecureStore, createFakeStorage } from '@test/fakes/adapters/fake_storage';
-import { nodeCipher } from '@test/fakes/adapters/node_cipher';
+} from './fake_outputs';
+import { createFakePermission } from './fake_permission';
+import { createFakeDocumentPicker, createFakePhotoServices } from './fake_pickers';
+import { createFakeReminderScheduler } from './fake_reminder_scheduler';
+import { createFakeSecureStore, createFakeStorage } from './fake_storage';
+import { nodeCipher } from './node_cipher';
 
 export interface FakeAdapterOptions {
   /** The clock's initial time, as an ISO 8601 instant. */

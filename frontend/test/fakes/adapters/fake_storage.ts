@@ -1,6 +1,7 @@
 import type { KeyValueStorage } from '@/adapters/key_value_storage';
 import type { SecureStore } from '@/adapters/secure_store';
-import { createFaultInjector, type FaultInjector } from '@test/fakes/adapters/fault_injector';
+
+import { createFaultInjector, type FaultInjector } from './fault_injector';
 
 const STORAGE_VALUE_LIMIT_BYTES = 2 * 1024 * 1024;
 const SECURE_VALUE_LIMIT_BYTES = 2048;
