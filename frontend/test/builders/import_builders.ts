@@ -5,7 +5,8 @@ import { importFile } from '@/domain/import/file_import';
 import { ImportError } from '@/domain/import/import_error';
 import type { ImportContext } from '@/domain/import/patient_import';
 import { reviewRows } from '@/domain/import/row_review';
-import { buildId } from '@test/builders/record_builders';
+
+import { buildId } from './record_builders';
 
 export const CVX_SYSTEM = 'http://hl7.org/fhir/sid/cvx';
 
