@@ -128,6 +128,16 @@ describe('polio after the parallel oral and injected series have ended', () => {
     expect(listOpenItems(computeNationalSchedule(profile, { doses }), 'polio')).toEqual([]);
   });
 
+  it('lists each of the injections as completed once it is reported', () => {
+    const skips = listOpenItems(computeNationalSchedule(profile), 'polio').map(({ skipTarget }) =>
+      buildTargetSkip(skipTarget, 'given_date_unknown', TODAY),
+    );
+
+    const { items } = computeNationalSchedule(profile, { skips });
+
+    expect(items.filter(({ isReported }) => isReported)).toHaveLength(3);
+  });
+
   it('is complete after "had all childhood vaccines"', () => {
     const skips = listOfferedVaccines(profile)
       .flatMap(({ targets }) => targets)

@@ -61,7 +61,7 @@ const skipConditionSchema = v.variant('type', [
     type: v.literal('disease_count'),
     min: v.number(),
     excludedValences: optionalStrings,
-    /** Also counts the doses that are reported without a date. */
+    /** Also counts the doses that are reported, without a date, in the other tracks. */
     includesReported: optionalFlag,
   }),
   /** The number of matching doses is between `min` and `max`, inclusive. Until bounds are exclusive. */

@@ -48,10 +48,11 @@ function countDoses(progress: SeriesProgress, condition: CountCondition, day: Da
   return ownDoses.length + otherDoses.length;
 }
 
-/** The same dose number in parallel tracks is one visit. */
-function countReportedDoses({ skips }: Track): number {
-  const reported = skips.filter(
-    ({ reason, doseNumber }) => reason === 'given_date_unknown' && doseNumber > 0,
+/** Counts the other tracks' reported doses. The same dose number in two of them is one visit. */
+function countReportedDoses(track: Track): number {
+  const reported = track.skips.filter(
+    ({ reason, doseNumber, occurrence }) =>
+      reason === 'given_date_unknown' && doseNumber > 0 && occurrence !== track.occurrence,
   );
   return new Set(reported.map(({ doseNumber }) => doseNumber)).size;
 }

@@ -5,7 +5,7 @@ import type { Skip } from '@/domain/records/record_types';
 import type { ScheduleRule } from '../rule_model';
 import type { DoseForecast, Forecast, HistoryDose, SeriesProgress, Track } from './engine_types';
 import { forecastNextDose } from './forecast';
-import { isBirthDoseRule } from './rule_limits';
+import { addOptionalDuration, isBirthDoseRule } from './rule_limits';
 import { assumeDose, getSkipDoseNumber } from './series_progress';
 
 export const TRAVEL_OCCURRENCE_PREFIX = 'trip:';
@@ -66,7 +66,9 @@ function matchSkip(progress: SeriesProgress, skip: Skip): SkippedDose | undefine
   const skipDay = Math.max(lastDoseDay, Math.min(today, toDayNumber(skip.updatedAt)));
   // A reported dose was given on time. Any other skip refers to the dose that was open then.
   const isOnTime = isReportedSkip(skip) && track.seasonYear === null;
-  const forecast = forecastSkippedDose(progress, skip, isOnTime ? lastDoseDay : skipDay);
+  const startDay = addOptionalDuration(track.originDay, progress.series.minStartAge, -Infinity);
+  const onTimeDay = Math.max(lastDoseDay, startDay);
+  const forecast = forecastSkippedDose(progress, skip, isOnTime ? onTimeDay : skipDay);
   if (forecast.status !== 'open' || !isSkipOfRule(track, forecast.rule, skip)) return undefined;
   if (getSkipDoseNumber(progress, forecast.rule) !== skip.doseNumber) return undefined;
 
