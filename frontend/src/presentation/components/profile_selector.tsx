@@ -17,12 +17,14 @@ interface ProfileSelectorProps {
   profiles: readonly Profile[];
   selectedIds: readonly string[];
   onToggle: (profileId: string) => void;
+  /** `radio` if exactly one profile is selected. */
+  role?: 'checkbox' | 'radio';
   /** Adds a dashed plus at the end. */
   onAdd?: () => void;
 }
 
 export function ProfileSelector(props: ProfileSelectorProps): ReactElement {
-  const { profiles, selectedIds, onToggle, onAdd } = props;
+  const { profiles, selectedIds, onToggle, role = 'checkbox', onAdd } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -32,7 +34,7 @@ export function ProfileSelector(props: ProfileSelectorProps): ReactElement {
         return (
           <Touchable
             key={profile.id}
-            role="checkbox"
+            role={role}
             label={profile.name}
             aria-checked={isSelected}
             onPress={() => onToggle(profile.id)}

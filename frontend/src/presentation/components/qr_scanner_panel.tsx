@@ -58,15 +58,17 @@ export function QrScannerPanel({ onScan, children }: QrScannerPanelProps): React
           onScan={onScan}
           style={StyleSheet.absoluteFill}
         />
-        <Svg aria-hidden viewBox="0 0 100 100" style={styles.target}>
-          <Path
-            d={CORNER_MARKS}
-            fill="none"
-            stroke={colors.onViewer}
-            strokeWidth={1.2}
-            strokeLinecap="round"
-          />
-        </Svg>
+        <View aria-hidden style={styles.target}>
+          <Svg width="100%" height="100%" viewBox="0 0 100 100">
+            <Path
+              d={CORNER_MARKS}
+              fill="none"
+              stroke={colors.onViewer}
+              strokeWidth={1.2}
+              strokeLinecap="round"
+            />
+          </Svg>
+        </View>
       </View>
       {children}
     </>

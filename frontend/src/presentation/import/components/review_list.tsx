@@ -90,5 +90,5 @@ export function ReviewList({ review, header, footer }: ReviewListProps): ReactEl
 
 const styles = StyleSheet.create({
   footer: { marginTop: SPACING.md },
-  content: { gap: SPACING.sm, paddingHorizontal: PAGE_MARGIN, paddingVertical: SPACING.sm },
+  content: { gap: SPACING.sm, paddingHorizontal: PAGE_MARGIN, paddingVertical: SPACING.md },
 });

@@ -9,7 +9,8 @@ import { Button } from '../../components/button';
 import { ConfirmDialog } from '../../components/confirm_dialog';
 import type { HeaderProps } from '../../components/header';
 import { Screen } from '../../components/screen';
-import { Row } from '../../components/stack';
+import { useIsLargeText } from '../../hooks/use_large_text';
+import { SPACING } from '../../theme/metrics';
 import type { ImportReview } from '../hooks/use_import_review';
 import { useImportSave } from '../hooks/use_import_save';
 import { useIsKeyboardOpen } from '../hooks/use_is_keyboard_open';
@@ -30,6 +31,7 @@ export function ReviewScreen(props: ReviewScreenProps): ReactElement {
   const { t } = useTranslation();
   const { saveDoses, isSaving } = useImportSave(review, onSaved);
   const isKeyboardOpen = useIsKeyboardOpen();
+  const isLargeText = useIsLargeText();
   const [isConfirming, setIsConfirming] = useState(false);
   const count = review.doses.length;
   const isAllRecorded =
@@ -37,13 +39,13 @@ export function ReviewScreen(props: ReviewScreenProps): ReactElement {
     review.reviewedRows.every(({ status }) => status === 'duplicate');
 
   const buttons = (
-    <Row>
+    <View style={[styles.buttons, !isLargeText && styles.sideBySide]}>
       <Button
         variant="secondary"
         icon="plus"
         label={t('import.review.addRow')}
         onPress={() => review.addRows()}
-        style={styles.button}
+        style={!isLargeText && styles.button}
       />
       <Button
         label={
@@ -54,9 +56,9 @@ export function ReviewScreen(props: ReviewScreenProps): ReactElement {
         isDisabled={count === 0 && !isAllRecorded}
         isLoading={isSaving}
         onPress={() => (review.unfinishedRows.length > 0 ? setIsConfirming(true) : saveDoses())}
-        style={styles.button}
+        style={!isLargeText && styles.button}
       />
-    </Row>
+    </View>
   );
 
   return (
@@ -100,5 +102,7 @@ export function ReviewScreen(props: ReviewScreenProps): ReactElement {
 const styles = StyleSheet.create({
   viewer: { flex: 1 },
   list: { flex: 1.8 },
-  button: { flex: 1, alignSelf: 'stretch' },
+  buttons: { gap: SPACING.sm },
+  sideBySide: { flexDirection: 'row' },
+  button: { flex: 1 },
 });

@@ -8,8 +8,9 @@ import { useToday } from '@/store/hooks/schedule_hooks';
 
 import { IconButton } from '../../components/button';
 import { DateDialog } from '../../components/date_field';
-import { Column, Row } from '../../components/stack';
+import { Column } from '../../components/stack';
 import { TextField } from '../../components/text_field';
+import { useIsLargeText } from '../../hooks/use_large_text';
 import type { ImportReview } from '../hooks/use_import_review';
 import { RowDateEcho, SharedDateNote } from './row_date_echo';
 import { RowDateSuggestions } from './row_date_suggestions';
@@ -30,6 +31,7 @@ export function RowDateInput(props: RowDateInputProps): ReactElement {
   const { birthDate } = review.records.profile;
   const { t } = useTranslation();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const [isTyping, setIsTyping] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -39,8 +41,8 @@ export function RowDateInput(props: RowDateInputProps): ReactElement {
 
   return (
     <Column gap="xs">
-      <Row style={styles.fields}>
-        <Column isFlexible>
+      <Column gap="sm" style={!isLargeText && styles.sideBySide}>
+        <Column isFlexible={!isLargeText}>
           <TextField
             ref={inputRef}
             label={t('import.editor.date')}
@@ -70,7 +72,7 @@ export function RowDateInput(props: RowDateInputProps): ReactElement {
           />
         </Column>
         {children}
-      </Row>
+      </Column>
       <RowDateEcho review={review} reviewedRow={reviewedRow} isTyping={isTyping} />
       {!dateProblem && <SharedDateNote rows={review.draft.rows} rowId={row.id} />}
       <RowDateSuggestions review={review} reviewedRow={reviewedRow} onSelect={setDateText} />
@@ -92,4 +94,4 @@ export function RowDateInput(props: RowDateInputProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ fields: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({ sideBySide: { flexDirection: 'row', alignItems: 'flex-end' } });

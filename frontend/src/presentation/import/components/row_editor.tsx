@@ -11,6 +11,7 @@ import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { Row } from '../../components/stack';
 import { TextField } from '../../components/text_field';
+import { useIsLargeText } from '../../hooks/use_large_text';
 import { SPACING } from '../../theme/metrics';
 import { createStylesHook, useTheme } from '../../theme/theme';
 import type { ImportReview } from '../hooks/use_import_review';
@@ -48,6 +49,7 @@ export function RowEditor({ review, reviewedRow }: RowEditorProps): ReactElement
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const dateInput = useRef<TextInput>(null);
   // Only a file supplies these fields; they stay while the user empties them.
   const [detailNames] = useState(() => DETAIL_NAMES.filter((name) => row[name] !== ''));
@@ -81,7 +83,7 @@ export function RowEditor({ review, reviewedRow }: RowEditorProps): ReactElement
         inputRef={dateInput}
         onSubmit={advance ?? closeEditor}
       >
-        <View style={styles.doseNumber}>
+        <View style={!isLargeText && styles.doseNumber}>
           <TextField
             label={t('import.editor.dose')}
             value={String(row.doseNumber ?? '')}

@@ -29,10 +29,7 @@ export function DataSourcesPage(): ReactElement {
   const { rulesVersion } = useDataset();
   return (
     <Screen title={t('settings.sources.title')}>
-      <Banner
-        title={t('settings.sources.rulesVersion', { version: rulesVersion })}
-        message={t('settings.sources.introduction')}
-      />
+      <Banner message={t('settings.sources.introduction')} />
       <CountrySources />
       {CREDIT_GROUPS.map(({ name, credits }) => (
         <Fragment key={name}>
@@ -51,6 +48,9 @@ export function DataSourcesPage(): ReactElement {
         <Divider />
         <LinkRow title="Creative Commons CC BY 4.0" url={CC_BY_URL} />
       </Card>
+      <Text variant="caption" align="center" selectable>
+        {t('settings.sources.rulesVersion', { version: rulesVersion })}
+      </Text>
     </Screen>
   );
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { Duration } from '@/domain/dates/duration';
 import { getPlan } from '@/domain/travel/dose_plan';
-import type { PetRule } from '@/domain/travel/travel_model';
 import type { TravelItem } from '@/domain/travel/travel_types';
 import { useFormatter } from '@/i18n/formatter_context';
 import { useToday } from '@/store/hooks/schedule_hooks';
@@ -11,6 +10,7 @@ import { useToday } from '@/store/hooks/schedule_hooks';
 import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { CardList } from '../../components/card';
 import { DetailRow } from '../../components/list_row';
+import { PetRuleList } from './pet_rule_list';
 
 function listPlannedIntervals({ outline, timing }: TravelItem): Duration[] {
   const rules = outline?.remainingRules.slice(1, getPlan(timing)?.remainingDoseCount ?? 0) ?? [];
@@ -29,13 +29,6 @@ export function ItemFacts({ item }: { item: TravelItem }): ReactElement | null {
   const petRules = item.petEntry?.rules.filter(({ duration }) => duration !== 'P0D') ?? [];
 
   const formatDate = (date: string): string => formatter.formatDate(date, 'full');
-  const formatPetRules = (rules: PetRule[]): string =>
-    rules
-      .map(({ parameter, duration = 'P0D' }) =>
-        t(`travel.pet.rule.${parameter}`, { duration: formatter.formatDuration(duration) }),
-      )
-      .map((text) => `• ${text}`)
-      .join('\n');
 
   const valuesByLabel = {
     [t('travel.detail.lastStart')]:
@@ -51,17 +44,24 @@ export function ItemFacts({ item }: { item: TravelItem }): ReactElement | null {
       }),
     [t('travel.detail.intervals')]: listPlannedIntervals(item)
       .map((interval) => formatter.formatDuration(interval))
-      .join(', '),
+      .join(t('catalogue.listSeparator')),
     [t('travel.detail.lead')]: plan && leadDays > 0 && t('time.span.days', { count: leadDays }),
     [t('travel.detail.given')]:
       givenDoseCount > 0 && t('travel.row.doses', { count: givenDoseCount }),
     [t('travel.detail.validUntil')]:
       timing.status === 'covered' && timing.validUntil && formatDate(timing.validUntil),
-    [t('travel.pet.rules')]: formatPetRules(petRules.filter((rule) => !rule.isConditional)),
-    [t('travel.pet.conditional')]: formatPetRules(petRules.filter((rule) => rule.isConditional)),
   };
-  const rows = Object.entries(valuesByLabel).flatMap(([label, value]) =>
-    value ? [<DetailRow key={label} label={label} value={value} />] : [],
-  );
+  const petRulesByLabel = {
+    [t('travel.pet.rules')]: petRules.filter((rule) => !rule.isConditional),
+    [t('travel.pet.conditional')]: petRules.filter((rule) => rule.isConditional),
+  };
+  const rows = [
+    ...Object.entries(valuesByLabel).flatMap(([label, value]) =>
+      value ? [<DetailRow key={label} label={label} value={value} />] : [],
+    ),
+    ...Object.entries(petRulesByLabel).flatMap(([label, rules]) =>
+      rules.length > 0 ? [<PetRuleList key={label} label={label} rules={rules} />] : [],
+    ),
+  ];
   return rows.length > 0 ? <CardList>{rows}</CardList> : null;
 }

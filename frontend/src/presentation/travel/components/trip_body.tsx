@@ -10,9 +10,10 @@ import { useProfiles } from '@/store/hooks/record_hooks';
 import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
 
 import { Banner } from '../../components/banner';
-import { ChipGroup } from '../../components/chip';
 import { EmptyState } from '../../components/empty_state';
+import { ProfileSelector } from '../../components/profile_selector';
 import { SectionHeader } from '../../components/section_header';
+import { Column } from '../../components/stack';
 import type { TripForm } from '../hooks/use_trip_form';
 import { TravellerSelector } from './traveller_selector';
 import { TripAdvice } from './trip_advice';
@@ -50,10 +51,12 @@ export function TripBody({ form, isReadOnly }: TripBodyProps): ReactElement {
   const today = useToday();
   const trip = form.values;
   const travellers = useProfiles().filter(({ profile }) => trip.profileIds.includes(profile.id));
+  const travellerProfiles = travellers.map(({ profile }) => profile);
   const [shownId, setShownId] = useState<string | null>(null);
   const shown = travellers.find(({ profile }) => profile.id === shownId) ?? travellers[0];
 
   const isDescribed = shown !== undefined && trip.countries.length > 0 && trip.departure !== '';
+  const isSettingUp = !isDescribed && !isReadOnly;
   const isUpcoming = isDescribed && trip.departure >= today;
   const items = isUpcoming ? assessTraveller(shown, trip, dataset, today) : [];
   const toggleOptIn = (optInKey: string): void =>
@@ -63,20 +66,21 @@ export function TripBody({ form, isReadOnly }: TripBodyProps): ReactElement {
     <>
       <TripCard
         form={form}
-        travellers={travellers.map(({ profile }) => profile)}
+        travellers={isSettingUp ? null : travellerProfiles}
         deadline={findNextDeadline(items)}
         isReadOnly={isReadOnly}
       />
-      {!isDescribed && !isReadOnly && <TripSetup form={form} />}
+      {isSettingUp && <TripSetup form={form} />}
       {isDescribed && !isUpcoming && <Banner message={t('travel.trip.departedMessage')} />}
       {isUpcoming && travellers.length > 1 && (
-        <ChipGroup
-          isScrollable
-          label={t('travel.trip.showFor')}
-          options={travellers.map(({ profile }) => ({ value: profile.id, label: profile.name }))}
-          value={shown.profile.id}
-          onChange={setShownId}
-        />
+        <Column role="radiogroup" aria-label={t('travel.trip.showFor')}>
+          <ProfileSelector
+            role="radio"
+            profiles={travellerProfiles}
+            selectedIds={[shown.profile.id]}
+            onToggle={setShownId}
+          />
+        </Column>
       )}
       {isUpcoming && (
         <TripAdvice

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { CalendarDate } from '@/domain/dates/calendar_date';
 import type { Profile } from '@/domain/records/record_types';
@@ -11,6 +12,8 @@ import { Icon } from '../../components/icon';
 import { Sheet } from '../../components/sheet';
 import { Row } from '../../components/stack';
 import { joinLabelParts, Touchable } from '../../components/touchable';
+import { useIsLargeText } from '../../hooks/use_large_text';
+import { SPACING } from '../../theme/metrics';
 import type { TripForm } from '../hooks/use_trip_form';
 import { DepartureHeading } from './departure_heading';
 import { Itinerary } from './itinerary';
@@ -20,7 +23,8 @@ import { TripTimeline } from './trip_timeline';
 
 interface TripCardProps {
   form: TripForm;
-  travellers: readonly Profile[];
+  /** Null while the page shows its own choice of travellers. */
+  travellers: readonly Profile[] | null;
   deadline: CalendarDate | undefined;
   isReadOnly: boolean;
 }
@@ -28,7 +32,10 @@ interface TripCardProps {
 function TravellersButton({
   form,
   travellers,
-}: Pick<TripCardProps, 'form' | 'travellers'>): ReactElement {
+}: {
+  form: TripForm;
+  travellers: readonly Profile[];
+}): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = (): void => setIsOpen(false);
@@ -58,9 +65,17 @@ function TravellersButton({
 
 export function TripCard({ form, travellers, deadline, isReadOnly }: TripCardProps): ReactElement {
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const { countries, departure } = form.values;
+  const avatars =
+    travellers &&
+    (isReadOnly ? (
+      <TravellerAvatars profiles={travellers} />
+    ) : (
+      <TravellersButton form={form} travellers={travellers} />
+    ));
   return (
-    <Card>
+    <Card style={!isReadOnly && styles.editableCard}>
       <Itinerary
         countries={countries}
         onChange={isReadOnly ? undefined : (codes) => void form.setFieldValue('countries', codes)}
@@ -70,15 +85,15 @@ export function TripCard({ form, travellers, deadline, isReadOnly }: TripCardPro
           departure={departure}
           onChange={isReadOnly ? undefined : (date) => void form.setFieldValue('departure', date)}
         />
-        {isReadOnly ? (
-          <TravellerAvatars profiles={travellers} />
-        ) : (
-          <TravellersButton form={form} travellers={travellers} />
-        )}
+        {!isLargeText && avatars}
       </Row>
+      {isLargeText && avatars}
       {departure > today && (
         <TripTimeline today={today} departure={departure} deadline={deadline} />
       )}
     </Card>
   );
 }
+
+// The touch targets of the countries supply the rest of the padding.
+const styles = StyleSheet.create({ editableCard: { paddingTop: SPACING.sm } });
