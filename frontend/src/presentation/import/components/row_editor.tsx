@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput, View } from 'react-native';
 
@@ -16,14 +16,8 @@ import { SPACING } from '../../theme/metrics';
 import { createStylesHook, useTheme } from '../../theme/theme';
 import type { ImportReview } from '../hooks/use_import_review';
 import { RowDateInput } from './row_date_input';
+import { RowDetailFields } from './row_detail_fields';
 import { RowVaccineInput } from './row_vaccine_input';
-
-const DETAIL_LIMITS = {
-  lot: LIMITS.shortTextLength,
-  clinic: LIMITS.shortTextLength,
-  notes: LIMITS.noteLength,
-};
-const DETAIL_NAMES = ['lot', 'clinic', 'notes'] as const;
 
 interface RowEditorProps {
   review: ImportReview;
@@ -51,8 +45,6 @@ export function RowEditor({ review, reviewedRow }: RowEditorProps): ReactElement
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const dateInput = useRef<TextInput>(null);
-  // Only a file supplies these fields; they stay while the user empties them.
-  const [detailNames] = useState(() => DETAIL_NAMES.filter((name) => row[name] !== ''));
   const computedNumber = review.doses.find(({ id }) => id === row.id)?.doseNumber;
   const advance = getAdvanceAction(review, reviewedRow);
 
@@ -95,20 +87,7 @@ export function RowEditor({ review, reviewedRow }: RowEditorProps): ReactElement
           />
         </View>
       </RowDateInput>
-      {detailNames.map((name) => (
-        <TextField
-          key={name}
-          label={t(`import.editor.${name}`)}
-          value={row[name]}
-          multiline={name === 'notes'}
-          error={
-            row[name].length > DETAIL_LIMITS[name]
-              ? t('common.tooLong', { count: DETAIL_LIMITS[name] })
-              : undefined
-          }
-          onChangeText={(text) => editRow({ [name]: text })}
-        />
-      ))}
+      <RowDetailFields row={row} onChange={editRow} />
       <Row isWrapping style={styles.actions}>
         <Button
           variant="dangerLink"
