@@ -1,13 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAdapters } from '@/adapters/adapters_context';
-import { writeFhirBundle } from '@/domain/export/fhir_writer';
 import type { ProfileRecords } from '@/domain/records/record_types';
-import { Formatter } from '@/i18n/formatter';
 import { useFormatter } from '@/i18n/formatter_context';
 import { FALLBACK_LANGUAGE, LANGUAGES } from '@/i18n/languages';
-import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
 
 import { Avatar } from '../../components/avatar';
 import { Button } from '../../components/button';
@@ -17,8 +13,7 @@ import { ListRow } from '../../components/list_row';
 import { SegmentedControl } from '../../components/segmented_control';
 import { Sheet } from '../../components/sheet';
 import { Text } from '../../components/text';
-import { useActionRunner } from '../../hooks/use_action_runner';
-import { renderCardHtml } from '../card/card_html';
+import { useCardSharing } from '../hooks/use_card_sharing';
 
 interface ShareCardSheetProps {
   records: ProfileRecords;
@@ -29,31 +24,9 @@ interface ShareCardSheetProps {
 export function ShareCardSheet({ records, onClose }: ShareCardSheetProps): ReactElement {
   const { profile, doses, skips } = records;
   const { t } = useTranslation();
-  const { exportCache, sharing, localization } = useAdapters();
-  const { runAction, isRunning } = useActionRunner();
-  const dataset = useDataset();
-  const today = useToday();
+  const { sharePdf, shareFhir, isSharing } = useCardSharing(records, onClose);
   const appLanguage = useFormatter().language;
   const [language, setLanguage] = useState(appLanguage);
-  const title = t('export.share.title');
-
-  async function sharePdf(): Promise<void> {
-    const formatter = new Formatter(language, localization.getRegionCode());
-    const fileName = `${formatter.t('export.card.title')} - ${profile.name}.pdf`;
-    const uri = await exportCache.writePdf(
-      fileName,
-      renderCardHtml(records, { dataset, today, formatter }),
-    );
-    await sharing.shareFile({ uri, mimeType: 'application/pdf', title });
-    onClose();
-  }
-
-  async function shareFhir(): Promise<void> {
-    const bundle = writeFhirBundle(records, dataset.getCatalogue());
-    const uri = await exportCache.writeText(`FHIR - ${profile.name}.json`, bundle);
-    await sharing.shareFile({ uri, mimeType: 'application/json', title });
-    onClose();
-  }
 
   function describeContent(): string | undefined {
     if (doses.length > 0) return t('export.share.summary', { count: doses.length });
@@ -61,7 +34,7 @@ export function ShareCardSheet({ records, onClose }: ShareCardSheetProps): React
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={t('export.share.title')} onClose={onClose}>
       <CardList>
         <ListRow
           leading={<Avatar profile={profile} size={44} />}
@@ -85,8 +58,8 @@ export function ShareCardSheet({ records, onClose }: ShareCardSheetProps): React
       <Button
         icon="file-pdf-box"
         label={t('export.share.pdf')}
-        isLoading={isRunning}
-        onPress={() => void runAction(sharePdf)}
+        isLoading={isSharing}
+        onPress={() => sharePdf(language)}
       />
       {profile.kind === 'human' && doses.length > 0 && (
         <>
@@ -94,7 +67,7 @@ export function ShareCardSheet({ records, onClose }: ShareCardSheetProps): React
             variant="secondary"
             icon="hospital-building"
             label={t('export.share.fhir')}
-            onPress={() => void runAction(shareFhir)}
+            onPress={shareFhir}
           />
           <Text variant="caption" align="center">
             {t('export.share.fhirHint')}
