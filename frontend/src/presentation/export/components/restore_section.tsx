@@ -6,17 +6,16 @@ import {
   readExportFile,
   type ExportFile,
 } from '@/domain/export/export_file';
-import { countRecords, planRestore, type RestorePlan } from '@/domain/export/restore_plan';
+import { countRecords, type RestorePlan } from '@/domain/export/restore_plan';
 import { useFormatter } from '@/i18n/formatter_context';
-import { useUserId } from '@/store/hooks/session_hooks';
 import type { FamilySummary } from '@/store/replica/replica_schemas';
-import { useServices } from '@/store/services_context';
 
 import { ActionDialog } from '../../components/action_dialog';
 import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
 import { useToast } from '../../components/toast';
 import { useFileReader } from '../../import/hooks/use_file_reader';
+import { useRestore } from '../hooks/use_restore';
 import { BackupCard } from './backup_card';
 import { RestoreCounts } from './restore_counts';
 
@@ -24,21 +23,8 @@ export function RestoreSection({ family }: { family: FamilySummary }): ReactElem
   const { t } = useTranslation();
   const formatter = useFormatter();
   const showToast = useToast();
-  const { records, attachments } = useServices();
-  const userId = useUserId();
+  const { planAgainstFamily, restoreFile } = useRestore(family.id);
   const [pending, setPending] = useState<{ file: ExportFile; plan: RestorePlan } | null>(null);
-
-  function planAgainstFamily(file: ExportFile): RestorePlan {
-    const liveRecords = Object.values(records.listAll())
-      .flat()
-      .filter(({ deleted }) => !deleted);
-    return planRestore(file, {
-      familyId: family.id,
-      userId,
-      presentIds: new Set([...liveRecords, ...attachments.list()].map(({ id }) => id)),
-      isErased: (profileId) => records.isErased(profileId),
-    });
-  }
 
   const { chooseFile, isReading, refusal } = useFileReader(EXPORT_FILE_BYTE_LIMIT, (bytes) => {
     const file = readExportFile(bytes);
@@ -49,15 +35,6 @@ export function RestoreSection({ family }: { family: FamilySummary }): ReactElem
       showToast(t('export.backup.nothingMissing'), 'info');
     }
   });
-
-  async function restoreFile(file: ExportFile): Promise<void> {
-    // A sync may have brought newer records while the dialog was open.
-    const plan = planAgainstFamily(file);
-    await records.save(plan.records, { restoresProfiles: true });
-    for (const photo of plan.photos) {
-      await attachments.addFromBase64(photo);
-    }
-  }
 
   return (
     <BackupCard
