@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useFormik } from 'formik';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/adapters/adapters_context';
@@ -22,7 +22,7 @@ import type { PageProps } from '../../navigation/route_types';
 import { AvatarColorField } from '../components/avatar_color_field';
 import { BirthDateFields } from '../components/birth_date_fields';
 import { CountryFields } from '../components/country_fields';
-import { DeleteProfileDialog } from '../components/delete_profile_dialog';
+import { DeleteProfileButton } from '../components/delete_profile_button';
 import { KindField, NameField, SexField, SpeciesField } from '../components/identity_fields';
 import {
   createInitialValues,
@@ -46,7 +46,6 @@ function ProfileForm({ records, initialValues }: ProfileFormProps): ReactElement
   const today = useToday();
   const { clock } = useAdapters();
   const { runAction, isRunning } = useActionRunner();
-  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
   const { profile, doses = [] } = records ?? {};
 
   const form = useFormik({
@@ -97,21 +96,7 @@ function ProfileForm({ records, initialValues }: ProfileFormProps): ReactElement
           />
         </CardList>
       )}
-      {profile && (
-        <Button
-          variant="dangerLink"
-          icon="trash-can-outline"
-          label={t('profile.delete.action')}
-          onPress={() => setIsDeleteDialogOpen(true)}
-        />
-      )}
-      {profile && isDeleteDialogOpen && (
-        <DeleteProfileDialog
-          profile={profile}
-          onLeave={allowLeaving}
-          onClose={() => setIsDeleteDialogOpen(false)}
-        />
-      )}
+      {profile && <DeleteProfileButton profile={profile} onLeave={allowLeaving} />}
       {discardDialog}
     </Screen>
   );
