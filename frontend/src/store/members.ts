@@ -24,14 +24,6 @@ export class Members {
     private readonly session: Session,
   ) {}
 
-  async refresh(): Promise<void> {
-    const path = { familyId: this.replicas.getActiveFamilyId() };
-    const members = await this.api.send((client) =>
-      client.GET('/families/{familyId}/members', { params: { path } }),
-    );
-    await this.updateMembers(path.familyId, () => members);
-  }
-
   async changeRole(userId: string, role: InviteRole): Promise<void> {
     const path = { familyId: this.replicas.getActiveFamilyId(), userId };
     const members = await this.api.send((client) =>

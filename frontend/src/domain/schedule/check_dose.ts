@@ -59,7 +59,7 @@ export function createDraftDose(records: ProfileRecords, draft: DoseDraft): Dose
 }
 
 /** The one number for a dose that can have a different position in each disease's series. */
-export function getDoseNumber(diseases: readonly DiseaseEvaluation[]): number {
+function getDoseNumber(diseases: readonly DiseaseEvaluation[]): number {
   const scheduledDiseases = diseases.filter(({ outcome }) => outcome !== 'extra');
   const numberedDiseases = scheduledDiseases.length > 0 ? scheduledDiseases : diseases;
   return selectDoseNumber(numberedDiseases.map(({ doseNumber }) => doseNumber));

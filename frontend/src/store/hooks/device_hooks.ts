@@ -19,6 +19,6 @@ export function useDeviceValue<Value>(definition: DeviceValue<Value>): Value {
 }
 
 /** Undefined if the photo is on another device. */
-export function useAttachment(attachmentId: string | null): Attachment | undefined {
+export function useAttachment(attachmentId: string): Attachment | undefined {
   return useDeviceValue(ATTACHMENTS).find(({ id }) => id === attachmentId);
 }
