@@ -1,5 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { act, render, userEvent } from '@testing-library/react-native';
 
 import { App } from '@/app/app';
@@ -8,14 +6,10 @@ import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
 
 import { addMemberDevice, createSignedInDevice } from './test_device';
 
-/** The tab navigator updates its state on a timer after its first render. */
-const TAB_TRANSITION_MS = 80;
-
 /** Renders the whole app on a test device and returns the user who operates it. */
 export async function renderApp({ adapters, services }) {
   render(<App adapters={adapters} services={services} />);
   await act(() => services.start());
-  await act(() => sleep(TAB_TRANSITION_MS));
   return userEvent.setup();
 }
 

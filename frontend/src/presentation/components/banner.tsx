@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
   },
   withActions: { paddingBottom: SPACING.sm },
   actions: { marginTop: SPACING.xs, rowGap: 0 },
-  action: { maxWidth: '100%' },
+  action: { maxWidth: '100%', paddingVertical: SPACING.xs },
   pill: { borderRadius: RADIUS.dialog, paddingHorizontal: SPACING.md, paddingVertical: 7 },
 });

@@ -89,7 +89,7 @@ export function ChipGroup<Value>(props: ChipGroupProps<Value>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { maxWidth: '100%' },
+  target: { maxWidth: '100%', paddingVertical: SPACING.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

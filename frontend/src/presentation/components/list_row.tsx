@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/use_large_text';
 import { SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { Icon, IconCircle, type IconName } from './icon';
@@ -20,6 +21,7 @@ interface RowContentProps {
 
 function RowContent(props: RowContentProps): ReactElement {
   const { title, subtitle, icon, leading, value, isDestructive } = props;
+  const isValueStacked = useIsLargeText();
   return (
     <>
       {icon && <IconCircle name={icon} size={36} tone={isDestructive ? 'overdue' : 'upcoming'} />}
@@ -29,8 +31,9 @@ function RowContent(props: RowContentProps): ReactElement {
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {value && isValueStacked ? <Text variant="secondary">{value}</Text> : null}
       </Column>
-      {value ? (
+      {value && !isValueStacked ? (
         <Text variant="secondary" style={styles.value}>
           {value}
         </Text>

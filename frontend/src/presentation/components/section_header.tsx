@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '../hooks/use_large_text';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
 import type { Tone } from '../theme/palette';
 import { Badge } from './badge';
@@ -18,15 +19,18 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, count, tone, action }: SectionHeaderProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <Row style={styles.header}>
+    <Row isWrapping={isLargeText} style={[styles.header, isLargeText && styles.largeHeader]}>
       <Row style={styles.heading}>
         <Text variant="section" role="heading" style={styles.heading}>
           {title}
         </Text>
         {count !== undefined && <Badge label={String(count)} tone={tone} />}
       </Row>
-      {action && <Button variant="link" {...action} style={styles.action} />}
+      {action && (
+        <Button variant="link" {...action} style={{ maxWidth: isLargeText ? '100%' : '55%' }} />
+      )}
     </Row>
   );
 }
@@ -37,6 +41,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginVertical: -SPACING.xs,
   },
+  largeHeader: { marginVertical: 0 },
   heading: { flexShrink: 1 },
-  action: { maxWidth: '55%' },
 });

@@ -70,7 +70,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopEndRadius: RADIUS.sheet,
   },
   fill: { flex: 1 },
-  footer: { paddingTop: SPACING.sm },
+  footer: { paddingTop: SPACING.md },
   titleBar: {
     flexDirection: 'row',
     alignItems: 'center',

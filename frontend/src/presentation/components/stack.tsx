@@ -24,7 +24,10 @@ interface RowProps extends StackProps {
 
 export function Row({ gap = 'sm', isWrapping, style, ...stackProps }: RowProps): ReactElement {
   return (
-    <Column {...stackProps} gap={gap} style={[styles.row, isWrapping && styles.wrapping, style]} />
+    <Column
+      {...stackProps}
+      style={[styles.row, { columnGap: SPACING[gap] }, isWrapping && styles.wrapping, style]}
+    />
   );
 }
 

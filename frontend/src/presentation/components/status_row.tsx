@@ -94,13 +94,12 @@ function Subtitle(props: Pick<StatusRowProps, 'profileName' | 'subtitle'>): Reac
   return (
     <Row gap="xs" style={[styles.subtitle, hasBothParts && styles.fullWidth]}>
       {profileName ? (
-        <Text variant="caption" numberOfLines={1} style={hasBothParts && styles.profileName}>
-          {profileName}
+        <Text variant="caption" numberOfLines={1} style={styles.shrinking}>
+          {subtitle ? `${profileName} · ` : profileName}
         </Text>
       ) : null}
-      {hasBothParts && <Text variant="caption">·</Text>}
       {subtitle ? (
-        <Text variant="caption" style={styles.shrinking}>
+        <Text variant="caption" style={hasBothParts ? styles.afterProfileName : styles.shrinking}>
           {subtitle}
         </Text>
       ) : null}
@@ -142,7 +141,7 @@ const styles = StyleSheet.create({
   stacked: { gap: SPACING.xs },
   subtitle: { flexShrink: 1, alignItems: 'flex-start' },
   fullWidth: { width: '100%' },
-  profileName: { maxWidth: '50%' },
+  afterProfileName: { flexShrink: 0, maxWidth: '70%' },
   shrinking: { flexShrink: 1 },
   status: { maxWidth: '40%' },
   statusText: { alignSelf: 'flex-end', textAlign: 'right' },

@@ -24,7 +24,9 @@ describe('Log dose', () => {
 
     await pickDate(user, /^Date given/, '2026-12-20');
 
-    expect(screen.getByText(/14 days. The minimum is 28 days/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/14 days after the earlier dose. The minimum is 28 days/),
+    ).toBeOnTheScreen();
   });
 
   it('rejects a date in the future', async () => {

@@ -139,7 +139,9 @@ describe("a row's detail", () => {
 
     await pressButton(user, /^Rotavirus.*Repeat dose/);
 
-    expect(screen.getByText(/earlier dose: 5 days. The minimum is 28 days/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/5 days after the earlier dose. The minimum is 28 days/),
+    ).toBeOnTheScreen();
   });
 
   it('links to the dose that caused a severe reaction', async () => {

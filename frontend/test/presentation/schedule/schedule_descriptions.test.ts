@@ -103,7 +103,7 @@ describe('a dose given 5 days after the previous one', () => {
     const { warning } = schedule.doseEvaluations.get(doses[1].id);
 
     expect(describeDoseWarning(formatter.t, warning)).toBe(
-      "Time since the earlier dose: 5 days. The minimum is 28 days. It doesn't count, so the schedule asks for it again.",
+      "Given 5 days after the earlier dose. The minimum is 28 days. It doesn't count, so the schedule asks for it again.",
     );
   });
 });

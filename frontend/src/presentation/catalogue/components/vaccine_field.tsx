@@ -7,6 +7,7 @@ import { Field } from '../../components/field';
 import { ListRow } from '../../components/list_row';
 import { SelectField } from '../../components/select_field';
 import { Text } from '../../components/text';
+import { useIsLargeText } from '../../hooks/use_large_text';
 import { useCatalogueNames } from '../use_catalogue_names';
 import type { SearchProfile } from '../use_vaccine_search';
 import type { VaccineChoice } from '../vaccine_choice';
@@ -24,6 +25,7 @@ export function VaccineField({ profile, value, error, onChange }: VaccineFieldPr
   const { t } = useTranslation();
   const { getDoseName, formatDiseaseList } = useCatalogueNames();
   const [isOpen, setIsOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   const field = { label: t('catalogue.picker.label'), error };
 
   function openPicker(): void {
@@ -41,9 +43,11 @@ export function VaccineField({ profile, value, error, onChange }: VaccineFieldPr
               title={getDoseName(value)}
               subtitle={formatDiseaseList(value.diseaseIds)}
               trailing={
-                <Text variant="label" color="link">
-                  {t('common.change')}
-                </Text>
+                isLargeText ? undefined : (
+                  <Text variant="label" color="link">
+                    {t('common.change')}
+                  </Text>
+                )
               }
               onPress={openPicker}
             />

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { AVATAR_COLORS, LIGHT_PALETTE } from '../../theme/palette';
@@ -9,6 +9,10 @@ import type { IconName } from '../icon';
 
 const WIDTH = 272;
 const HEIGHT = 250;
+
+/** Below this window height, in points at the default text size, the text needs the room. */
+const FULL_SIZE_MIN_WINDOW_HEIGHT = 700;
+const COMPACT_SCALE = 0.6;
 
 /** The drawn objects are paper, so they keep their colours in the dark theme. */
 const { colors: INK, tones: TONES } = LIGHT_PALETTE;
@@ -124,8 +128,10 @@ export type SceneName = keyof typeof SCENES;
 export function SceneIllustration({ scene }: { scene: SceneName }): ReactElement {
   const { colors, isRtl } = useTheme();
   const { Drawing, icons } = SCENES[scene];
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < FULL_SIZE_MIN_WINDOW_HEIGHT;
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={[styles.frame, isCompact && styles.compact]}>
       <Svg width={WIDTH} height={HEIGHT}>
         <G transform={isRtl ? MIRROR_TRANSFORM : undefined}>
           <Circle cx={136} cy={125} r={118} fill={colors.tint} />
@@ -148,5 +154,9 @@ export function SceneIllustration({ scene }: { scene: SceneName }): ReactElement
 
 const styles = StyleSheet.create({
   frame: { width: WIDTH, height: HEIGHT, alignSelf: 'center' },
+  compact: {
+    transform: [{ scale: COMPACT_SCALE }],
+    marginVertical: (-HEIGHT * (1 - COMPACT_SCALE)) / 2,
+  },
   bubble: { position: 'absolute', padding: 4, borderRadius: 34 },
 });

@@ -47,7 +47,7 @@ export function ReactionsSection({
           key={reaction.id}
           tone={SEVERITY_TONES[reaction.severity]}
           title={t(`dose.reaction.titles.${reaction.severity}`)}
-          subtitle={`${formatter.formatInstant(reaction.onset)}\n${describeSymptoms(t, reaction)}`}
+          subtitle={`${describeSymptoms(t, reaction)}\n${formatter.formatInstant(reaction.onset)}`}
           status={
             reaction.durationHours === null
               ? undefined

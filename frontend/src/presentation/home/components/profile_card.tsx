@@ -32,17 +32,14 @@ function listCountBadges(t: TFunction, { counts, rows }: Schedule): BadgeProps[]
   const openBadges = openCounts
     .filter(({ number }) => number > 0)
     .map(({ key, number, tone }) => ({ label: t(`home.counts.${key}`, { number }), tone }));
-  const completeLabel = t('home.counts.complete', { number: counts.completed });
+  const completeBadge: BadgeProps = {
+    label: t('home.counts.complete', { number: counts.completed }),
+    tone: 'completed',
+  };
   const isUpToDate = openBadges.length === 0 && rows.length > 0;
   return isUpToDate
-    ? [
-        {
-          label: `${t('home.counts.upToDate')} · ${completeLabel}`,
-          tone: 'completed',
-          icon: 'check',
-        },
-      ]
-    : [...openBadges, { label: completeLabel, tone: 'completed' }];
+    ? [{ label: t('home.counts.upToDate'), tone: 'completed', icon: 'check' }, completeBadge]
+    : [...openBadges, completeBadge];
 }
 
 interface ProfileCardProps {

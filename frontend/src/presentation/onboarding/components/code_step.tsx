@@ -84,6 +84,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
+        maxFontSizeMultiplier={1.4}
         style={styles.code}
         trailing={
           <IconButton

@@ -13,7 +13,7 @@ export function Introduction({ illustration, title, message }: IntroductionProps
   return (
     <Column gap="xl" style={{ alignItems: 'center' }}>
       {illustration}
-      <Column gap="md">
+      <Column gap="md" style={{ alignSelf: 'stretch' }}>
         <Text variant="display" align="center" role="heading">
           {title}
         </Text>

@@ -8,6 +8,7 @@ import { useServices } from '@/store/services_context';
 import { Button } from '../../components/button';
 import { SceneIllustration } from '../../components/illustrations/scene_illustration';
 import { PlainScreen } from '../../components/plain_screen';
+import { Column } from '../../components/stack';
 import { Text } from '../../components/text';
 import { SyncNotices } from '../../family/components/sync_notices';
 import { useActionRunner } from '../../hooks/use_action_runner';
@@ -45,15 +46,17 @@ export function FamilySetupPage({ navigation }: PageProps<'FamilySetup'>): React
         title={t('onboarding.familySetup.title')}
         message={t('onboarding.familySetup.message')}
       />
-      <Text variant="secondary" align="center">
-        {t('onboarding.familySetup.account', { email: user?.email })}
-      </Text>
-      <Button
-        variant="link"
-        label={t('onboarding.signIn.changeEmail')}
-        onPress={() => runAction(() => services.auth.signOut())}
-      />
-      <DeleteAccountButton />
+      <Column>
+        <Text variant="secondary" align="center">
+          {t('onboarding.familySetup.account', { email: user?.email })}
+        </Text>
+        <Button
+          variant="link"
+          label={t('onboarding.signIn.changeEmail')}
+          onPress={() => runAction(() => services.auth.signOut())}
+        />
+        <DeleteAccountButton />
+      </Column>
     </PlainScreen>
   );
 }

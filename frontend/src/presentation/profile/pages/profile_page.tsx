@@ -47,7 +47,7 @@ export function ProfilePage({ navigation, route }: PageProps<'Profile'>): ReactE
     onPress: () => setOverlayName('menu'),
   } as const;
   const header = (
-    <Column gap="sm" style={{ paddingBottom: SPACING.xs }}>
+    <Column gap="md" style={{ paddingBottom: SPACING.xs }}>
       <SummaryCard profile={profile} schedule={schedule} />
       <ProfileNotices
         records={records}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../../components/icon';
 import { Row } from '../../components/stack';
 import { Text } from '../../components/text';
+import { useIsLargeText } from '../../hooks/use_large_text';
 import type { Tone } from '../../theme/palette';
 import { useTheme } from '../../theme/theme';
 import type { DoseMarker } from '../disease_description';
@@ -22,11 +23,12 @@ const MARKER_STYLES: Record<DoseMarker, { icon: IconName; tone: Tone }> = {
 
 export function DoseMarkers({ markers }: { markers: readonly DoseMarker[] }): ReactElement {
   const { tones } = useTheme();
+  const maxWidth = useIsLargeText() ? '25%' : '56%';
   const visibleMarkers =
     markers.length > MAX_MARKER_COUNT ? markers.slice(1 - MAX_MARKER_COUNT) : markers;
   const hiddenCount = markers.length - visibleMarkers.length;
   return (
-    <Row aria-hidden isWrapping gap="xs" style={styles.markers}>
+    <Row aria-hidden isWrapping gap="xs" style={[styles.markers, { maxWidth }]}>
       {hiddenCount > 0 && <Text variant="caption">{`${hiddenCount}+`}</Text>}
       {visibleMarkers.map((marker, index) => {
         const { icon, tone } = MARKER_STYLES[marker];
@@ -37,5 +39,5 @@ export function DoseMarkers({ markers }: { markers: readonly DoseMarker[] }): Re
 }
 
 const styles = StyleSheet.create({
-  markers: { maxWidth: '56%', justifyContent: 'flex-end' },
+  markers: { justifyContent: 'flex-end' },
 });

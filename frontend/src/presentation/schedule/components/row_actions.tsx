@@ -9,6 +9,7 @@ import { Button } from '../../components/button';
 import { Row } from '../../components/stack';
 import { useToast } from '../../components/toast';
 import { useActionRunner } from '../../hooks/use_action_runner';
+import { SPACING } from '../../theme/metrics';
 
 /** The pages that take a profile and a row. */
 export type RowPageName = 'LogDose' | 'SkipDose' | 'BookAppointment' | 'LogVisit';
@@ -20,7 +21,7 @@ interface OpenRowActionsProps {
 export function OpenRowActions({ onOpenPage }: OpenRowActionsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row isWrapping>
+    <Row isWrapping style={styles.buttons}>
       <Button
         variant="secondary"
         label={t('schedule.detail.skip')}
@@ -58,7 +59,7 @@ export function SkippedRowActions(props: SkippedRowActionsProps): ReactElement {
   }
 
   return (
-    <Row isWrapping>
+    <Row isWrapping style={styles.buttons}>
       <Button
         variant="secondary"
         icon="undo"
@@ -78,4 +79,7 @@ export function SkippedRowActions(props: SkippedRowActionsProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  buttons: { rowGap: SPACING.sm },
+  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+});
