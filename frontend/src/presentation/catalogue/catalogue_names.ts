@@ -34,7 +34,7 @@ export function createCatalogueNames(catalogue: Catalogue, t: TFunction): Catalo
   }
 
   // The rows of a list repeat a few names, and a translation costs more than the rest of a row.
-  const separator = t('catalogue.listSeparator');
+  const separator = t('common.listSeparator');
   const getInlineName = memoizeByValue((id: string) => translateDisease(id, 'inlineName'));
   const getVaccineName = memoizeByValue(translateVaccine);
 

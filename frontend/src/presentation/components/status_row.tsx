@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { joinDetails } from '@/i18n/text_lists';
+
 import { useIsLargeText } from '../hooks/use_large_text';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
 import type { Tone } from '../theme/palette';
@@ -33,7 +35,7 @@ export function StatusRow({ leading, onPress, ...content }: StatusRowProps): Rea
   const { surface } = useCardStyles();
   const label = joinLabelParts(
     content.title,
-    [content.profileName, content.subtitle].filter(Boolean).join(' · '),
+    joinDetails([content.profileName, content.subtitle]),
     ...(content.badges ?? []).map((badge) => badge.label),
     content.status,
     content.statusDetail,

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { joinDetails } from '@/i18n/text_lists';
+
 import type { Colors, Tone } from '../theme/palette';
 import { useTheme } from '../theme/theme';
 import { type FontWeight, TEXT_VARIANTS, type TextVariant } from '../theme/typography';
@@ -19,7 +21,7 @@ const RIGHT_TO_LEFT_MARK = '\u200F';
 /** Keeps the parts of "Infanrix hexa · 18 ديسمبر" in right-to-left order, whatever their script. */
 function orderPartsRightToLeft(text: string): string {
   const parts = text.split(' · ');
-  return parts.length > 1 ? parts.map((part) => RIGHT_TO_LEFT_MARK + part).join(' · ') : text;
+  return parts.length > 1 ? joinDetails(parts.map((part) => RIGHT_TO_LEFT_MARK + part)) : text;
 }
 
 export function Text({

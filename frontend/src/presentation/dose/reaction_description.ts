@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Reaction, Severity } from '@/domain/records/record_types';
+import { joinDetails } from '@/i18n/text_lists';
 
 import type { Tone } from '../theme/palette';
 
@@ -13,5 +14,5 @@ export const SEVERITY_TONES: Record<Severity, Tone> = {
 /** The chosen symptoms and the free text. A symptom of a newer app version is left out. */
 export function describeSymptoms(t: TFunction, { symptoms, notes }: Reaction): string {
   const names = symptoms.map((symptom) => t(`dose.symptoms.${symptom}`, { defaultValue: '' }));
-  return [...names, notes].filter(Boolean).join(' · ');
+  return joinDetails([...names, notes]);
 }

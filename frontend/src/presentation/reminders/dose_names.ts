@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { ScheduleRow } from '@/domain/schedule/schedule_types';
+import { joinDetails, joinList } from '@/i18n/text_lists';
 
 import type { CatalogueNames } from '../catalogue/catalogue_names';
 import { describeDosePosition, listWarningBadges } from '../schedule/row_description';
@@ -18,7 +19,7 @@ export function formatDoseNames(
     vaccineId ? names.getVaccineName(vaccineId) : names.formatDiseaseList(diseaseIds),
   );
   const uniqueNames = [...new Set(doseNames)];
-  const vaccines = uniqueNames.slice(0, maxCount).join(t('catalogue.listSeparator'));
+  const vaccines = joinList(t, uniqueNames.slice(0, maxCount));
   return uniqueNames.length > maxCount
     ? t('reminders.andMore', { vaccines, count: uniqueNames.length - maxCount })
     : vaccines;
@@ -26,9 +27,9 @@ export function formatDoseNames(
 
 /** "Dose 2 of 3 · Severe reaction before" */
 export function describeDoseWithCautions(t: TFunction, row: ScheduleRow): string {
-  return [
+  return joinDetails([
     describeDosePosition(t, row),
     ...listWarningBadges(t, row).map(({ label }) => label),
     ...(row.askDoctorReason ? [t('schedule.status.askDoctor')] : []),
-  ].join(' · ');
+  ]);
 }

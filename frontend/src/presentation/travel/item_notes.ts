@@ -2,6 +2,7 @@ import { getAge } from '@/domain/dates/age';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
 import type { TravelItem } from '@/domain/travel/travel_types';
 import type { Formatter } from '@/i18n/formatter';
+import { joinList } from '@/i18n/text_lists';
 
 const YELLOW_FEVER_PRECAUTION_AGE_YEARS = 60;
 
@@ -50,7 +51,7 @@ export function listItemNotes(
     item.level === 'routine' && !isCovered && t('travel.note.routine'),
     regimen?.isAccelerated && !isCovered && t('travel.note.accelerated'),
     spacedVaccineNames.length > 0 &&
-      t('travel.note.spacing', { vaccines: spacedVaccineNames.join(', ') }),
+      t('travel.note.spacing', { vaccines: joinList(t, spacedVaccineNames) }),
     regimen?.note && !isPrecautionIrrelevant && t(`travel.note.${regimen.note}`),
     petEntry?.needsTitre && t('travel.pet.titre'),
     petEntry?.isValidityAssumed && t('travel.pet.validityAssumed'),

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Disease } from '@/domain/catalogue/catalogue_model';
+import { joinDetails } from '@/i18n/text_lists';
 
 import { ListRow } from '../../components/list_row';
 import { getAudienceName, listDiseaseAudiences } from '../audiences';
@@ -21,7 +22,7 @@ export function DiseaseRow({ disease, onPress }: DiseaseRowProps): ReactElement 
     <ListRow
       leading={<EntryIcon audiences={audiences} humanIcon={DISEASE_ICON} />}
       title={getDiseaseName(disease.id)}
-      subtitle={audiences.map((audience) => getAudienceName(t, audience)).join(' · ')}
+      subtitle={joinDetails(audiences.map((audience) => getAudienceName(t, audience)))}
       onPress={onPress}
     />
   );

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Vaccine } from '@/domain/catalogue/catalogue_model';
+import { joinDetails } from '@/i18n/text_lists';
 
 import { ListRow } from '../../components/list_row';
 import { getAudienceName, listVaccineAudiences } from '../audiences';
@@ -40,7 +41,7 @@ export function VaccineRow({ vaccine, trailing, onPress }: VaccineRowProps): Rea
         />
       }
       title={name}
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(subtitleParts)}
       trailing={trailing}
       onPress={onPress}
     />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import type { Vaccine } from '@/domain/catalogue/catalogue_model';
 import { listBrands } from '@/domain/catalogue/related_vaccines';
+import { joinList } from '@/i18n/text_lists';
 import { useDataset } from '@/store/hooks/schedule_hooks';
 
 import type { BadgeProps } from '../../components/badge';
@@ -49,10 +50,7 @@ function ProductFacts({ product }: { product: Vaccine }): ReactElement {
           />
         )}
         {aliases.length > 0 && (
-          <DetailRow
-            label={t('catalogue.vaccine.otherNames')}
-            value={aliases.join(t('catalogue.listSeparator'))}
-          />
+          <DetailRow label={t('catalogue.vaccine.otherNames')} value={joinList(t, aliases)} />
         )}
         {productCode && (
           <DetailRow label={t('catalogue.vaccine.productCode')} value={productCode} />

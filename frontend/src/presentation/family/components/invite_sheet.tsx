@@ -5,6 +5,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { useAdapters } from '@/adapters/adapters_context';
 import { useFormatter } from '@/i18n/formatter_context';
+import { joinList } from '@/i18n/text_lists';
 import { useDeletedProfiles, useProfiles } from '@/store/hooks/record_hooks';
 import type { Invite, InviteRole } from '@/store/members';
 
@@ -140,9 +141,10 @@ function InviteQrCode({ code }: { code: string }): ReactElement {
 /** Includes the recently deleted profiles, whose records a new member also receives. */
 function RevealedProfiles(): ReactElement {
   const { t } = useTranslation();
-  const names = [...useProfiles(), ...useDeletedProfiles()]
-    .map(({ profile }) => profile.name)
-    .join(t('catalogue.listSeparator'));
+  const names = joinList(
+    t,
+    [...useProfiles(), ...useDeletedProfiles()].map(({ profile }) => profile.name),
+  );
   const message = names ? t('family.invite.reveals', { names }) : t('family.invite.revealsFuture');
   return <Banner icon="eye-outline" message={message} />;
 }

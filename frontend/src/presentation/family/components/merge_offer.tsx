@@ -4,6 +4,7 @@ import * as v from 'valibot';
 
 import type { Dose, Profile } from '@/domain/records/record_types';
 import { useFormatter } from '@/i18n/formatter_context';
+import { joinList } from '@/i18n/text_lists';
 import type { DeviceValue } from '@/store/device_values';
 import { useDeviceValue } from '@/store/hooks/device_hooks';
 import { useCanEdit, useMembers } from '@/store/hooks/family_hooks';
@@ -85,10 +86,12 @@ function DuplicateBanner({ name, doses, actions }: DuplicateBannerProps): ReactE
   const formatter = useFormatter();
   const { t } = formatter;
   const { getDoseName } = useCatalogueNames();
-  const names = useMembers()
-    .filter(({ userId }) => doses.some(({ createdBy }) => createdBy === userId))
-    .map(({ displayName }) => displayName)
-    .join(t('catalogue.listSeparator'));
+  const names = joinList(
+    t,
+    useMembers()
+      .filter(({ userId }) => doses.some(({ createdBy }) => createdBy === userId))
+      .map(({ displayName }) => displayName),
+  );
   const [dose] = doses;
   if (!dose) return null;
   const date = formatter.formatDate(dose.dateGiven);

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/i18n/formatter_context';
+import { joinDetails } from '@/i18n/text_lists';
 import { translateErrorCode } from '@/i18n/translate_error';
 import { useCanEdit } from '@/store/hooks/family_hooks';
 import { useProfileRecords } from '@/store/hooks/record_hooks';
@@ -35,7 +36,7 @@ function useRecordDescription(record: SyncedRecord): string {
   if ('onset' in record) parts.push(formatter.formatInstant(record.onset));
   if ('date' in record) parts.push(formatter.formatDate(record.date));
   if ('departure' in record) parts.push(formatter.formatDate(record.departure));
-  return parts.filter(Boolean).join(' · ');
+  return joinDetails(parts);
 }
 
 /** Returns the function that opens the page on which the record is edited, if there is one. */

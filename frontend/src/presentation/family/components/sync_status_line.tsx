@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useAdapters } from '@/adapters/adapters_context';
 import type { Formatter } from '@/i18n/formatter';
 import { useFormatter } from '@/i18n/formatter_context';
+import { joinDetails } from '@/i18n/text_lists';
 import { type SyncStatus, useSyncStatus } from '@/store/hooks/sync_hooks';
 
 import { Icon, type IconName } from '../../components/icon';
@@ -29,7 +30,7 @@ function describeStatus(formatter: Formatter, status: SyncStatus, now: number): 
       ? t('family.sync.pending', { count: pendingCount })
       : lastSyncedAt !== null && describeLastSync(formatter, lastSyncedAt, now),
   ];
-  return parts.filter(Boolean).join(' · ') || t('family.sync.syncing');
+  return joinDetails(parts) || t('family.sync.syncing');
 }
 
 export function SyncStatusLine(): ReactElement {

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import type { Profile } from '@/domain/records/record_types';
 import type { Schedule } from '@/domain/schedule/schedule_types';
 import { useFormatter } from '@/i18n/formatter_context';
+import { joinDetails } from '@/i18n/text_lists';
 import { useToday } from '@/store/hooks/schedule_hooks';
 
 import { Avatar } from '../../components/avatar';
@@ -56,12 +57,10 @@ export const ProfileCard = memo(function ProfileCard({
   const { colors } = useTheme();
   const { surface } = useCardStyles();
   const age = useFormatter().formatAge(profile.birthDate, useToday());
-  const details = [
+  const details = joinDetails([
     profile.species && t(`common.species.${profile.species}`),
     !profile.diedOn && age,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
   const badges: BadgeProps[] = profile.diedOn
     ? [{ label: t('home.inMemory'), tone: 'neutral', icon: 'heart-outline' }]
     : listCountBadges(t, schedule);

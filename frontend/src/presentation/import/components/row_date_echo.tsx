@@ -5,6 +5,7 @@ import type { DateOrder } from '@/domain/catalogue/country_model';
 import type { DraftRow } from '@/domain/import/import_draft';
 import type { ReviewedRow } from '@/domain/import/row_review';
 import { useFormatter } from '@/i18n/formatter_context';
+import { joinList } from '@/i18n/text_lists';
 
 import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { Text } from '../../components/text';
@@ -73,7 +74,7 @@ export function SharedDateNote({ rows, rowId }: SharedDateNoteProps): ReactEleme
   return (
     <Text variant="caption">
       {t('import.editor.sharedDate', {
-        vaccines: visitNames.join(t('catalogue.listSeparator')),
+        vaccines: joinList(t, visitNames),
       })}
     </Text>
   );

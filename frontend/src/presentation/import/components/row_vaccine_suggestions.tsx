@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import type { Vaccine } from '@/domain/catalogue/catalogue_model';
+import { joinDetails } from '@/i18n/text_lists';
 import { useDataset } from '@/store/hooks/schedule_hooks';
 
 import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
@@ -32,9 +33,9 @@ export function RowVaccineSuggestions(props: RowVaccineSuggestionsProps): ReactE
 
   function suggestVaccine(vaccine: Vaccine): Suggestion {
     const genericId = vaccine.kind === 'product' ? vaccine.genericId : null;
-    const label = [vaccine.id, genericId]
-      .flatMap((id) => (id ? getVaccineName(id) : []))
-      .join(' · ');
+    const label = joinDetails(
+      [vaccine.id, genericId].flatMap((id) => (id ? getVaccineName(id) : [])),
+    );
     return { key: vaccine.id, label, onPress: () => onSelect(toVaccineChoice(vaccine)) };
   }
 

@@ -9,6 +9,7 @@ import type { Profile } from '@/domain/records/record_types';
 import type { Schedule } from '@/domain/schedule/schedule_types';
 import type { Formatter } from '@/i18n/formatter';
 import { useFormatter } from '@/i18n/formatter_context';
+import { joinDetails } from '@/i18n/text_lists';
 import { useCanEdit } from '@/store/hooks/family_hooks';
 import { useToday } from '@/store/hooks/schedule_hooks';
 
@@ -44,7 +45,7 @@ function describeLife(formatter: Formatter, profile: Profile, today: CalendarDat
     ? t('profile.card.bornAround', { date: formatter.formatDate(birthDate, 'month') })
     : t('profile.card.born', { date: formatter.formatDate(birthDate) });
   const age = formatter.formatAge(birthDate, diedOn ?? today);
-  return [species && t(`common.species.${species}`), age, birth].filter(Boolean).join(' · ');
+  return joinDetails([species && t(`common.species.${species}`), age, birth]);
 }
 
 function CountryLink({ profile, schedule }: SummaryCardProps): ReactElement {

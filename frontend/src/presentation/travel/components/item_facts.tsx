@@ -5,6 +5,7 @@ import type { Duration } from '@/domain/dates/duration';
 import { getPlan } from '@/domain/travel/dose_plan';
 import type { TravelItem } from '@/domain/travel/travel_types';
 import { useFormatter } from '@/i18n/formatter_context';
+import { joinList } from '@/i18n/text_lists';
 import { useToday } from '@/store/hooks/schedule_hooks';
 
 import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
@@ -42,9 +43,10 @@ export function ItemFacts({ item }: { item: TravelItem }): ReactElement | null {
         vaccine: names.getVaccineName(item.vaccineId),
         count: remainingDoseCount,
       }),
-    [t('travel.detail.intervals')]: listPlannedIntervals(item)
-      .map((interval) => formatter.formatDuration(interval))
-      .join(t('catalogue.listSeparator')),
+    [t('travel.detail.intervals')]: joinList(
+      t,
+      listPlannedIntervals(item).map((interval) => formatter.formatDuration(interval)),
+    ),
     [t('travel.detail.lead')]: plan && leadDays > 0 && t('time.span.days', { count: leadDays }),
     [t('travel.detail.given')]:
       givenDoseCount > 0 && t('travel.row.doses', { count: givenDoseCount }),

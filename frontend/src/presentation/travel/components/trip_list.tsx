@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { compareDates } from '@/domain/dates/calendar_date';
 import type { TravelPlan } from '@/domain/records/record_types';
 import { useFormatter } from '@/i18n/formatter_context';
+import { joinDetails, joinList } from '@/i18n/text_lists';
 import { useProfiles, useTravelPlans } from '@/store/hooks/record_hooks';
 import { useToday } from '@/store/hooks/schedule_hooks';
 
@@ -27,8 +28,11 @@ function TripRow({ plan }: { plan: TravelPlan }): ReactElement {
   return (
     <StatusRow
       tone={tone}
-      title={plan.countries.map(getCountryName).join(' · ')}
-      subtitle={travellers.map(({ profile }) => profile.name).join(', ')}
+      title={joinDetails(plan.countries.map(getCountryName))}
+      subtitle={joinList(
+        formatter.t,
+        travellers.map(({ profile }) => profile.name),
+      )}
       status={formatter.formatRelativeDate(plan.departure, today)}
       statusDetail={formatter.formatNearDate(plan.departure, today)}
       leading={<IconCircle name="airplane" size={30} tone={tone} />}
