@@ -1,20 +1,15 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAdapters } from '@/adapters/adapters_context';
-import { useFormatter } from '@/i18n/formatter_context';
-import { translateError } from '@/i18n/translate_error';
-import { useServices } from '@/store/services_context';
 
 import { Button, IconButton } from '../../components/button';
 import { IconIllustration } from '../../components/illustrations/icon_illustration';
 import { PlainScreen } from '../../components/plain_screen';
 import { Row } from '../../components/stack';
 import { TextField } from '../../components/text_field';
-import { useToast } from '../../components/toast';
-import { useActionRunner } from '../../hooks/use_action_runner';
-import { CODE_LENGTH, extractCode } from '../sign_in_code';
+import { useCodeEntry } from '../hooks/use_code_entry';
 import { Introduction } from './introduction';
 
 interface CodeStepProps {
@@ -25,49 +20,16 @@ interface CodeStepProps {
 
 export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): ReactElement {
   const { t } = useTranslation();
-  const { language } = useFormatter();
   const { clipboard } = useAdapters();
-  const services = useServices();
-  const showToast = useToast();
-  const verification = useActionRunner();
-  const resending = useActionRunner();
-  const [code, setCode] = useState('');
-  const [error, setError] = useState<string>();
-
-  function submitCode(submittedCode: string): void {
-    if (submittedCode.length < CODE_LENGTH) {
-      setError(t('onboarding.signIn.codeInvalid'));
-      return;
-    }
-    void verification.runAction(() =>
-      services.auth
-        .verifyCode(email, submittedCode)
-        .then(onSignedIn, (failure: unknown) => setError(translateError(t, failure))),
-    );
-  }
-
-  function changeCode(text: string): void {
-    const newCode = extractCode(text);
-    setCode(newCode);
-    setError(undefined);
-    if (newCode.length === CODE_LENGTH && newCode !== code) {
-      submitCode(newCode);
-    }
-  }
-
-  async function resendCode(): Promise<void> {
-    await services.auth.requestCode(email, language);
-    changeCode('');
-    showToast(t('onboarding.signIn.resent'));
-  }
+  const entry = useCodeEntry(email, onSignedIn);
 
   return (
     <PlainScreen
       footer={
         <Button
           label={t('onboarding.signIn.submit')}
-          isLoading={verification.isRunning}
-          onPress={() => submitCode(code)}
+          isLoading={entry.isSubmitting}
+          onPress={entry.submitCode}
         />
       }
     >
@@ -78,9 +40,9 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
       />
       <TextField
         label={t('onboarding.signIn.code')}
-        value={code}
-        error={error}
-        onChangeText={changeCode}
+        value={entry.code}
+        error={entry.error}
+        onChangeText={entry.changeCode}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
@@ -90,7 +52,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
           <IconButton
             label={t('onboarding.signIn.paste')}
             icon="content-paste"
-            onPress={() => void clipboard.readText().then(changeCode)}
+            onPress={() => void clipboard.readText().then(entry.changeCode)}
           />
         }
       />
@@ -98,8 +60,8 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
         <Button
           variant="link"
           label={t('onboarding.signIn.resend')}
-          isLoading={resending.isRunning}
-          onPress={() => resending.runAction(resendCode)}
+          isLoading={entry.isResending}
+          onPress={entry.resendCode}
         />
         <Button variant="link" label={t('onboarding.signIn.changeEmail')} onPress={onChangeEmail} />
       </Row>
