@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
 import type { ScheduleRow } from '@/domain/schedule/schedule_types';
+import type { CatalogueNames } from '@/i18n/catalogue_names';
 import { joinDetails, joinList } from '@/i18n/text_lists';
 
-import type { CatalogueNames } from '../catalogue/catalogue_names';
 import { describeDosePosition, listWarningBadges } from '../schedule/row_description';
 
 export type NamedDose = Pick<ScheduleRow, 'vaccineId' | 'diseaseIds'>;

@@ -1,10 +1,10 @@
 import type { Catalogue } from '@/domain/catalogue/catalogue_model';
 import type { Reminder, ReminderEntry } from '@/domain/reminders/reminder_types';
 import { groupBy } from '@/domain/utils/group_by';
+import { createCatalogueNames } from '@/i18n/catalogue_names';
 import type { Formatter } from '@/i18n/formatter';
 import type { ReminderText, ReminderTexts } from '@/store/reminders/reminder_renderer';
 
-import { createCatalogueNames } from '../catalogue/catalogue_names';
 import { formatDoseNames } from './dose_names';
 
 /** An adult without records can have a dozen such doses. */

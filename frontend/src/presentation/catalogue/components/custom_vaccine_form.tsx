@@ -21,8 +21,8 @@ import { Text } from '../../components/text';
 import { SearchField, TextField } from '../../components/text_field';
 import { bindTextField, getFieldError } from '../../forms/form_fields';
 import { createTextSchema } from '../../forms/text_rules';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { SPACING } from '../../theme/metrics';
-import { useCatalogueNames } from '../use_catalogue_names';
 import { useCatalogueTerms } from '../use_catalogue_terms';
 import type { VaccineChoice } from '../vaccine_choice';
 

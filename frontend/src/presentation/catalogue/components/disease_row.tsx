@@ -5,8 +5,8 @@ import type { Disease } from '@/domain/catalogue/catalogue_model';
 import { joinDetails } from '@/i18n/text_lists';
 
 import { ListRow } from '../../components/list_row';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { getAudienceName, listDiseaseAudiences } from '../audiences';
-import { useCatalogueNames } from '../use_catalogue_names';
 import { DISEASE_ICON, EntryIcon } from './entry_icon';
 
 interface DiseaseRowProps {

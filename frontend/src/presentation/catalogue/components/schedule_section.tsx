@@ -12,9 +12,9 @@ import { ChipGroup } from '../../components/chip';
 import { CountryPicker } from '../../components/country_picker';
 import { SectionHeader } from '../../components/section_header';
 import { Text } from '../../components/text';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { useCountryName } from '../../hooks/use_country_name';
 import { type Audience, getAudienceIcon, getAudienceName } from '../audiences';
-import { useCatalogueNames } from '../use_catalogue_names';
 import { SeriesCard } from './series_card';
 
 function toResidence(audience: Audience, country: string): Residence {

@@ -9,11 +9,11 @@ import { Card } from '../../components/card';
 import { Icon } from '../../components/icon';
 import { Column, Row } from '../../components/stack';
 import { Text } from '../../components/text';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { getSourceName } from '../../schedule/row_explanation';
 import { SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 import { describeDoseCount, listSeriesSteps, type SeriesStep } from '../series_text';
-import { useCatalogueNames } from '../use_catalogue_names';
 
 const MARKER_SIZE = 28;
 const YEAR_LENGTH = 4;

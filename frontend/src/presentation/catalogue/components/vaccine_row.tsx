@@ -6,8 +6,8 @@ import type { Vaccine } from '@/domain/catalogue/catalogue_model';
 import { joinDetails } from '@/i18n/text_lists';
 
 import { ListRow } from '../../components/list_row';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { getAudienceName, listVaccineAudiences } from '../audiences';
-import { useCatalogueNames } from '../use_catalogue_names';
 import { EntryIcon, ROUTE_ICONS } from './entry_icon';
 
 interface VaccineRowProps {

@@ -14,11 +14,11 @@ import { Screen } from '../../components/screen';
 import { Column } from '../../components/stack';
 import { SearchField } from '../../components/text_field';
 import { TextTabs } from '../../components/text_tabs';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { PAGE_MARGIN, SPACING } from '../../theme/metrics';
 import { DiseaseRow } from '../components/disease_row';
 import { EntryList } from '../components/entry_list';
 import { VaccineRow } from '../components/vaccine_row';
-import { useCatalogueNames } from '../use_catalogue_names';
 import { useCatalogueTerms } from '../use_catalogue_terms';
 import { useEntryNavigation } from '../use_entry_navigation';
 

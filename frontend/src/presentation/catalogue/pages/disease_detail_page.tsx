@@ -6,13 +6,13 @@ import { listVaccinesAgainst } from '@/domain/catalogue/related_vaccines';
 import { useDataset } from '@/store/hooks/schedule_hooks';
 
 import { NotFoundScreen } from '../../components/not_found_screen';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import type { PageProps } from '../../navigation/route_types';
 import { listDiseaseAudiences } from '../audiences';
 import { DetailScreen } from '../components/detail_screen';
 import { EntryCard } from '../components/entry_card';
 import { DISEASE_ICON } from '../components/entry_icon';
 import { ScheduleSection } from '../components/schedule_section';
-import { useCatalogueNames } from '../use_catalogue_names';
 
 export function DiseaseDetailPage({ route }: PageProps<'DiseaseDetail'>): ReactElement {
   const { t } = useTranslation();

@@ -14,13 +14,13 @@ import { CardList } from '../../components/card';
 import { DetailRow, ListRow } from '../../components/list_row';
 import { NotFoundScreen } from '../../components/not_found_screen';
 import { SectionHeader } from '../../components/section_header';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import type { PageProps } from '../../navigation/route_types';
 import { listVaccineAudiences } from '../audiences';
 import { DetailScreen } from '../components/detail_screen';
 import { EntryCard } from '../components/entry_card';
 import { ROUTE_ICONS } from '../components/entry_icon';
 import { ScheduleSection } from '../components/schedule_section';
-import { useCatalogueNames } from '../use_catalogue_names';
 import { useEntryNavigation } from '../use_entry_navigation';
 
 function listBadges(t: TFunction, vaccine: Vaccine): BadgeProps[] {

@@ -7,7 +7,6 @@ import type { Profile } from '@/domain/records/record_types';
 import { toggleValue } from '@/domain/utils/toggle_value';
 import { useToday } from '@/store/hooks/schedule_hooks';
 
-import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { Banner } from '../../components/banner';
 import { CardList } from '../../components/card';
 import { DateField } from '../../components/date_field';
@@ -16,6 +15,7 @@ import { FieldPair } from '../../components/field_pair';
 import { ChoiceRow } from '../../components/list_row';
 import { StepperField } from '../../components/stepper_field';
 import { getFieldError } from '../../forms/form_fields';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { describeDoseWarning } from '../../schedule/row_explanation';
 import type { DoseFormValues } from '../dose_form_values';
 import type { DoseAssessment } from '../hooks/use_dose_assessment';

@@ -6,7 +6,6 @@ import { useProfileRecords } from '@/store/hooks/record_hooks';
 import { useProfileSchedule } from '@/store/hooks/schedule_hooks';
 import { useServices } from '@/store/services_context';
 
-import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { Banner } from '../../components/banner';
 import { CardList } from '../../components/card';
 import { DeleteRecordButton } from '../../components/delete_record_button';
@@ -16,6 +15,7 @@ import { NotFoundScreen } from '../../components/not_found_screen';
 import { ProfileHeading } from '../../components/profile_heading';
 import { Screen } from '../../components/screen';
 import { useToast } from '../../components/toast';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { AttachmentViewer } from '../../import/components/attachment_viewer';
 import type { PageProps } from '../../navigation/route_types';
 import { describeDoseWarning } from '../../schedule/row_explanation';

@@ -9,13 +9,13 @@ import { useFormatter } from '@/i18n/formatter_context';
 import { useProfileRecords } from '@/store/hooks/record_hooks';
 import { useServices } from '@/store/services_context';
 
-import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { Button } from '../../components/button';
 import { DeleteRecordButton } from '../../components/delete_record_button';
 import { NotFoundScreen } from '../../components/not_found_screen';
 import { ProfileHeading } from '../../components/profile_heading';
 import { Screen } from '../../components/screen';
 import { useActionRunner } from '../../hooks/use_action_runner';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { useDiscardGuard } from '../../hooks/use_discard_guard';
 import type { PageProps } from '../../navigation/route_types';
 import { ReactionFields } from '../components/reaction_fields';

@@ -4,10 +4,10 @@ import type { CalendarDate } from '@/domain/dates/calendar_date';
 import { buildVaccinationCard, type CardDiseaseGroup } from '@/domain/export/vaccination_card';
 import type { Dose, Profile, ProfileRecords } from '@/domain/records/record_types';
 import { computeSchedule } from '@/domain/schedule/compute_schedule';
+import { createCatalogueNames, type CatalogueNames } from '@/i18n/catalogue_names';
 import type { Formatter } from '@/i18n/formatter';
 import { LANGUAGES } from '@/i18n/languages';
 
-import { createCatalogueNames, type CatalogueNames } from '../../catalogue/catalogue_names';
 import { CARD_STYLES } from './card_styles';
 import { html, type Markup } from './markup';
 

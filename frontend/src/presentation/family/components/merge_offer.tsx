@@ -11,10 +11,10 @@ import { useCanEdit, useMembers } from '@/store/hooks/family_hooks';
 import { useDuplicateDoses, useProfiles } from '@/store/hooks/record_hooks';
 import { useServices } from '@/store/services_context';
 
-import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { Banner, type LabelledAction } from '../../components/banner';
 import { useToast } from '../../components/toast';
 import { useActionRunner } from '../../hooks/use_action_runner';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 
 /** The doses that the user chose not to merge. A further duplicate of them is offered again. */
 const KEPT_DOSE_IDS: DeviceValue<string[]> = {

@@ -11,13 +11,13 @@ import type { RejectedChange } from '@/store/replica/family_view';
 import type { SyncedRecord } from '@/store/replica/replica_schemas';
 import { useServices } from '@/store/services_context';
 
-import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { ActionDialog } from '../../components/action_dialog';
 import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { Column, Row } from '../../components/stack';
 import { Text } from '../../components/text';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { SPACING } from '../../theme/metrics';
 
 function getProfileId(record: SyncedRecord): string {

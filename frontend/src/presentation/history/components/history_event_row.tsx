@@ -6,10 +6,10 @@ import type { Profile } from '@/domain/records/record_types';
 import type { Schedule } from '@/domain/schedule/schedule_types';
 import { useFormatter } from '@/i18n/formatter_context';
 
-import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { IconCircle } from '../../components/icon';
 import { StatusRow } from '../../components/status_row';
 import { describeSymptoms, SEVERITY_TONES } from '../../dose/reaction_description';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { useCountryName } from '../../hooks/use_country_name';
 import { describeDoseNumber, describeWarningBadge } from '../../schedule/row_description';
 

@@ -5,12 +5,12 @@ import { StyleSheet } from 'react-native';
 import { useProfileRecords } from '@/store/hooks/record_hooks';
 import { useProfileSchedule } from '@/store/hooks/schedule_hooks';
 
-import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { ChipGroup } from '../../components/chip';
 import { NotFoundScreen } from '../../components/not_found_screen';
 import { ProfileHeading } from '../../components/profile_heading';
 import { Screen } from '../../components/screen';
 import { Column } from '../../components/stack';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import type { PageProps } from '../../navigation/route_types';
 import { PAGE_MARGIN } from '../../theme/metrics';
 import { HistoryList } from '../components/history_list';

@@ -7,7 +7,6 @@ import { useFormatter } from '@/i18n/formatter_context';
 import { useActiveFamily, useCanEdit } from '@/store/hooks/family_hooks';
 import { useFamilySchedules } from '@/store/hooks/schedule_hooks';
 
-import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { Avatar } from '../../components/avatar';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
@@ -15,6 +14,7 @@ import { SectionHeader } from '../../components/section_header';
 import { Column } from '../../components/stack';
 import { StatusRow } from '../../components/status_row';
 import { Text } from '../../components/text';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { formatDoseNames } from '../../reminders/dose_names';
 import { useCalendarExport } from '../../reminders/hooks/use_calendar_export';
 import { FamilyDoseRow } from '../components/family_dose_row';

@@ -7,8 +7,8 @@ import type { ReviewedRow } from '@/domain/import/row_review';
 import { useFormatter } from '@/i18n/formatter_context';
 import { joinList } from '@/i18n/text_lists';
 
-import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { Text } from '../../components/text';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import type { ImportReview } from '../hooks/use_import_review';
 
 const DATE_EXAMPLES: Record<DateOrder, string> = {

@@ -7,9 +7,9 @@ import type { ReviewedRow, RowStatus } from '@/domain/import/row_review';
 import type { Dose } from '@/domain/records/record_types';
 import { useFormatter } from '@/i18n/formatter_context';
 
-import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import type { BadgeProps } from '../../components/badge';
 import { StatusRow } from '../../components/status_row';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { describeDoseNumber } from '../../schedule/row_description';
 import type { Tone } from '../../theme/palette';
 

@@ -8,12 +8,12 @@ import { LIMITS } from '@/domain/records/limits';
 import { useDataset } from '@/store/hooks/schedule_hooks';
 
 import { VaccinePicker } from '../../catalogue/components/vaccine_picker';
-import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { useCatalogueTerms } from '../../catalogue/use_catalogue_terms';
 import type { VaccineChoice } from '../../catalogue/vaccine_choice';
 import { IconButton } from '../../components/button';
 import { Column } from '../../components/stack';
 import { TextField } from '../../components/text_field';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import type { ImportReview } from '../hooks/use_import_review';
 import { RowVaccineSuggestions } from './row_vaccine_suggestions';
 

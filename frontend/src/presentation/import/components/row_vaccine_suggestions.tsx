@@ -6,9 +6,9 @@ import type { Vaccine } from '@/domain/catalogue/catalogue_model';
 import { joinDetails } from '@/i18n/text_lists';
 import { useDataset } from '@/store/hooks/schedule_hooks';
 
-import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { useVaccineSearch } from '../../catalogue/use_vaccine_search';
 import { toVaccineChoice, type VaccineChoice } from '../../catalogue/vaccine_choice';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import type { ImportReview } from '../hooks/use_import_review';
 import { SuggestionChips, type Suggestion } from './suggestion_chips';
 

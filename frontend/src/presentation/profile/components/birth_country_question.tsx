@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { Profile } from '@/domain/records/record_types';
 import type { ScheduleQuestion } from '@/domain/schedule/schedule_types';
 
-import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { Banner } from '../../components/banner';
 import { CountryPicker } from '../../components/country_picker';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { useCountryName } from '../../hooks/use_country_name';
 import { useProfileUpdate } from '../hooks/use_profile_update';
 

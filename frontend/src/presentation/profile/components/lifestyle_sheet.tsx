@@ -6,12 +6,12 @@ import { listOptIns } from '@/domain/schedule/opt_ins';
 import { toggleValue } from '@/domain/utils/toggle_value';
 import { useDataset } from '@/store/hooks/schedule_hooks';
 
-import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { Button } from '../../components/button';
 import { CardList } from '../../components/card';
 import { ChoiceRow } from '../../components/list_row';
 import { Sheet } from '../../components/sheet';
 import { Text } from '../../components/text';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { useProfileUpdate } from '../hooks/use_profile_update';
 
 interface LifestyleSheetProps {

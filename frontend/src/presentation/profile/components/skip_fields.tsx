@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import type { SkipReason } from '@/domain/records/record_types';
 import { toggleValue } from '@/domain/utils/toggle_value';
 
-import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { CardList } from '../../components/card';
 import { Field } from '../../components/field';
 import { ChoiceRow } from '../../components/list_row';
 import { getFieldError } from '../../forms/form_fields';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 
 export interface SkipFormValues {
   reason: SkipReason | null;

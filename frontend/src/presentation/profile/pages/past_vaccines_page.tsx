@@ -10,7 +10,6 @@ import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
 import { useUserId } from '@/store/hooks/session_hooks';
 import { useServices } from '@/store/services_context';
 
-import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { Button } from '../../components/button';
 import { CardList } from '../../components/card';
 import { CountryField } from '../../components/country_picker';
@@ -20,6 +19,7 @@ import { NotFoundScreen } from '../../components/not_found_screen';
 import { Screen } from '../../components/screen';
 import { useToast } from '../../components/toast';
 import { useActionRunner } from '../../hooks/use_action_runner';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { useDiscardGuard } from '../../hooks/use_discard_guard';
 import type { PageProps } from '../../navigation/route_types';
 import { PastVaccineChecklist } from '../components/past_vaccine_checklist';

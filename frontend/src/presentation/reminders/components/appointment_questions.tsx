@@ -9,10 +9,10 @@ import { useToday } from '@/store/hooks/schedule_hooks';
 import type { ProfileSchedule } from '@/store/schedules';
 import { useServices } from '@/store/services_context';
 
-import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { Banner } from '../../components/banner';
 import { useToast } from '../../components/toast';
 import { useActionRunner } from '../../hooks/use_action_runner';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { formatDoseNames } from '../dose_names';
 import { useLocalTime } from '../hooks/use_local_time';
 

@@ -6,9 +6,9 @@ import { type IcsEvent, writeIcsCalendar } from '@/domain/calendar/ics_writer';
 import { useToday } from '@/store/hooks/schedule_hooks';
 import type { ProfileSchedule } from '@/store/schedules';
 
-import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { useToast } from '../../components/toast';
 import { useActionRunner } from '../../hooks/use_action_runner';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { describeDoseWithCautions, formatDoseNames } from '../dose_names';
 
 type ExportCalendar = (name: string, schedules: readonly ProfileSchedule[]) => Promise<void>;

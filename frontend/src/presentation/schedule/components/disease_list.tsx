@@ -6,9 +6,9 @@ import type { ProfileRecords } from '@/domain/records/record_types';
 import type { DiseaseSummary } from '@/domain/schedule/schedule_types';
 import { useFormatter } from '@/i18n/formatter_context';
 
-import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { CardList } from '../../components/card';
 import { ListRow } from '../../components/list_row';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { describeDisease, listDoseMarkers } from '../disease_description';
 import { DoseMarkers } from './dose_markers';
 

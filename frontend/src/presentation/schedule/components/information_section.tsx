@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import type { Profile } from '@/domain/records/record_types';
 import type { InformationItem } from '@/domain/schedule/schedule_types';
 
-import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { CardList } from '../../components/card';
 import { ListRow } from '../../components/list_row';
 import { SectionHeader } from '../../components/section_header';
 import { Column } from '../../components/stack';
 import { Text } from '../../components/text';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 
 const PREVIEW_COUNT = 3;
 

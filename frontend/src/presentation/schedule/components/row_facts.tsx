@@ -5,9 +5,9 @@ import type { ScheduleRow } from '@/domain/schedule/schedule_types';
 import type { Formatter } from '@/i18n/formatter';
 import { useFormatter } from '@/i18n/formatter_context';
 
-import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { CardList } from '../../components/card';
 import { DetailRow } from '../../components/list_row';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { describeDueReason } from '../row_explanation';
 import { SourceRow } from './source_row';
 

@@ -4,7 +4,7 @@ import { isOpenStatus } from '@/domain/schedule/item_status';
 import type { ScheduleRow } from '@/domain/schedule/schedule_types';
 import { useDataset } from '@/store/hooks/schedule_hooks';
 
-import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 
 type Coverage = Pick<ScheduleRow, 'vaccineId' | 'diseaseIds'>;
 

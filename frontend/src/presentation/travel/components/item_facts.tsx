@@ -8,9 +8,9 @@ import { useFormatter } from '@/i18n/formatter_context';
 import { joinList } from '@/i18n/text_lists';
 import { useToday } from '@/store/hooks/schedule_hooks';
 
-import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
 import { CardList } from '../../components/card';
 import { DetailRow } from '../../components/list_row';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { PetRuleList } from './pet_rule_list';
 
 function listPlannedIntervals({ outline, timing }: TravelItem): Duration[] {

@@ -2,7 +2,7 @@ import { findGenericVaccine } from '@/domain/catalogue/catalogue_lookup';
 import type { TravelItem } from '@/domain/travel/travel_types';
 import { useDataset } from '@/store/hooks/schedule_hooks';
 
-import { useCatalogueNames } from '../../catalogue/use_catalogue_names';
+import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { useCountryName } from '../../hooks/use_country_name';
 
 interface ItemNames {

@@ -1,6 +1,6 @@
 import { bundledDataset } from '@/dataset/bundled_dataset';
+import { createCatalogueNames } from '@/i18n/catalogue_names';
 import { getI18n } from '@/i18n/i18n';
-import { createCatalogueNames } from '@/presentation/catalogue/catalogue_names';
 
 const names = createCatalogueNames(bundledDataset.getCatalogue(), getI18n('en').t);
 
