@@ -23,7 +23,7 @@ import { bindTextField, getFieldError } from '../../forms/form_fields';
 import { createTextSchema } from '../../forms/text_rules';
 import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { SPACING } from '../../theme/metrics';
-import { useCatalogueTerms } from '../use_catalogue_terms';
+import { useCatalogueTerms } from '../hooks/use_catalogue_terms';
 import type { VaccineChoice } from '../vaccine_choice';
 
 interface CustomVaccineValues {

@@ -9,7 +9,7 @@ import { SectionHeader } from '../../components/section_header';
 import { Column } from '../../components/stack';
 import { Text } from '../../components/text';
 import { SPACING } from '../../theme/metrics';
-import { useEntryNavigation } from '../use_entry_navigation';
+import { useEntryNavigation } from '../hooks/use_entry_navigation';
 import { EntryList } from './entry_list';
 import { VaccineRow } from './vaccine_row';
 

@@ -9,7 +9,7 @@ import { SelectField } from '../../components/select_field';
 import { Text } from '../../components/text';
 import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { useIsLargeText } from '../../hooks/use_large_text';
-import type { SearchProfile } from '../use_vaccine_search';
+import type { SearchProfile } from '../hooks/use_vaccine_search';
 import type { VaccineChoice } from '../vaccine_choice';
 import { VaccinePicker } from './vaccine_picker';
 

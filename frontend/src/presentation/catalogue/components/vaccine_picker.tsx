@@ -8,7 +8,7 @@ import { Divider } from '../../components/card';
 import { EmptyState } from '../../components/empty_state';
 import { Sheet } from '../../components/sheet';
 import { SearchField } from '../../components/text_field';
-import { type SearchProfile, useVaccineSearch } from '../use_vaccine_search';
+import { type SearchProfile, useVaccineSearch } from '../hooks/use_vaccine_search';
 import { toVaccineChoice, type VaccineChoice } from '../vaccine_choice';
 import { CustomVaccineSheet } from './custom_vaccine_sheet';
 import { VaccineRow } from './vaccine_row';

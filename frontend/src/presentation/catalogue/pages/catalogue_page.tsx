@@ -19,8 +19,8 @@ import { PAGE_MARGIN, SPACING } from '../../theme/metrics';
 import { DiseaseRow } from '../components/disease_row';
 import { EntryList } from '../components/entry_list';
 import { VaccineRow } from '../components/vaccine_row';
-import { useCatalogueTerms } from '../use_catalogue_terms';
-import { useEntryNavigation } from '../use_entry_navigation';
+import { useCatalogueTerms } from '../hooks/use_catalogue_terms';
+import { useEntryNavigation } from '../hooks/use_entry_navigation';
 
 const TABS = ['vaccines', 'diseases'] as const;
 

@@ -21,7 +21,7 @@ import { DetailScreen } from '../components/detail_screen';
 import { EntryCard } from '../components/entry_card';
 import { ROUTE_ICONS } from '../components/entry_icon';
 import { ScheduleSection } from '../components/schedule_section';
-import { useEntryNavigation } from '../use_entry_navigation';
+import { useEntryNavigation } from '../hooks/use_entry_navigation';
 
 function listBadges(t: TFunction, vaccine: Vaccine): BadgeProps[] {
   const badges: BadgeProps[] = [];

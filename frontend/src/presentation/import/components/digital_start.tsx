@@ -9,7 +9,7 @@ import { createId } from '@/domain/records/record_ids';
 import type { Profile } from '@/domain/records/record_types';
 import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
 
-import { useCatalogueTerms } from '../../catalogue/use_catalogue_terms';
+import { useCatalogueTerms } from '../../catalogue/hooks/use_catalogue_terms';
 import { Button } from '../../components/button';
 import { CardList } from '../../components/card';
 import { EmptyState, LoadingState } from '../../components/empty_state';

@@ -8,7 +8,7 @@ import { LIMITS } from '@/domain/records/limits';
 import { useDataset } from '@/store/hooks/schedule_hooks';
 
 import { VaccinePicker } from '../../catalogue/components/vaccine_picker';
-import { useCatalogueTerms } from '../../catalogue/use_catalogue_terms';
+import { useCatalogueTerms } from '../../catalogue/hooks/use_catalogue_terms';
 import type { VaccineChoice } from '../../catalogue/vaccine_choice';
 import { IconButton } from '../../components/button';
 import { Column } from '../../components/stack';

@@ -6,7 +6,7 @@ import type { Vaccine } from '@/domain/catalogue/catalogue_model';
 import { joinDetails } from '@/i18n/text_lists';
 import { useDataset } from '@/store/hooks/schedule_hooks';
 
-import { useVaccineSearch } from '../../catalogue/use_vaccine_search';
+import { useVaccineSearch } from '../../catalogue/hooks/use_vaccine_search';
 import { toVaccineChoice, type VaccineChoice } from '../../catalogue/vaccine_choice';
 import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import type { ImportReview } from '../hooks/use_import_review';

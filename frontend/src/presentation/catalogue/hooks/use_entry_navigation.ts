@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
-import type { RootRoutes } from '../navigation/route_types';
+import type { RootRoutes } from '../../navigation/route_types';
 
 interface EntryNavigation {
   openVaccine: (vaccineId: string) => void;
