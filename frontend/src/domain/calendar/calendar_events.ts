@@ -53,8 +53,11 @@ export function listUpcomingEvents(
 export function groupEventsByDate(
   events: readonly CalendarEvent[],
 ): ReadonlyMap<CalendarDate, CalendarEvent[]> {
-  const getSortKey = ({ appointment }: CalendarEvent): number =>
-    Number((appointment?.time ?? '24:00').replace(':', ''));
-  const sortedEvents = [...events].sort((first, second) => getSortKey(first) - getSortKey(second));
-  return groupBy(sortedEvents, ({ date }) => date);
+  const getTime = ({ appointment }: CalendarEvent): number =>
+    Number(appointment?.time.replace(':', ''));
+  const bookedEvents = events
+    .filter(({ appointment }) => appointment)
+    .sort((first, second) => getTime(first) - getTime(second));
+  const unbookedEvents = events.filter(({ appointment }) => !appointment);
+  return groupBy([...bookedEvents, ...unbookedEvents], ({ date }) => date);
 }

@@ -3,16 +3,12 @@ import type { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAdapters } from '@/adapters/adapters_context';
-import {
-  type CalendarEvent,
-  groupEventsByDate,
-  listCalendarEvents,
-} from '@/domain/calendar/calendar_events';
+import type { CalendarEvent } from '@/domain/calendar/calendar_events';
 import { DAYS_PER_WEEK, shiftMonth } from '@/domain/calendar/calendar_grid';
 import { addDays, type CalendarDate } from '@/domain/dates/calendar_date';
-import { memoizeByObject } from '@/domain/utils/memoize';
 import { useFamilySchedules, useToday } from '@/store/hooks/schedule_hooks';
-import type { ProfileSchedule } from '@/store/schedules';
+
+import { groupFamilyEvents } from './family_events';
 
 export interface HomeCalendar {
   eventsByDate: ReadonlyMap<CalendarDate, CalendarEvent[]>;
@@ -27,10 +23,6 @@ export interface HomeCalendar {
   selectDate: (date: CalendarDate | null) => void;
 }
 
-const listProfileEvents = memoizeByObject(({ records, schedule }: ProfileSchedule) =>
-  listCalendarEvents(records, schedule.rows),
-);
-
 /** The selected day's doses are at the top of `scrollViewRef`, so a selection scrolls there. */
 export function useHomeCalendar(scrollViewRef: RefObject<ScrollView | null>): HomeCalendar {
   const { haptics } = useAdapters();
@@ -41,10 +33,7 @@ export function useHomeCalendar(scrollViewRef: RefObject<ScrollView | null>): Ho
   const [selectedDate, setSelectedDate] = useState<CalendarDate | null>(null);
   const [pageDate, setPageDate] = useState<CalendarDate | null>(null);
   const visibleDate = pageDate ?? selectedDate ?? today;
-  const eventsByDate = useMemo(
-    () => groupEventsByDate(schedules.flatMap(listProfileEvents)),
-    [schedules],
-  );
+  const eventsByDate = useMemo(() => groupFamilyEvents(schedules), [schedules]);
   return {
     eventsByDate,
     isExpanded,
