@@ -35,16 +35,20 @@ function indexOpenItems({ items }: Schedule): Map<string, ScheduleItem> {
   );
 }
 
-/** Compares the doses still to come. Logged doses are all kept. */
+/**
+ * Compares the doses still to come. Logged doses are all kept. A caller that compares several
+ * countries passes `previousSchedule`, which has no travel series, to compute it once.
+ */
 export function diffCountryChange(
   records: ProfileRecords,
   dataset: Dataset,
   today: CalendarDate,
   toCountry: string,
+  previousSchedule: Schedule = computeSchedule(records, dataset, today),
 ): CountryChangeDifference {
   const movedRecords = { ...records, profile: { ...records.profile, country: toCountry } };
   const schedule = computeSchedule(movedRecords, dataset, today);
-  const previousItems = indexOpenItems(computeSchedule(records, dataset, today));
+  const previousItems = indexOpenItems(previousSchedule);
   const nextItems = indexOpenItems(schedule);
 
   const counterparts = new Map([...nextItems].map(([key, item]) => [item, previousItems.get(key)]));

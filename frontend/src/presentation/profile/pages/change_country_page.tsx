@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createId } from '@/domain/records/record_ids';
 import type { ProfileRecords } from '@/domain/records/record_types';
+import { computeSchedule } from '@/domain/schedule/compute_schedule';
 import { diffCountryChange } from '@/domain/schedule/country_change';
 import { useProfileRecords } from '@/store/hooks/record_hooks';
 import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
@@ -39,9 +40,13 @@ function ChangeCountryForm({ records, initialCountry }: ChangeCountryFormProps):
   const { runAction, isRunning } = useActionRunner();
   const [toCountry, setToCountry] = useState(initialCountry ?? profile.country);
   const isChanged = toCountry !== profile.country;
+  const schedule = useMemo(
+    () => computeSchedule(records, dataset, today),
+    [records, dataset, today],
+  );
   const difference = useMemo(
-    () => (isChanged ? diffCountryChange(records, dataset, today, toCountry) : null),
-    [isChanged, records, dataset, today, toCountry],
+    () => (isChanged ? diffCountryChange(records, dataset, today, toCountry, schedule) : null),
+    [isChanged, records, dataset, today, toCountry, schedule],
   );
 
   async function saveCountryChange(): Promise<void> {
