@@ -1,9 +1,9 @@
-import { cleanup, configure } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 configure({ asyncUtilTimeout: 10_000 });
 
 // The library's own cleanup yields to timers first, so lists and tabs would update outside `act`.
-afterEach(cleanup);
+afterEach(cleanupAsync);
 
 jest.mock(
   'react-native-safe-area-context',
