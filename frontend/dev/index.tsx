@@ -6,6 +6,7 @@ import { App } from '@/app/app';
 import { createServices } from '@/store/services';
 
 import { createBrowserAdapters } from './adapters/browser_adapters';
+import { registerFallbackFonts } from './fallback_fonts';
 
 const adapters = createBrowserAdapters();
 const services = createServices(adapters);
@@ -21,4 +22,5 @@ function Preview(): ReactElement {
   );
 }
 
+registerFallbackFonts();
 registerRootComponent(Preview);

@@ -19,6 +19,7 @@ const VARIANT_COLORS = {
   secondary: { content: 'heading', fill: 'card', border: 'accent' },
   danger: { content: 'onDanger', fill: 'danger', border: 'danger' },
   link: { content: 'link' },
+  quietLink: { content: 'secondary' },
   dangerLink: { content: 'danger' },
 } satisfies Record<string, VariantColors>;
 

@@ -139,7 +139,7 @@ const styles = StyleSheet.create({
   leading: { minWidth: MIN_TOUCH_SIZE + SPACING.xs, alignItems: 'center' },
   body: { flex: 1, paddingVertical: 10, paddingEnd: SPACING.md, justifyContent: 'center' },
   bodyWithoutLeading: { paddingStart: SPACING.md },
-  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   stacked: { gap: SPACING.xs },
   subtitle: { flexShrink: 1, alignItems: 'flex-start' },
   fullWidth: { width: '100%' },

@@ -45,12 +45,11 @@ export function ProfileNotices(props: ProfileNoticesProps): ReactElement {
   const [question] = schedule.questions;
   const pregnancy = findCurrentPregnancy(records.pregnancies, today);
   const firstVisitDate = findFirstVisitDate(profile, schedule, today);
+  const hasPastVaccinesOffer = canEdit && shouldOfferPastVaccines(records, schedule, today);
   return (
     <>
       <MergeOffer profile={profile} />
-      {canEdit && shouldOfferPastVaccines(records, schedule, today) && (
-        <PastVaccinesOffer profile={profile} />
-      )}
+      {hasPastVaccinesOffer && <PastVaccinesOffer profile={profile} />}
       {canEdit && question && <BirthCountryQuestion profile={profile} question={question} />}
       {schedule.isFallback && <FallbackNotice countryCode={profile.country} />}
       {profile.diedOn && (
@@ -74,7 +73,11 @@ export function ProfileNotices(props: ProfileNoticesProps): ReactElement {
           message={formatter.formatDate(firstVisitDate, 'full')}
         />
       )}
-      <ProfileReminderNotices records={records} schedule={schedule} />
+      <ProfileReminderNotices
+        records={records}
+        schedule={schedule}
+        hasOtherQuestion={hasPastVaccinesOffer}
+      />
     </>
   );
 }

@@ -22,8 +22,14 @@ export function HomeReminderNotices(): ReactElement {
   );
 }
 
-export function ProfileReminderNotices(props: ProfileSchedule): ReactElement | null {
-  const { profile } = props.records;
+interface ProfileReminderNoticesProps extends ProfileSchedule {
+  /** True while the page asks another question, which the permission request waits for. */
+  hasOtherQuestion: boolean;
+}
+
+export function ProfileReminderNotices(props: ProfileReminderNoticesProps): ReactElement | null {
+  const { records, schedule, hasOtherQuestion } = props;
+  const { profile } = records;
   const { t } = useTranslation();
   const { isMuted, toggleMuting } = useMuting(profile.id);
   // The first schedule appears on this page, straight after the first profile is added.
@@ -31,8 +37,8 @@ export function ProfileReminderNotices(props: ProfileSchedule): ReactElement | n
   if (profile.diedOn) return null;
   return (
     <>
-      <AppointmentQuestions {...props} />
-      {isOnlyProfile && !isMuted && <PermissionRequest />}
+      <AppointmentQuestions records={records} schedule={schedule} />
+      {isOnlyProfile && !isMuted && !hasOtherQuestion && <PermissionRequest />}
       {isMuted && (
         <Banner
           icon="bell-off-outline"

@@ -11,7 +11,7 @@ export function DeleteAccountButton(): ReactElement {
   return (
     <>
       <Button
-        variant="dangerLink"
+        variant="quietLink"
         label={t('settings.deleteAccount.action')}
         onPress={() => setIsOpen(true)}
       />
