@@ -11,6 +11,8 @@ import { SPACING } from '../../theme/metrics';
 import { type Audience, getAudienceIcon, getAudienceName } from '../audiences';
 import { EntryIcon } from './entry_icon';
 
+const MAX_BADGE_COUNT_BESIDE_ICON = 3;
+
 interface EntryCardProps {
   name: string;
   audiences: readonly Audience[];
@@ -27,6 +29,14 @@ export function EntryCard(props: EntryCardProps): ReactElement {
     label: getAudienceName(t, audience),
     icon: getAudienceIcon(audience),
   }));
+  const fitsBesideIcon = audiences.length + badges.length <= MAX_BADGE_COUNT_BESIDE_ICON;
+  const badgeRow = (
+    <Row isWrapping gap="xs">
+      {[...audienceBadges, ...badges].map((badge) => (
+        <Badge key={badge.label} {...badge} />
+      ))}
+    </Row>
+  );
   return (
     <Card style={styles.card}>
       <Row gap="md">
@@ -35,13 +45,10 @@ export function EntryCard(props: EntryCardProps): ReactElement {
           <Text variant="title" role="heading" selectable>
             {name}
           </Text>
-          <Row isWrapping gap="xs">
-            {[...audienceBadges, ...badges].map((badge) => (
-              <Badge key={badge.label} {...badge} />
-            ))}
-          </Row>
+          {fitsBesideIcon && badgeRow}
         </Column>
       </Row>
+      {!fitsBesideIcon && badgeRow}
       {description ? <Text>{description}</Text> : null}
     </Card>
   );

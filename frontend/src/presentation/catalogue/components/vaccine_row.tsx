@@ -6,6 +6,7 @@ import type { Vaccine } from '@/domain/catalogue/catalogue_model';
 import { joinDetails } from '@/i18n/text_lists';
 
 import { ListRow } from '../../components/list_row';
+import { useIsLargeText } from '../../hooks/use_large_text';
 import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { getAudienceName, listVaccineAudiences } from '../audiences';
 import { EntryIcon, ROUTE_ICONS } from './entry_icon';
@@ -26,6 +27,7 @@ function describeAnimals(t: TFunction, { species }: Vaccine): string {
 export function VaccineRow({ vaccine, trailing, onPress }: VaccineRowProps): ReactElement {
   const { t } = useTranslation();
   const { getVaccineName, formatDiseaseList } = useCatalogueNames();
+  const isLargeText = useIsLargeText();
   const name = getVaccineName(vaccine.id);
   const diseaseList = formatDiseaseList(vaccine.diseaseIds);
   const subtitleParts = [
@@ -35,10 +37,12 @@ export function VaccineRow({ vaccine, trailing, onPress }: VaccineRowProps): Rea
   return (
     <ListRow
       leading={
-        <EntryIcon
-          audiences={listVaccineAudiences(vaccine)}
-          humanIcon={ROUTE_ICONS[vaccine.route]}
-        />
+        !isLargeText && (
+          <EntryIcon
+            audiences={listVaccineAudiences(vaccine)}
+            humanIcon={ROUTE_ICONS[vaccine.route]}
+          />
+        )
       }
       title={name}
       subtitle={joinDetails(subtitleParts)}

@@ -4,6 +4,7 @@ import { Card } from '../../components/card';
 import { IconCircle, type IconName } from '../../components/icon';
 import { Column, Row } from '../../components/stack';
 import { Text } from '../../components/text';
+import { useIsLargeText } from '../../hooks/use_large_text';
 
 interface BackupCardProps {
   icon: IconName;
@@ -13,11 +14,12 @@ interface BackupCardProps {
 }
 
 export function BackupCard({ icon, title, message, children }: BackupCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Card>
       <Column gap="md">
         <Row gap="md">
-          <IconCircle name={icon} size={44} />
+          {!isLargeText && <IconCircle name={icon} size={44} />}
           <Column isFlexible>
             <Text variant="section" role="heading">
               {title}

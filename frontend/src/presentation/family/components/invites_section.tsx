@@ -15,7 +15,6 @@ import { useInvites } from '../hooks/use_invites';
 import { formatInviteCode } from '../invite_code';
 import { describeTimeLeft } from '../time_descriptions';
 import { InviteSheet } from './invite_sheet';
-import { RoleBadge } from './role_badge';
 
 /** The owner's invite button and pending invites. A sheet closes when its invite is used. */
 export function InvitesSection({ familyName }: { familyName: string }): ReactElement {
@@ -98,8 +97,7 @@ function InviteList({ invites, now, onSelect }: InviteListProps): ReactElement {
             icon="qrcode"
             title={formatInviteCode(code)}
             subtitle={describeTimeLeft(t, expiresAt, now)}
-            trailing={<RoleBadge role={role} />}
-            trailingLabel={t(`family.roles.${role}`)}
+            value={t(`family.roles.${role}`)}
             onPress={() => onSelect(id)}
           />
         ))}

@@ -12,6 +12,7 @@ import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty_state';
 import { ListRow } from '../../components/list_row';
 import { useToast } from '../../components/toast';
+import { useIsLargeText } from '../../hooks/use_large_text';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { ListScreen } from '../components/list_screen';
 import { RowCard } from '../components/row_card';
@@ -46,6 +47,7 @@ function DeletedProfileRow({ profile, erasesAt }: DeletedProfile): ReactElement 
   const services = useServices();
   const showToast = useToast();
   const canEdit = useCanEdit();
+  const isLargeText = useIsLargeText();
   const { runAction } = useActionRunner();
 
   async function restoreProfile(): Promise<void> {
@@ -53,23 +55,23 @@ function DeletedProfileRow({ profile, erasesAt }: DeletedProfile): ReactElement 
     showToast(t('family.deleted.restored', { name: profile.name }));
   }
 
+  const restoreButton = canEdit && (
+    <Button
+      variant="link"
+      icon="restore"
+      label={t('family.deleted.restore')}
+      onPress={() => runAction(restoreProfile)}
+    />
+  );
   return (
     <RowCard>
       <ListRow
         title={profile.name}
         subtitle={describeDaysLeft(t, erasesAt, services.serverClock.now())}
         leading={<Avatar profile={profile} />}
-        trailing={
-          canEdit && (
-            <Button
-              variant="link"
-              icon="restore"
-              label={t('family.deleted.restore')}
-              onPress={() => runAction(restoreProfile)}
-            />
-          )
-        }
+        trailing={!isLargeText && restoreButton}
       />
+      {isLargeText && restoreButton}
     </RowCard>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../../components/icon';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
+import { useIsLargeText } from '../../hooks/use_large_text';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { createStylesHook, useTheme } from '../../theme/theme';
 
@@ -24,11 +25,12 @@ export function ViewerButton({
 }: ViewerButtonProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable label={label} onPress={() => onPress()} style={styles.target}>
       <View style={styles.pill}>
         <Icon name={icon} size={18} color={colors.onViewer} />
-        {text !== '' && (
+        {text !== '' && !(isLargeText && text === label) && (
           <Text
             variant="caption"
             weight="medium"
