@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { Profile } from '@/domain/records/record_types';
 
@@ -12,6 +12,7 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 const AVATAR_SIZE = 48;
+const MAX_NAME_WIDTH = 88;
 
 interface ProfileSelectorProps {
   profiles: readonly Profile[];
@@ -26,6 +27,7 @@ interface ProfileSelectorProps {
 export function ProfileSelector(props: ProfileSelectorProps): ReactElement {
   const { profiles, selectedIds, onToggle, role = 'checkbox', onAdd } = props;
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const styles = useStyles();
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
@@ -43,7 +45,11 @@ export function ProfileSelector(props: ProfileSelectorProps): ReactElement {
             <View style={[styles.ring, isSelected && styles.selectedRing]}>
               <Avatar profile={profile} size={AVATAR_SIZE} />
             </View>
-            <Text variant={isSelected ? 'label' : 'secondary'} numberOfLines={1}>
+            <Text
+              variant={isSelected ? 'label' : 'secondary'}
+              numberOfLines={1}
+              style={{ maxWidth: MAX_NAME_WIDTH * fontScale }}
+            >
               {profile.name}
             </Text>
           </Touchable>
@@ -65,7 +71,7 @@ export function ProfileSelector(props: ProfileSelectorProps): ReactElement {
 
 const useStyles = createStylesHook(({ colors }) => ({
   scroller: { flexGrow: 0 },
-  item: { minWidth: 68, maxWidth: 96, alignItems: 'center', paddingHorizontal: SPACING.xs },
+  item: { minWidth: 68, alignItems: 'center', paddingHorizontal: SPACING.xs },
   ring: { padding: 2, borderWidth: 3, borderRadius: RADIUS.pill, borderColor: 'transparent' },
   selectedRing: { borderColor: colors.link },
   addCircle: {

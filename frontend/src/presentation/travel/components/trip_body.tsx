@@ -55,8 +55,8 @@ export function TripBody({ form, isReadOnly }: TripBodyProps): ReactElement {
   const [shownId, setShownId] = useState<string | null>(null);
   const shown = travellers.find(({ profile }) => profile.id === shownId) ?? travellers[0];
 
-  const isDescribed = shown !== undefined && trip.countries.length > 0 && trip.departure !== '';
-  const isSettingUp = !isDescribed && !isReadOnly;
+  const hasItinerary = trip.countries.length > 0 && trip.departure !== '';
+  const isDescribed = shown !== undefined && hasItinerary;
   const isUpcoming = isDescribed && trip.departure >= today;
   const items = isUpcoming ? assessTraveller(shown, trip, dataset, today) : [];
   const toggleOptIn = (optInKey: string): void =>
@@ -66,11 +66,11 @@ export function TripBody({ form, isReadOnly }: TripBodyProps): ReactElement {
     <>
       <TripCard
         form={form}
-        travellers={isSettingUp ? null : travellerProfiles}
+        travellers={hasItinerary ? travellerProfiles : null}
         deadline={findNextDeadline(items)}
         isReadOnly={isReadOnly}
       />
-      {isSettingUp && <TripSetup form={form} />}
+      {!isDescribed && !isReadOnly && <TripSetup form={form} />}
       {isDescribed && !isUpcoming && <Banner message={t('travel.trip.departedMessage')} />}
       {isUpcoming && travellers.length > 1 && (
         <Column role="radiogroup" aria-label={t('travel.trip.showFor')}>

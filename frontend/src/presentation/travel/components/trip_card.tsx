@@ -23,7 +23,7 @@ import { TripTimeline } from './trip_timeline';
 
 interface TripCardProps {
   form: TripForm;
-  /** Null while the page shows its own choice of travellers. */
+  /** Null until the trip has a country and a date: the page then lists the travellers itself. */
   travellers: readonly Profile[] | null;
   deadline: CalendarDate | undefined;
   isReadOnly: boolean;
