@@ -141,10 +141,10 @@ function InviteQrCode({ code }: { code: string }): ReactElement {
 /** Includes the recently deleted profiles, whose records a new member also receives. */
 function RevealedProfiles(): ReactElement {
   const { t } = useTranslation();
-  const names = joinList(
-    t,
-    [...useProfiles(), ...useDeletedProfiles()].map(({ profile }) => profile.name),
+  const profileNames = [...useProfiles(), ...useDeletedProfiles()].map(
+    ({ profile }) => profile.name,
   );
+  const names = joinList(t, profileNames);
   const message = names ? t('family.invite.reveals', { names }) : t('family.invite.revealsFuture');
   return <Banner icon="eye-outline" message={message} />;
 }

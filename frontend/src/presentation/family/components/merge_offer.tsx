@@ -86,12 +86,10 @@ function DuplicateBanner({ name, doses, actions }: DuplicateBannerProps): ReactE
   const formatter = useFormatter();
   const { t } = formatter;
   const { getDoseName } = useCatalogueNames();
-  const names = joinList(
-    t,
-    useMembers()
-      .filter(({ userId }) => doses.some(({ createdBy }) => createdBy === userId))
-      .map(({ displayName }) => displayName),
-  );
+  const authorNames = useMembers()
+    .filter(({ userId }) => doses.some(({ createdBy }) => createdBy === userId))
+    .map(({ displayName }) => displayName);
+  const names = joinList(t, authorNames);
   const [dose] = doses;
   if (!dose) return null;
   const date = formatter.formatDate(dose.dateGiven);
