@@ -8,6 +8,7 @@ import { CardList } from '../../components/card';
 import { EmptyState } from '../../components/empty_state';
 import { ListRow } from '../../components/list_row';
 import { Screen } from '../../components/screen';
+import { useIsCompactWindow } from '../../hooks/use_compact_window';
 import type { PaperPages } from '../hooks/use_paper_pages';
 import { PhotoPermissionBanner } from './photo_permission_banner';
 
@@ -26,6 +27,8 @@ export function PaperStart({
   onImportDigital,
 }: PaperStartProps): ReactElement {
   const { t } = useTranslation();
+  // The other ways to begin must stay in view under the permission banner.
+  const isIntroductionHidden = useIsCompactWindow() && Boolean(pages.deniedSource);
   return (
     <Screen
       title={t('import.paper.title')}
@@ -39,11 +42,13 @@ export function PaperStart({
       }
     >
       {pages.deniedSource && <PhotoPermissionBanner source={pages.deniedSource} />}
-      <EmptyState
-        illustration="card-text-outline"
-        title={t('import.paper.introTitle', { name: profile.name })}
-        message={t('import.paper.introMessage')}
-      />
+      {!isIntroductionHidden && (
+        <EmptyState
+          illustration="card-text-outline"
+          title={t('import.paper.introTitle', { name: profile.name })}
+          message={t('import.paper.introMessage')}
+        />
+      )}
       <CardList>
         <ListRow
           icon="image-multiple-outline"

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../../components/icon';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
-import { useIsLargeText } from '../../hooks/use_large_text';
+import { useIsCompactWindow } from '../../hooks/use_compact_window';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { createStylesHook, useTheme } from '../../theme/theme';
 
@@ -25,12 +25,12 @@ export function ViewerButton({
 }: ViewerButtonProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompactWindow();
   return (
     <Touchable label={label} onPress={() => onPress()} style={styles.target}>
       <View style={styles.pill}>
         <Icon name={icon} size={18} color={colors.onViewer} />
-        {text !== '' && !(isLargeText && text === label) && (
+        {text !== '' && !(isCompact && text === label) && (
           <Text
             variant="caption"
             weight="medium"

@@ -12,6 +12,7 @@ import { Icon } from '../../components/icon';
 import { Column, Row } from '../../components/stack';
 import { Text } from '../../components/text';
 import { joinLabelParts, Touchable } from '../../components/touchable';
+import { useIsCompactWindow } from '../../hooks/use_compact_window';
 
 interface DepartureHeadingProps {
   /** Empty until a date is chosen. */
@@ -31,9 +32,10 @@ export function DepartureHeading({ departure, onChange }: DepartureHeadingProps)
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
+  const dateStyle = useIsCompactWindow() ? 'medium' : 'full';
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const countdown = describeCountdown(departure, today, t);
-  const dateText = departure ? formatter.formatDate(departure, 'full') : t('common.chooseDate');
+  const dateText = departure ? formatter.formatDate(departure, dateStyle) : t('common.chooseDate');
   const content = (
     <>
       <Text variant="title">{countdown}</Text>

@@ -5,19 +5,20 @@ import type { Profile } from '@/domain/records/record_types';
 
 import { Avatar } from '../../components/avatar';
 import { Text } from '../../components/text';
+import { useIsCompactWindow } from '../../hooks/use_compact_window';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 
 const AVATAR_SIZE = 34;
-const MAX_AVATAR_COUNT = 2;
 
 /** Overlapping avatars, and the number of travellers beyond them. */
 export function TravellerAvatars({ profiles }: { profiles: readonly Profile[] }): ReactElement {
   const styles = useStyles();
-  const hiddenCount = profiles.length - MAX_AVATAR_COUNT;
+  const maxAvatarCount = useIsCompactWindow() ? 1 : 2;
+  const hiddenCount = profiles.length - maxAvatarCount;
   return (
     <View style={styles.row}>
-      {profiles.slice(0, MAX_AVATAR_COUNT).map((profile, index) => (
+      {profiles.slice(0, maxAvatarCount).map((profile, index) => (
         <View key={profile.id} style={[styles.outline, index > 0 && styles.overlap]}>
           <Avatar profile={profile} size={AVATAR_SIZE} />
         </View>

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { CalendarDate } from '@/domain/dates/calendar_date';
 import type { Profile } from '@/domain/records/record_types';
@@ -20,6 +19,9 @@ import { Itinerary } from './itinerary';
 import { TravellerAvatars } from './traveller_avatars';
 import { TravellerSelector } from './traveller_selector';
 import { TripTimeline } from './trip_timeline';
+
+/** The touch targets of the countries supply the rest of the padding. */
+const EDITABLE_CARD_STYLE = { paddingTop: SPACING.sm };
 
 interface TripCardProps {
   form: TripForm;
@@ -75,7 +77,7 @@ export function TripCard({ form, travellers, deadline, isReadOnly }: TripCardPro
       <TravellersButton form={form} travellers={travellers} />
     ));
   return (
-    <Card style={!isReadOnly && styles.editableCard}>
+    <Card style={!isReadOnly && EDITABLE_CARD_STYLE}>
       <Itinerary
         countries={countries}
         onChange={isReadOnly ? undefined : (codes) => void form.setFieldValue('countries', codes)}
@@ -94,6 +96,3 @@ export function TripCard({ form, travellers, deadline, isReadOnly }: TripCardPro
     </Card>
   );
 }
-
-// The touch targets of the countries supply the rest of the padding.
-const styles = StyleSheet.create({ editableCard: { paddingTop: SPACING.sm } });
