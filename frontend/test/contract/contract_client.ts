@@ -32,8 +32,6 @@ export async function signIn(email = createEmail()) {
   return { id: user.id as string, email, token: token as string, call };
 }
 
-type ContractUser = Awaited<ReturnType<typeof signIn>>;
-
 export function buildChange(type: string, record: object, fields: object = {}) {
   return { changeId: createId(), type, record, ...fields };
 }
