@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Badge, type BadgeProps } from '../../components/badge';
 import { Card } from '../../components/card';
@@ -38,7 +37,7 @@ export function EntryCard(props: EntryCardProps): ReactElement {
     </Row>
   );
   return (
-    <Card style={styles.card}>
+    <Card style={{ gap: SPACING.md }}>
       <Row gap="md">
         <EntryIcon audiences={audiences} humanIcon={humanIcon} size={56} />
         <Column isFlexible gap="xs">
@@ -53,5 +52,3 @@ export function EntryCard(props: EntryCardProps): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: SPACING.md } });
