@@ -8,7 +8,7 @@ import { AppDriver } from './app_driver';
 const SCREENSHOT_DIRECTORY = path.join(__dirname, '../../screenshots');
 
 /** Longer than the app's longest transition. */
-const SETTLE_TIMEOUT_MS = 700;
+const SETTLE_TIMEOUT_MS = 1000;
 
 async function listSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();

@@ -68,6 +68,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.page,
     borderTopStartRadius: RADIUS.sheet,
     borderTopEndRadius: RADIUS.sheet,
+    boxShadow: `0 -1px 0 ${colors.divider}`,
   },
   fill: { flex: 1 },
   footer: { paddingTop: SPACING.md },

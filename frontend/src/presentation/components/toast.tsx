@@ -93,7 +93,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: 6,
     backgroundColor: colors.card,
-    borderColor: colors.divider,
+    borderColor: colors.accent,
     borderWidth: 1,
     borderRadius: RADIUS.dialog,
     boxShadow: `0 4px 16px ${colors.shadow}, 0 1px 4px ${colors.shadow}`,
