@@ -64,12 +64,16 @@ function listOnTimeItems(
     .map((item) => ({ ...item, status: 'completed' }));
 }
 
-/** Lists the checklist for "Add past vaccines", by the schedule of the country of childhood. */
+/**
+ * Lists the checklist for "Add past vaccines", by the schedule of the country of childhood.
+ * `currentSchedule` saves computing it again if that is the country of residence.
+ */
 export function listPastVaccines(
   records: ProfileRecords,
   dataset: Dataset,
   today: CalendarDate,
   countryCode: string = records.profile.country,
+  currentSchedule?: Schedule,
 ): PastVaccine[] {
   const childhoodRecords = { ...records, profile: { ...records.profile, country: countryCode } };
   const { rules } = selectRules(dataset, childhoodRecords.profile);
@@ -80,7 +84,11 @@ export function listPastVaccines(
     item.dueReason.code !== 'booster' &&
     wasInProgramme(rules, records.profile, item, items);
 
-  const recordedItems = computeSchedule(childhoodRecords, dataset, today).items.filter(
+  const schedule =
+    currentSchedule && countryCode === records.profile.country
+      ? currentSchedule
+      : computeSchedule(childhoodRecords, dataset, today);
+  const recordedItems = schedule.items.filter(
     ({ status, warning }) => status === 'completed' && warning?.isCounted !== false,
   );
   const isRecorded = ({ skipTarget }: ScheduleItem): boolean =>

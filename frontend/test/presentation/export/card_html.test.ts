@@ -1,4 +1,5 @@
 import { bundledDataset } from '@/dataset/bundled_dataset';
+import { computeSchedule } from '@/domain/schedule/compute_schedule';
 import { Formatter } from '@/i18n/formatter';
 import type { Language } from '@/i18n/languages';
 import { renderCardHtml } from '@/presentation/export/card/card_html';
@@ -14,9 +15,11 @@ const MMR = { vaccineId: 'generic_mmr', diseaseIds: ['measles', 'mumps', 'rubell
 
 function renderCard(records: object, language: Language = 'en') {
   const formatter = new Formatter(language, 'GB');
-  return renderCardHtml(buildProfileRecords(records), {
+  const profileRecords = buildProfileRecords(records);
+  const today = '2027-01-10';
+  return renderCardHtml(profileRecords, computeSchedule(profileRecords, bundledDataset, today), {
     dataset: bundledDataset,
-    today: '2027-01-10',
+    today,
     formatter,
   });
 }

@@ -3,7 +3,7 @@ import type { Dataset } from '@/domain/dataset/dataset';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
 import { buildVaccinationCard, type CardDiseaseGroup } from '@/domain/export/vaccination_card';
 import type { Dose, Profile, ProfileRecords } from '@/domain/records/record_types';
-import { computeSchedule } from '@/domain/schedule/compute_schedule';
+import type { Schedule } from '@/domain/schedule/schedule_types';
 import { createCatalogueNames, type CatalogueNames } from '@/i18n/catalogue_names';
 import type { Formatter } from '@/i18n/formatter';
 import { LANGUAGES } from '@/i18n/languages';
@@ -26,15 +26,15 @@ interface CardContext extends CardOptions {
 const NOT_COUNTED_MARK = '*';
 
 /** Returns the printable vaccination card as a self-contained HTML document. */
-export function renderCardHtml(records: ProfileRecords, options: CardOptions): string {
-  const { dataset, today, formatter } = options;
+export function renderCardHtml(
+  records: ProfileRecords,
+  schedule: Schedule,
+  options: CardOptions,
+): string {
+  const { dataset, formatter } = options;
   const { t, language } = formatter;
   const catalogue = dataset.getCatalogue();
-  const { diseaseGroups, doses } = buildVaccinationCard(
-    records,
-    computeSchedule(records, dataset, today),
-    catalogue,
-  );
+  const { diseaseGroups, doses } = buildVaccinationCard(records, schedule, catalogue);
   const context = {
     ...options,
     profile: records.profile,

@@ -5,7 +5,9 @@ import { writeFhirBundle } from '@/domain/export/fhir_writer';
 import type { ProfileRecords } from '@/domain/records/record_types';
 import { Formatter } from '@/i18n/formatter';
 import type { Language } from '@/i18n/languages';
+import { useTravelPlans } from '@/store/hooks/record_hooks';
 import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
+import { useServices } from '@/store/services_context';
 
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { renderCardHtml } from '../card/card_html';
@@ -24,6 +26,7 @@ export function useCardSharing(records: ProfileRecords, onShared: () => void): C
   const { runAction, isRunning } = useActionRunner();
   const dataset = useDataset();
   const today = useToday();
+  const { schedule } = useServices().schedules.getProfileSchedule(records, useTravelPlans());
   const title = t('export.share.title');
 
   async function sharePdf(language: Language): Promise<void> {
@@ -31,7 +34,7 @@ export function useCardSharing(records: ProfileRecords, onShared: () => void): C
     const fileName = `${formatter.t('export.card.title')} - ${profile.name}.pdf`;
     const uri = await exportCache.writePdf(
       fileName,
-      renderCardHtml(records, { dataset, today, formatter }),
+      renderCardHtml(records, schedule, { dataset, today, formatter }),
     );
     await sharing.shareFile({ uri, mimeType: 'application/pdf', title });
     onShared();

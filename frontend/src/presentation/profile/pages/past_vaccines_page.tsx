@@ -6,7 +6,7 @@ import { useAdapters } from '@/adapters/adapters_context';
 import type { ProfileRecords } from '@/domain/records/record_types';
 import { listPastVaccines } from '@/domain/schedule/past_vaccines';
 import { useProfileRecords } from '@/store/hooks/record_hooks';
-import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
+import { useDataset, useProfileSchedule, useToday } from '@/store/hooks/schedule_hooks';
 import { useUserId } from '@/store/hooks/session_hooks';
 import { useServices } from '@/store/services_context';
 
@@ -34,6 +34,7 @@ function PastVaccinesForm({ records }: { records: ProfileRecords }): ReactElemen
   const showToast = useToast();
   const dataset = useDataset();
   const today = useToday();
+  const schedule = useProfileSchedule(profile.id);
   const userId = useUserId();
   const { formatDiseaseList } = useCatalogueNames();
   const { runAction, isRunning } = useActionRunner();
@@ -42,8 +43,8 @@ function PastVaccinesForm({ records }: { records: ProfileRecords }): ReactElemen
   const [selections, setSelections] = useState<Record<string, PastVaccineSelection>>({});
   const selection: PastVaccineSelection = selections[country] ?? new Map();
   const vaccines = useMemo(
-    () => listPastVaccines(records, dataset, today, country),
-    [records, dataset, today, country],
+    () => listPastVaccines(records, dataset, today, country, schedule),
+    [records, dataset, today, country, schedule],
   );
   const tickedVaccines = vaccines.filter(
     ({ key, isRecorded }) => selection.has(key) && !isRecorded,
