@@ -1,7 +1,6 @@
 import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import type { Catalogue } from '@/domain/catalogue/catalogue_model';
 
-import { LIMITS } from './limits';
 import type { Dose, Reaction } from './record_types';
 
 export interface DoseMerge {
@@ -58,11 +57,12 @@ export function findDuplicateDoses(doses: readonly Dose[], catalogue: Catalogue)
   return [...groupsByVisit.values()].flat().filter((group) => group.length > 1);
 }
 
+/** Cuts nothing: the store refuses a merge whose notes exceed the limit. */
 function joinNotes(first: string | null, second: string | null): string | null {
   if (!first || !second || first.includes(second)) {
     return first || second;
   }
-  return [...`${first}\n${second}`].slice(0, LIMITS.noteLength).join('');
+  return `${first}\n${second}`;
 }
 
 function fillMissingFields(survivor: Dose, duplicate: Dose, catalogue: Catalogue): Dose {

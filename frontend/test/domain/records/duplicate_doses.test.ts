@@ -55,6 +55,15 @@ describe('mergeDoses', () => {
     ]);
   });
 
+  it('cuts neither of two long notes', () => {
+    const doses = [
+      { ...firstDose, notes: 'a'.repeat(1500) },
+      { ...secondDose, notes: 'b'.repeat(1500) },
+    ];
+
+    expect(mergeDoses(doses, [], catalogue).dose[0].notes).toHaveLength(3001);
+  });
+
   it('keeps a conflicting lot number in the notes', () => {
     const doses = [
       { ...firstDose, lot: 'A1' },
