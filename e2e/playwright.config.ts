@@ -17,6 +17,7 @@ function defineScreenProject(name, use, metadata = {}) {
 export default defineConfig({
   outputDir: process.env.E2E_OUTPUT_DIRECTORY ?? 'test-results',
   fullyParallel: true,
+  retries: process.env.CI ? 1 : 0,
   timeout: 180_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
