@@ -294,4 +294,27 @@ describe('live vaccines', () => {
       '2027-01-29',
     ]);
   });
+
+  it('wait 28 days for an overdue one, which is planned for today', () => {
+    const liveDataset = buildRulesDataset([
+      MMR_SERIES,
+      buildSeries('generic_varicella', [{ recommendedAge: 'P15M' }]),
+    ]);
+
+    expect(listItems(buildSchedule(liveDataset, '2027-03-20'), 'varicella')).toMatchObject([
+      { dueDate: '2027-04-17', dueReason: { code: 'live_vaccine' } },
+    ]);
+  });
+
+  it('project the later doses from the postponed date', () => {
+    const liveDataset = buildRulesDataset([
+      MMR_SERIES,
+      buildSeries('generic_varicella', [{ recommendedAge: 'P12M2W' }, { minInterval: 'P3M' }]),
+    ]);
+
+    expect(listDueDates(buildSchedule(liveDataset, '2026-06-01'), 'varicella')).toEqual([
+      '2027-01-29',
+      '2027-04-29',
+    ]);
+  });
 });

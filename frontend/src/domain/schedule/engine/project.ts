@@ -90,15 +90,17 @@ function omitsPrimaryDose({ series, ruleIndex }: SeriesProgress, forecast: Forec
     .some((rule) => rule.skipFromAge && !rule.isBooster && !isBirthDoseRule(rule));
 }
 
+/** `previousDay` is the day of the planned dose that `selected` already assumes, if any. */
 function projectSeries(
   alternatives: readonly SeriesProgress[],
   selected: SeriesProgress,
+  previousDay?: DayNumber,
 ): TrackProjection {
   const { track } = selected;
   const plannedDoses: PlannedDose[] = [];
   let progress = selected;
-  let day = track.subject.today;
-  let isProjected = false;
+  let day = previousDay ?? track.subject.today;
+  let isProjected = previousDay !== undefined;
   let isAgedOut = false;
   let isShortened = false;
 
@@ -125,6 +127,22 @@ function projectSeries(
 
   const isCatchUp = track.seasonYear === null && (!!progress.series.isCatchUp || isShortened);
   return { track, progress: selected, plannedDoses, isCatchUp, isAgedOut };
+}
+
+/** Replaces `original` with `postponed` and projects the later doses again from its day. */
+export function reprojectFromDose(
+  projection: TrackProjection,
+  original: PlannedDose,
+  postponed: PlannedDose,
+): TrackProjection {
+  const { progress, forecast, plannedDay } = postponed;
+  const earlierDoses = projection.plannedDoses.slice(0, projection.plannedDoses.indexOf(original));
+  const plannedDoses = [...earlierDoses, postponed];
+  if (isRecurringRule(forecast.rule)) return { ...projection, plannedDoses };
+
+  const later = projectSeries([], assumeDose(progress, forecast, plannedDay, null), plannedDay);
+  plannedDoses.push(...later.plannedDoses);
+  return { ...projection, plannedDoses, isAgedOut: later.isAgedOut };
 }
 
 export function evaluateAlternatives(track: Track): SeriesProgress[] {

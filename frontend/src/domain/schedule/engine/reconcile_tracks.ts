@@ -3,7 +3,7 @@ import { groupBy } from '@/domain/utils/group_by';
 
 import { LIVE_VACCINE_SPACING_DAYS } from '../live_vaccines';
 import { spaceCombinations } from './combination_spacing';
-import { type PlannedDose, postponeDose, replaceDoses, type TrackProjection } from './project';
+import { type PlannedDose, postponeDose, reprojectFromDose, type TrackProjection } from './project';
 import { getVaccineId } from './rule_limits';
 
 export function findOpenDose({ plannedDoses }: TrackProjection): PlannedDose | undefined {
@@ -62,23 +62,33 @@ function isOpenLiveDose({ progress, forecast, skip, plannedDay }: PlannedDose): 
   return !skip && progress.track.subject.needsLiveSpacing(vaccineId);
 }
 
-/** Postpones a future live dose that would follow another one too closely. */
-function spaceLiveDoses(projections: readonly TrackProjection[]): TrackProjection[] {
-  const liveDoses = projections
-    .flatMap(({ plannedDoses }) => plannedDoses.filter(isOpenLiveDose))
-    .filter(({ plannedDay, progress }) => plannedDay > progress.track.subject.today)
-    .sort((first, second) => first.plannedDay - second.plannedDay);
+/** A trip's dose keeps its date, because the trip sets its deadline. */
+function hasLiveConflict({ plannedDay, progress }: PlannedDose, visitDay: DayNumber): boolean {
+  return (
+    plannedDay > visitDay &&
+    plannedDay < visitDay + LIVE_VACCINE_SPACING_DAYS &&
+    progress.track.kind !== 'travel'
+  );
+}
 
-  const postponedDoses = new Map<PlannedDose, PlannedDose>();
-  let visitDay = -Infinity;
-  for (const dose of liveDoses) {
-    if (dose.plannedDay > visitDay) {
-      visitDay = Math.max(dose.plannedDay, visitDay + LIVE_VACCINE_SPACING_DAYS);
-    }
-    if (visitDay === dose.plannedDay || dose.progress.track.kind === 'travel') continue;
-    postponedDoses.set(dose, postponeDose(dose, visitDay, { code: 'live_vaccine' }));
-  }
-  return replaceDoses(projections, postponedDoses);
+/** Postpones each live dose that would follow another one too closely, the earliest first. */
+function spaceLiveDoses(projections: TrackProjection[]): TrackProjection[] {
+  const liveDoses = projections.flatMap(({ plannedDoses }) => plannedDoses.filter(isOpenLiveDose));
+  const visitDay = [...new Set(liveDoses.map(({ plannedDay }) => plannedDay))]
+    .sort((first, second) => first - second)
+    .find((day) => liveDoses.some((dose) => hasLiveConflict(dose, day)));
+  if (visitDay === undefined) return projections;
+
+  const allowedDay = visitDay + LIVE_VACCINE_SPACING_DAYS;
+  const spacedProjections = projections.map((projection) => {
+    const dose = projection.plannedDoses.find(
+      (candidate) => hasLiveConflict(candidate, visitDay) && isOpenLiveDose(candidate),
+    );
+    if (!dose) return projection;
+    const postponed = postponeDose(dose, allowedDay, { code: 'live_vaccine' });
+    return reprojectFromDose(projection, dose, postponed);
+  });
+  return spaceLiveDoses(spacedProjections);
 }
 
 /** Applies the rules that span several tracks. */
