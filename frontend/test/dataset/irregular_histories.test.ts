@@ -34,6 +34,21 @@ function countOfferedDoses(profile, diseaseId) {
 }
 
 describe('a late combination', () => {
+  it.each(['AR', 'DE', 'LV'])(
+    'joins the tetanus and pertussis boosters in %s after a start just before 7',
+    (country) => {
+      const { rows } = computeNationalSchedule({ country, birthDate: '2020-01-26' });
+      const boosterYears = rows
+        .filter(
+          ({ isBooster, diseaseIds }) =>
+            isBooster && (diseaseIds.includes('tetanus') || diseaseIds.includes('pertussis')),
+        )
+        .map(({ dueDate }) => dueDate.slice(0, 4));
+
+      expect(boosterYears).toEqual([...new Set(boosterYears)]);
+    },
+  );
+
   it('has no Hib warning when the primary doses run past the first birthday', () => {
     const doses = buildVaccineDoses(HEXAVALENT_ID, ['2026-10-10', '2026-11-07', '2026-12-05']);
 

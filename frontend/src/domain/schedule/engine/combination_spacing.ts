@@ -1,5 +1,5 @@
 import type { DayNumber } from '@/domain/dates/calendar_date';
-import { addDurationToDay } from '@/domain/dates/duration';
+import { addDurationToDay, estimateDayCount } from '@/domain/dates/duration';
 
 import { DEFAULT_MIN_INTERVAL_DAYS } from './dose_problems';
 import { type PlannedDose, postponeDose, replaceDoses, type TrackProjection } from './project';
@@ -8,6 +8,8 @@ import { findPreviousDose, getVaccineId } from './rule_limits';
 /** A longer wait, or any wait in early infancy, costs more protection than one repeated dose. */
 const MAX_WAIT_DAYS = 56;
 const MIN_WAIT_AGE = 'P6M';
+/** From this age a booster waits for up to the whole `minInterval` of the booster that it joins. */
+const FULL_WAIT_AGE = 'P7Y';
 
 type Replacement = [original: PlannedDose, postponed: PlannedDose];
 
@@ -50,11 +52,18 @@ function postponeCombinations(
   ]);
 }
 
+function getBoosterWaitDays({ progress, forecast, plannedDay }: PlannedDose): number {
+  const { minInterval } = forecast.rule;
+  return minInterval && plannedDay >= addDurationToDay(progress.track.originDay, FULL_WAIT_AGE)
+    ? Math.max(estimateDayCount(minInterval), DEFAULT_MIN_INTERVAL_DAYS)
+    : DEFAULT_MIN_INTERVAL_DAYS;
+}
+
 /** A booster of the same combination that is due shortly before `delayedDose` joins it. */
 function postponeBoosters(delayedDose: PlannedDose, doses: readonly PlannedDose[]): Replacement[] {
   const { forecast, plannedDay } = delayedDose;
   if (!forecast.rule.isBooster) return [];
-  const fromDay = plannedDay - DEFAULT_MIN_INTERVAL_DAYS;
+  const fromDay = plannedDay - getBoosterWaitDays(delayedDose);
   return listDosesBetween(doses, getPlannedVaccineId(delayedDose), fromDay, plannedDay)
     .filter(
       ({ forecast: { rule, dueDay, endDay } }) =>
