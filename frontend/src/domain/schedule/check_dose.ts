@@ -5,7 +5,13 @@ import type { Dose, ProfileRecords } from '@/domain/records/record_types';
 
 import { computeSchedule } from './compute_schedule';
 import { selectDoseNumber } from './schedule_rows';
-import type { DiseaseEvaluation, DoseEvaluation, DoseWarning, SkipTarget } from './schedule_types';
+import type {
+  DiseaseEvaluation,
+  DoseEvaluation,
+  DoseWarning,
+  SkipTarget,
+  TravelSeries,
+} from './schedule_types';
 
 const NEW_DOSE_ID = 'new';
 
@@ -71,10 +77,11 @@ export function checkDose(
   dataset: Dataset,
   today: CalendarDate,
   draft: DoseDraft,
+  travelSeries: readonly TravelSeries[] = [],
 ): DoseCheck {
   const dose = createDraftDose(records, draft);
   const doses = [...records.doses.filter(({ id }) => id !== dose.id), dose];
-  const schedule = computeSchedule({ ...records, doses }, dataset, today);
+  const schedule = computeSchedule({ ...records, doses }, dataset, today, travelSeries);
   const { diseases = [], warning = null } = schedule.doseEvaluations.get(dose.id) ?? {};
   return {
     diseases,
@@ -116,10 +123,11 @@ export function checkNewDoses(
   dataset: Dataset,
   today: CalendarDate,
   drafts: readonly Dose[],
+  travelSeries: readonly TravelSeries[] = [],
 ): CheckedDose[] {
   const storedDoses = records.doses.filter(({ id }) => !drafts.some((draft) => draft.id === id));
   const doses = [...storedDoses, ...drafts];
-  const { doseEvaluations } = computeSchedule({ ...records, doses }, dataset, today);
+  const { doseEvaluations } = computeSchedule({ ...records, doses }, dataset, today, travelSeries);
   return drafts.map((draft) => {
     const { diseases = [], warning = null } = doseEvaluations.get(draft.id) ?? {};
     const doseNumber = getDoseNumber(diseases);

@@ -1,14 +1,17 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Dataset } from '@/domain/dataset/dataset';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
-import type { Schedule } from '@/domain/schedule/schedule_types';
+import type { ProfileRecords } from '@/domain/records/record_types';
+import type { Schedule, TravelSeries } from '@/domain/schedule/schedule_types';
+import { listTravelSeries } from '@/domain/travel/travel_series';
 
 import type { FamilyView } from '../replica/family_view';
 import type { ProfileSchedule } from '../schedules';
 import { useServices } from '../services_context';
+import { useTravelPlans } from './record_hooks';
 
 export function useToday(): CalendarDate {
   return useStore(useServices().today.store, (state) => state.today);
@@ -37,6 +40,17 @@ export function useProfileSchedule(profileId: string): Schedule | undefined {
       ? schedules.getProfileSchedule(records, view.travelPlans).schedule
       : undefined;
   });
+}
+
+/** The series that saved trips add to the schedule of `records`. */
+export function useTravelSeries(records: ProfileRecords): readonly TravelSeries[] {
+  const travelPlans = useTravelPlans();
+  const dataset = useDataset();
+  const today = useToday();
+  return useMemo(
+    () => listTravelSeries(records, travelPlans, dataset, today),
+    [records, travelPlans, dataset, today],
+  );
 }
 
 export function useFamilySchedules(): readonly ProfileSchedule[] {

@@ -188,3 +188,31 @@ describe('after departure', () => {
     ]);
   });
 });
+
+describe("an infant's early measles dose", () => {
+  const dose = buildVaccineDose('generic_mmr', TODAY);
+  const profile = { country: 'US', birthDate: '2026-06-01' };
+  const records = buildTraveller({ profile, doses: [dose] });
+  const plan = buildPlan({ countries: ['FR'], departure: '2027-02-15' });
+
+  function findWarning(plans: TravelPlan[], today: string) {
+    const series = listTravelSeries(records, plans, bundledDataset, today);
+    const { doseEvaluations } = computeSchedule(records, bundledDataset, today, series);
+    return doseEvaluations.get(dose.id)?.warning;
+  }
+
+  it.each([TODAY, '2027-03-01', '2029-01-01'])('has no warning on %s', (today) => {
+    expect(findWarning([plan], today)).toBeNull();
+  });
+
+  it('has a warning without a trip', () => {
+    expect(findWarning([], TODAY)).toMatchObject({ code: 'too_young' });
+  });
+
+  it.each(['measles', 'mumps', 'rubella'])('leaves both routine %s doses', (diseaseId) => {
+    expect(listOpenItems(diseaseId, records, plan)).toMatchObject([
+      { dueDate: '2027-06-01', repeatReason: null },
+      { dueDate: '2030-06-01' },
+    ]);
+  });
+});

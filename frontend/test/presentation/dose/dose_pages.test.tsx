@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDose, buildPetProfile, buildReaction } from '@test/builders/record_builders';
+import {
+  buildDose,
+  buildPetProfile,
+  buildReaction,
+  buildTravelPlan,
+} from '@test/builders/record_builders';
 import { BABY } from '@test/builders/sample_profiles';
 import { getFirstProfile } from '@test/support/device_state';
 import { openPage, renderMemberApp } from '@test/support/render_app';
@@ -27,6 +32,24 @@ describe('Log dose', () => {
     expect(
       screen.getByText(/14 days after the earlier dose. The minimum is 28 days/),
     ).toBeOnTheScreen();
+  });
+
+  it("saves an infant's MMR dose for a trip without a warning", async () => {
+    const profile = { ...BABY, country: 'US', birthDate: '2026-06-01' };
+    const plan = buildTravelPlan({
+      profileIds: [BABY.id],
+      countries: ['FR'],
+      departure: '2027-02-15',
+    });
+    const { user, services } = await renderPage('LogDose', {
+      profile,
+      records: { travelPlan: [plan] },
+      params: { vaccineId: 'generic_mmr' },
+    });
+
+    await pressButton(user, 'Save dose');
+
+    expect(getFirstProfile({ services }).doses).toMatchObject([{ intervalWarning: false }]);
   });
 
   it('rejects a date in the future', async () => {

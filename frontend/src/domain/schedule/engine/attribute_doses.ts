@@ -57,6 +57,18 @@ function removeIncidentalWarnings(byDisease: Map<string, AttributedDose>): void 
   }
 }
 
+/** A combination that counts for a trip is an extra dose where it precedes the routine age. */
+function removeTravelAgeWarnings(byDisease: Map<string, AttributedDose>): void {
+  if (byDisease.size === 1) return;
+  for (const [diseaseId, { evaluated }] of byDisease) {
+    if (evaluated.outcome !== 'invalid' || evaluated.problem?.code !== 'too_young') continue;
+    const countsForTrip = [...byDisease.values()].some(
+      (other) => other.progress.track.kind === 'travel' && other.evaluated.outcome === 'valid',
+    );
+    if (countsForTrip) byDisease.delete(diseaseId);
+  }
+}
+
 /** Chooses, for each dose and disease, one of the evaluations that parallel tracks made. */
 export function attributeDoses(selectedSeries: readonly SeriesProgress[]): DoseAttributions {
   const attributions: DoseAttributions = new Map();
@@ -75,5 +87,6 @@ export function attributeDoses(selectedSeries: readonly SeriesProgress[]): DoseA
     });
   }
   attributions.forEach(removeIncidentalWarnings);
+  attributions.forEach(removeTravelAgeWarnings);
   return attributions;
 }

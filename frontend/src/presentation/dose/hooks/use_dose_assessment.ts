@@ -9,7 +9,7 @@ import {
 import { validateDoseDate } from '@/domain/schedule/date_validation';
 import type { DoseWarning } from '@/domain/schedule/schedule_types';
 import { createSkipFields, type SkipFields } from '@/domain/schedule/skips';
-import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
+import { useDataset, useToday, useTravelSeries } from '@/store/hooks/schedule_hooks';
 
 import type { DoseFormValues } from '../dose_form_values';
 
@@ -29,6 +29,7 @@ export function useDoseAssessment(
 ): DoseAssessment {
   const dataset = useDataset();
   const today = useToday();
+  const travelSeries = useTravelSeries(records);
   const { vaccine, dateGiven, doseNumber, earlierDoseDiseaseIds } = values;
 
   return useMemo(() => {
@@ -37,7 +38,7 @@ export function useDoseAssessment(
       return { doseNumber: doseNumber ?? 1, warning: null, missingDoses: [], earlierDoseSkips: [] };
     }
     const draft = { ...vaccine, id: doseId, dateGiven };
-    const check = checkDose(records, dataset, today, draft);
+    const check = checkDose(records, dataset, today, draft, travelSeries);
     const missingDoses = listMissingEarlierDoses(check, doseNumber ?? check.doseNumber);
     const earlierDoseSkips = missingDoses
       .filter(({ diseaseId }) => earlierDoseDiseaseIds.includes(diseaseId))
@@ -51,13 +52,21 @@ export function useDoseAssessment(
         deleted: false,
       })),
     ];
+    const numberedDraft = { ...draft, doseNumber: doseNumber ?? undefined };
     const { warning } =
       earlierDoseSkips.length > 0
-        ? checkDose({ ...records, skips }, dataset, today, {
-            ...draft,
-            doseNumber: doseNumber ?? undefined,
-          })
+        ? checkDose({ ...records, skips }, dataset, today, numberedDraft, travelSeries)
         : check;
     return { doseNumber: doseNumber ?? check.doseNumber, warning, missingDoses, earlierDoseSkips };
-  }, [records, dataset, today, doseId, vaccine, dateGiven, doseNumber, earlierDoseDiseaseIds]);
+  }, [
+    records,
+    dataset,
+    today,
+    travelSeries,
+    doseId,
+    vaccine,
+    dateGiven,
+    doseNumber,
+    earlierDoseDiseaseIds,
+  ]);
 }

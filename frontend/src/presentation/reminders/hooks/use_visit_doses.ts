@@ -5,7 +5,7 @@ import { createId } from '@/domain/records/record_ids';
 import { type CheckedDose, checkNewDoses, createDraftDose } from '@/domain/schedule/check_dose';
 import { validateDoseDate } from '@/domain/schedule/date_validation';
 import type { ScheduleRow } from '@/domain/schedule/schedule_types';
-import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
+import { useDataset, useToday, useTravelSeries } from '@/store/hooks/schedule_hooks';
 
 import type { VisitFormValues } from '../visit_form_values';
 import type { Visit } from './use_visit';
@@ -17,6 +17,7 @@ export function useVisitDoses(
 ): (row: ScheduleRow) => CheckedDose | undefined {
   const dataset = useDataset();
   const today = useToday();
+  const travelSeries = useTravelSeries(records);
   // The ids outlive a failed save, so that a retry cannot add the doses twice.
   const [doseIdsByRow] = useState(() => new Map(rows.map((row) => [row, createId()])));
 
@@ -28,8 +29,8 @@ export function useVisitDoses(
       const { diseaseIds } = vaccine;
       return createDraftDose(records, { id, vaccineId: vaccine.id, diseaseIds, dateGiven });
     });
-    return checkNewDoses(records, dataset, today, drafts);
-  }, [records, dataset, today, doseIdsByRow, dateGiven, rowKeys]);
+    return checkNewDoses(records, dataset, today, drafts, travelSeries);
+  }, [records, dataset, today, travelSeries, doseIdsByRow, dateGiven, rowKeys]);
 
   return (row) => checkedDoses.find(({ dose }) => dose.id === doseIdsByRow.get(row));
 }
