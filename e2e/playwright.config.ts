@@ -38,8 +38,8 @@ export default defineConfig({
       reuseExistingServer: Boolean(process.env.E2E_API_PORT),
     },
     {
-      command: `npx expo export dev --platform web && npx expo serve dev --port ${PREVIEW_PORT}`,
-      cwd: path.join(__dirname, '../frontend'),
+      command: `npx expo export --platform web && npx expo serve --port ${PREVIEW_PORT}`,
+      cwd: path.join(__dirname, '../frontend/dev'),
       env: { EXPO_OFFLINE: '1' },
       url: PREVIEW_URL,
       timeout: 600_000,
