@@ -53,8 +53,9 @@ test('start-up with unreadable storage', async ({ app, page, captureScreen }) =>
   await captureScreen('onboarding_startup_failed');
 });
 
-test('crash of a screen', async ({ app, page, captureScreen }) => {
-  await app.open();
+test('crash of a screen', async ({ app, page, locale, captureScreen }) => {
+  // A change of direction would reload the page and remove the injected failure.
+  await app.open({ direction: locale.startsWith('ar') ? 'rtl' : 'ltr' });
   await app.getControl(app.t('onboarding.welcome.family.action')).waitFor();
   await page.evaluate(() => {
     const createElement = document.createElement.bind(document);

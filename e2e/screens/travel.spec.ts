@@ -12,7 +12,8 @@ import {
   TODAY,
 } from '../support/sample_family';
 
-const TRAVELLER_NAMES = `${BABY.name}, ${ADULT.name}`;
+/** Each language has its own list separator. */
+const TRAVELLER_NAMES = new RegExp(`${BABY.name}\\W+${ADULT.name}`);
 
 function buildRecordsWithTrip(countries) {
   const records = buildSampleRecords();
