@@ -4,7 +4,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { DiscardDialog } from '../components/discard_dialog';
 import { useToast } from '../components/toast';
 
-interface DiscardGuard {
+export interface DiscardGuard {
   /** Render it anywhere in the page. */
   discardDialog: ReactElement | null;
   /** Goes back without the question, after a save or a deletion, and shows `message` in a toast. */
