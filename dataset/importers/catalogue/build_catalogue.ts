@@ -1,5 +1,10 @@
-import { sortDiseaseIds } from '@/domain/catalogue/catalogue_lookup';
-import type { Catalogue, CodeSystem, Vaccine } from '@/domain/catalogue/catalogue_model';
+import { getCodeKey, sortDiseaseIds } from '@/domain/catalogue/catalogue_lookup';
+import {
+  type Catalogue,
+  CODE_SYSTEMS,
+  type CodeSystem,
+  type Vaccine,
+} from '@/domain/catalogue/catalogue_model';
 import { buildSearchText } from '@/domain/catalogue/search_entry';
 import { sortByName } from '@/domain/utils/sort_by_name';
 
@@ -47,11 +52,14 @@ function addExternalCodes(sourceDirectory: string, drafts: readonly VaccineDraft
 function assembleCatalogue(drafts: readonly VaccineDraft[]): Catalogue {
   const diseases = readDiseaseRows().map((row) => buildDisease(row, drafts));
   const diseaseCatalogue = { diseases, vaccines: [] };
-  const vaccines = drafts.map((draft): Vaccine => {
+  const vaccines = drafts.map(({ codes, ...draft }): Vaccine => {
     const unknownId = draft.diseaseIds.find((id) => !diseases.some((disease) => disease.id === id));
     if (unknownId) throw new Error(`${draft.id} covers ${unknownId}, which diseases.csv lacks`);
     return {
       ...draft,
+      codeKeys: CODE_SYSTEMS.flatMap((system) =>
+        codes[system].map((code) => getCodeKey(system, code)),
+      ),
       diseaseIds: sortDiseaseIds(diseaseCatalogue, draft.diseaseIds),
       searchText: buildSearchText([draft.name, ...draft.aliases]),
     };

@@ -1,11 +1,13 @@
 import { hasSameDiseases } from '@/domain/catalogue/catalogue_lookup';
-import type { Vaccine } from '@/domain/catalogue/catalogue_model';
+import type { CodeSystem, Vaccine } from '@/domain/catalogue/catalogue_model';
 import { compactText } from '@/domain/utils/normalize_text';
 
 import type { SourceAccount } from '../../lib/import_result';
 
 /** A catalogue entry that can still gain aliases and codes. */
-export type VaccineDraft = Omit<Vaccine, 'searchText'>;
+export interface VaccineDraft extends Omit<Vaccine, 'codeKeys' | 'searchText'> {
+  codes: Record<CodeSystem, string[]>;
+}
 
 export type Composition = Pick<Vaccine, 'diseaseIds' | 'valences'>;
 

@@ -1,5 +1,4 @@
 import { bundledDataset } from '@/dataset/bundled_dataset';
-import { CODE_SYSTEMS } from '@/domain/catalogue/catalogue_model';
 import { compactText } from '@/domain/utils/normalize_text';
 import english from '@/i18n/locales/en.json';
 
@@ -35,8 +34,8 @@ describe('the bundled catalogue', () => {
     expect(listDuplicates(products.map(({ name }) => compactText(name)))).toEqual([]);
   });
 
-  it.each(CODE_SYSTEMS)('gives each %s code to one entry', (system) => {
-    expect(listDuplicates(vaccines.flatMap(({ codes }) => codes[system]))).toEqual([]);
+  it('gives each code to one entry', () => {
+    expect(listDuplicates(vaccines.flatMap(({ codeKeys }) => codeKeys))).toEqual([]);
   });
 
   it('was built from the current English names', () => {

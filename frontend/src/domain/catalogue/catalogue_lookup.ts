@@ -1,7 +1,6 @@
 import { memoizeByObject } from '@/domain/utils/memoize';
 
 import type { Catalogue, CodeSystem, Disease, Vaccine, VaccineTarget } from './catalogue_model';
-import { CODE_SYSTEMS } from './catalogue_model';
 
 export interface VaccineCode {
   system: CodeSystem;
@@ -10,7 +9,7 @@ export interface VaccineCode {
 
 const CVX_MIN_LENGTH = 2;
 
-function getCodeKey(system: CodeSystem, code: string): string {
+export function getCodeKey(system: CodeSystem, code: string): string {
   const trimmedCode = code.trim().toUpperCase();
   const canonicalCode =
     system === 'cvx' ? String(Number(trimmedCode)).padStart(CVX_MIN_LENGTH, '0') : trimmedCode;
@@ -28,9 +27,7 @@ const getDiseaseIndexes = memoizeByObject(
 const getVaccinesByCode = memoizeByObject((catalogue: Catalogue) => {
   const vaccinesByCode = new Map<string, Vaccine>();
   for (const vaccine of catalogue.vaccines) {
-    for (const system of CODE_SYSTEMS) {
-      vaccine.codes[system].forEach((code) => vaccinesByCode.set(`${system}:${code}`, vaccine));
-    }
+    for (const codeKey of vaccine.codeKeys) vaccinesByCode.set(codeKey, vaccine);
   }
   return vaccinesByCode;
 });
@@ -76,8 +73,13 @@ export function findGenericVaccine(
   );
 }
 
+function findOwnCode({ codeKeys }: Vaccine, system: CodeSystem): string | undefined {
+  const prefix = `${system}:`;
+  return codeKeys.find((codeKey) => codeKey.startsWith(prefix))?.slice(prefix.length);
+}
+
 function findExportCvxCode(catalogue: Catalogue, vaccine: Vaccine): string | undefined {
-  if (vaccine.kind !== 'product') return vaccine.codes.cvx[0];
+  if (vaccine.kind !== 'product') return findOwnCode(vaccine, 'cvx');
   return vaccine.equivalentCvxCodes.find((code) => {
     const codeOwner = findVaccineByCode(catalogue, 'cvx', code);
     return codeOwner && hasSameDiseases(codeOwner.diseaseIds, vaccine.diseaseIds);
@@ -89,7 +91,7 @@ function findExportCvxCode(catalogue: Catalogue, vaccine: Vaccine): string | und
  * also owns narrower NUVA, SNOMED CT and ATC codes, which would overstate what is known.
  */
 export function getExportCodes(catalogue: Catalogue, vaccine: Vaccine): VaccineCode[] {
-  const nuvaCode = vaccine.kind === 'product' ? vaccine.codes.nuva[0] : undefined;
+  const nuvaCode = vaccine.kind === 'product' ? findOwnCode(vaccine, 'nuva') : undefined;
   const cvxCode = findExportCvxCode(catalogue, vaccine);
   const codes: VaccineCode[] = [];
   if (nuvaCode) codes.push({ system: 'nuva', code: nuvaCode });

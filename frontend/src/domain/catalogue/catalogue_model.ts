@@ -32,8 +32,8 @@ const vaccineSchema = v.object({
   valences: strings,
   /** The narrowest generic entry that includes this one. */
   genericId: v.nullable(v.string()),
-  /** The codes that identify this entry. No code belongs to two entries. */
-  codes: v.object({ cvx: strings, snomedCt: strings, atc: strings, nuva: strings }),
+  /** The codes that identify this entry, as `<system>:<code>`. No code belongs to two entries. */
+  codeKeys: strings,
   /**
    * The CVX codes that schedule rules match against: the entry's own code, or the codes with the same
    * valences. A combination that has no code lists one code for each of its components.
