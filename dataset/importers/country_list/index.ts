@@ -1,17 +1,19 @@
 import type { Country, DateOrder } from '@/domain/catalogue/country_model';
 import { DATE_ORDERS } from '@/domain/catalogue/country_model';
-import { LANGUAGES } from '@/i18n/languages';
+import { type Language, LANGUAGES } from '@/i18n/languages';
 
 import type { ImportResult } from '../../lib/import_result';
 import { readCsv } from '../../lib/read_csv';
 import { buildAccount } from '../../lib/source_account';
 import { splitList } from '../../lib/split_list';
+import { expandIsoCode, KOSOVO_CODE } from '../../lib/user_assigned_codes';
 
 const SOURCE_FILE = 'schedules/iso_3166_1.csv';
-const KOSOVO_CODE = 'XK';
 const DATE_FIELDS = ['day', 'month', 'year'];
 
 type OverrideRow = Record<'code' | 'aliases' | 'date_order', string>;
+/** Model-labelled names for the islands that CLDR names only as a group. */
+type NameRow = Record<'code' | Language, string>;
 
 function getRegionName(code: string, language: string): string {
   const name = new Intl.DisplayNames(language, { type: 'region', fallback: 'none' }).of(code);
@@ -36,11 +38,22 @@ function parseDateOrder(code: string, value: string): DateOrder {
   return dateOrder;
 }
 
-function buildCountry(code: string, override: OverrideRow | undefined): Country {
-  const names = Object.keys(LANGUAGES).map((language) => [language, getRegionName(code, language)]);
+function buildNames(code: string, nameRow: NameRow | undefined): Country['names'] {
+  const getName = (language: Language): string =>
+    nameRow?.[language] ?? getRegionName(code, language);
+  const names = (Object.keys(LANGUAGES) as Language[]).map((language) => [
+    language,
+    getName(language),
+  ]);
+  return { en: getName('en'), ...Object.fromEntries(names) };
+}
+
+function buildCountry(code: string, overrides: OverrideRow[], nameRows: NameRow[]): Country {
+  const override = overrides.find((row) => row.code === code);
+  const nameRow = nameRows.find((row) => row.code === code);
   return {
     code,
-    names: { en: getRegionName(code, 'en'), ...Object.fromEntries(names) },
+    names: buildNames(code, nameRow),
     aliases: splitList(override?.aliases ?? ''),
     dateOrder: parseDateOrder(code, override?.date_order || getCldrDateOrder(code)),
   };
@@ -49,12 +62,8 @@ function buildCountry(code: string, override: OverrideRow | undefined): Country 
 export function importCountryList(sourceDirectory: string): ImportResult {
   const rows = readCsv<'alpha_2'>(sourceDirectory, SOURCE_FILE);
   const overrides = readCsv<keyof OverrideRow>(__dirname, 'overrides.csv');
-  const codes = [...new Set([...rows.map((row) => row.alpha_2), KOSOVO_CODE])].sort();
-  const countries = codes.map((code) =>
-    buildCountry(
-      code,
-      overrides.find((override) => override.code === code),
-    ),
-  );
+  const nameRows = readCsv<keyof NameRow>(__dirname, 'names.csv');
+  const codes = [...rows.flatMap((row) => expandIsoCode(row.alpha_2)), KOSOVO_CODE].sort();
+  const countries = codes.map((code) => buildCountry(code, overrides, nameRows));
   return { parts: { countries }, accounts: [buildAccount(SOURCE_FILE, rows)] };
 }

@@ -2,6 +2,7 @@ import { estimateDayCount } from '@/domain/dates/duration';
 import type { RequirementRule, Series, Source } from '@/domain/schedule/rule_model';
 
 import { splitList } from '../../lib/split_list';
+import { expandIsoCode } from '../../lib/user_assigned_codes';
 import { MODEL_LABELLED } from './guideline_row';
 import { parsePetSpecies } from './pet_series';
 import { ACCESS_DATE } from './pet_sources';
@@ -54,7 +55,7 @@ export function localizeRabiesSeries(series: Series, { laws, statuses }: RabiesT
   const duties = listDuties(series, laws);
   const optInCountries = statuses
     .filter(({ status }) => status === 'no_terrestrial_rabies')
-    .map((row) => row.country_code)
+    .flatMap((row) => expandIsoCode(row.country_code))
     .filter((code) => !duties.some((law) => law.country_code === code));
   const multiYearLaws = duties.filter(hasMultiYearInterval);
   const excludedCountries = [...optInCountries, ...multiYearLaws.map((law) => law.country_code)];

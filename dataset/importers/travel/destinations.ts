@@ -12,6 +12,8 @@ import {
 import type { RowOutcome, SourceAccount } from '../../lib/import_result';
 import { buildAccount, USED } from '../../lib/source_account';
 import { splitList } from '../../lib/split_list';
+import { BONAIRE_CODE } from '../../lib/user_assigned_codes';
+import { buildIslandDestinations } from './island_destinations';
 import { COMPILATION_DATE, isModelLabelled, readTable } from './source_table';
 
 type DestinationRow = Record<
@@ -145,9 +147,12 @@ export function importDestinations(
   }
 
   return {
-    destinations: Object.fromEntries(
-      countries.rows.map((row) => [row.country_code, buildDestination(row.country_code)]),
-    ),
+    destinations: {
+      ...Object.fromEntries(
+        countries.rows.map((row) => [row.country_code, buildDestination(row.country_code)]),
+      ),
+      ...buildIslandDestinations(buildDestination(BONAIRE_CODE)),
+    },
     accounts: [
       buildAccount(countries.sourceFile, countries.rows),
       buildAccount(advice.sourceFile, advice.rows, getRecommendationOutcome),

@@ -12,6 +12,7 @@ import {
 
 import type { SourceAccount } from '../../lib/import_result';
 import { buildAccount, INFORMATIONAL, USED } from '../../lib/source_account';
+import { expandIsoCode } from '../../lib/user_assigned_codes';
 import { COMPILATION_DATE, isModelLabelled, readTable } from './source_table';
 
 type RuleRow = Record<
@@ -110,7 +111,7 @@ export function importPetRules(
   function listCountries(...groupPrefixes: string[]): string[] {
     return groups.rows
       .filter((row) => groupPrefixes.some((prefix) => row.origin_group.startsWith(prefix)))
-      .map((row) => row.country_code);
+      .flatMap((row) => expandIsoCode(row.country_code));
   }
 
   function buildRuleSet(destination: string): PetRuleSet {

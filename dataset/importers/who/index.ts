@@ -14,20 +14,16 @@ import { readCountryCodes, SCHEDULE_FILE, type TableRow } from './schedule_table
 import { getDefaultSeason } from './seasons';
 import { accountForChanges, accountForRecommendations } from './supplement_accounts';
 
-const CDC_REASON = "the schedule comes from CDC's rules";
-const SHARED_CODE_REASON = 'the island shares its ISO code with Bonaire';
-const EXCLUSION_REASONS: Record<string, string> = {
-  USA: CDC_REASON,
-  GUM: CDC_REASON,
-  MNP: CDC_REASON,
-  SAB: SHARED_CODE_REASON,
-  STA: SHARED_CODE_REASON,
+/** The alpha-3 codes whose table rows CDC's rules replace. */
+const CDC_COUNTRY_CODES = ['USA', 'GUM', 'MNP'];
+const REPLACED_BY_CDC: RowOutcome = {
+  status: 'excluded',
+  reason: "the schedule comes from CDC's rules",
 };
 const NO_OVERRIDE: CountryOverride = { sources: [], corrections: [] };
 
 function getRowOutcome(row: TableRow, outcomes: Map<TableRow, RowOutcome>): RowOutcome {
-  const reason = EXCLUSION_REASONS[row.ISO_3_CODE];
-  const outcome = reason ? { status: 'excluded' as const, reason } : outcomes.get(row);
+  const outcome = CDC_COUNTRY_CODES.includes(row.ISO_3_CODE) ? REPLACED_BY_CDC : outcomes.get(row);
   if (!outcome) throw new Error(`ISO_3_CODE "${row.ISO_3_CODE}" has no alpha-2 code`);
   return outcome;
 }
@@ -57,7 +53,9 @@ export function importWho(sourceDirectory: string): ImportResult {
 
   const inputs = new Map<string, CountryInput>();
   for (const [alpha3Code, code] of [...countryCodes, ['', 'international'] as const]) {
-    const countryRows = EXCLUSION_REASONS[alpha3Code] ? undefined : rowsByCountry.get(alpha3Code);
+    const countryRows = CDC_COUNTRY_CODES.includes(alpha3Code)
+      ? undefined
+      : rowsByCountry.get(alpha3Code);
     if (!countryRows && !overrides.has(code)) continue;
     inputs.set(code, {
       rows: countryRows ?? [],

@@ -1,13 +1,20 @@
 import { readCsv } from '../../lib/read_csv';
+import {
+  BONAIRE_CODE,
+  KOSOVO_CODE,
+  SABA_CODE,
+  SINT_EUSTATIUS_CODE,
+} from '../../lib/user_assigned_codes';
 
 export const SCHEDULE_FILE = 'schedules/who_schedule_2025.csv';
 
 const ISO_FILE = 'schedules/iso_3166_1.csv';
 
-/** Bonaire stands for the Caribbean Netherlands, whose three islands share one ISO code. */
 const NON_ISO_CODES: [string, string][] = [
-  ['XKX', 'XK'],
-  ['BON', 'BQ'],
+  ['XKX', KOSOVO_CODE],
+  ['BON', BONAIRE_CODE],
+  ['SAB', SABA_CODE],
+  ['STA', SINT_EUSTATIUS_CODE],
 ];
 
 export type TableRow = Record<
@@ -92,6 +99,9 @@ export function groupRows(countryRows: readonly TableRow[]): RowGroup[] {
 /** Alpha-2 codes by the alpha-3 codes of the source tables. */
 export function readCountryCodes(sourceDirectory: string): Map<string, string> {
   const isoRows = readCsv<'alpha_2' | 'alpha_3'>(sourceDirectory, ISO_FILE);
-  const isoCodes = isoRows.map((row): [string, string] => [row.alpha_3, row.alpha_2]);
+  const isoCodes = isoRows
+    // The schedule table has no rows for ISO's BES, only for each of its three islands.
+    .filter((row) => row.alpha_2 !== BONAIRE_CODE)
+    .map((row): [string, string] => [row.alpha_3, row.alpha_2]);
   return new Map([...isoCodes, ...NON_ISO_CODES]);
 }

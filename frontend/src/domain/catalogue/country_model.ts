@@ -3,7 +3,7 @@ import * as v from 'valibot';
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
 
 const countrySchema = v.object({
-  /** ISO 3166-1 alpha-2 code, or `XK` for Kosovo. */
+  /** ISO 3166-1 alpha-2 code, or a user-assigned one: `XK` Kosovo, `XS` Saba, `XE` Sint Eustatius. */
   code: v.string(),
   /** Name by language code. */
   names: v.intersect([v.object({ en: v.string() }), v.record(v.string(), v.string())]),
