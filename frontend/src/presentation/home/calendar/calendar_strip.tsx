@@ -41,7 +41,7 @@ function MonthHeading({ calendar, week }: CalendarProps & { week: CalendarDate[]
           icon="chevron-left"
           color="onHeader"
           label={formatter.t('reminders.calendar.previousMonth')}
-          onPress={() => calendar.turnPage(-1)}
+          onPress={() => calendar.shiftPage(-1)}
         />
         <Text {...textProps} variant="section" role="heading" aria-live="polite">
           {formatter.formatDate(calendar.visibleDate, 'longMonth')}
@@ -50,7 +50,7 @@ function MonthHeading({ calendar, week }: CalendarProps & { week: CalendarDate[]
           icon="chevron-right"
           color="onHeader"
           label={formatter.t('reminders.calendar.nextMonth')}
-          onPress={() => calendar.turnPage(1)}
+          onPress={() => calendar.shiftPage(1)}
         />
       </Row>
       <View aria-hidden style={styles.week}>
@@ -95,16 +95,16 @@ function CalendarWeek({ calendar, week }: CalendarProps & { week: CalendarDate[]
   );
 }
 
-/** The seven days from today, or the month, in Home's header. A swipe turns the page. */
+/** The seven days from today, or the month, in Home's header. A swipe shifts the page. */
 export function CalendarStrip({ calendar }: CalendarProps): ReactElement {
-  const { isExpanded, visibleDate, turnPage } = calendar;
+  const { isExpanded, visibleDate, shiftPage } = calendar;
   const firstWeekday = useAdapters().localization.getFirstWeekday();
   const todayWeekday = getWeekday(useToday());
   const weeks = isExpanded
     ? listMonthWeeks(visibleDate, firstWeekday)
     : [listWeekDates(visibleDate, todayWeekday)];
   return (
-    <SwipeDetector onTurnPage={turnPage}>
+    <SwipeDetector onSwipe={shiftPage}>
       <View collapsable={false} style={styles.calendar}>
         {isExpanded && (
           <MonthHeading calendar={calendar} week={listWeekDates(visibleDate, firstWeekday)} />

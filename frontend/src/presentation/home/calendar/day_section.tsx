@@ -29,11 +29,12 @@ function AppointmentRow({ event, appointment }: AppointmentRowProps): ReactEleme
   const { profile, rows } = event;
   const formatter = useFormatter();
   const navigation = useNavigation();
+  const names = useCatalogueNames();
   const pageName = useCanEdit() ? 'BookAppointment' : 'Profile';
   return (
     <StatusRow
       tone="completed"
-      title={formatDoseNames(formatter.t, useCatalogueNames(), rows)}
+      title={formatDoseNames(formatter.t, names, rows)}
       profileName={profile.name}
       subtitle={appointment.clinic ?? undefined}
       status={formatter.formatTime(appointment.time)}

@@ -18,7 +18,7 @@ export interface HomeCalendar {
   selectedDate: CalendarDate | null;
   toggleExpanded: () => void;
   /** Moves by `pageCount` weeks, or months while expanded. */
-  turnPage: (pageCount: number) => void;
+  shiftPage: (pageCount: number) => void;
   /** Null returns to today. */
   selectDate: (date: CalendarDate | null) => void;
 }
@@ -43,7 +43,7 @@ export function useHomeCalendar(scrollViewRef: RefObject<ScrollView | null>): Ho
       if (isExpanded) setPageDate(null);
       setIsExpanded(!isExpanded);
     },
-    turnPage(pageCount) {
+    shiftPage(pageCount) {
       setPageDate(
         isExpanded
           ? shiftMonth(visibleDate, pageCount)

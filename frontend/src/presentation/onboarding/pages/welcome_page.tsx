@@ -46,7 +46,7 @@ export function WelcomePage(): ReactElement {
         </>
       }
     >
-      <SwipeDetector onTurnPage={turnPage}>
+      <SwipeDetector onSwipe={turnPage}>
         <View collapsable={false}>
           <Animated.View key={step} entering={FadeIn}>
             <Introduction
