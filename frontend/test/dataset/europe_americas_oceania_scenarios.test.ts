@@ -153,7 +153,7 @@ describe('a late starter', () => {
 
 describe('MMR with a model-labelled catch-up age', () => {
   function findSource(birthDate: string) {
-    const schedule = computeNationalSchedule({ country: 'AU', birthDate });
+    const schedule = computeNationalSchedule({ country: 'PT', birthDate });
     return listOpenItems(schedule, 'measles')[0]?.source;
   }
 
