@@ -9,7 +9,7 @@ import { compareVaccines } from './vaccine_codes';
 export const OLDER_ADULT_DISEASE_IDS = ['pneumococcal', 'zoster', 'rsv'];
 
 /** Doses in infancy or pregnancy do not count for the older adults' series. */
-const MIN_AGE = 'P45Y';
+export const MIN_OLDER_AGE = 'P45Y';
 const ZOSTER_INTERVAL = 'P2M';
 
 function buildSeries(diseaseId: string, entry: ProgrammeEntry): Series {
@@ -18,7 +18,7 @@ function buildSeries(diseaseId: string, entry: ProgrammeEntry): Series {
   const rules = doses.map((dose, index): ScheduleRule => ({
     ...buildTimingFields(dose),
     vaccineId: undefined,
-    ...(index === 0 ? { minAge: MIN_AGE } : { minInterval: 'P4W' }),
+    ...(index === 0 ? { minAge: MIN_OLDER_AGE } : { minInterval: 'P4W' }),
   }));
   const isRecombinantZoster = doses.length > 1;
   return {

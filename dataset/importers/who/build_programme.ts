@@ -19,7 +19,7 @@ export interface CountryInput extends Pick<Programme, 'introductions' | 'require
   override: CountryOverride;
 }
 
-export interface ProgrammeResult {
+interface ProgrammeResult {
   programme: Programme;
   outcomes: Map<TableRow, RowOutcome>;
 }

@@ -6,13 +6,14 @@ import { getDiseaseLimits } from './disease_limits';
 import { BIRTH, countYears, getLongest, isShorter } from './durations';
 import { buildHepatitisBSeries } from './hepatitis_b_series';
 import { buildHpvSeries } from './hpv_series';
-import { getSourceYear } from './introductions';
 import { buildMeaslesSeries, buildRubellaSeries } from './measles_series';
 import { ADOLESCENT_TRACK, buildMeningococcalSeries } from './meningococcal_series';
 import { mergeDoses, planDoses, type PlannedDose } from './planned_doses';
 import { buildPolioSeries } from './polio_series';
 import { buildProductAlternatives } from './product_alternatives';
 import {
+  findIntroductionYear,
+  getSourceYear,
   type NationalLimits,
   type Programme,
   type ProgrammeEntry,
@@ -105,17 +106,18 @@ function buildCohortSeries(
 function findFirstCohort(
   programme: Programme,
   diseaseId: string,
-  first: Series,
+  firstSeries: Series,
 ): string | undefined {
   const nationalLimits = programme.limits.get(diseaseId);
   if (nationalLimits?.bornFrom || nationalLimits?.maxAge) return nationalLimits.bornFrom;
   const { isLimitedToCohort } = getDiseaseLimits(diseaseId);
-  const introduction = programme.introductions.find((entry) => entry.diseaseId === diseaseId);
+  const introductionYear = findIntroductionYear(programme.introductions, diseaseId);
   const hasCatchUp = selectEntries(programme.entries, 'catch_up', diseaseId).length > 0;
-  if (!isLimitedToCohort || hasCatchUp || !introduction || !first.maxAge) return undefined;
+  if (!isLimitedToCohort || hasCatchUp || !introductionYear || !firstSeries.maxAge)
+    return undefined;
 
-  const birthYear = introduction.year - countYears(first.rules[0]?.recommendedAge ?? BIRTH);
-  const excludesAnyone = birthYear + countYears(first.maxAge) > getSourceYear(programme);
+  const birthYear = introductionYear - countYears(firstSeries.rules[0]?.recommendedAge ?? BIRTH);
+  const excludesAnyone = birthYear + countYears(firstSeries.maxAge) > getSourceYear(programme);
   return excludesAnyone ? `${birthYear}-01-01` : undefined;
 }
 

@@ -37,6 +37,9 @@ export interface DiseaseLimits {
 /** Infant combinations with full-strength diphtheria toxoid are given below this age. */
 export const SCHOOL_AGE: Duration = 'P7Y';
 
+/** The intervals of the three-dose tetanus or polio course that starts at `SCHOOL_AGE` or later. */
+export const LATE_COURSE_INTERVALS: Duration[] = ['P4W', 'P6M'];
+
 const DTP: DiseaseLimits = {
   antigen: 'DTP-containing',
   minAge: 'P6W',
@@ -60,7 +63,6 @@ const MENINGOCOCCAL: DiseaseLimits = {
   maxAge: 'P5Y',
   primaryDoseCount: 1,
   boosterInterval: 'P8W',
-
   isLimitedToCohort: true,
 };
 
@@ -82,7 +84,9 @@ const DISEASE_LIMITS: Record<string, DiseaseLimits> = {
     ...DTP,
     antigen: 'Polio',
     maxAge: 'P18Y',
-    lateStarts: [{ fromAge: SCHOOL_AGE, intervals: ['P4W', 'P6M'], vaccineId: 'generic_ipv' }],
+    lateStarts: [
+      { fromAge: SCHOOL_AGE, intervals: LATE_COURSE_INTERVALS, vaccineId: 'generic_ipv' },
+    ],
     schoolAgeVaccineId: 'generic_ipv',
   },
   hib: {
@@ -183,7 +187,6 @@ const DISEASE_LIMITS: Record<string, DiseaseLimits> = {
     ...MENINGOCOCCAL,
     maxAge: 'P2Y',
     primaryDoseCount: 2,
-
     lateStarts: [{ fromAge: 'P12M', intervals: ['P8W'] }],
   },
 };

@@ -1,6 +1,6 @@
 import type { Catalogue } from '@/domain/catalogue/catalogue_model';
 
-import { OLDER_ADULT_DISEASE_IDS } from './adult_series';
+import { MIN_OLDER_AGE, OLDER_ADULT_DISEASE_IDS } from './adult_series';
 import { parseTiming, type Timing } from './age_notation';
 import { ADULT_AGE, isShorter } from './durations';
 import { coversDisease, type Population, type ProgrammeEntry } from './programme';
@@ -24,11 +24,10 @@ const LATE_COURSE = { exclusionReason: "restates WHO's course for people with no
 
 const ADULT_TETANUS_VACCINE_IDS = ['generic_td', 'generic_tt'];
 const PREGNANCY_DISEASE_IDS = ['tetanus', 'pertussis', 'influenza', 'rsv'];
-const MIN_OLDER_AGE = 'P45Y';
 const MIN_ADULT_BOOSTER_AGE = 'P17Y';
-const MIN_RECURRENCE = 'P10Y';
-const DECADE = parseTiming('+Y10');
-const ASSUMED_OLDER_AGE = parseTiming('>=Y65');
+const MIN_RECURRENCE_INTERVAL = 'P10Y';
+const DECENNIAL_TIMING = parseTiming('+Y10');
+const ASSUMED_OLDER_TIMING = parseTiming('>=Y65');
 
 function toInformation(entry: ProgrammeEntry, population: Population): ProgrammeEntry {
   return { ...entry, population };
@@ -44,7 +43,7 @@ function isAgeFrom(timing: Timing | undefined, minAge: string): boolean {
 }
 
 function isShortInterval(timing: Timing): boolean {
-  return timing.kind === 'interval' && isShorter(timing.from, MIN_RECURRENCE);
+  return timing.kind === 'interval' && isShorter(timing.from, MIN_RECURRENCE_INTERVAL);
 }
 
 /** A primary course from first contact or from school age, as opposed to boosters at fixed ages. */
@@ -77,7 +76,8 @@ function interpretAdultTetanus(entry: ProgrammeEntry, comment: string): Interpre
       ? !isShortInterval(timing)
       : isAgeFrom(timing, MIN_ADULT_BOOSTER_AGE),
   );
-  if (statesDecennialBooster(comment) && timings.at(-1)?.kind !== 'interval') timings.push(DECADE);
+  if (statesDecennialBooster(comment) && timings.at(-1)?.kind !== 'interval')
+    timings.push(DECENNIAL_TIMING);
   if (timings.length > 0) return { ...entry, timings, doseNumbers: undefined };
   return coversDisease(entry, 'pertussis')
     ? toAdultInformation(entry, 'individual_decision')
@@ -89,7 +89,7 @@ function interpretAdultInfluenza(entry: ProgrammeEntry, comment: string): Progra
   if (isAgeFrom(entry.timings[0], MIN_OLDER_AGE)) return entry;
   const olderAge = findOlderAge(comment);
   if (olderAge) return { ...entry, timings: [olderAge] };
-  return { ...entry, timings: [ASSUMED_OLDER_AGE], sourceId: MODEL_SOURCE.id };
+  return { ...entry, timings: [ASSUMED_OLDER_TIMING], sourceId: MODEL_SOURCE.id };
 }
 
 function interpretAdults(entry: ProgrammeEntry, comment: string): Interpretation {

@@ -12,7 +12,7 @@ import {
   BOYS_HPV_YEARS,
   listPartialIntroductions,
 } from './partial_introductions';
-import type { Introduction, Programme } from './programme';
+import { getSourceYear, type Introduction, type Programme } from './programme';
 
 const INTRODUCTION_FILE = 'schedules/who_vaccine_introduction.csv';
 
@@ -134,10 +134,6 @@ function listDiseaseIntroductions(programme: Programme, diseaseId: string): Intr
   }
   // With no reported year, the vaccine is only known to be offered now.
   return reported.length > 0 ? reported : [{ diseaseId, year: getSourceYear(programme) }];
-}
-
-export function getSourceYear({ sources }: Programme): number {
-  return Number(sources[0]?.date.slice(0, 4));
 }
 
 /** The years that decide what "had all childhood vaccines" covers for a birth cohort. */

@@ -51,7 +51,7 @@ function getOutcome(isAgreed: boolean): RowOutcome {
     : { status: 'excluded', reason: 'the two policy sources do not both report a mandate' };
 }
 
-function toRequirement(row: DiseaseRow): RequirementRule {
+function parseRequirement(row: DiseaseRow): RequirementRule {
   const diseaseIds = row.Disease.split(',').flatMap((name) => {
     const ids = DISEASE_IDS[name];
     if (!ids) throw new Error(`mandate disease "${name}" of ${row.alpha_3} is unknown`);
@@ -82,7 +82,7 @@ export function readMandates(sourceDirectory: string): {
     requirementsByCountry: new Map(
       [...groupBy(agreedRows, (row) => row.alpha_3)].map(([code, rows]) => [
         code,
-        rows.map(toRequirement),
+        rows.map(parseRequirement),
       ]),
     ),
     accounts: [createAccount(POLICY_FILE, policyRows), createAccount(DISEASE_FILE, diseaseRows)],

@@ -1,7 +1,7 @@
 import type { CountrySchedule } from '@/domain/schedule/rule_model';
 
 import { SCHOOL_AGE } from './disease_limits';
-import type { Introduction } from './programme';
+import { findIntroductionYear, type Introduction } from './programme';
 
 /** These stand in for disease ids, and date a part of a disease's programme. */
 export const ACELLULAR_PERTUSSIS_KEY = 'acellular_pertussis';
@@ -47,12 +47,11 @@ export function listPartialIntroductions(
   reported: readonly Introduction[],
   sourceYear: number,
 ): NonNullable<CountrySchedule['introductions']> {
-  const findYear = (key: string): number | undefined =>
-    reported.find(({ diseaseId }) => diseaseId === key)?.year;
-  const acellularYear = findYear(ACELLULAR_PERTUSSIS_KEY) ?? sourceYear;
-  const secondMeaslesYear = findYear('measles');
+  const boysHpvYear = findIntroductionYear(reported, BOYS_HPV_KEY) ?? sourceYear;
+  const acellularYear = findIntroductionYear(reported, ACELLULAR_PERTUSSIS_KEY) ?? sourceYear;
+  const secondMeaslesYear = findIntroductionYear(reported, 'measles');
   return [
-    { diseaseIds: ['hpv'], year: findYear(BOYS_HPV_KEY) ?? sourceYear, sexes: ['m', 'unknown'] },
+    { diseaseIds: ['hpv'], year: boysHpvYear, sexes: ['m', 'unknown'] },
     {
       diseaseIds: ['pertussis'],
       year: Math.max(acellularYear, EARLIEST_PERTUSSIS_BOOSTER_YEAR),

@@ -8,13 +8,19 @@ import {
   type Course,
   splitBirthDose,
 } from './course_series';
-import { SCHOOL_AGE } from './disease_limits';
+import { LATE_COURSE_INTERVALS, SCHOOL_AGE } from './disease_limits';
 import { buildTimingFields } from './dose_rules';
 import { countYears, getLongest, isShorter } from './durations';
-import { getSourceYear, INJECTED_POLIO_KEY, SECOND_INJECTED_POLIO_KEY } from './introductions';
+import { INJECTED_POLIO_KEY, SECOND_INJECTED_POLIO_KEY } from './introductions';
 import { type LateVaccines, selectLateVaccines } from './late_vaccines';
 import { isSameVisit, mergeDoses, type PlannedDose } from './planned_doses';
-import { coversDisease, type Programme, selectEntries } from './programme';
+import {
+  coversDisease,
+  findIntroductionYear,
+  getSourceYear,
+  type Programme,
+  selectEntries,
+} from './programme';
 import { RECOMMENDATIONS_SOURCE } from './sources';
 import { listLateBoosterRules } from './tetanus_series';
 
@@ -36,7 +42,6 @@ const DOSE_ZERO_MAX_AGE = 'P15D';
 const MAX_AGE = 'P120Y';
 const PARALLEL_SERIES_MAX_AGE = 'P5Y';
 
-const LATE_COURSE_INTERVALS = ['P4W', 'P6M'];
 const COMPLETE_COURSE_SKIP: ConditionalSkip = {
   context: 'forecast',
   conditions: [{ type: 'disease_count', min: FULL_INJECTION_COUNT, includesReported: true }],
@@ -86,14 +91,10 @@ function buildSequentialSeries(course: Course, programme: Programme): Series[] {
   return alternatives.map((series) => combineWithTetanus(series, vaccines, boosterRules));
 }
 
-function findIntroductionYear({ introductions }: Programme, key: string): number | undefined {
-  return introductions.find(({ diseaseId }) => diseaseId === key)?.year;
-}
-
 /** Where a second injection was added in recent years, earlier cohorts keep one. */
 function buildInjectedSeries(course: Course, programme: Programme): Series[] {
-  const firstYear = findIntroductionYear(programme, INJECTED_POLIO_KEY);
-  const secondYear = findIntroductionYear(programme, SECOND_INJECTED_POLIO_KEY) ?? 0;
+  const firstYear = findIntroductionYear(programme.introductions, INJECTED_POLIO_KEY);
+  const secondYear = findIntroductionYear(programme.introductions, SECOND_INJECTED_POLIO_KEY) ?? 0;
   const bornFrom = firstYear ? `${firstYear}-01-01` : undefined;
   const series = { ...buildTrack(course), bornFrom, excludedValences: ['opv'] };
   const isRecent = secondYear + countYears(PARALLEL_SERIES_MAX_AGE) > getSourceYear(programme) + 1;
@@ -165,7 +166,7 @@ export function buildPolioSeries(
   const parallelSeries = hasFullSeries ? allSeries : allSeries.map(addFullSeriesSkip);
   // Cohorts older than the injections had a longer oral course than the table lists today.
   const hasShortOralCourse = oralDoses.length < FULL_INJECTION_COUNT;
-  const firstYear = findIntroductionYear(programme, INJECTED_POLIO_KEY);
+  const firstYear = findIntroductionYear(programme.introductions, INJECTED_POLIO_KEY);
   const bornFrom = hasShortOralCourse && firstYear ? `${firstYear}-01-01` : undefined;
   const lateSeries = buildLateTrack(course, parallelSeries).map((series) => ({
     ...series,

@@ -81,6 +81,18 @@ export function coversDisease({ vaccine }: { vaccine: ProgrammeVaccine }, id: st
   return vaccine.diseaseIds.includes(id);
 }
 
+/** `key` is a disease id, or the key of a part of a disease's programme. */
+export function findIntroductionYear(
+  introductions: readonly Introduction[],
+  key: string,
+): number | undefined {
+  return introductions.find(({ diseaseId }) => diseaseId === key)?.year;
+}
+
+export function getSourceYear({ sources }: Programme): number {
+  return Number(sources[0]?.date.slice(0, 4));
+}
+
 export function listDiseaseIds(entries: readonly ProgrammeEntry[]): string[] {
   return [...new Set(entries.flatMap((entry) => entry.vaccine.diseaseIds))];
 }
