@@ -11,12 +11,20 @@ const executablePath =
   process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
 
 function defineScreenProject(name, use, metadata = {}) {
-  return { name, testDir: 'screens', use, metadata };
+  // Transitions would only delay the captures. The journeys run with them.
+  return {
+    name,
+    testDir: 'screens',
+    use: { contextOptions: { reducedMotion: 'reduce' }, ...use },
+    metadata,
+  };
 }
 
 export default defineConfig({
   outputDir: process.env.E2E_OUTPUT_DIRECTORY ?? 'test-results',
   fullyParallel: true,
+  // The default of half the cores leaves a two-core machine idle while its one test waits.
+  workers: '100%',
   retries: process.env.CI ? 1 : 0,
   timeout: 180_000,
   expect: { timeout: 15_000 },

@@ -1,17 +1,16 @@
 import { buildProfile } from '@test/builders/record_builders';
 
 import { addMember, createEmail, createFamily } from '../support/api';
-import { expect } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { TODAY } from '../support/sample_family';
-import { test } from '../support/second_device';
 
 const BABY = buildProfile({ name: 'Asha', country: 'IN', birthDate: TODAY });
 const GIVEN_BCG_ROW = /^BCG, .*Given/;
 
-async function signInOwnerAndEditor(ownerApp, editorApp) {
+async function openProfileAsOwnerAndEditor(ownerApp, editorApp) {
   const family = await createFamily({ profile: [BABY] });
   const editor = await addMember(family, 'editor');
-  await Promise.all([ownerApp.signIn(family.email), editorApp.signIn(editor.email)]);
+  await Promise.all([ownerApp.openAs(family), editorApp.openAs(editor)]);
   await Promise.all([ownerApp.openProfile(BABY.name), editorApp.openProfile(BABY.name)]);
 }
 
@@ -24,8 +23,7 @@ test('acceptance 9: a second user scans the invite, and their edit reaches the o
   app,
   secondApp,
 }) => {
-  const family = await createFamily({ profile: [BABY] });
-  await Promise.all([app.signIn(family.email), secondApp.signIn(createEmail('sam'))]);
+  await Promise.all([app.openFamily({ profile: [BABY] }), secondApp.signIn(createEmail('sam'))]);
   await app.openTab('family');
   await app.press('Invite someone');
   const codeText = app.page.getByRole('dialog').getByText(/^\W?[A-Z2-9]{4} [A-Z2-9]{4}$/);
@@ -47,7 +45,7 @@ test('acceptance 10: a dose logged offline reaches the other device after reconn
   app,
   secondApp,
 }) => {
-  await signInOwnerAndEditor(app, secondApp);
+  await openProfileAsOwnerAndEditor(app, secondApp);
   await secondApp.page.context().setOffline(true);
 
   await logBcgDose(secondApp);
@@ -63,7 +61,7 @@ test('acceptance 10: a dose logged offline reaches the other device after reconn
 });
 
 test('an online edit reaches the other device without a refresh', async ({ app, secondApp }) => {
-  await signInOwnerAndEditor(app, secondApp);
+  await openProfileAsOwnerAndEditor(app, secondApp);
   await secondApp.press('Log BCG');
   const pressedAt = secondApp.page.evaluate(
     () => new Promise((resolve) => addEventListener('click', () => resolve(Date.now()), true)),

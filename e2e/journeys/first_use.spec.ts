@@ -1,8 +1,7 @@
 import { API_URL } from '../support/addresses';
 import { createEmail } from '../support/api';
-import { expect } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { TODAY } from '../support/sample_family';
-import { test } from '../support/second_device';
 
 const GIVEN_BCG_ROW = /^BCG, .*Given/;
 
@@ -35,7 +34,7 @@ test("a new user logs a baby's first dose, and finds it offline and on a second 
     await app.fill('Family name', 'Sharma family');
     await app.press('Home country');
     await app.fill('Search countries', 'India');
-    await app.press(/^India$/);
+    await app.pressExact('India');
     await app.press('Create family');
   });
 

@@ -1,9 +1,8 @@
-import { createFamily } from '../support/api';
 import { test } from '../support/fixtures';
 import { BABY } from '../support/sample_family';
 
 async function openCatalogue(app) {
-  await app.signIn((await createFamily()).email);
+  await app.openFamily();
   await app.openTab('catalogue');
 }
 
@@ -57,7 +56,7 @@ test('disease page', async ({ app, captureScreen }) => {
 });
 
 test('vaccine picker', async ({ app, captureScreen }) => {
-  await app.signIn((await createFamily({ profile: [BABY] })).email);
+  await app.openFamily({ profile: [BABY] });
   await app.openProfile(BABY.name);
   await app.press(app.t('profile.actions.importPaper'));
   await app.press(app.t('import.paper.typeRows'));

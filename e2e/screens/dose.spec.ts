@@ -1,7 +1,6 @@
 import { addDays } from '@/domain/dates/calendar_date';
 import { buildCountryChange, buildReaction } from '@test/builders/record_builders';
 
-import { createFamily } from '../support/api';
 import { test } from '../support/fixtures';
 import { BABY, buildNamedDose, DOG, TODAY } from '../support/sample_family';
 
@@ -11,7 +10,7 @@ const DOSE = buildNamedDose(BABY, 'Infanrix hexa', addDays(TODAY, -23), {
 });
 
 test('log dose', async ({ app, captureScreen }) => {
-  await app.signIn((await createFamily({ profile: [BABY], dose: [DOSE] })).email);
+  await app.openFamily({ profile: [BABY], dose: [DOSE] });
   await app.openProfile(BABY.name);
   await app.press(app.t('schedule.detail.logDose'));
   await app.press(app.t('dose.form.save'));
@@ -50,7 +49,7 @@ test('history, dose detail and reaction', async ({ app, captureScreen }) => {
     reaction: [reaction],
     countryChange: [move],
   };
-  await app.signIn((await createFamily(records)).email);
+  await app.openFamily(records);
   await app.openProfile(BABY.name);
   await app.press(app.t('profile.actions.history'));
   await captureScreen('dose_history');
@@ -63,7 +62,7 @@ test('history, dose detail and reaction', async ({ app, captureScreen }) => {
 });
 
 test('a pet without doses', async ({ app, captureScreen }) => {
-  await app.signIn((await createFamily({ profile: [DOG] })).email);
+  await app.openFamily({ profile: [DOG] });
   await app.openProfile(DOG.name);
   await app.press(app.t('profile.actions.history'));
   await captureScreen('dose_history_empty');

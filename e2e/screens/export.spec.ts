@@ -1,11 +1,10 @@
 import exportFixture from '@test/fixtures/export_version_1.json';
 
-import { createFamily } from '../support/api';
 import { test } from '../support/fixtures';
 import { ADULT, buildSampleRecords } from '../support/sample_family';
 
 test('sharing a vaccination card', async ({ app, captureScreen }) => {
-  await app.signIn((await createFamily(buildSampleRecords())).email);
+  await app.openFamily(buildSampleRecords());
   await app.openProfile(ADULT.name);
   await app.press(app.t('profile.tabs.diseases'), 'tab');
   await app.press(app.t('export.share.title'));
@@ -14,7 +13,7 @@ test('sharing a vaccination card', async ({ app, captureScreen }) => {
 
 test('export and restore', async ({ app, captureScreen }) => {
   const { t } = app;
-  await app.signIn((await createFamily()).email);
+  await app.openFamily();
   await app.openTab('settings');
   await app.press(t('export.backup.title'));
   await app.chooseFile(t('export.backup.restore'), 'doses.csv', 'Vaccine,Date');

@@ -4,7 +4,7 @@ import { addDays } from '@/domain/dates/calendar_date';
 
 import { addMember, callApi, createAccount, createFamily } from '../support/api';
 import { test } from '../support/fixtures';
-import { ADULT, BABY, buildNamedDose, DOG, TODAY } from '../support/sample_family';
+import { ADULT, BABY, buildNamedDose, DOG, LONG_NAME, TODAY } from '../support/sample_family';
 
 const RECORDS = { profile: [BABY, ADULT, DOG] };
 
@@ -12,7 +12,7 @@ test('the owner invites and manages members', async ({ app, context, captureScre
   const family = await createFamily(RECORDS);
   await addMember(family, 'editor');
   await addMember(family, 'viewer', 'Nana');
-  await app.signIn(family.email);
+  await app.openAs(family);
   await app.openTab('family');
   await captureScreen('family');
   await app.press(app.t('family.invite.create'));
@@ -38,12 +38,11 @@ test('the owner invites and manages members', async ({ app, context, captureScre
 });
 
 test('a member is made a viewer, then removed', async ({ app, captureScreen }) => {
-  const name = 'Maria del Carmen Esperanza Fernández de Córdoba y Villanueva';
-  const { familyId, token, ...owner } = await createFamily(RECORDS, { name });
-  await callApi('PATCH', '/me', { displayName: name }, token);
-  const member = await addMember({ ...owner, familyId, token }, 'editor');
+  const family = await createFamily(RECORDS, { name: LONG_NAME, ownerName: LONG_NAME });
+  const { familyId, token } = family;
+  const member = await addMember(family, 'editor');
   const memberPath = `/families/${familyId}/members/${member.userId}`;
-  await app.signIn(member.email);
+  await app.openAs(member);
   await app.openProfile(BABY.name);
   await app.press(app.t('schedule.detail.logDose'));
   await callApi('PATCH', memberPath, { role: 'viewer' }, token);
@@ -62,7 +61,7 @@ test('a member is made a viewer, then removed', async ({ app, captureScreen }) =
 });
 
 test('joining', async ({ app, captureScreen }) => {
-  await app.signIn((await createAccount()).email);
+  await app.openAs(await createAccount());
   await app.press(app.t('onboarding.familySetup.join'));
   await app.page.getByText(app.t('family.join.scanPrompt')).waitFor();
   await captureScreen('family_join_scan');
@@ -76,7 +75,7 @@ test('joining', async ({ app, captureScreen }) => {
 });
 
 test('joining with the camera denied', async ({ app, captureScreen }) => {
-  await app.signIn((await createAccount()).email, { cameraPermission: 'denied' });
+  await app.openAs(await createAccount(), { cameraPermission: 'denied' });
   await app.press(app.t('onboarding.familySetup.join'));
   await captureScreen('family_join_camera_denied');
 });
@@ -84,9 +83,8 @@ test('joining with the camera denied', async ({ app, captureScreen }) => {
 test('duplicates, switcher and recently deleted', async ({ app, captureScreen }) => {
   const dose = [1, 2].map(() => buildNamedDose(BABY, 'Infanrix hexa', addDays(TODAY, -3)));
   const deletedDog = { ...DOG, deleted: true, updatedAt: new Date().toISOString() };
-  const family = await createFamily({ profile: [BABY, deletedDog], dose });
   const secondFamily = { id: randomUUID(), name: "Grandma's house", country: 'NG' };
-  await app.signIn(family.email);
+  const family = await app.openFamily({ profile: [BABY, deletedDog], dose });
   await app.getControl(app.t('family.duplicates.keep')).waitFor();
   await captureScreen('family_home_duplicate');
   await callApi('POST', '/families', secondFamily, family.token);
@@ -103,7 +101,7 @@ test('duplicates, switcher and recently deleted', async ({ app, captureScreen })
 });
 
 test('a pending change, then a rejected one', async ({ app, page, context, captureScreen }) => {
-  await app.signIn((await createFamily({ profile: [DOG] })).email);
+  await app.openFamily({ profile: [DOG] });
   await app.openProfile(DOG.name);
   await context.setOffline(true);
   await app.press(app.t('schedule.logDose', { vaccine: app.t('vaccines.generic_dog_dhp.name') }));

@@ -12,7 +12,7 @@ const EXPIRED_SESSION_RESPONSE = {
 };
 
 test('home of an empty family', async ({ app, captureScreen }) => {
-  await app.signIn((await createFamily()).email);
+  await app.openFamily();
   await app.getControl(app.t('home.empty.action')).waitFor();
   await captureScreen('home_empty');
 });
@@ -22,7 +22,7 @@ test('home of a family, and after its session has expired', async ({
   page,
   captureScreen,
 }) => {
-  await app.signIn((await createFamily(buildSampleRecords())).email, GRANTED);
+  await app.openFamily(buildSampleRecords(), GRANTED);
   await app.getControl(BABY.name).waitFor();
   await captureScreen('home');
   await page.route(`${API_URL}/**`, (route) => route.fulfill(EXPIRED_SESSION_RESPONSE));
@@ -38,7 +38,7 @@ test('home of a family, and after its session has expired', async ({
 test('home of a viewer, with a 60-character name', async ({ app, captureScreen }) => {
   const name = 'Maria del Carmen Esperanza Fernández de Córdoba y Villanueva';
   const family = await createFamily({ profile: [{ ...BABY, name }] }, { name });
-  await app.signIn((await addMember(family, 'viewer')).email, GRANTED);
+  await app.openAs(await addMember(family, 'viewer'), GRANTED);
   await app.page.getByText(app.t('home.nextDoses')).waitFor();
   await captureScreen('home_viewer_long_name');
 });

@@ -1,6 +1,5 @@
 import { buildCredential, buildHealthCardFile, buildQrTexts } from '@test/builders/import_builders';
 
-import { createFamily } from '../support/api';
 import { test } from '../support/fixtures';
 import { BABY } from '../support/sample_family';
 
@@ -37,9 +36,9 @@ async function drawPaperCard(browser) {
   return image;
 }
 
-async function openImport(app, settings = {}) {
-  await app.signIn((await createFamily({ profile: [CHILD] })).email, settings);
-  await app.openProfile(CHILD.name);
+async function openImport(app, { profile = CHILD, settings = {} } = {}) {
+  await app.openFamily({ profile: [profile] }, settings);
+  await app.openProfile(profile.name);
   await app.press(app.t('profile.actions.importPaper'));
 }
 
@@ -82,9 +81,7 @@ test('paper import with a photo', async ({ app, browser, captureScreen }) => {
 });
 
 test('paper import from the schedule', async ({ app, captureScreen }) => {
-  await app.signIn((await createFamily({ profile: [{ ...CHILD, country: 'IN' }] })).email);
-  await app.openProfile(CHILD.name);
-  await app.press(app.t('profile.actions.importPaper'));
+  await openImport(app, { profile: { ...CHILD, country: 'IN' } });
   await app.press(app.t('import.paper.typeRows'));
   await app.press(app.t('import.paper.fillFromSchedule'));
   await app.fill(app.t('import.editor.date'), '15.03.19');
@@ -93,7 +90,7 @@ test('paper import from the schedule', async ({ app, captureScreen }) => {
 
 test('imports with the camera denied', async ({ app, captureScreen }) => {
   const { t } = app;
-  await openImport(app, { cameraPermission: 'denied' });
+  await openImport(app, { settings: { cameraPermission: 'denied' } });
   await app.press(t('import.paper.takePhoto'));
   await captureScreen('import_paper_denied');
 
@@ -131,18 +128,14 @@ test('import of a spreadsheet', async ({ app, captureScreen }) => {
 
 test('import of a card in two QR codes', async ({ app, captureScreen }) => {
   const [firstCode, secondCode] = buildQrTexts(buildCredential(), 2);
-  const scan = (detail) =>
-    app.page.evaluate(
-      (text) => dispatchEvent(new CustomEvent('preview:scan', { detail: text })),
-      detail,
-    );
+
   await openImport(app);
   await app.press(app.t('import.paper.digital'));
   await app.press(app.t('import.digital.scan'));
   await app.page.getByText(app.t('import.digital.scanPrompt')).waitFor();
 
-  await scan(firstCode);
+  await app.scanQrCode(firstCode);
   await captureScreen('import_scan_progress');
-  await scan(secondCode);
+  await app.scanQrCode(secondCode);
   await captureScreen('import_health_card');
 });

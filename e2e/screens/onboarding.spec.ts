@@ -30,7 +30,7 @@ test('sign-in with a wrong code', async ({ app, captureScreen }) => {
 });
 
 test('family setup', async ({ app, captureScreen }) => {
-  await app.signIn((await createAccount()).email);
+  await app.openAs(await createAccount());
   await app.getControl(app.t('onboarding.familySetup.create')).waitFor();
   await captureScreen('onboarding_family_setup');
   await app.press(app.t('onboarding.familySetup.create'));
@@ -53,9 +53,8 @@ test('start-up with unreadable storage', async ({ app, page, captureScreen }) =>
   await captureScreen('onboarding_startup_failed');
 });
 
-test('crash of a screen', async ({ app, page, locale, captureScreen }) => {
-  // A change of direction would reload the page and remove the injected failure.
-  await app.open({ direction: locale.startsWith('ar') ? 'rtl' : 'ltr' });
+test('crash of a screen', async ({ app, page, captureScreen }) => {
+  await app.open();
   await app.getControl(app.t('onboarding.welcome.family.action')).waitFor();
   await page.evaluate(() => {
     const createElement = document.createElement.bind(document);

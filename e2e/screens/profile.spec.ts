@@ -13,7 +13,7 @@ import {
 } from '../support/sample_family';
 
 async function openProfile(app, records, name) {
-  await app.signIn((await createFamily(records)).email);
+  await app.openFamily(records);
   await app.openProfile(name);
 }
 
@@ -27,7 +27,7 @@ async function scrollToTop(locator) {
 }
 
 test('profile form', async ({ app, captureScreen }) => {
-  await app.signIn((await createFamily()).email);
+  await app.openFamily();
   await app.press(app.t('home.empty.action'));
   await captureScreen('profile_form');
   await app.press(app.t('profile.form.kinds.pet'), 'radio');
@@ -127,7 +127,7 @@ test('profile of a newborn for a viewer, with a long name', async ({ app, captur
       { ...BABY, id: ADULT.id, birthDate: TODAY },
     ],
   });
-  await app.signIn((await addMember(family, 'viewer')).email);
+  await app.openAs(await addMember(family, 'viewer'));
   await app.openProfile(name);
   await captureScreen('profile_viewer_fallback');
   await app.press(app.t('common.back'));

@@ -27,7 +27,7 @@ function readReminders({ page }) {
 }
 
 test('permission request and calendar', async ({ app, captureScreen }) => {
-  await app.signIn((await createFamily(buildBookedRecords(addDays(TODAY, 4)))).email);
+  await app.openFamily(buildBookedRecords(addDays(TODAY, 4)));
   await app.getControl(app.t('reminders.permission.allow')).waitFor();
   await captureScreen('reminders_permission');
   await app.press(app.t('reminders.permission.allow'));
@@ -48,7 +48,7 @@ test('permission request and calendar', async ({ app, captureScreen }) => {
 });
 
 test('booking an appointment', async ({ app, captureScreen }) => {
-  await app.signIn((await createFamily(buildSampleRecords())).email, GRANTED);
+  await app.openFamily(buildSampleRecords(), GRANTED);
   await openFirstDose(app, 'generic_rotavirus_1');
   await captureScreen('reminders_row_actions');
   await app.press(app.t('reminders.appointment.book'));
@@ -64,8 +64,9 @@ test('booking an appointment', async ({ app, captureScreen }) => {
 });
 
 test('denied permission and the question after an appointment', async ({ app, captureScreen }) => {
-  const family = await createFamily(buildBookedRecords(addDays(TODAY, -1)));
-  await app.signIn(family.email, { notificationPermission: 'denied' });
+  await app.openFamily(buildBookedRecords(addDays(TODAY, -1)), {
+    notificationPermission: 'denied',
+  });
   await app.getControl(app.t('reminders.question.given')).waitFor();
   await captureScreen('reminders_question_denied');
   await app.press(app.t('reminders.question.rebook'));
@@ -77,7 +78,7 @@ test('denied permission and the question after an appointment', async ({ app, ca
 
 test('a viewer taps a reminder and mutes the profile', async ({ app, captureScreen }) => {
   const family = await createFamily(buildBookedRecords(addDays(TODAY, 4)));
-  await app.signIn((await addMember(family, 'viewer')).email, GRANTED);
+  await app.openAs(await addMember(family, 'viewer'), GRANTED);
   await expect.poll(() => readReminders(app)).not.toEqual([]);
   const { item } = (await readReminders(app)).find(({ item }) => item.data.profileId === BABY.id);
   await app.page.evaluate(

@@ -2,15 +2,11 @@ import voiceEntries from '../../dataset/voices/voices.json';
 import { API_URL } from '../support/addresses';
 import { addMember, callApi, createAccount, createFamily } from '../support/api';
 import { test } from '../support/fixtures';
-import { ADULT, BABY, buildSampleRecords } from '../support/sample_family';
+import { ADULT, BABY, buildSampleRecords, LONG_NAME } from '../support/sample_family';
 
-async function openSettings(app, { email }, previewSettings = {}) {
-  await app.signIn(email, previewSettings);
+async function openSettings(app, account, previewSettings = {}) {
+  await app.openAs(account, previewSettings);
   await app.openTab('settings');
-}
-
-function getExactButton(app, name) {
-  return app.page.getByRole('button', { name, exact: true }).last();
 }
 
 test('preferences', async ({ app, captureScreen }) => {
@@ -49,7 +45,7 @@ test('about the app', async ({ app, captureScreen }) => {
   await app.press(t('onboarding.welcome.advice.action'));
   await app.press(t('settings.privacy.title'));
   await captureScreen('settings_privacy');
-  await getExactButton(app, t('common.back')).click();
+  await app.pressExact(t('common.back'));
   await app.press(t('settings.sources.title'));
   await captureScreen('settings_sources');
   await app.page.getByText(t('settings.sources.cdcTerms')).scrollIntoViewIfNeeded();
@@ -66,8 +62,8 @@ test('a move abroad, then an offline sign-out', async ({ app, context, captureSc
   await captureScreen('settings_home_country_preview');
   await app.press(t('profile.changeCountry.confirm'));
   await app.page.getByText(t('profile.changeCountry.saved')).waitFor();
-  await getExactButton(app, t('common.back')).click();
-  await getExactButton(app, t('settings.signOut.action')).click();
+  await app.pressExact(t('common.back'));
+  await app.pressExact(t('settings.signOut.action'));
   await app.page.getByText(t('profile.changeCountry.saved')).waitFor({ state: 'hidden' });
   await captureScreen('settings_sign_out_warning');
 });
@@ -75,7 +71,9 @@ test('a move abroad, then an offline sign-out', async ({ app, context, captureSc
 test('account actions of an owner', async ({ app, captureScreen }) => {
   const { t } = app;
   const family = await createFamily({ profile: [ADULT] });
-  await openSettings(app, family);
+  // The app needs a session of its own, which `family.token` revokes below.
+  await app.signIn(family.email);
+  await app.openTab('settings');
   await app.press(t('settings.signOutOthers.action'));
   await captureScreen('settings_sign_out_others');
   await app.press(t('common.cancel'));
@@ -91,17 +89,14 @@ test('account actions of an owner', async ({ app, captureScreen }) => {
 });
 
 test('settings of a viewer with a long name', async ({ app, captureScreen }) => {
-  const viewer = await addMember(await createFamily(), 'viewer');
-  const displayName = 'Maria del Carmen Esperanza Fernández de Córdoba y Villanueva';
-  await callApi('PATCH', '/me', { displayName }, viewer.token);
-  await openSettings(app, viewer);
+  await openSettings(app, await addMember(await createFamily(), 'viewer', LONG_NAME));
   await captureScreen('settings_viewer');
   await app.press(app.t('settings.deleteAccount.action'));
   await captureScreen('settings_delete_account');
 });
 
 test('account deletion without a family', async ({ app, captureScreen }) => {
-  await app.signIn((await createAccount()).email);
+  await app.openAs(await createAccount());
   await app.getControl(app.t('settings.deleteAccount.action')).scrollIntoViewIfNeeded();
   await captureScreen('settings_without_family');
 });
@@ -116,7 +111,7 @@ test('voices', async ({ app, page, context, captureScreen }) => {
   await app.getControl(voiceEntries[0].name, 'link').waitFor();
   await captureScreen('voices');
 
-  await getExactButton(app, t('common.back')).click();
+  await app.pressExact(t('common.back'));
   await context.setOffline(true);
   await app.press(t('voices.subtitle'));
   await app.press(t('voices.filters.media'), 'radio');

@@ -34,7 +34,7 @@ async function openItem(app, diseaseId) {
 }
 
 test('a new trip', async ({ app, captureScreen }) => {
-  await app.signIn((await createFamily(buildSampleRecords())).email);
+  await app.openFamily(buildSampleRecords());
   await app.press(app.t('travel.list.plan'));
   await captureScreen('travel_empty');
 
@@ -42,9 +42,7 @@ test('a new trip', async ({ app, captureScreen }) => {
   await captureScreen('travel_invalid');
 
   await app.press(BABY.name, 'checkbox');
-  await app.press(app.t('travel.trip.addCountry'));
-  await app.fill(app.t('common.searchCountries'), 'Saudi Arabia');
-  await app.page.getByRole('dialog').getByRole('button').last().click();
+  await app.pickCountry(app.t('travel.trip.addCountry'), 'Saudi Arabia');
   await app.pickDate(app.t('travel.trip.departure'), addDays(TODAY, 45));
   await app.press(app.t('travel.tripCondition.hajj_umrah'), 'switch');
   await captureScreen('travel_pilgrimage');
@@ -54,7 +52,7 @@ test('a new trip', async ({ app, captureScreen }) => {
 });
 
 test('a saved trip', async ({ app, captureScreen }) => {
-  await app.signIn((await createFamily(buildRecordsWithTrip(['KE', 'UG']))).email);
+  await app.openFamily(buildRecordsWithTrip(['KE', 'UG']));
   await app.getControl(TRAVELLER_NAMES).scrollIntoViewIfNeeded();
   await captureScreen('travel_home');
 
@@ -82,7 +80,7 @@ test('a saved trip', async ({ app, captureScreen }) => {
 
 test("a pet's trip, seen by a viewer", async ({ app, captureScreen }) => {
   const family = await createFamily(buildRecordsWithTrip(['FR', 'TH', 'JP']));
-  await app.signIn((await addMember(family, 'viewer')).email);
+  await app.openAs(await addMember(family, 'viewer'));
   await app.press(TRAVELLER_NAMES);
   await app.press(DOG.name, 'radio');
   await captureScreen('travel_pet_viewer');

@@ -27,17 +27,18 @@ export async function readMailedCode(email) {
 }
 
 export async function createAccount(displayName = 'Ada') {
-  const email = createEmail(displayName.toLowerCase());
+  const email = createEmail(displayName.split(' ')[0].toLowerCase());
   await callApi('POST', '/auth/code', { email });
   const code = await readMailedCode(email);
   const { token, user } = await callApi('POST', '/auth/verify', { email, code });
   await callApi('PATCH', '/me', { displayName }, token);
-  return { email, token, userId: user.id };
+  return { email, displayName, token, userId: user.id };
 }
 
 /** Creates an owner and a family that holds `records`, which are keyed by record type. */
-export async function createFamily(records = {}, { name = 'The Okafors', country = 'GB' } = {}) {
-  const owner = await createAccount();
+export async function createFamily(records = {}, options = {}) {
+  const { name = 'The Okafors', country = 'GB', ownerName } = options;
+  const owner = await createAccount(ownerName);
   const familyId = randomUUID();
   await callApi('POST', '/families', { id: familyId, name, country }, owner.token);
   const changes = Object.entries(records).flatMap(([type, recordsOfType]) =>

@@ -1,13 +1,16 @@
 import { getI18n } from '@/i18n/i18n';
+import { LANGUAGES } from '@/i18n/languages';
+import { writeStoredSession } from '@/store/session/stored_session';
 
 import { API_URL, PREVIEW_URL } from './addresses';
-import { readMailedCode } from './api';
+import { createFamily, readMailedCode } from './api';
 
 /** Operates the browser preview as a user does, in the language of its browser context. */
 export class AppDriver {
   constructor(page, language = 'en') {
     this.page = page;
     this.t = getI18n(language).t;
+    this.direction = LANGUAGES[language].isRtl ? 'rtl' : 'ltr';
   }
 
   /** `settings` are those of the preview's stand-ins, such as `{ cameraPermission: 'denied' }`. */
@@ -18,9 +21,27 @@ export class AppDriver {
           localStorage.setItem(`preview.${name}`, localStorage.getItem(`preview.${name}`) ?? value);
         }
       },
-      Object.entries({ apiUrl: API_URL, ...settings }),
+      // With another `direction`, the preview would reload as soon as it starts.
+      Object.entries({ apiUrl: API_URL, direction: this.direction, ...settings }),
     );
     await this.page.goto(PREVIEW_URL);
+  }
+
+  /** Opens the app as it starts for an `account` that is already signed in. */
+  async openAs({ userId: id, email, displayName, token }, settings = {}) {
+    const secureSettings = {};
+    await writeStoredSession(
+      { setItem: async (key, value) => (secureSettings[`secure.${key}`] = value) },
+      { state: 'active', user: { id, email, displayName }, token, tokenReceivedAt: Date.now() },
+    );
+    await this.open({ ...secureSettings, ...settings });
+  }
+
+  /** Opens the app as the owner of a new family that holds `records`, and returns that family. */
+  async openFamily(records = {}, settings = {}) {
+    const family = await createFamily(records);
+    await this.openAs(family, settings);
+    return family;
   }
 
   /** Finds the control whose label contains `name`. Of several, it takes the topmost layer's. */
@@ -32,6 +53,11 @@ export class AppDriver {
     await this.getControl(name, role).click();
   }
 
+  /** Presses the button whose whole label is `name`. */
+  async pressExact(name) {
+    await this.page.getByRole('button', { name, exact: true }).last().click();
+  }
+
   async fill(label, text) {
     await this.page.getByLabel(label, { exact: true }).last().fill(text);
   }
@@ -39,7 +65,14 @@ export class AppDriver {
   async pickDate(fieldLabel, date) {
     await this.press(fieldLabel);
     await this.page.getByTestId('date-picker-input').fill(date);
-    await this.page.getByRole('button', { name: this.t('common.ok'), exact: true }).click();
+    await this.pressExact(this.t('common.ok'));
+  }
+
+  /** Opens a country picker and picks the one match of `englishName`, in any language. */
+  async pickCountry(fieldLabel, englishName) {
+    await this.press(fieldLabel);
+    await this.fill(this.t('common.searchCountries'), englishName);
+    await this.page.getByRole('dialog').getByRole('button').last().click();
   }
 
   /** Presses a button that opens a picker, and picks a file with `content`. */
@@ -68,8 +101,9 @@ export class AppDriver {
     await this.page.getByText(this.t('onboarding.signIn.codeTitle'), { exact: true }).waitFor();
   }
 
-  async signIn(email, settings = {}) {
-    await this.open(settings);
+  /** Goes through the welcome pages and signs in with a mailed code. */
+  async signIn(email) {
+    await this.open();
     await this.passWelcome();
     await this.requestCode(email);
     await this.fill(this.t('onboarding.signIn.code'), await readMailedCode(email));

@@ -4,14 +4,16 @@ import AxeBuilder from '@axe-core/playwright';
 import { test as baseTest, expect } from '@playwright/test';
 
 import { AppDriver } from './app_driver';
+import { PageActivity } from './page_activity';
 
 const SCREENSHOT_DIRECTORY = path.join(__dirname, '../../screenshots');
 
-/** Longer than the app's longest transition. */
-const SETTLE_TIMEOUT_MS = 1000;
-
 async function listSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The app has no frames, so the scan needs no second page, which the default mode opens each time.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
@@ -25,10 +27,18 @@ export const test = baseTest.extend({
     expect(pageErrors).toEqual([]);
   },
 
+  /** The app in a second browser context, which shares no storage with `app`. */
+  secondApp: async ({ browser }, provide) => {
+    const context = await browser.newContext();
+    await provide(new AppDriver(await context.newPage()));
+    await context.close();
+  },
+
   /** Saves a screenshot and scans the screen for accessibility violations. */
   captureScreen: async ({ page }, provide, { project }) => {
+    const activity = new PageActivity(page);
     await provide(async (screenName) => {
-      await page.waitForTimeout(SETTLE_TIMEOUT_MS);
+      await activity.waitUntilIdle();
       await page.screenshot({
         path: path.join(SCREENSHOT_DIRECTORY, project.name, `${screenName}.png`),
       });

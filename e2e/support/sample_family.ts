@@ -13,6 +13,9 @@ import {
 
 export const TODAY = new Date().toISOString().slice(0, 10);
 
+/** 60 characters, the longest name that the app accepts. */
+export const LONG_NAME = 'Maria del Carmen Esperanza Fernández de Córdoba y Villanueva';
+
 export const BABY = buildProfile({
   id: buildId(11),
   name: 'Mia',
