@@ -1,4 +1,4 @@
-import { getHeaderRole, isPerDoseHeader, type ColumnRole } from './csv_headers';
+import { isPerDoseHeader, listHeaderRoles, type ColumnRole } from './csv_headers';
 import type { CellClassifier, CsvTable } from './csv_table';
 import { ImportError } from './import_error';
 import { expandSerialDate } from './serial_date';
@@ -40,12 +40,37 @@ export function assignColumnRoles(table: CsvTable, classifier: CellClassifier): 
   return columns.map((column) => ({ ...column, role: getRole(column) }));
 }
 
+/**
+ * Returns, for each date column, the columns that describe its dose. A header such as "Lot 2"
+ * belongs only to the date column with the same number, if there is one.
+ */
+export function groupColumnsByDose(columns: readonly CsvColumn[]): CsvColumn[][] {
+  const dateColumns = columns.filter(({ role }) => role === 'date');
+  const doseNumbers = dateColumns.flatMap((column) => findHeaderNumber(column) ?? []);
+
+  function describesDose(column: CsvColumn, dateColumn: CsvColumn): boolean {
+    if (column.role === 'date') return column === dateColumn;
+    const headerNumber = findHeaderNumber(column);
+    return (
+      !doseNumbers.includes(headerNumber ?? '') || headerNumber === findHeaderNumber(dateColumn)
+    );
+  }
+  return dateColumns.map((dateColumn) =>
+    columns.filter((column) => describesDose(column, dateColumn)),
+  );
+}
+
+function findHeaderNumber({ header }: CsvColumn): string | undefined {
+  return /\d+/.exec(header)?.[0];
+}
+
 function sampleColumns({ header, rows }: CsvTable): SampledColumn[] {
+  const roles = listHeaderRoles(header);
   const columnCount = Math.max(header.length, ...rows.map((row) => row.length));
   return Array.from({ length: columnCount }, (_, index) => ({
     index,
     header: header[index] ?? '',
-    role: getHeaderRole(header[index] ?? ''),
+    role: roles[index] ?? null,
     sample: rows.flatMap((row) => row[index] || []).slice(0, SAMPLE_CELL_COUNT),
   }));
 }

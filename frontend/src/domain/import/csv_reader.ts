@@ -1,8 +1,9 @@
-import { assignColumnRoles, type CsvColumn } from './csv_columns';
+import { assignColumnRoles, type CsvColumn, groupColumnsByDose } from './csv_columns';
 import { getHeaderRole, type ColumnRole } from './csv_headers';
 import { readCsvTable, type CellClassifier, type CsvRow } from './csv_table';
+import { isNotGivenStatus } from './not_given_status';
 import { expandSerialDate } from './serial_date';
-import { isNotGivenStatus, type SourcePatient, type SourceRecord } from './source_record';
+import type { SourcePatient, SourceRecord } from './source_record';
 
 const TOTAL_PATTERN = /^(?:total|sum|summe|gesamt|итого|всего|усього|合计):?$/i;
 const PLACEHOLDER_PATTERN = /^(?:[-–—]+|n\/?a|none|null)$/i;
@@ -14,10 +15,11 @@ export function readCsv(text: string, classifier: CellClassifier): SourceRecord[
   const table = readCsvTable(text, classifier);
   if (table.rows.length === 0) return [];
   const columns = assignColumnRoles(table, classifier);
+  const columnsByDose = groupColumnsByDose(columns);
   let patient: SourcePatient = { name: '', birthDateText: findTitleBirthDate(table.titleRows) };
   return table.rows.flatMap((row) => {
     patient = readPatient(row, columns, patient);
-    return readRow(row, columns, patient);
+    return readRow(row, columnsByDose, patient);
   });
 }
 
@@ -55,30 +57,39 @@ function readPatient(
   return { name, birthDateText: expandSerialDate(birthDateText) };
 }
 
-function readRow(
+function readRecord(
   row: CsvRow,
   columns: readonly CsvColumn[],
   patient: SourcePatient,
-): SourceRecord[] {
-  const record: SourceRecord = {
+): SourceRecord {
+  return {
     patient,
     vaccineTexts: getCells(row, columns, 'vaccine'),
     codes: getCells(row, columns, 'cvx').map((code) => ({ system: 'cvx', code })),
     vaccineId: null,
     diseaseIds: [],
-    dateText: '',
+    dateText: expandSerialDate(getCells(row, columns, 'date')[0] ?? ''),
     doseNumber: readDoseNumber(getCells(row, columns, 'dose')[0] ?? ''),
     lot: getCells(row, columns, 'lot')[0] ?? '',
     clinic: getCells(row, columns, 'clinic').join(', '),
     notes: getCells(row, columns, 'notes').join('\n'),
     wasGiven: !getCells(row, columns, 'status').some(isNotGivenStatus),
   };
-  const dateTexts = getCells(row, columns, 'date');
-  if (dateTexts.length === 0) {
-    const namesVaccine = record.vaccineTexts.some((name) => !TOTAL_PATTERN.test(name));
-    return namesVaccine || record.codes.length > 0 ? [record] : [];
-  }
-  return dateTexts.map((dateText) => ({ ...record, dateText: expandSerialDate(dateText) }));
+}
+
+/** Returns a record for each date in `row`, or one without a date if `row` names a vaccine. */
+function readRow(
+  row: CsvRow,
+  columnsByDose: readonly CsvColumn[][],
+  patient: SourcePatient,
+): SourceRecord[] {
+  const records = columnsByDose.map((columns) => readRecord(row, columns, patient));
+  const datedRecords = records.filter(({ dateText }) => dateText !== '');
+  return datedRecords.length > 0 ? datedRecords : records.slice(0, 1).filter(namesVaccine);
+}
+
+function namesVaccine({ vaccineTexts, codes }: SourceRecord): boolean {
+  return vaccineTexts.some((name) => !TOTAL_PATTERN.test(name)) || codes.length > 0;
 }
 
 /** Reads `2`, `2nd` or `Dose 2 of 3`; a volume such as `0.5 ml` or `1 mL` is no dose number. */

@@ -5,7 +5,8 @@ import type { CodeSystem } from '@/domain/catalogue/catalogue_model';
 
 import { DISEASE_SYSTEM_URI, FHIR_SYSTEM_URIS, VACCINE_SYSTEM_URI } from './fhir_systems';
 import { ImportError } from './import_error';
-import { isNotGivenStatus, type SourcePatient, type SourceRecord } from './source_record';
+import { isNotGivenStatus } from './not_given_status';
+import type { SourcePatient, SourceRecord } from './source_record';
 
 // A missing or malformed element reads as empty, so that its row is reviewed instead of dropped.
 const text = v.fallback(v.pipe(v.union([v.string(), v.number()]), v.transform(String)), '');
@@ -32,6 +33,8 @@ const patientSchema = v.object({
 
 const immunizationSchema = v.object({
   status: text,
+  /** A partial, expired or spoilt dose, which does not count. */
+  isSubpotent: v.fallback(v.boolean(), false),
   vaccineCode: conceptSchema,
   patient: referenceSchema,
   occurrenceDateTime: text,
@@ -45,7 +48,10 @@ const immunizationSchema = v.object({
   ),
 });
 
-const resourceSchema = v.looseObject({ resourceType: v.string() });
+// A misspelt type makes the bundle damaged. Otherwise its Immunization would be skipped unnoticed.
+const resourceSchema = v.looseObject({
+  resourceType: v.pipe(v.string(), v.regex(/^[A-Z][a-z][A-Za-z]*$/)),
+});
 const bundleSchema = v.object({
   entry: v.optional(v.array(v.object({ fullUrl: text, resource: v.optional(resourceSchema) })), []),
 });
@@ -140,7 +146,7 @@ function readImmunization(
     lot: immunization.lotNumber,
     clinic: immunization.location?.display || (immunization.performer[0]?.actor?.display ?? ''),
     notes: immunization.note.map((note) => note.text).join('\n'),
-    wasGiven: !isNotGivenStatus(immunization.status),
+    wasGiven: !isNotGivenStatus(immunization.status) && !immunization.isSubpotent,
   };
 }
 

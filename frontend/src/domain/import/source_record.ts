@@ -1,5 +1,4 @@
 import type { VaccineCode } from '@/domain/catalogue/catalogue_lookup';
-import { normalizeText } from '@/domain/utils/normalize_text';
 
 /** Whom a file names. Either field is empty if the file does not state it. */
 export interface SourcePatient {
@@ -21,14 +20,6 @@ export interface SourceRecord {
   lot: string;
   clinic: string;
   notes: string;
-  /** False if the file marks the vaccination as not done or entered in error. */
+  /** False if the file marks the vaccination as not done, entered in error or subpotent. */
   wasGiven: boolean;
-}
-
-const NOT_GIVEN_STATUS_PATTERN =
-  /^(?:no|false|not ?(?:done|given|administered)|entered in error|refused|declined|cancell?ed|planned|scheduled)$/;
-
-/** True for FHIR's `not-done` and `entered-in-error`, and for their equivalents in a spreadsheet. */
-export function isNotGivenStatus(status: string): boolean {
-  return NOT_GIVEN_STATUS_PATTERN.test(normalizeText(status));
 }

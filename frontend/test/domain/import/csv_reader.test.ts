@@ -27,11 +27,19 @@ describe('CSV import', () => {
     ['a total', 'Vaccine,Date,Dose\nBCG,2019-03-16,1\nMMR,2020-04-02,1\nTotal,,2'],
     ['serial dates in one column per dose', 'Vaccine,Dose 1,Dose 2\nBCG,43540,\nMMR,,43923'],
     ['dose numbers after the names', 'Vaccine,Date\nBCG-1,2019-03-16\nMMR (1st dose),2020-04-02'],
+    [
+      'numbered vaccine columns',
+      'Vaccine 1,Date 1,Vaccine 2,Date 2\nBCG,2019-03-16,MMR,2020-04-02',
+    ],
     ['no header', 'BCG,2019-03-16\nMMR,2020-04-02'],
     ['headers in an unknown language', 'Rokote,Päivä\nBCG,2019-03-16\nMMR,2020-04-02'],
     ['month-first dates', 'Vaccine,Date\nBCG,3/16/2019\nMMR,4/2/2020'],
     ['serial dates', 'Vaccine,Date\nBCG,43540\nMMR,43923'],
     ['CVX codes', 'CVX,Date\n19,2019-03-16\n3,2020-04-02'],
+    [
+      'scheduled dates',
+      'Vaccine,Scheduled date,Date given\nBCG,2019-03-14,2019-03-16\nMMR,2020-03-14,2020-04-02',
+    ],
     [
       'other date columns',
       'Name,Expiry date,Date,Next due\nBCG,2021-01-01,2019-03-16,\nMMR,,2020-04-02,2024-01-01',
@@ -47,6 +55,29 @@ describe('CSV import', () => {
       ['generic_mmr', '2020-04-02'],
       ['generic_mmr', '2023-05-20'],
     ]);
+  });
+
+  it.each([
+    ['an accented booster header', 'Vacina,1ª dose,Reforço'],
+    ['ages as headers', 'Vaccine,At birth,6 weeks'],
+    ['"Birth" as the first age', 'Vaccine,Birth,6 weeks'],
+  ])('reads a column per dose with %s', (_, header) => {
+    expect(listImportedDoses(`${header}\nOPV,2019-03-16,2019-04-28`)).toEqual([
+      ['generic_opv', '2019-03-16'],
+      ['generic_opv', '2019-04-28'],
+    ]);
+  });
+
+  it('reads "Birth" as the birth date in a sheet without ages', () => {
+    expect(importContent('Birth,Vaccine,Dose 1\n2019-03-14,BCG,2019-03-16')).toMatchObject([
+      { birthDates: ['2019-03-14'], rows: { length: 1 } },
+    ]);
+  });
+
+  it('gives each dose of a row the lot with its number', () => {
+    const text = 'Vaccine,Date 1,Lot 1,Date 2,Lot 2\nMMR,2020-04-02,A1,2023-05-20,B2';
+
+    expect(reviewContent(text).map(({ row }) => row.lot)).toEqual(['A1', 'B2']);
   });
 
   it('keeps the dose number, lot, clinic and notes', () => {
@@ -95,8 +126,15 @@ describe('CSV import', () => {
     ]);
   });
 
-  it('counts a refused vaccine as not given', () => {
-    const text = 'Vaccine,Date,Status\nBCG,2019-03-16,Completed\nMMR,2020-04-02,Refused';
+  it.each([
+    ['Status', 'Completed', 'Refused'],
+    ['Status', 'Given', 'Overdue'],
+    ['Status', 'erledigt', 'geplant'],
+    ['Statut', 'Fait', 'À faire'],
+    ['Статус', 'Сделано', 'Медотвод'],
+    ['Done', 'Y', 'N'],
+  ])('under "%s" keeps "%s" and leaves out "%s"', (header, givenStatus, notGivenStatus) => {
+    const text = `Vaccine,Date,${header}\nBCG,2019-03-16,${givenStatus}\nMMR,2020-04-02,${notGivenStatus}`;
 
     expect(importContent(text)).toMatchObject([
       { rows: [{ vaccineText: 'BCG' }], notGivenCount: 1 },
@@ -122,6 +160,7 @@ describe('CSV import', () => {
   it.each([
     ['missing_columns', 'Vaccine,Lot\nMMR,A1'],
     ['missing_columns', 'Date,Amount\n2020-04-02,12.50'],
+    ['missing_columns', 'Vaccine,Recommended date\nMMR,2020-04-02'],
     ['several_date_columns', 'Vaccine,Date,Visit date\nMMR,2020-04-02,2020-04-20'],
     ['unclosed_quote', 'Vaccine,Date\n"MMR,2020-04-02\nBCG,2019-03-16'],
     ['cut_off_row', 'Vaccine,Date\nBCG,16.03.2019\nMMR,02.04.2020\nMMR,20.05.20'],

@@ -53,15 +53,18 @@ describe('FHIR import', () => {
     expect(reviewContent(buildBundleWith({ occurrenceDateTime }))[0]?.status).toBe('incomplete');
   });
 
-  it.each(['not-done', 'entered-in-error'])('leaves out the status %s', (status) => {
-    const bundle = buildBundle([
-      buildPatient(),
-      buildImmunization(),
-      buildImmunization({ status }),
-    ]);
+  it.each([{ status: 'not-done' }, { status: 'entered-in-error' }, { isSubpotent: true }])(
+    'leaves out an Immunization with %j',
+    (overrides) => {
+      const bundle = buildBundle([
+        buildPatient(),
+        buildImmunization(),
+        buildImmunization(overrides),
+      ]);
 
-    expect(importContent(bundle)).toMatchObject([{ rows: { length: 1 }, notGivenCount: 1 }]);
-  });
+      expect(importContent(bundle)).toMatchObject([{ rows: { length: 1 }, notGivenCount: 1 }]);
+    },
+  );
 
   it('keeps an Immunization whose elements are malformed', () => {
     const bundle = buildBundleWith({ vaccineCode: 'MMR', note: 7, protocolApplied: [null] });
@@ -89,6 +92,15 @@ describe('FHIR import', () => {
   it("detects a birth date that differs from the profile's", () => {
     expect(hasOtherBirthDate(importContent(buildBundle())[0]!, '2019-04-13')).toBe(true);
   });
+
+  it.each(['immunization', 'IMMUNIZATION', 'Immunization '])(
+    'refuses a bundle with the resource type "%s"',
+    (resourceType) => {
+      const bundle = buildBundle([buildImmunization(), buildImmunization({ resourceType })]);
+
+      expect(getRefusalCode(() => importContent(bundle))).toBe('damaged_file');
+    },
+  );
 
   it('refuses a bundle without immunizations', () => {
     expect(getRefusalCode(() => importContent(buildBundle([buildPatient()])))).toBe(

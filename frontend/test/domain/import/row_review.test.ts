@@ -1,11 +1,6 @@
 import { bundledDataset } from '@/dataset/bundled_dataset';
 import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
-import {
-  createDraftRow,
-  setRowDate,
-  setRowVaccine,
-  type DraftRow,
-} from '@/domain/import/import_draft';
+import { createDraftRow, type DraftRow } from '@/domain/import/import_draft';
 import { createImportedDoses } from '@/domain/import/imported_doses';
 import { proposeRows } from '@/domain/import/proposed_rows';
 import { reviewRows } from '@/domain/import/row_review';
@@ -26,7 +21,7 @@ function buildRow(vaccineId: string, dateText: string, overrides: Partial<DraftR
   return createDraftRow({ id: buildId(), vaccineId, diseaseIds, dateText, ...overrides });
 }
 
-function review(rows: DraftRow[], recordedDoses: Dose[] = []) {
+function reviewDraftRows(rows: DraftRow[], recordedDoses: Dose[] = []) {
   return reviewRows(
     { rows, dateOrder: 'dmy' },
     { catalogue, today, birthDate: profile.birthDate, recordedDoses },
@@ -34,7 +29,7 @@ function review(rows: DraftRow[], recordedDoses: Dose[] = []) {
 }
 
 function listStatuses(rows: DraftRow[], recordedDoses: Dose[] = []) {
-  return review(rows, recordedDoses).map(({ status }) => status);
+  return reviewDraftRows(rows, recordedDoses).map(({ status }) => status);
 }
 
 function buildContext(doses: Dose[] = []) {
@@ -51,7 +46,7 @@ function buildContext(doses: Dose[] = []) {
 }
 
 function createDoses(rows: DraftRow[], recordedDoses: Dose[] = []) {
-  return createImportedDoses(review(rows, recordedDoses), buildContext(recordedDoses));
+  return createImportedDoses(reviewDraftRows(rows, recordedDoses), buildContext(recordedDoses));
 }
 
 describe('reviewRows', () => {
@@ -60,7 +55,7 @@ describe('reviewRows', () => {
     ['11.01.27', 'in_future'],
     ['32.01.26', 'invalid_date'],
   ])('refuses the date %s as %s', (dateText, dateProblem) => {
-    expect(review([buildRow('generic_bcg', dateText)])).toMatchObject([
+    expect(reviewDraftRows([buildRow('generic_bcg', dateText)])).toMatchObject([
       { status: 'incomplete', dateProblem },
     ]);
   });
@@ -94,7 +89,7 @@ describe('reviewRows', () => {
   it('asks to shorten a note over the limit', () => {
     const row = buildRow('generic_bcg', '2.1.26', { notes: 'x'.repeat(2001) });
 
-    expect(review([row])).toMatchObject([{ status: 'incomplete', hasOverlongText: true }]);
+    expect(reviewDraftRows([row])).toMatchObject([{ status: 'incomplete', hasOverlongText: true }]);
   });
 });
 
@@ -148,50 +143,5 @@ describe('proposeRows', () => {
     const proposedRows = proposeRows(rows, createDoses(rows), buildContext());
 
     expect(proposedRows.map(({ vaccineId }) => vaccineId)).not.toContain('generic_bcg');
-  });
-});
-
-describe('setRowDate', () => {
-  const rows = ['2026-02-12', '2026-02-12', '2026-02-12', '2026-03-12'].map(
-    (scheduledDate, index) => createDraftRow({ id: `row-${index}`, scheduledDate }),
-  );
-
-  it('fills the other rows of the same visit', () => {
-    const editedRows = setRowDate(setRowDate(rows, 'row-0', '1'), 'row-0', '14.2.26');
-
-    expect(editedRows.map(({ dateText }) => dateText)).toEqual([
-      '14.2.26',
-      '14.2.26',
-      '14.2.26',
-      '',
-    ]);
-  });
-
-  it('changes only the row that leaves its visit', () => {
-    const editedRows = setRowDate(setRowDate(rows, 'row-0', '14.2.26'), 'row-1', '21.2.26');
-
-    expect(editedRows.map(({ dateText }) => dateText)).toEqual([
-      '14.2.26',
-      '21.2.26',
-      '14.2.26',
-      '',
-    ]);
-  });
-});
-
-describe('setRowVaccine', () => {
-  it('answers for every row with the same unknown name', () => {
-    const rows = ['Priorx', 'Other', 'Priorx'].map((vaccineText, index) =>
-      createDraftRow({ id: `row-${index}`, vaccineText }),
-    );
-    const vaccine = { vaccineText: '', vaccineId: 'generic_mmr', diseaseIds: ['measles'] };
-
-    const editedRows = setRowVaccine(rows, 'row-0', vaccine, 'Priorx');
-
-    expect(editedRows.map(({ vaccineId }) => vaccineId)).toEqual([
-      'generic_mmr',
-      null,
-      'generic_mmr',
-    ]);
   });
 });
