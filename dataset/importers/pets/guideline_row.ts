@@ -1,5 +1,4 @@
 export const GUIDELINES_FILE = 'pets/vaccine_schedules.csv';
-export const MODEL_LABELLED = 'model-labelled';
 
 /** Durations are ISO 8601; `a..b` is a range and `;` separates the intervals of a series. */
 export type GuidelineRow = Record<
@@ -22,13 +21,3 @@ export type GuidelineRow = Record<
   | 'source',
   string
 >;
-
-interface Range {
-  min: string;
-  max: string;
-}
-
-export function parseRange(cell: string): Range {
-  const [min = '', max = min] = cell.split('..');
-  return { min, max };
-}

@@ -3,13 +3,15 @@ import type { PetSchedules, Series } from '@/domain/schedule/rule_model';
 import type { ImportResult } from '../../lib/import_result';
 import { readCsv } from '../../lib/read_csv';
 import { buildAccount, INFORMATIONAL, USED } from '../../lib/source_account';
-import type { GuidelineRow } from './guideline_row';
-import { GUIDELINES_FILE } from './guideline_row';
-import type { SelectionRow } from './pet_series';
-import { buildSeries, isSelected } from './pet_series';
+import { type GuidelineRow, GUIDELINES_FILE } from './guideline_row';
+import { buildSeries, isSelected, type SelectionRow } from './pet_series';
 import { GUIDELINE_SOURCE_LIST } from './pet_sources';
-import type { RabiesLawRow, RabiesStatusRow } from './rabies';
-import { buildRabiesRequirements, localizeRabiesSeries } from './rabies';
+import {
+  buildRabiesRequirements,
+  localizeRabiesSeries,
+  type RabiesLawRow,
+  type RabiesStatusRow,
+} from './rabies';
 
 const LAWS_FILE = 'pets/rabies_laws.csv';
 const STATUS_FILE = 'pets/rabies_status.csv';

@@ -1,9 +1,9 @@
 import { formatDuration, parseDuration } from '@/domain/dates/duration';
 import type { ScheduleRule } from '@/domain/schedule/rule_model';
 
+import { parseRange } from '../../lib/source_cells';
 import { splitList } from '../../lib/split_list';
 import type { GuidelineRow } from './guideline_row';
-import { parseRange } from './guideline_row';
 
 /** The shortest interval between two doses in any of the guidelines. */
 const MIN_INTERVAL = 'P2W';
@@ -16,13 +16,13 @@ const SECOND_BOOSTER_INTERVAL = 'P2Y';
 
 /** A dose is planned at the end of the guideline's range and is valid from its start. */
 function buildIntervalRule(interval: string): ScheduleRule {
-  const { min, max } = parseRange(interval);
+  const { min, max = min } = parseRange(interval);
   return { recommendedInterval: max, minInterval: min };
 }
 
 function buildFirstRule(row: GuidelineRow, defaultAge: string): ScheduleRule {
   if (row.first_dose_age === '') return { recommendedAge: defaultAge };
-  const { min, max } = parseRange(row.first_dose_age);
+  const { min, max = min } = parseRange(row.first_dose_age);
   return { recommendedAge: max, minAge: min };
 }
 
@@ -33,8 +33,8 @@ function buildLaterRules(row: GuidelineRow): ScheduleRule[] {
   const laterDoseCount = Number(parseRange(row.dose_count).min) - 1;
   const rules = splitList(row.intervals, ';').slice(0, laterDoseCount).map(buildIntervalRule);
   if (rules.length < laterDoseCount && row.final_dose_age) {
-    const finalAge = parseRange(row.final_dose_age);
-    rules.push({ ...rules.at(-1), recommendedAge: finalAge.max });
+    const { min, max = min } = parseRange(row.final_dose_age);
+    rules.push({ ...rules.at(-1), recommendedAge: max });
   }
   if (rules.length !== laterDoseCount) {
     throw new Error(`${row.species} ${row.diseases}: intervals do not match dose_count`);

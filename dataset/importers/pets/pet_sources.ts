@@ -1,7 +1,7 @@
 import type { Source } from '@/domain/schedule/rule_model';
 
+import { isModelLabelled } from '../../lib/source_cells';
 import type { GuidelineRow } from './guideline_row';
-import { MODEL_LABELLED } from './guideline_row';
 
 /** The month in which the pages that carry no date were read. */
 export const ACCESS_DATE = '2027-01';
@@ -32,8 +32,7 @@ const MODEL_LABELLED_SOURCE: Source = {
 export const GUIDELINE_SOURCE_LIST = [...Object.values(GUIDELINE_SOURCES), MODEL_LABELLED_SOURCE];
 
 export function getSourceId(row: GuidelineRow): string {
-  const source =
-    row.source === MODEL_LABELLED ? MODEL_LABELLED_SOURCE : GUIDELINE_SOURCES[row.guideline];
+  const source = isModelLabelled(row) ? MODEL_LABELLED_SOURCE : GUIDELINE_SOURCES[row.guideline];
   if (!source) throw new Error(`The guideline "${row.guideline}" has no source entry`);
   return source.id;
 }

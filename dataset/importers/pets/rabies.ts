@@ -1,9 +1,9 @@
 import { estimateDayCount } from '@/domain/dates/duration';
 import type { RequirementRule, Series, Source } from '@/domain/schedule/rule_model';
 
+import { isModelLabelled } from '../../lib/source_cells';
 import { splitList } from '../../lib/split_list';
 import { expandIsoCode } from '../../lib/user_assigned_codes';
-import { MODEL_LABELLED } from './guideline_row';
 import { parsePetSpecies } from './pet_series';
 import { ACCESS_DATE } from './pet_sources';
 
@@ -72,7 +72,7 @@ export function buildRabiesRequirements(
 ): { requirement: RequirementRule; source: Source }[] {
   const countryNames = new Intl.DisplayNames('en', { type: 'region' });
   return laws
-    .filter((law) => law.requirement === 'required' && law.source !== MODEL_LABELLED)
+    .filter((law) => law.requirement === 'required' && !isModelLabelled(law))
     .map((law) => {
       const id = `rabies_law_${law.country_code.toLowerCase()}`;
       const name = `Rabies law (${countryNames.of(law.country_code)})`;

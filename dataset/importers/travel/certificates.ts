@@ -4,9 +4,10 @@ import type { CertificateRule, Regimen, TripCondition } from '@/domain/travel/tr
 
 import type { SourceAccount } from '../../lib/import_result';
 import { buildAccount } from '../../lib/source_account';
+import { isModelLabelled } from '../../lib/source_cells';
 import { buildRegimens, EMPTY_REGIMEN_ROW, subtractDays } from './regimen_builder';
 import { isPolysaccharide, type RegimenOptions, type RegimenRow } from './regimen_options';
-import { COMPILATION_DATE, isModelLabelled, readTable } from './source_table';
+import { COMPILATION_DATE, readTable } from './source_table';
 
 type CertificateRow = Record<
   'disease' | 'scope' | 'vaccine_type' | 'valid_after' | 'valid_for' | 'condition' | 'source',

@@ -11,10 +11,11 @@ import {
 
 import type { RowOutcome, SourceAccount } from '../../lib/import_result';
 import { buildAccount, USED } from '../../lib/source_account';
+import { isModelLabelled } from '../../lib/source_cells';
 import { splitList } from '../../lib/split_list';
 import { BONAIRE_CODE } from '../../lib/user_assigned_codes';
 import { buildIslandDestinations } from './island_destinations';
-import { COMPILATION_DATE, isModelLabelled, readTable } from './source_table';
+import { COMPILATION_DATE, readTable } from './source_table';
 
 type DestinationRow = Record<
   'country_code' | 'cdc_url' | 'nathnac_url' | 'fallback_country_code',

@@ -12,8 +12,9 @@ import {
 
 import type { SourceAccount } from '../../lib/import_result';
 import { buildAccount, INFORMATIONAL, USED } from '../../lib/source_account';
+import { isModelLabelled } from '../../lib/source_cells';
 import { expandIsoCode } from '../../lib/user_assigned_codes';
-import { COMPILATION_DATE, isModelLabelled, readTable } from './source_table';
+import { COMPILATION_DATE, readTable } from './source_table';
 
 type RuleRow = Record<
   'destination' | 'origin_group' | 'species' | 'parameter' | 'value' | 'source',

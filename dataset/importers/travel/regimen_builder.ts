@@ -9,9 +9,10 @@ import { GRACE_PERIOD_DAYS } from '@/domain/schedule/engine/rule_limits';
 import type { ScheduleRule } from '@/domain/schedule/rule_model';
 import type { Regimen } from '@/domain/travel/travel_model';
 
+import { isModelLabelled, parseRange } from '../../lib/source_cells';
 import { splitList } from '../../lib/split_list';
 import type { RegimenOptions, RegimenRow, VaccinePredicate } from './regimen_options';
-import { COMPILATION_DATE, isModelLabelled } from './source_table';
+import { COMPILATION_DATE } from './source_table';
 
 export const DISEASE_GROUPS: Record<string, string[]> = {
   meningococcal: ['meningococcal_a', 'meningococcal_c', 'meningococcal_w', 'meningococcal_y'],
@@ -43,35 +44,29 @@ export function subtractDays(duration: Duration, dayCount: number): Duration {
   return formatDuration({ ...parts, days: parts.days - dayCount });
 }
 
-/** Parses `a` or `a..b`. */
-function parseRange(text: string): { lower: Duration; upper?: Duration } {
-  const [lower = '', upper] = text.split('..');
-  return { lower, upper };
-}
-
 function toDoseRule(interval: string, countedInterval?: Duration): ScheduleRule {
-  const { lower, upper } = parseRange(interval);
-  const minInterval = countedInterval ?? lower;
+  const { min, max } = parseRange(interval);
+  const minInterval = countedInterval ?? min;
   const hasGrace = estimateDayCount(minInterval) >= SHORTEST_INTERVAL_WITH_GRACE_DAYS;
   return {
-    recommendedInterval: lower,
+    recommendedInterval: min,
     minInterval,
     absoluteMinInterval: hasGrace ? subtractDays(minInterval, GRACE_PERIOD_DAYS) : minInterval,
-    pastDueInterval: upper,
+    pastDueInterval: max,
   };
 }
 
 function toFirstBoosterRules(row: RegimenRow, intervals: string[]): ScheduleRule[] {
   if (!row.first_booster_interval || row.first_booster_interval === row.booster_interval) return [];
-  const { lower, upper } = parseRange(row.first_booster_interval);
+  const { min, max } = parseRange(row.first_booster_interval);
   if (!row.condition.includes('booster_measured_from_dose_1')) {
-    return [{ isBooster: true, minInterval: upper && lower, pastDueInterval: upper ?? lower }];
+    return [{ isBooster: true, minInterval: max && min, pastDueInterval: max ?? min }];
   }
   // This dose completes an accelerated series, so it is not an optional booster.
   const elapsedDayCount = intervals
-    .map((interval) => estimateDayCount(parseRange(interval).lower))
+    .map((interval) => estimateDayCount(parseRange(interval).min))
     .reduce((total, dayCount) => total + dayCount, 0);
-  const interval = subtractDays(lower, elapsedDayCount);
+  const interval = subtractDays(min, elapsedDayCount);
   return [{ recommendedInterval: interval, minInterval: 'P4M', pastDueInterval: interval }];
 }
 

@@ -14,7 +14,3 @@ export function readTable<Row extends Record<string, string>>(
 ): SourceTable<Row> {
   return { sourceFile, rows: readCsv(sourceDirectory, sourceFile) as Row[] };
 }
-
-export function isModelLabelled(row: { source: string }): boolean {
-  return row.source === 'model-labelled';
-}

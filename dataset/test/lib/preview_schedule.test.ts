@@ -12,12 +12,12 @@ const REQUEST = {
   doses: [{ vaccine: 'Infanrix hexa', dateGiven: '2026-06-01' }],
 };
 
-function preview(overrides) {
+function runPreview(overrides) {
   return previewSchedule(JSON.stringify({ ...REQUEST, ...overrides }), bundledDataset);
 }
 
 it('resolves a vaccine by name and lists an item for each disease', () => {
-  expect(preview({}).items).toContainEqual({
+  expect(runPreview({}).items).toContainEqual({
     diseaseId: 'tetanus',
     doseNumber: 1,
     status: 'completed',
@@ -30,7 +30,7 @@ it('resolves a vaccine by name and lists an item for each disease', () => {
 });
 
 it("resolves a name among the vaccines for the pet's species", () => {
-  const { items } = preview({
+  const { items } = runPreview({
     kind: 'pet',
     species: 'dog',
     doses: [{ vaccine: 'rabies', dateGiven: '2026-07-01' }],
@@ -50,7 +50,7 @@ it.each([
     'vaccine "qqqqzzzz" matches no catalogue entry',
   ],
 ])('refuses %j', (overrides, error) => {
-  expect(preview(overrides)).toEqual({ id: 'a', error });
+  expect(runPreview(overrides)).toEqual({ id: 'a', error });
 });
 
 it('refuses a line that is not JSON', () => {
@@ -58,7 +58,7 @@ it('refuses a line that is not JSON', () => {
 });
 
 it('resolves a name among all animal vaccines for a pet without a species', () => {
-  const { items } = preview({
+  const { items } = runPreview({
     kind: 'pet',
     doses: [{ vaccine: 'Rabisin', dateGiven: '2026-07-01' }],
   });

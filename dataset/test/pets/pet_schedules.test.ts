@@ -3,17 +3,13 @@ import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import { computeSchedule } from '@/domain/schedule/compute_schedule';
 import { listOptIns } from '@/domain/schedule/opt_ins';
 import english from '@/i18n/locales/en.json';
-import { buildDose, buildPetProfile, buildProfileRecords } from '@test/builders/record_builders';
+import { buildPetProfile, buildProfileRecords } from '@test/builders/record_builders';
+import { buildVaccineDose } from '@test/builders/schedule_builders';
 
 const TODAY = '2027-01-10';
 const NINE_WEEKS_AGO = '2026-11-08';
 const ADULT_BIRTH_DATE = '2022-06-01';
 const catalogue = bundledDataset.getCatalogue();
-
-function give(vaccineId, dateGiven, fields = {}) {
-  const { diseaseIds } = findVaccine(catalogue, vaccineId);
-  return buildDose({ vaccineId, diseaseIds, dateGiven, ...fields });
-}
 
 function computePetSchedule({ doses = [], today = TODAY, ...profileFields }) {
   const profile = buildPetProfile({ country: 'US', birthDate: ADULT_BIRTH_DATE, ...profileFields });
@@ -48,19 +44,21 @@ describe('an adopted adult dog', () => {
   });
 
   it('needs no puppy series after one core dose', () => {
-    const doses = [give('generic_dog_dhp', TODAY)];
+    const doses = [buildVaccineDose('generic_dog_dhp', TODAY)];
 
     expect(listDueDates({ doses }, 'canine_parvovirus')).toEqual(['2030-01-10']);
   });
 
   it('gets a second leptospirosis dose after 4 weeks, then a yearly booster', () => {
-    const doses = [give('generic_pet_leptospirosis', TODAY)];
+    const doses = [buildVaccineDose('generic_pet_leptospirosis', TODAY)];
 
     expect(listDueDates({ doses }, 'leptospirosis')).toEqual(['2027-02-07', '2028-02-07']);
   });
 
   it('loses the June booster when it is given in May', () => {
-    const doses = ['2025-06-15', '2026-05-10'].map((date) => give('generic_pet_rabies', date));
+    const doses = ['2025-06-15', '2026-05-10'].map((date) =>
+      buildVaccineDose('generic_pet_rabies', date),
+    );
 
     expect(listDueDates({ doses, today: '2026-06-20' }, 'rabies')).toEqual(['2027-05-10']);
   });
@@ -80,7 +78,7 @@ describe('a puppy', () => {
 
   it('repeats the core dose until one is given at 16 weeks', () => {
     const datesAt6To15Weeks = ['2027-01-12', '2027-02-02', '2027-02-23', '2027-03-16'];
-    const doses = datesAt6To15Weeks.map((date) => give('generic_dog_dhppi', date));
+    const doses = datesAt6To15Weeks.map((date) => buildVaccineDose('generic_dog_dhppi', date));
 
     const [nextItem] = listOpenItems({ ...puppy, doses, today: '2027-03-20' }, 'canine_distemper');
 
@@ -137,7 +135,9 @@ describe('other species', () => {
   });
 
   it("reminds another animal from its certificate's expiry date", () => {
-    const doses = [give('generic_rabbit_myxomatosis', '2026-05-01', { validUntil: '2027-05-01' })];
+    const doses = [
+      buildVaccineDose('generic_rabbit_myxomatosis', '2026-05-01', { validUntil: '2027-05-01' }),
+    ];
 
     expect(listDueDates({ species: 'other', doses }, 'myxomatosis')).toEqual(['2027-05-01']);
   });
@@ -161,13 +161,17 @@ describe('rabies', () => {
   });
 
   it('follows a legal interval of three years after the first booster', () => {
-    const doses = ['2025-03-01', '2026-03-01'].map((date) => give('generic_pet_rabies', date));
+    const doses = ['2025-03-01', '2026-03-01'].map((date) =>
+      buildVaccineDose('generic_pet_rabies', date),
+    );
 
     expect(listDueDates({ country: 'ZA', doses }, 'rabies')).toEqual(['2029-03-01']);
   });
 
   it("is next due on the certificate's expiry date", () => {
-    const doses = [give('generic_pet_rabies', '2026-05-01', { validUntil: '2029-05-01' })];
+    const doses = [
+      buildVaccineDose('generic_pet_rabies', '2026-05-01', { validUntil: '2029-05-01' }),
+    ];
 
     expect(listDueDates({ doses }, 'rabies')).toEqual(['2029-05-01']);
   });
@@ -192,21 +196,25 @@ describe('opt-ins', () => {
 
   it("continues a kitten's leukaemia boosters once it goes outdoors", () => {
     const dates = ['2022-08-01', '2022-08-29', '2023-08-29'];
-    const doses = dates.map((date) => give('generic_cat_felv', date));
+    const doses = dates.map((date) => buildVaccineDose('generic_cat_felv', date));
     const cat = { species: 'cat', conditions: ['outdoors'], doses, today: '2024-01-01' };
 
     expect(listDueDates(cat, 'feline_leukemia')).toEqual(['2024-08-29']);
   });
 
   it('makes the cat flu booster yearly for a cat that is boarded', () => {
-    const doses = ['2026-05-01', '2026-05-29'].map((date) => give('generic_cat_fvrcp', date));
+    const doses = ['2026-05-01', '2026-05-29'].map((date) =>
+      buildVaccineDose('generic_cat_fvrcp', date),
+    );
     const cat = { species: 'cat', conditions: ['social_contact'], doses };
 
     expect(listDueDates(cat, 'feline_calicivirus')).toEqual(['2027-05-29']);
   });
 
   it('has an English text for every condition', () => {
-    const conditions = bundledDataset.getPetSchedules().series.flatMap((s) => s.condition ?? []);
+    const conditions = bundledDataset
+      .getPetSchedules()
+      .series.flatMap(({ condition }) => condition ?? []);
 
     expect(new Set(conditions)).toEqual(new Set(Object.keys(english.catalogue.optIns)));
   });
@@ -224,7 +232,9 @@ describe('every pet series', () => {
 });
 
 describe("a dog's leptospirosis series", () => {
-  const doses = ['2024-06-01', '2024-06-29'].map((date) => give('generic_pet_leptospirosis', date));
+  const doses = ['2024-06-01', '2024-06-29'].map((date) =>
+    buildVaccineDose('generic_pet_leptospirosis', date),
+  );
 
   it('needs one booster 17 months after the last dose', () => {
     expect(listOpenItems({ doses, today: '2025-11-29' }, 'leptospirosis')).toHaveLength(1);

@@ -54,8 +54,9 @@ export function createCatalogueNames(catalogue: Catalogue, t: TFunction): Catalo
     const vaccine = findVaccine(catalogue, vaccineId);
     if (!vaccine) return t('catalogue.unknownVaccine');
     // CDC's names for formulations are written for clinicians.
-    if (vaccine.kind === 'formulation' && vaccine.genericId)
+    if (vaccine.kind === 'formulation' && vaccine.genericId) {
       return translateVaccine(vaccine.genericId);
+    }
     if (vaccine.kind !== 'generic') return vaccine.name;
     return t(`vaccines.${vaccineId}.name`, { defaultValue: vaccine.name });
   }

@@ -33,9 +33,13 @@ export function listCalendarEvents(
       const { id, date } = booking.appointment;
       return { ...booking, key: id, date, profile };
     }),
-    ...[...rowsByDate].map(([date, dayRows]) => {
-      return { key: `${profile.id}-${date}`, date, profile, appointment: null, rows: dayRows };
-    }),
+    ...[...rowsByDate].map(([date, dayRows]) => ({
+      key: `${profile.id}-${date}`,
+      date,
+      profile,
+      appointment: null,
+      rows: dayRows,
+    })),
   ];
 }
 

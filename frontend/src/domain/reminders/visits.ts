@@ -31,11 +31,11 @@ export function findVisitRows(
 ): VisitRows {
   const getAppointment = (other: ScheduleRow) => findAppointment(records, scheduleRows, other);
   const appointment = getAppointment(row);
-  const rows = scheduleRows.filter((other) =>
-    getAppointment(other)
-      ? getAppointment(other) === appointment
-      : other === row || canShareVisit(row, other, today),
-  );
+  const rows = scheduleRows.filter((other) => {
+    const otherAppointment = getAppointment(other);
+    if (otherAppointment) return otherAppointment === appointment;
+    return other === row || canShareVisit(row, other, today);
+  });
   const suggestedRows = rows.filter((other) =>
     appointment ? getAppointment(other) : other.dueDate <= row.dueDate || other.dueDate <= today,
   );

@@ -6,8 +6,8 @@ import { groupBy } from '@/domain/utils/group_by';
 
 import { outlineCourse, selectCourse } from './course_selection';
 import { spaceLiveVaccines } from './live_spacing';
-import { countReportedDoses, getDiseaseIds, type TravelContext } from './regimen_course';
 import { assessRoutineStatus, computeRoutineSchedule } from './routine_gaps';
+import { countReportedDoses, getDiseaseIds, type TravelContext } from './travel_context';
 import type { Regimen } from './travel_model';
 import type { Timing, TravelGoal, TravelItem } from './travel_types';
 import { compareLevels, isTripCondition, listTripGoals } from './trip_goals';

@@ -11,7 +11,7 @@ import {
   type PetLimits,
   type RabiesCourse,
 } from './pet_timing';
-import { countReportedDoses, type TravelContext } from './regimen_course';
+import { countReportedDoses, type TravelContext } from './travel_context';
 import type { PetRule, TravelRules } from './travel_model';
 import type { SeriesOutline, Timing, TravelItem } from './travel_types';
 import { listStops, type Stop } from './trip_goals';

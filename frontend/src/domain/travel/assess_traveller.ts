@@ -4,7 +4,7 @@ import type { ProfileRecords } from '@/domain/records/record_types';
 
 import { assessPerson } from './assess_person';
 import { assessPet } from './assess_pet';
-import { createTravelContext } from './regimen_course';
+import { createTravelContext } from './travel_context';
 import type { TravelItem, Trip } from './travel_types';
 
 /** What one person or pet needs for `trip`, most important first. */

@@ -3,14 +3,8 @@ import type { ScheduleRule } from '@/domain/schedule/rule_model';
 
 import { getCourseTiming, isCourseApplicable } from './course_timing';
 import { getPlan } from './dose_plan';
-import {
-  countReportedDoses,
-  type Course,
-  evaluateCourse,
-  getDiseaseIds,
-  getNextRule,
-  type TravelContext,
-} from './regimen_course';
+import { type Course, evaluateCourse, getNextRule } from './regimen_course';
+import { countReportedDoses, getDiseaseIds, type TravelContext } from './travel_context';
 import type { Regimen } from './travel_model';
 import type { SeriesOutline, Timing } from './travel_types';
 

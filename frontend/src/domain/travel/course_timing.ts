@@ -6,7 +6,8 @@ import { getAskDoctorReason, LIVE_VACCINE_SPACING_DAYS } from '@/domain/schedule
 import type { ScheduleRule } from '@/domain/schedule/rule_model';
 
 import { createCoveredTiming, createPlannedTiming, findLastStartDay } from './dose_plan';
-import { type Course, getLapseDay, getNextRule, type TravelContext } from './regimen_course';
+import { type Course, getLapseDay, getNextRule } from './regimen_course';
+import type { TravelContext } from './travel_context';
 import type { Timing } from './travel_types';
 
 function getInterval(rule?: ScheduleRule): Duration {

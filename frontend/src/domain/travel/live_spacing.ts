@@ -1,7 +1,7 @@
 import { addDays } from '@/domain/dates/calendar_date';
 
 import { getPlan } from './dose_plan';
-import type { TravelContext } from './regimen_course';
+import type { TravelContext } from './travel_context';
 import type { TravelItem } from './travel_types';
 
 function isPlannedLiveInjection(item: TravelItem, { subject }: TravelContext): boolean {

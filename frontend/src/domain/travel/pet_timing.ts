@@ -4,7 +4,7 @@ import type { HistoryDose } from '@/domain/schedule/engine/engine_types';
 import { addOptionalDuration } from '@/domain/schedule/engine/rule_limits';
 
 import { createCoveredTiming, createPlannedTiming, findLastStartDay } from './dose_plan';
-import type { TravelContext } from './regimen_course';
+import type { TravelContext } from './travel_context';
 import type { PetRule } from './travel_model';
 import type { Timing } from './travel_types';
 

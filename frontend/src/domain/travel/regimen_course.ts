@@ -1,26 +1,13 @@
-import { type CalendarDate, type DayNumber, toDayNumber } from '@/domain/dates/calendar_date';
+import type { DayNumber } from '@/domain/dates/calendar_date';
 import { addDurationToDay } from '@/domain/dates/duration';
-import type { Dataset } from '@/domain/dataset/dataset';
 import type { ProfileRecords } from '@/domain/records/record_types';
-import type { HistoryDose, Subject } from '@/domain/schedule/engine/engine_types';
+import type { HistoryDose } from '@/domain/schedule/engine/engine_types';
 import { evaluateDoses } from '@/domain/schedule/engine/evaluate_doses';
-import { createSubject } from '@/domain/schedule/engine/subject';
 import { listTravelTracks } from '@/domain/schedule/engine/tracks';
 import type { ScheduleRule } from '@/domain/schedule/rule_model';
-import { selectRules } from '@/domain/schedule/rule_selection';
 
+import { countReportedDoses, getDiseaseIds, type TravelContext } from './travel_context';
 import type { Regimen } from './travel_model';
-import type { Trip } from './travel_types';
-
-/** The inputs that the assessment of every vaccine shares. */
-export interface TravelContext {
-  records: ProfileRecords;
-  dataset: Dataset;
-  subject: Subject;
-  trip: Trip;
-  today: CalendarDate;
-  departureDay: DayNumber;
-}
 
 /** A traveller's progress in one regimen. */
 export interface Course {
@@ -29,28 +16,6 @@ export interface Course {
   doseDays: (DayNumber | null)[];
   /** True if `doseDays` differs from the doses on record: another product, a lapsed course, a pack. */
   ignoresDoses: boolean;
-}
-
-export function createTravelContext(
-  records: ProfileRecords,
-  trip: Trip,
-  dataset: Dataset,
-  today: CalendarDate,
-): TravelContext {
-  const { rules } = selectRules(dataset, records.profile);
-  const subject = createSubject(records, rules, dataset.getCatalogue(), today);
-  return { records, dataset, subject, trip, today, departureDay: toDayNumber(trip.departure) };
-}
-
-export function getDiseaseIds(dataset: Dataset, diseaseKey: string): string[] {
-  return dataset.getTravelRules().diseaseGroups[diseaseKey] ?? [diseaseKey];
-}
-
-export function countReportedDoses({ skips }: ProfileRecords, diseaseIds: string[]): number {
-  const reported = skips.filter(
-    ({ diseaseId, reason }) => diseaseId === diseaseIds[0] && reason === 'given_date_unknown',
-  );
-  return new Set(reported.map(({ doseNumber }) => doseNumber)).size;
 }
 
 /** The rule of the dose that follows `doseCount` doses. Undefined if the regimen is complete. */

@@ -6,7 +6,7 @@ import { selectRules } from '@/domain/schedule/rule_selection';
 import type { Schedule, ScheduleItem } from '@/domain/schedule/schedule_types';
 
 import { createCoveredTiming, createPlannedTiming } from './dose_plan';
-import type { TravelContext } from './regimen_course';
+import type { TravelContext } from './travel_context';
 import type { Timing, TravelItem } from './travel_types';
 
 export type RoutineStatus = Pick<

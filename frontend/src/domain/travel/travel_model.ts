@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { DURATION_PATTERN } from '@/domain/dates/duration';
 import { SPECIES } from '@/domain/records/record_schemas';
+import { duration, optionalFlag, strings } from '@/domain/schedule/rule_fields';
 import { seriesSchema, sourceSchema } from '@/domain/schedule/rule_model';
 
 export const TRAVEL_AUTHORITIES = ['CDC', 'NaTHNaC'] as const;
@@ -65,9 +65,6 @@ export const PET_FLAG_PARAMETERS = [
   'tapeworm_treatment_before_arrival',
 ] as const;
 
-const duration = v.pipe(v.string(), v.regex(DURATION_PATTERN));
-const strings = v.array(v.string());
-const optionalFlag = v.optional(v.boolean());
 const optionalCondition = v.optional(v.picklist(ADVICE_CONDITIONS));
 
 const recommendationSchema = v.object({

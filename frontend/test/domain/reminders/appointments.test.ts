@@ -116,7 +116,7 @@ describe('a visit', () => {
     );
   });
 
-  it('numbers each dose and warns about the one that is too early', () => {
+  it('checks each of its doses against its own series', () => {
     const today = '2026-03-06';
     const doses = [buildLoggedDose('2026-03-01')];
     const { records, dataset } = buildScenario(today, { series, doses });

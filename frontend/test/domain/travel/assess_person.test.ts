@@ -1,4 +1,5 @@
 import { bundledDataset } from '@/dataset/bundled_dataset';
+import type { Dose } from '@/domain/records/record_types';
 import { buildPregnancy, buildSkip, DEFAULT_PROFILE_ID } from '@test/builders/record_builders';
 
 import { assessScenario, buildDoses, buildReportedDoses, findItem } from './travel_scenario';
@@ -58,7 +59,7 @@ describe('levels', () => {
 });
 
 describe('typhoid', () => {
-  const findTyphoid = (doses = buildDoses(''), daysToDeparture = 90) =>
+  const findTyphoid = (doses: Dose[], daysToDeparture = 90) =>
     findItem('typhoid', { countries: ['KE'], doses, daysToDeparture });
 
   it('is no longer covered by a Vi polysaccharide dose four years ago', () => {

@@ -1,4 +1,4 @@
-import { createParseReport } from '../lib/parse_report';
+import { createParseReport } from '../../lib/parse_report';
 
 const FAMILY_CSV = 'Name,Vaccine,Date\nMia,BCG,2019-03-16\nSam,MMR,2022-01-20';
 
