@@ -14,6 +14,11 @@ import type { SourceAccount } from '../../lib/import_result';
 import { buildAccount, INFORMATIONAL, USED } from '../../lib/source_account';
 import { isModelLabelled } from '../../lib/source_cells';
 import { expandIsoCode } from '../../lib/user_assigned_codes';
+import {
+  AUSTRALIA_ADDITIONAL_RULES,
+  AUSTRALIA_ORIGIN_GROUPS,
+  AUSTRALIA_RABIES_ORIGIN,
+} from './australia_rules';
 import { COMPILATION_DATE, readTable } from './source_table';
 
 type RuleRow = Record<
@@ -47,10 +52,10 @@ const ORIGINS: Record<string, Origin> = {
   us_high_risk_foreign_vaccinated: { originGroup: 'us_high_risk', isConditional: true },
   not_jp_designated: { originGroup: 'jp_designated', isOriginExcluded: true },
   not_australia: { originGroup: 'australia', isOriginExcluded: true },
-  // The source lacks the next lists. No origin waits less for Great Britain than a listed one.
+  au_group_3: AUSTRALIA_RABIES_ORIGIN,
+  // The source lacks Great Britain's list. No origin waits less than a listed one.
   gb_listed: {},
   not_gb_listed: { isConditional: true },
-  au_group_3: { isConditional: true },
 };
 
 /** Source parameters that differ from the model's only in name. */
@@ -124,7 +129,8 @@ export function importPetRules(
       source: { id: 'travel', ...page, date: COMPILATION_DATE },
       rules: rules.rows
         .filter((row) => row.destination === destination && isUsed(row))
-        .map(toPetRule),
+        .map(toPetRule)
+        .concat(destination === 'AU' ? AUSTRALIA_ADDITIONAL_RULES : []),
     };
   }
 
@@ -136,6 +142,7 @@ export function importPetRules(
       us_high_risk: listCountries('us_high_risk'),
       jp_designated: listCountries('jp_designated'),
       australia: ['AU'],
+      ...AUSTRALIA_ORIGIN_GROUPS,
       tapeworm_free: tapewormRow?.value.split(';') ?? [],
     },
     accounts: [

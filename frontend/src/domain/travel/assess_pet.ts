@@ -45,6 +45,8 @@ function getEntryTiming(course: RabiesCourse, limits: PetLimits, context: Travel
     return { status: 'too_young', minAge };
   }
   if (limits.rabies_vaccination_not_required) return { status: 'not_required' };
+  // The pet must first move to an approved country, on a date that the trip doesn't give.
+  if (limits.origin_not_approved) return { status: 'unknown' };
   const isTimingKnown = limits.wait_after_primary_vaccination ?? limits.wait_after_titre_sample;
   return isTimingKnown ? getPetTiming(course, limits, context) : { status: 'unknown' };
 }

@@ -59,6 +59,7 @@ export const PET_DURATION_PARAMETERS = [
 export const PET_FLAG_PARAMETERS = [
   'rabies_vaccination_required',
   'rabies_vaccination_not_required',
+  'origin_not_approved',
   'microchip_before_vaccination',
   'microchip_required',
   'import_form_required',

@@ -80,6 +80,33 @@ describe('a pet entering the EU', () => {
   );
 });
 
+describe('a pet entering Australia', () => {
+  it.each([
+    [207, 'too_late'],
+    [208, 'can_complete'],
+  ])('from Germany in %i days is %s, for the blood test', (daysToDeparture, expected) => {
+    expect(assessDog({ countries: ['AU'], daysToDeparture })?.timing.status).toBe(expected);
+  });
+
+  it('needs no rabies vaccine from a rabies-free origin', () => {
+    const item = assessDog({ countries: ['AU'], profile: { country: 'NZ' } });
+
+    expect(item?.timing.status).toBe('not_required');
+  });
+
+  it('gets no dates from an origin that is not approved', () => {
+    const item = assessDog({ countries: ['AU'], daysToDeparture: 400, profile: { country: 'IN' } });
+
+    expect(item?.timing.status).toBe('unknown');
+  });
+
+  it('is told when its origin is not approved', () => {
+    const rules = assessDog({ countries: ['AU'], profile: { country: 'IN' } })?.petEntry?.rules;
+
+    expect(rules?.map(({ parameter }) => parameter)).toContain('origin_not_approved');
+  });
+});
+
 describe('a pet entering another country', () => {
   it('needs two doses and 210 days for Japan', () => {
     expect(assessDog({ countries: ['JP'], daysToDeparture: 210 })?.timing).toMatchObject({
