@@ -2,10 +2,10 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import { translateErrorCode } from '@/i18n/translate_error';
 import { CATALOGUE_PAGES } from '@/presentation/catalogue/routes';
+import { OverlayHost } from '@/presentation/components/overlay_host';
 import { ToastProvider } from '@/presentation/components/toast';
 import { DOSE_PAGES } from '@/presentation/dose/routes';
 import { EXPORT_PAGES } from '@/presentation/export/routes';
@@ -96,7 +96,7 @@ export function RootNavigator(): ReactElement {
       direction={theme.isRtl ? 'rtl' : 'ltr'}
     >
       <ToastProvider>
-        <Portal.Host>
+        <OverlayHost>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             {routeNames.map((name) => (
               <Stack.Screen
@@ -108,7 +108,7 @@ export function RootNavigator(): ReactElement {
             ))}
           </Stack.Navigator>
           <ViewOnlyDialog />
-        </Portal.Host>
+        </OverlayHost>
       </ToastProvider>
     </NavigationContainer>
   );

@@ -20,6 +20,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
+import { useOverlayRegistration } from './overlay_host';
 
 interface OverlayProps {
   position: 'center' | 'flex-end';
@@ -47,13 +48,20 @@ export function Overlay({ position, onClose, children }: OverlayProps): ReactEle
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
+  const { isCovered } = useOverlayRegistration();
   useBackButton(onClose);
   // KeyboardAvoidingView ignores a keyboard that is already open. A layout effect runs before the
   // portal mounts `children`, so their `autoFocus` still applies.
   useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
-      <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={styles.fill}>
+      <View
+        aria-hidden={isCovered}
+        accessibilityViewIsModal={!isCovered}
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={styles.fill}
+      >
         <Animated.View entering={FadeIn.duration(180)} style={StyleSheet.absoluteFill}>
           <Pressable
             role="button"

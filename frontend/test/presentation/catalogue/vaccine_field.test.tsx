@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
+import { OverlayHost } from '@/presentation/components/overlay_host';
 import { render, screen, userEvent } from '@testing-library/react-native';
-import { Portal } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AdaptersProvider } from '@/adapters/adapters_context';
@@ -27,9 +27,9 @@ async function openPicker(buildRecipient = buildProfile) {
         <ServicesProvider services={services}>
           <AppearanceProvider>
             <NavigationContainer>
-              <Portal.Host>
+              <OverlayHost>
                 <VaccineField profile={profile} value={null} onChange={onChange} />
-              </Portal.Host>
+              </OverlayHost>
             </NavigationContainer>
           </AppearanceProvider>
         </ServicesProvider>
@@ -54,6 +54,12 @@ describe('the vaccine picker', () => {
     ['BCG', 'Hepatitis B', 'Polio drops'].forEach((name, index) => {
       expect(rows[index]).toHaveTextContent(name, { exact: false });
     });
+  });
+
+  it('tells a screen reader which vaccine is due', async () => {
+    await openPicker();
+
+    expect(screen.getByRole('button', { name: /^BCG, .*, Due$/ })).toBeOnTheScreen();
   });
 
   it('returns the chosen vaccine with its diseases', async () => {

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Keyboard, StyleSheet } from 'react-native';
 
-import { renderSignedInApp } from '@test/support/render_app';
+import { buildProfile } from '@test/builders/record_builders';
+import { openPage, renderSignedInApp } from '@test/support/render_app';
 import { pressButton, pressChoice } from '@test/support/user_actions';
 
 const SHEET_TITLE = { name: 'Language' };
@@ -62,5 +63,36 @@ describe('an overlay', () => {
     await openLanguageSheet();
 
     expect(dismiss).toHaveBeenCalled();
+  });
+});
+
+describe('a screen reader', () => {
+  const PAGE_TITLE = { name: 'Settings' };
+
+  it('cannot reach the page behind an overlay', async () => {
+    await openLanguageSheet();
+
+    expect(screen.queryByRole('heading', PAGE_TITLE)).toBeNull();
+  });
+
+  it('reaches the page again once the overlay has closed', async () => {
+    const user = await openLanguageSheet();
+
+    await pressButton(user, 'Close');
+
+    expect(screen.getByRole('heading', PAGE_TITLE)).toBeOnTheScreen();
+  });
+
+  it('reaches only the topmost of two overlays', async () => {
+    const profile = buildProfile();
+    const { user } = await renderSignedInApp({ records: { profile: [profile] } });
+    await openPage('LogDose', { profileId: profile.id });
+    await pressButton(user, /Choose a vaccine/);
+    await pressButton(user, 'Not listed? Enter it by name');
+    await user.paste(screen.getByLabelText('Vaccine name'), 'Sovigripp');
+
+    await pressButton(user, 'Close');
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Discard your changes?');
   });
 });

@@ -1,4 +1,4 @@
-import { useFormik } from 'formik';
+import { type FormikProps, useFormik } from 'formik';
 import type { TFunction } from 'i18next';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,11 +47,43 @@ function createSchema(t: TFunction, { species }: Recipient): yup.Schema {
   });
 }
 
+interface HeaderFieldsProps {
+  form: FormikProps<CustomVaccineValues>;
+  query: string;
+  onChangeQuery: (query: string) => void;
+}
+
+/** The vaccine's name, and the search field that filters the list of diseases below it. */
+function HeaderFields({ form, query, onChangeQuery }: HeaderFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDiseaseList } = useCatalogueNames();
+  return (
+    <Column gap="md">
+      <TextField
+        label={t('catalogue.picker.name')}
+        autoCorrect={false}
+        {...bindTextField(form, 'name')}
+      />
+      <Field
+        label={t('catalogue.picker.diseases')}
+        hint={formatDiseaseList(form.values.diseaseIds)}
+        error={getFieldError(form, 'diseaseIds')}
+      >
+        <SearchField
+          label={t('catalogue.picker.searchDiseases')}
+          value={query}
+          onChangeText={onChangeQuery}
+        />
+      </Field>
+    </Column>
+  );
+}
+
 /** Describes a vaccine that the catalogue lacks by its name and diseases. */
 export function CustomVaccineForm(props: CustomVaccineFormProps): ReactElement {
   const { recipient, initialValues, onDirtyChange, onSubmit } = props;
   const { t } = useTranslation();
-  const { getDiseaseName, formatDiseaseList } = useCatalogueNames();
+  const { getDiseaseName } = useCatalogueNames();
   const terms = useCatalogueTerms();
   const listRef = useRef<FlatList<Disease>>(null);
   const [query, setQuery] = useState('');
@@ -71,26 +103,6 @@ export function CustomVaccineForm(props: CustomVaccineFormProps): ReactElement {
     void form.submitForm();
   }
 
-  const fields = (
-    <Column gap="md">
-      <TextField
-        label={t('catalogue.picker.name')}
-        autoCorrect={false}
-        {...bindTextField(form, 'name')}
-      />
-      <Field
-        label={t('catalogue.picker.diseases')}
-        hint={formatDiseaseList(selectedIds)}
-        error={getFieldError(form, 'diseaseIds')}
-      >
-        <SearchField
-          label={t('catalogue.picker.searchDiseases')}
-          value={query}
-          onChangeText={setQuery}
-        />
-      </Field>
-    </Column>
-  );
   return (
     <>
       <FlatList
@@ -98,7 +110,7 @@ export function CustomVaccineForm(props: CustomVaccineFormProps): ReactElement {
         data={diseases}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={fields}
+        ListHeaderComponent={<HeaderFields form={form} query={query} onChangeQuery={setQuery} />}
         ItemSeparatorComponent={Divider}
         renderItem={({ item: { id } }) => (
           <ChoiceRow

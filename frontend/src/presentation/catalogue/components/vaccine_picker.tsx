@@ -37,17 +37,17 @@ function VaccineSearch(props: VaccineSearchProps): ReactElement {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ItemSeparatorComponent={Divider}
-        renderItem={({ item }) => (
-          <VaccineRow
-            vaccine={item}
-            trailing={
-              dueVaccineIds.includes(item.id) && (
-                <Badge label={t('catalogue.picker.due')} tone="due" />
-              )
-            }
-            onPress={() => onSelect(toVaccineChoice(item))}
-          />
-        )}
+        renderItem={({ item }) => {
+          const dueLabel = dueVaccineIds.includes(item.id) ? t('catalogue.picker.due') : undefined;
+          return (
+            <VaccineRow
+              vaccine={item}
+              trailing={dueLabel ? <Badge label={dueLabel} tone="due" /> : null}
+              trailingLabel={dueLabel}
+              onPress={() => onSelect(toVaccineChoice(item))}
+            />
+          );
+        }}
         ListEmptyComponent={
           <EmptyState
             illustration="text-search"

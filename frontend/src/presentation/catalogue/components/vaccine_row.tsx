@@ -14,6 +14,7 @@ import { EntryIcon, ROUTE_ICONS } from './entry_icon';
 interface VaccineRowProps {
   vaccine: Vaccine;
   trailing?: ReactNode;
+  trailingLabel?: string;
   onPress: () => void;
 }
 
@@ -24,7 +25,7 @@ function describeAnimals(t: TFunction, { species }: Vaccine): string {
   return species.length === 1 ? getAudienceName(t, firstSpecies) : t('catalogue.filter.veterinary');
 }
 
-export function VaccineRow({ vaccine, trailing, onPress }: VaccineRowProps): ReactElement {
+export function VaccineRow({ vaccine, ...rowProps }: VaccineRowProps): ReactElement {
   const { t } = useTranslation();
   const { getVaccineName, formatDiseaseList } = useCatalogueNames();
   const isLargeText = useIsLargeText();
@@ -46,8 +47,7 @@ export function VaccineRow({ vaccine, trailing, onPress }: VaccineRowProps): Rea
       }
       title={name}
       subtitle={joinDetails(subtitleParts)}
-      trailing={trailing}
-      onPress={onPress}
+      {...rowProps}
     />
   );
 }
