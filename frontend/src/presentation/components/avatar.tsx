@@ -41,7 +41,7 @@ export function IconAvatar({ icon, colorIndex, size = 40 }: IconAvatarProps): Re
   const { colors } = useTheme();
   const shape = { width: size, height: size, borderRadius: size / 2 };
   return (
-    <View style={[styles.centred, shape, { backgroundColor: getAvatarColor(colorIndex) }]}>
+    <View style={[styles.centered, shape, { backgroundColor: getAvatarColor(colorIndex) }]}>
       <Icon name={icon} size={Math.round(size * 0.62)} color={colors.onAvatar} />
     </View>
   );
@@ -58,7 +58,7 @@ export function Avatar({ profile, size = 40, progress }: AvatarProps): ReactElem
   const icon = getProfileIcon(profile, useToday());
   const hasRing = progress !== undefined;
   return (
-    <View aria-hidden style={[styles.centred, { width: size, height: size }]}>
+    <View aria-hidden style={[styles.centered, { width: size, height: size }]}>
       {hasRing && <ProgressRing size={size} progress={progress} />}
       <IconAvatar
         icon={icon}
@@ -69,4 +69,4 @@ export function Avatar({ profile, size = 40, progress }: AvatarProps): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ centred: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({ centered: { alignItems: 'center', justifyContent: 'center' } });

@@ -34,9 +34,9 @@ interface VerticalSpan {
 
 /** Returns the nearest offset at which `viewport` shows `field`, or its end if it is too tall. */
 function getRevealingOffset(viewport: VerticalSpan, field: VerticalSpan): number {
-  const highestOffset = field.top - SPACING.lg;
-  const lowestOffset = field.top + field.height + SPACING.lg - viewport.height;
-  return Math.max(0, lowestOffset, Math.min(viewport.top, highestOffset));
+  const maxOffset = field.top - SPACING.lg;
+  const minOffset = field.top + field.height + SPACING.lg - viewport.height;
+  return Math.max(0, minOffset, Math.min(viewport.top, maxOffset));
 }
 
 interface FormScrollState {
@@ -112,7 +112,7 @@ export function FormScrollView(props: FormScrollViewProps): ReactElement {
     [revealField, submitCount, viewportHeight],
   );
 
-  const hasEdge = hasFooter && Math.floor(contentHeight - viewportHeight) > 0;
+  const hasFooterBorder = hasFooter && Math.floor(contentHeight - viewportHeight) > 0;
   return (
     <>
       <ScrollView
@@ -134,12 +134,14 @@ export function FormScrollView(props: FormScrollViewProps): ReactElement {
           <FormScrollContext value={state}>{children}</FormScrollContext>
         </View>
       </ScrollView>
-      {hasEdge && <View style={[styles.edge, { backgroundColor: colors.border }]} />}
+      {hasFooterBorder && (
+        <View style={[styles.footerBorder, { backgroundColor: colors.border }]} />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   growing: { flexGrow: 1 },
-  edge: { height: 1, marginTop: -1, opacity: 0.5 },
+  footerBorder: { height: 1, marginTop: -1, opacity: 0.5 },
 });

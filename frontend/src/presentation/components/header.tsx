@@ -63,13 +63,13 @@ export function Header(props: HeaderProps): ReactElement {
           <Touchable
             label={joinLabelParts(title, titleAction.label)}
             onPress={() => titleAction.onPress()}
-            style={styles.centre}
+            style={styles.center}
           >
             {titleText}
             <Icon name="chevron-down" color={colors.onHeader} />
           </Touchable>
         ) : (
-          <View style={styles.centre}>{titleText}</View>
+          <View style={styles.center}>{titleText}</View>
         )}
         <View style={styles.side}>{action && <IconButton {...action} color="onHeader" />}</View>
       </View>
@@ -82,7 +82,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   header: { backgroundColor: colors.header },
   bar: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs },
   side: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
-  centre: {
+  center: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from './empty_state';
 import { Screen } from './screen';
 
-/** Takes the place of a page whose record was deleted while it was open. */
+/** Replaces a page whose record was deleted while it was open. */
 export function NotFoundScreen({ title }: { title: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -26,8 +26,8 @@ interface ProgressRingProps {
 /** Fills its parent. Reanimated skips the transition when the system asks for reduced motion. */
 export function ProgressRing({ size, progress }: ProgressRingProps): ReactElement {
   const { colors, tones } = useTheme();
-  const centre = size / 2;
-  const radius = centre - STROKE_WIDTH / 2;
+  const center = size / 2;
+  const radius = center - STROKE_WIDTH / 2;
   const circumference = 2 * Math.PI * radius;
   const shownProgress = useSharedValue(progress);
   const animatedProps = useAnimatedProps(() => ({
@@ -38,7 +38,7 @@ export function ProgressRing({ size, progress }: ProgressRingProps): ReactElemen
     shownProgress.set(withDelay(PAGE_TRANSITION_MS, withTiming(progress, { duration: 600 })));
   }, [progress, shownProgress]);
 
-  const circle = { cx: centre, cy: centre, r: radius, fill: 'none', strokeWidth: STROKE_WIDTH };
+  const circle = { cx: center, cy: center, r: radius, fill: 'none', strokeWidth: STROKE_WIDTH };
   return (
     <Svg width={size} height={size} style={styles.ring}>
       <Circle {...circle} stroke={colors.divider} />

@@ -40,7 +40,7 @@ export function getStoredDoseValues(dose: Dose): DoseFormValues {
   };
 }
 
-export interface DosePrefill {
+interface DosePrefill {
   row?: ScheduleRow;
   vaccineId?: string;
 }
@@ -50,7 +50,7 @@ export function getNewDoseValues(
   catalogue: Catalogue,
   today: CalendarDate,
 ): DoseFormValues {
-  const vaccine = findVaccine(catalogue, vaccineId ?? row?.vaccineId ?? '');
+  const vaccine = findVaccine(catalogue, vaccineId ?? row?.vaccineId ?? null);
   return {
     vaccine: vaccine ? toVaccineChoice(vaccine) : null,
     // A reported dose lies in the past, so today would be a wrong default.

@@ -10,7 +10,7 @@ import type { Formatter } from '@/i18n/formatter';
 
 import { createTextSchema, trimToNull } from '../forms/text_rules';
 
-/** A reaction logged later than this is being entered from memory, so it defaults to the dose's day. */
+/** A reaction that is logged more days than this after its dose defaults to the dose's date. */
 const RECENT_DOSE_DAY_COUNT = 14;
 const MAXIMUM_DURATION_HOURS = 8760;
 
@@ -31,10 +31,10 @@ export function getReactionValues(
   const timeZone = clock.getTimeZone();
   const onset = reaction ? Date.parse(reaction.onset) : clock.now();
   const onsetDate = toLocalDate(onset, timeZone);
-  const isFromMemory = !reaction && onsetDate > addDays(dose.dateGiven, RECENT_DOSE_DAY_COUNT);
+  const isBackdated = !reaction && onsetDate > addDays(dose.dateGiven, RECENT_DOSE_DAY_COUNT);
   return {
-    onsetDate: isFromMemory ? dose.dateGiven : onsetDate,
-    onsetTime: isFromMemory ? '12:00' : toLocalTime(onset, timeZone),
+    onsetDate: isBackdated ? dose.dateGiven : onsetDate,
+    onsetTime: isBackdated ? '12:00' : toLocalTime(onset, timeZone),
     symptoms: reaction?.symptoms ?? [],
     notes: reaction?.notes ?? '',
     severity: reaction?.severity ?? 'mild',

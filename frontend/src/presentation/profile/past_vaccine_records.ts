@@ -9,10 +9,10 @@ import type { PastVaccine } from '@/domain/schedule/past_vaccines';
 import { createSkipFields } from '@/domain/schedule/skips';
 import type { RecordBatch } from '@/store/records';
 
-/** The date given of each ticked vaccine by its key, or null if the date is unknown. */
+/** The date given of each checked vaccine by its key, or null if the date is unknown. */
 export type PastVaccineSelection = ReadonlyMap<string, CalendarDate | null>;
 
-export interface PastVaccineContext {
+interface PastVaccineContext {
   records: ProfileRecords;
   dataset: Dataset;
   today: CalendarDate;
@@ -56,7 +56,7 @@ function createDose(
   };
 }
 
-/** A ticked vaccine with a date becomes a dose, and one without is reported as given. */
+/** A checked vaccine with a date becomes a dose, and one without is reported as given. */
 export function createPastVaccineBatch(
   context: PastVaccineContext,
   vaccines: readonly PastVaccine[],

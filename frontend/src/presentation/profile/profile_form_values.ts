@@ -5,7 +5,7 @@ import type { CalendarDate } from '@/domain/dates/calendar_date';
 import { createEmptyRecords } from '@/domain/records/blank_records';
 import { LIMITS } from '@/domain/records/limits';
 import { createId } from '@/domain/records/record_ids';
-import type { Dose, Profile } from '@/domain/records/record_types';
+import type { Profile, ProfileRecords } from '@/domain/records/record_types';
 import { computeSchedule } from '@/domain/schedule/compute_schedule';
 import { validateBirthDate } from '@/domain/schedule/date_validation';
 import { shouldOfferPastVaccines } from '@/domain/schedule/past_vaccines';
@@ -83,9 +83,31 @@ export function createProfile(
   return { ...profile, isHistoryReviewed: !shouldOfferPastVaccines(records, schedule, today) };
 }
 
+function describeBirthDateError(
+  formatter: Formatter,
+  birthDate: CalendarDate,
+  records: ProfileRecords | undefined,
+  today: CalendarDate,
+): string | undefined {
+  const { t } = formatter;
+  const error = validateBirthDate(birthDate, records?.doses ?? [], today);
+  if (error?.code === 'after_dose') {
+    return t('profile.form.birthDateErrors.after_dose', {
+      birthDate: formatter.formatDate(birthDate),
+      dateGiven: formatter.formatDate(error.dateGiven),
+    });
+  }
+  if (error) return t(`profile.form.birthDateErrors.${error.code}`);
+  const diedOn = records?.profile.diedOn;
+  return diedOn && birthDate > diedOn
+    ? t('profile.form.birthDateErrors.after_death', { date: formatter.formatDate(diedOn) })
+    : undefined;
+}
+
+/** `records` is undefined for a new profile. */
 export function createProfileSchema(
   formatter: Formatter,
-  doses: readonly Dose[],
+  records: ProfileRecords | undefined,
   today: CalendarDate,
 ): yup.AnyObjectSchema {
   const { t } = formatter;
@@ -99,16 +121,8 @@ export function createProfileSchema(
         then: (schema) => schema.required(t('profile.form.speciesRequired')),
       }),
     birthDate: yup.string().test((birthDate = '', { createError }) => {
-      const error = validateBirthDate(birthDate, doses, today);
-      if (!error) return true;
-      const message =
-        error.code === 'after_dose'
-          ? t('profile.form.birthDateErrors.after_dose', {
-              birthDate: formatter.formatDate(birthDate),
-              dateGiven: formatter.formatDate(error.dateGiven),
-            })
-          : t(`profile.form.birthDateErrors.${error.code}`);
-      return createError({ message });
+      const message = describeBirthDateError(formatter, birthDate, records, today);
+      return message === undefined || createError({ message });
     }),
   });
 }

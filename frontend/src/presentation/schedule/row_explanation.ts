@@ -4,6 +4,7 @@ import { estimateDayCount } from '@/domain/dates/duration';
 import type { Source } from '@/domain/schedule/rule_model';
 import type { DoseProblem, DoseWarning, DueReason } from '@/domain/schedule/schedule_types';
 import type { Formatter } from '@/i18n/formatter';
+import { joinDetails } from '@/i18n/text_lists';
 
 export function describeDueReason(formatter: Formatter, reason: DueReason): string {
   const { t } = formatter;
@@ -45,5 +46,5 @@ export function getSourceName(t: TFunction, source: Source): string {
 
 /** "WSAVA vaccination guidelines · 2024" */
 export function formatSource(formatter: Formatter, source: Source): string {
-  return `${getSourceName(formatter.t, source)} · ${formatSourceDate(formatter, source)}`;
+  return joinDetails([getSourceName(formatter.t, source), formatSourceDate(formatter, source)]);
 }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDose, buildProfile } from '@test/builders/record_builders';
+import { buildDose, buildPetProfile, buildProfile } from '@test/builders/record_builders';
 import { getFirstProfile } from '@test/support/device_state';
 import { renderSignedInApp } from '@test/support/render_app';
 import { pickCountry, pickDate, pressButton, pressChoice } from '@test/support/user_actions';
@@ -116,6 +116,16 @@ describe('editing a profile', () => {
 
     expect(await screen.findByText(/2 Feb 2026, is after .* 1 Jan 2026/)).toBeOnTheScreen();
     expect(getFirstProfile({ services }).profile.birthDate).toBe('2026-01-01');
+  });
+
+  it("rejects a birth date after a pet's death", async () => {
+    const { user } = await renderProfile(buildPetProfile({ diedOn: '2026-12-01' }));
+
+    await chooseMenuEntry(user, 'Edit profile');
+    await pickDate(user, /^Birth date/, '2026-12-02');
+    await pressButton(user, 'Save');
+
+    expect(await screen.findByText(/after the date of death, 1 Dec 2026/)).toBeOnTheScreen();
   });
 
   it('keeps a country that was changed from within the form', async () => {

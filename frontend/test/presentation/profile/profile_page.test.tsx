@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { navigationRef } from '@/presentation/navigation/navigation_ref';
 import {
   buildDose,
+  buildId,
   buildPetProfile,
   buildProfile,
   buildReaction,
@@ -11,7 +12,7 @@ import { getFirstProfile } from '@test/support/device_state';
 import { openPage, renderMemberApp } from '@test/support/render_app';
 import { pressButton, pressChoice } from '@test/support/user_actions';
 
-import { renderProfile, TODAY } from './profile_actions';
+import { chooseMenuEntry, renderProfile, TODAY } from './profile_actions';
 
 const NEWBORN = buildProfile({ birthDate: TODAY });
 const ADULT = buildProfile({ country: 'GB', birthDate: '1992-10-01' });
@@ -89,15 +90,39 @@ describe('the schedule', () => {
     expect(screen.getByText('This is no longer here')).toBeOnTheScreen();
   });
 
-  it('shows a viewer no edit control', async () => {
+  it("closes its open sheet when a reminder opens another profile's page", async () => {
+    const sibling = { ...NEWBORN, id: buildId(), name: 'Leo' };
+    const { user } = await renderProfile(ADULT, { profile: [ADULT, sibling] });
+    await chooseMenuEntry(user, 'Add a pregnancy');
+
+    await openPage('Profile', { profileId: sibling.id });
+
+    expect(screen.queryByText("Baby's due date")).toBeNull();
+  });
+});
+
+describe('a viewer', () => {
+  async function renderProfileForViewer() {
     const profile = { ...ADULT, isHistoryReviewed: false };
     const { user } = await renderMemberApp('viewer', { profile: [profile] });
     await openPage('Profile', { profileId: profile.id });
+    await screen.findByRole('button', { name: MMR_ROW });
+    return user;
+  }
+
+  it('sees no edit control on the page', async () => {
+    await renderProfileForViewer();
+
+    const name = /^(Log |Import paper|Add past vaccines)|Change country/;
+    expect(screen.queryAllByRole('button', { name })).toEqual([]);
+  });
+
+  it("sees no edit control in a row's detail", async () => {
+    const user = await renderProfileForViewer();
 
     await pressButton(user, MMR_ROW);
 
-    const name = /^(Log |Import paper|Skip|Add past vaccines)|Change country/;
-    expect(screen.queryAllByRole('button', { name })).toEqual([]);
+    expect(screen.queryAllByRole('button', { name: /^(Log |Skip)/ })).toEqual([]);
   });
 });
 

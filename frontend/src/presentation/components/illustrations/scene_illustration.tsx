@@ -10,12 +10,12 @@ import type { IconName } from '../icon';
 const WIDTH = 272;
 const HEIGHT = 250;
 
-/** Below this window height, in points at the default text size, the text needs the room. */
+/** Below this window height, in points at the default text size, the drawing shrinks. */
 const FULL_SIZE_MIN_WINDOW_HEIGHT = 700;
 const COMPACT_SCALE = 0.6;
 
 /** The drawn objects are paper, so they keep their colours in the dark theme. */
-const { colors: INK, tones: TONES } = LIGHT_PALETTE;
+const { colors: LIGHT_COLORS, tones: LIGHT_TONES } = LIGHT_PALETTE;
 
 /** The background follows the bubbles, whose positions mirror with the layout. */
 const MIRROR_TRANSFORM = `translate(${WIDTH} 0) scale(-1 1)`;
@@ -29,11 +29,11 @@ const BUBBLE_POSITIONS = [
 function Check({ x, y }: { x: number; y: number }): ReactElement {
   return (
     <G transform={`translate(${x} ${y})`}>
-      <Circle r={10} fill={TONES.completed.stripe} />
+      <Circle r={10} fill={LIGHT_TONES.completed.stripe} />
       <Path
         d="M-4.5 0.5l3 3.2 6-7"
         fill="none"
-        stroke={INK.card}
+        stroke={LIGHT_COLORS.card}
         strokeWidth={2.6}
         strokeLinecap="round"
         strokeLinejoin="round"
@@ -45,7 +45,7 @@ function Check({ x, y }: { x: number; y: number }): ReactElement {
 function Paper({ children }: { children: ReactNode }): ReactElement {
   return (
     <G transform="rotate(-6 136 125)">
-      <Rect x={68} y={34} width={136} height={182} rx={16} fill={INK.card} />
+      <Rect x={68} y={34} width={136} height={182} rx={16} fill={LIGHT_COLORS.card} />
       <Rect
         x={68}
         y={34}
@@ -53,12 +53,12 @@ function Paper({ children }: { children: ReactNode }): ReactElement {
         height={182}
         rx={16}
         fill="none"
-        stroke={INK.accent}
+        stroke={LIGHT_COLORS.accent}
         strokeOpacity={0.35}
         strokeWidth={2}
       />
-      <Path d="M67 74V50a17 17 0 0 1 17-17h104a17 17 0 0 1 17 17v24z" fill={INK.accent} />
-      <Rect x={86} y={50} width={56} height={9} rx={4.5} fill={INK.card} />
+      <Path d="M67 74V50a17 17 0 0 1 17-17h104a17 17 0 0 1 17 17v24z" fill={LIGHT_COLORS.accent} />
+      <Rect x={86} y={50} width={56} height={9} rx={4.5} fill={LIGHT_COLORS.card} />
       {children}
     </G>
   );
@@ -75,7 +75,7 @@ function RecordCard(): ReactElement {
           width={lineWidth}
           height={9}
           rx={4.5}
-          fill={INK.divider}
+          fill={LIGHT_COLORS.divider}
         />
       ))}
       {[96, 125, 154].map((y) => (
@@ -85,8 +85,8 @@ function RecordCard(): ReactElement {
         cx={94}
         cy={183}
         r={9}
-        fill={TONES.due.fill}
-        stroke={TONES.due.stripe}
+        fill={LIGHT_TONES.due.fill}
+        stroke={LIGHT_TONES.due.stripe}
         strokeWidth={2}
       />
     </Paper>
@@ -98,12 +98,12 @@ function Calendar(): ReactElement {
   return (
     <Paper>
       {days.map(({ x, y }) => (
-        <Circle key={`${x},${y}`} cx={x} cy={y} r={7} fill={INK.divider} />
+        <Circle key={`${x},${y}`} cx={x} cy={y} r={7} fill={LIGHT_COLORS.divider} />
       ))}
       <Check x={121} y={98} />
       <Check x={179} y={128} />
-      <Circle cx={121} cy={158} r={16} fill={TONES.due.stripe} opacity={0.25} />
-      <Circle cx={121} cy={158} r={10} fill={TONES.due.stripe} />
+      <Circle cx={121} cy={158} r={16} fill={LIGHT_TONES.due.stripe} opacity={0.25} />
+      <Circle cx={121} cy={158} r={10} fill={LIGHT_TONES.due.stripe} />
     </Paper>
   );
 }
@@ -111,8 +111,16 @@ function Calendar(): ReactElement {
 function Shield(): ReactElement {
   return (
     <Paper>
-      <Path d="M136 90l40 15v32c0 28-17 47-40 57-23-10-40-29-40-57v-32z" fill={INK.primary} />
-      <Path d="M136 120v38M117 139h38" stroke={INK.card} strokeWidth={11} strokeLinecap="round" />
+      <Path
+        d="M136 90l40 15v32c0 28-17 47-40 57-23-10-40-29-40-57v-32z"
+        fill={LIGHT_COLORS.primary}
+      />
+      <Path
+        d="M136 120v38M117 139h38"
+        stroke={LIGHT_COLORS.card}
+        strokeWidth={11}
+        strokeLinecap="round"
+      />
     </Paper>
   );
 }
@@ -123,7 +131,7 @@ const SCENES = {
   advice: { Drawing: Shield, icons: ['stethoscope', 'book-open-variant', 'paw'] },
 } satisfies Record<string, { Drawing: () => ReactElement; icons: IconName[] }>;
 
-export type SceneName = keyof typeof SCENES;
+type SceneName = keyof typeof SCENES;
 
 export function SceneIllustration({ scene }: { scene: SceneName }): ReactElement {
   const { colors, isRtl } = useTheme();

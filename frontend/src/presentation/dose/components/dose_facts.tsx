@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Dose, Profile } from '@/domain/records/record_types';
 import { useFormatter } from '@/i18n/formatter_context';
+import { joinDetails } from '@/i18n/text_lists';
 import { useMembers } from '@/store/hooks/family_hooks';
 
 import { CardList } from '../../components/card';
@@ -13,7 +14,7 @@ export function DoseFacts({ profile, dose }: { profile: Profile; dose: Dose }): 
   const author = useMembers().find(({ userId }) => userId === dose.createdBy);
   const age = formatter.formatAgeAtEvent(profile.birthDate, dose.dateGiven);
   const facts = [
-    ['dateGiven', `${formatter.formatDate(dose.dateGiven)} · ${age}`],
+    ['dateGiven', joinDetails([formatter.formatDate(dose.dateGiven), age])],
     ['doseNumber', dose.doseNumber === 0 ? t('schedule.dose.birth') : String(dose.doseNumber)],
     ['validUntil', dose.validUntil && formatter.formatDate(dose.validUntil)],
     ['lot', dose.lot],

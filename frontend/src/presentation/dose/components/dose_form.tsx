@@ -1,4 +1,3 @@
-import { useFormik } from 'formik';
 import { type ReactElement, useState } from 'react';
 
 import { useAdapters } from '@/adapters/adapters_context';
@@ -10,12 +9,10 @@ import { useUserId } from '@/store/hooks/session_hooks';
 import { useServices } from '@/store/services_context';
 
 import { VaccineField } from '../../catalogue/components/vaccine_field';
-import { Button } from '../../components/button';
+import { FormScreen } from '../../components/form_screen';
 import { ProfileHeading } from '../../components/profile_heading';
-import { Screen } from '../../components/screen';
 import { getFieldError } from '../../forms/form_fields';
-import { useActionRunner } from '../../hooks/use_action_runner';
-import { useDiscardGuard } from '../../hooks/use_discard_guard';
+import { usePageForm } from '../../forms/use_page_form';
 import { convertDoseDetails, createDoseSchema, type DoseFormValues } from '../dose_form_values';
 import { useDoseAssessment } from '../hooks/use_dose_assessment';
 import { CertificateField, DoseTextFields } from './dose_detail_fields';
@@ -28,28 +25,21 @@ interface DoseFormProps {
   storedDose?: Dose;
 }
 
-export function DoseForm({
-  title,
-  records,
-  initialValues,
-  storedDose,
-}: DoseFormProps): ReactElement {
+export function DoseForm(props: DoseFormProps): ReactElement {
+  const { title, records, initialValues, storedDose } = props;
   const { profile } = records;
   const formatter = useFormatter();
   const { haptics } = useAdapters();
   const services = useServices();
   const userId = useUserId();
   const today = useToday();
-  const { runAction, isRunning } = useActionRunner();
   const [doseId] = useState(() => storedDose?.id ?? createId());
-
-  const form = useFormik({
+  const form = usePageForm({
     initialValues,
     validationSchema: createDoseSchema(formatter, profile.birthDate, today),
-    onSubmit: (values): Promise<void> => runAction(() => saveDose(values)),
+    onSave: saveDose,
   });
   const assessment = useDoseAssessment(records, form.values, doseId);
-  const { discardDialog, closePage } = useDiscardGuard(form.dirty);
 
   async function saveDose(values: DoseFormValues): Promise<void> {
     if (!values.vaccine) return;
@@ -69,23 +59,11 @@ export function DoseForm({
     };
     await services.records.save({ dose: [dose], skip: assessment.earlierDoseSkips });
     haptics.play('success');
-    closePage(formatter.t('dose.form.saved'));
+    form.closePage(formatter.t('dose.form.saved'));
   }
 
   return (
-    <Screen
-      title={title}
-      leading="close"
-      submitCount={form.submitCount}
-      footer={
-        <Button
-          icon="check"
-          label={formatter.t('dose.form.save')}
-          isLoading={isRunning}
-          onPress={form.submitForm}
-        />
-      }
-    >
+    <FormScreen title={title} form={form} saveLabel={formatter.t('dose.form.save')}>
       <ProfileHeading profile={profile} />
       <VaccineField
         profile={profile}
@@ -96,7 +74,6 @@ export function DoseForm({
       <DoseTimingFields form={form} profile={profile} assessment={assessment} />
       {profile.kind === 'pet' && <CertificateField form={form} />}
       <DoseTextFields form={form} />
-      {discardDialog}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -26,7 +26,7 @@ interface DoseTimingFieldsProps {
   assessment: DoseAssessment;
 }
 
-/** The date and the number of a dose, with what the schedule has to say about them. */
+/** The date and the number of a dose, with the schedule's warning and the missing earlier doses. */
 export function DoseTimingFields(props: DoseTimingFieldsProps): ReactElement {
   const { form, profile, assessment } = props;
   const { t } = useTranslation();
@@ -47,7 +47,8 @@ export function DoseTimingFields(props: DoseTimingFieldsProps): ReactElement {
         <StepperField
           label={t('dose.fields.doseNumber')}
           value={assessment.doseNumber}
-          minimum={1}
+          hint={assessment.doseNumber === 0 ? t('schedule.dose.birth') : undefined}
+          minimum={assessment.minimumDoseNumber}
           maximum={LIMITS.doseNumber}
           onChange={(doseNumber) => void form.setFieldValue('doseNumber', doseNumber)}
         />

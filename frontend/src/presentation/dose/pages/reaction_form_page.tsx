@@ -1,4 +1,3 @@
-import { useFormik } from 'formik';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,17 +5,16 @@ import { useAdapters } from '@/adapters/adapters_context';
 import { createId } from '@/domain/records/record_ids';
 import type { Dose, Profile, Reaction } from '@/domain/records/record_types';
 import { useFormatter } from '@/i18n/formatter_context';
+import { joinDetails } from '@/i18n/text_lists';
 import { useProfileRecords } from '@/store/hooks/record_hooks';
 import { useServices } from '@/store/services_context';
 
-import { Button } from '../../components/button';
 import { DeleteRecordButton } from '../../components/delete_record_button';
+import { FormScreen } from '../../components/form_screen';
 import { NotFoundScreen } from '../../components/not_found_screen';
 import { ProfileHeading } from '../../components/profile_heading';
-import { Screen } from '../../components/screen';
-import { useActionRunner } from '../../hooks/use_action_runner';
+import { usePageForm } from '../../forms/use_page_form';
 import { useCatalogueNames } from '../../hooks/use_catalogue_names';
-import { useDiscardGuard } from '../../hooks/use_discard_guard';
 import type { PageProps } from '../../navigation/route_types';
 import { ReactionFields } from '../components/reaction_fields';
 import {
@@ -52,40 +50,29 @@ function ReactionForm({ title, profile, dose, reaction }: ReactionFormProps): Re
   const { clock } = useAdapters();
   const services = useServices();
   const { getDoseName } = useCatalogueNames();
-  const { runAction, isRunning } = useActionRunner();
   const [id] = useState(() => reaction?.id ?? createId());
-
-  const form = useFormik({
+  const form = usePageForm({
     initialValues: getReactionValues(dose, reaction, clock),
     validationSchema: createReactionSchema(formatter, dose, clock),
-    onSubmit: (values): Promise<void> =>
-      runAction(async () => {
-        const fields = convertReactionValues(values, clock.getTimeZone());
-        await services.records.save({
-          reaction: [{ ...fields, id, profileId: profile.id, doseId: dose.id }],
-        });
-        closePage(t('dose.reaction.saved'));
-      }),
+    async onSave(values, { closePage }) {
+      const fields = convertReactionValues(values, clock.getTimeZone());
+      await services.records.save({
+        reaction: [{ ...fields, id, profileId: profile.id, doseId: dose.id }],
+      });
+      closePage(t('dose.reaction.saved'));
+    },
   });
-  const { discardDialog, closePage } = useDiscardGuard(form.dirty);
+
+  async function deleteReaction(): Promise<void> {
+    await services.records.delete('reaction', id);
+    form.closePage();
+  }
 
   return (
-    <Screen
-      title={title}
-      leading="close"
-      submitCount={form.submitCount}
-      footer={
-        <Button
-          icon="check"
-          label={t('dose.reaction.save')}
-          isLoading={isRunning}
-          onPress={form.submitForm}
-        />
-      }
-    >
+    <FormScreen title={title} form={form} saveLabel={t('dose.reaction.save')}>
       <ProfileHeading
         profile={profile}
-        subtitle={`${getDoseName(dose)} · ${formatter.formatDate(dose.dateGiven)}`}
+        subtitle={joinDetails([getDoseName(dose), formatter.formatDate(dose.dateGiven)])}
       />
       <ReactionFields form={form} profile={profile} dose={dose} />
       {reaction && (
@@ -93,10 +80,9 @@ function ReactionForm({ title, profile, dose, reaction }: ReactionFormProps): Re
           label={t('dose.reaction.delete')}
           dialogTitle={t('dose.reaction.deleteTitle')}
           dialogMessage={t('dose.reaction.deleteMessage')}
-          onDelete={() => services.records.delete('reaction', id).then(() => closePage())}
+          onDelete={deleteReaction}
         />
       )}
-      {discardDialog}
-    </Screen>
+    </FormScreen>
   );
 }

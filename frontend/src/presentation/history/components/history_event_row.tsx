@@ -5,6 +5,7 @@ import type { HistoryEvent } from '@/domain/records/history';
 import type { Profile } from '@/domain/records/record_types';
 import type { Schedule } from '@/domain/schedule/schedule_types';
 import { useFormatter } from '@/i18n/formatter_context';
+import { joinDetails } from '@/i18n/text_lists';
 
 import { IconCircle } from '../../components/icon';
 import { StatusRow } from '../../components/status_row';
@@ -58,7 +59,7 @@ export function HistoryEventRow({ event, profile, schedule }: HistoryEventRowPro
         tone={SEVERITY_TONES[severity]}
         leading={<IconCircle name="thermometer" tone={SEVERITY_TONES[severity]} size={ICON_SIZE} />}
         title={t(`dose.reaction.titles.${severity}`)}
-        subtitle={`${cause} · ${describeSymptoms(t, event.reaction)}`}
+        subtitle={joinDetails([cause, describeSymptoms(t, event.reaction)])}
         onPress={openDose}
       />
     );

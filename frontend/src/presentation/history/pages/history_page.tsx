@@ -2,11 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useProfileRecords } from '@/store/hooks/record_hooks';
-import { useProfileSchedule } from '@/store/hooks/schedule_hooks';
+import type { ProfileRecords } from '@/domain/records/record_types';
+import type { Schedule } from '@/domain/schedule/schedule_types';
 
 import { ChipGroup } from '../../components/chip';
-import { NotFoundScreen } from '../../components/not_found_screen';
+import { ProfileGuard } from '../../components/profile_guard';
 import { ProfileHeading } from '../../components/profile_heading';
 import { Screen } from '../../components/screen';
 import { Column } from '../../components/stack';
@@ -15,22 +15,23 @@ import type { PageProps } from '../../navigation/route_types';
 import { PAGE_MARGIN } from '../../theme/metrics';
 import { HistoryList } from '../components/history_list';
 
-export function HistoryPage({ route }: PageProps<'History'>): ReactElement {
-  const { profileId, diseaseId: initialDiseaseId } = route.params;
+interface HistoryScreenProps {
+  records: ProfileRecords;
+  schedule: Schedule;
+  initialDiseaseId: string | undefined;
+}
+
+function HistoryScreen({ records, schedule, initialDiseaseId }: HistoryScreenProps): ReactElement {
   const { t } = useTranslation();
   const { getDiseaseName } = useCatalogueNames();
-  const records = useProfileRecords(profileId);
-  const schedule = useProfileSchedule(profileId);
-  const [diseaseId, setDiseaseId] = useState(initialDiseaseId ?? null);
-
-  if (!records || !schedule) {
-    return <NotFoundScreen title={t('history.title')} />;
-  }
+  const [selectedId, setSelectedId] = useState(initialDiseaseId ?? null);
   const recordedDiseaseIds = schedule.diseases
     .filter(({ doseIds, reportedDoseCount }) => doseIds.length + reportedDoseCount > 0)
     .map((disease) => disease.diseaseId);
   // The disease that the page opened on comes first, so that its chip is in view.
   const filterIds = [...new Set([initialDiseaseId ?? [], recordedDiseaseIds].flat())];
+  // Deleting the last dose of the selected disease removes its chip, and with it the filter.
+  const diseaseId = filterIds.find((id) => id === selectedId) ?? null;
   return (
     <Screen title={t('history.title')} isScrollable={false}>
       <Column gap="sm" style={styles.header}>
@@ -44,12 +45,24 @@ export function HistoryPage({ route }: PageProps<'History'>): ReactElement {
               ...filterIds.map((id) => ({ value: id, label: getDiseaseName(id) })),
             ]}
             value={diseaseId}
-            onChange={setDiseaseId}
+            onChange={setSelectedId}
           />
         )}
       </Column>
       <HistoryList records={records} schedule={schedule} diseaseId={diseaseId} />
     </Screen>
+  );
+}
+
+export function HistoryPage({ route }: PageProps<'History'>): ReactElement {
+  const { profileId, diseaseId } = route.params;
+  const { t } = useTranslation();
+  return (
+    <ProfileGuard title={t('history.title')} profileId={profileId}>
+      {(records, schedule) => (
+        <HistoryScreen records={records} schedule={schedule} initialDiseaseId={diseaseId} />
+      )}
+    </ProfileGuard>
   );
 }
 

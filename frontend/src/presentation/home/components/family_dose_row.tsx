@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { addDays } from '@/domain/dates/calendar_date';
 import { DUE_SOON_DAYS } from '@/domain/schedule/schedule_rows';
@@ -20,12 +19,14 @@ import {
 import type { FamilyDose } from '../next_doses';
 
 export function FamilyDoseRow({ profile, row }: FamilyDose): ReactElement {
-  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { t } = formatter;
   const navigation = useNavigation();
   const records = useProfileRecords(profile.id);
   const bookingBadges = useBookingBadges(records, row);
   const today = useToday();
-  const description = describeRowStatus(row, useFormatter(), today);
+  const getRowTitle = useRowTitle(records?.doses);
+  const description = describeRowStatus(row, formatter, today);
   // Orange like the "due" count on the profile's card, which includes these doses.
   const isImminent =
     description.tone === 'upcoming' && row.dueDate <= addDays(today, DUE_SOON_DAYS);
@@ -33,7 +34,7 @@ export function FamilyDoseRow({ profile, row }: FamilyDose): ReactElement {
     <StatusRow
       {...description}
       tone={isImminent ? 'due' : description.tone}
-      title={useRowTitle(records?.doses)(row)}
+      title={getRowTitle(row)}
       profileName={profile.name}
       subtitle={describeDosePosition(t, row)}
       badges={[...listWarningBadges(t, row), ...bookingBadges]}

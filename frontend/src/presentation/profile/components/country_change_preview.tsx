@@ -1,16 +1,19 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CalendarDate } from '@/domain/dates/calendar_date';
-import type { CountryChangeDifference } from '@/domain/schedule/country_change';
-import type { ScheduleRow } from '@/domain/schedule/schedule_types';
+import type { ProfileRecords } from '@/domain/records/record_types';
+import { type CountryChangeDifference, diffCountryChange } from '@/domain/schedule/country_change';
+import type { Schedule, ScheduleRow } from '@/domain/schedule/schedule_types';
 import type { Formatter } from '@/i18n/formatter';
 import { useFormatter } from '@/i18n/formatter_context';
-import { useToday } from '@/store/hooks/schedule_hooks';
+import { joinDetails } from '@/i18n/text_lists';
+import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
 
 import { Badge } from '../../components/badge';
 import { Banner } from '../../components/banner';
 import { CardList } from '../../components/card';
+import { FallbackNotice } from '../../components/fallback_notice';
 import { SectionHeader } from '../../components/section_header';
 import { Column, Row } from '../../components/stack';
 import { StatusRow } from '../../components/status_row';
@@ -85,16 +88,28 @@ function ChangeSection({
 }
 
 interface CountryChangePreviewProps {
-  difference: CountryChangeDifference;
+  records: ProfileRecords;
+  /** The schedule of the current country, without the series of trips. */
+  previousSchedule: Schedule;
+  toCountry: string;
 }
 
-export function CountryChangePreview({ difference }: CountryChangePreviewProps): ReactElement {
-  const { t } = useTranslation();
+export function CountryChangePreview(props: CountryChangePreviewProps): ReactElement {
+  const { records, previousSchedule, toCountry } = props;
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const dataset = useDataset();
+  const today = useToday();
+  const difference = useMemo(
+    () => diffCountryChange(records, dataset, today, toCountry, previousSchedule),
+    [records, dataset, today, toCountry, previousSchedule],
+  );
   const { keptDoseCount, schedule } = difference;
-  const changes = describeChanges(difference, useFormatter(), useToday());
+  const changes = describeChanges(difference, formatter, today);
   const changedKinds = CHANGE_KINDS.filter((kind) => changes[kind].length > 0);
   return (
     <>
+      {schedule.isFallback && <FallbackNotice countryCode={toCountry} />}
       {keptDoseCount > 0 && (
         <Banner
           variant="success"
@@ -106,7 +121,7 @@ export function CountryChangePreview({ difference }: CountryChangePreviewProps):
         {changedKinds.map((kind) => (
           <Badge
             key={kind}
-            label={`${t(`profile.changeCountry.${kind}`)} · ${changes[kind].length}`}
+            label={joinDetails([t(`profile.changeCountry.${kind}`), String(changes[kind].length)])}
           />
         ))}
       </Row>

@@ -11,6 +11,7 @@ import { useToday } from '@/store/hooks/schedule_hooks';
 
 import { Button } from '../../components/button';
 import { CardList } from '../../components/card';
+import { EmptyState } from '../../components/empty_state';
 import { ChoiceRow } from '../../components/list_row';
 import { SectionHeader } from '../../components/section_header';
 import { Column } from '../../components/stack';
@@ -40,7 +41,7 @@ function listLaterAdditions(
   });
 }
 
-/** Ticks or clears every vaccine that the birth cohort was offered. Entered dates are kept. */
+/** Checks or clears every vaccine that the birth cohort was offered. Entered dates are kept. */
 function SelectAllRow(props: ChecklistProps): ReactElement | null {
   const { profile, vaccines, selection, onChange } = props;
   const { t } = useTranslation();
@@ -77,8 +78,8 @@ function SelectAllRow(props: ChecklistProps): ReactElement | null {
 
 export function PastVaccineChecklist(props: ChecklistProps): ReactElement {
   const { profile, vaccines, selection, onChange } = props;
-  const { t } = useTranslation();
   const formatter = useFormatter();
+  const { t } = formatter;
   const [isExpanded, setIsExpanded] = useState(false);
   const laterAdditions = listLaterAdditions(vaccines, profile);
   const visibleVaccines = vaccines.filter(
@@ -93,6 +94,15 @@ export function PastVaccineChecklist(props: ChecklistProps): ReactElement {
     onChange(new Map(dateGiven === undefined ? otherEntries : [...otherEntries, [key, dateGiven]]));
   }
 
+  if (vaccines.length === 0) {
+    return (
+      <EmptyState
+        illustration="playlist-check"
+        title={t('profile.pastVaccines.emptyTitle')}
+        message={t('profile.pastVaccines.emptyMessage')}
+      />
+    );
+  }
   return (
     <>
       <SelectAllRow {...props} />

@@ -5,6 +5,7 @@ import type { CalendarDate } from '@/domain/dates/calendar_date';
 import { validateDoseDate } from '@/domain/schedule/date_validation';
 import type { PastVaccine } from '@/domain/schedule/past_vaccines';
 import { useFormatter } from '@/i18n/formatter_context';
+import { joinDetails } from '@/i18n/text_lists';
 import { useToday } from '@/store/hooks/schedule_hooks';
 
 import { Button, IconButton } from '../../components/button';
@@ -18,11 +19,70 @@ import { describeDosePosition } from '../../schedule/row_description';
 import { SPACING } from '../../theme/metrics';
 import { describeDateRange } from '../date_range';
 
+interface DateGivenButtonProps {
+  /** The title of the date picker. */
+  title: string;
+  value: CalendarDate | null;
+  /** Where the picker opens while `value` is null. */
+  suggestedValue: CalendarDate;
+  birthDate: CalendarDate;
+  onChange: (dateGiven: CalendarDate | null) => void;
+}
+
+/** Adds, changes or removes the optional date of a checked vaccine. */
+function DateGivenButton(props: DateGivenButtonProps): ReactElement {
+  const { title, value, suggestedValue, birthDate, onChange } = props;
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const today = useToday();
+  const showToast = useToast();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const range = { minimum: birthDate, maximum: today };
+
+  function confirmDate(date: CalendarDate): void {
+    setIsPickerOpen(false);
+    if (validateDoseDate(date, birthDate, today)) {
+      showToast(describeDateRange(formatter, range), 'error');
+    } else {
+      onChange(date);
+    }
+  }
+
+  return (
+    <Row isWrapping style={{ marginTop: -SPACING.sm }}>
+      <Button
+        variant="link"
+        icon="calendar-outline"
+        label={value ? formatter.formatDate(value) : t('profile.pastVaccines.addDate')}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {value && (
+        <IconButton
+          icon="close"
+          color="secondary"
+          label={t('profile.pastVaccines.removeDate')}
+          onPress={() => onChange(null)}
+        />
+      )}
+      {isPickerOpen && (
+        <DateDialog
+          {...range}
+          mode="date"
+          title={title}
+          value={value ?? suggestedValue}
+          onCancel={() => setIsPickerOpen(false)}
+          onConfirm={confirmDate}
+        />
+      )}
+    </Row>
+  );
+}
+
 interface PastVaccineRowProps {
   vaccine: PastVaccine;
   birthDate: CalendarDate;
   isLaterAddition: boolean;
-  /** Undefined while the row is not ticked, and null while it has no date. */
+  /** Undefined while the row is not checked, and null while it has no date. */
   dateGiven: CalendarDate | null | undefined;
   onChange: (dateGiven: CalendarDate | null | undefined) => void;
 }
@@ -30,25 +90,12 @@ interface PastVaccineRowProps {
 export function PastVaccineRow(props: PastVaccineRowProps): ReactElement {
   const { vaccine, birthDate, isLaterAddition, dateGiven, onChange } = props;
   const { t } = useTranslation();
-  const formatter = useFormatter();
-  const today = useToday();
-  const showToast = useToast();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const title = useCoverageTitle()(vaccine);
   const position = describeDosePosition(t, vaccine);
   const isChecked = dateGiven !== undefined;
 
-  function confirmDate(date: CalendarDate): void {
-    setIsPickerOpen(false);
-    if (validateDoseDate(date, birthDate, today)) {
-      showToast(describeDateRange(formatter, { minimum: birthDate, maximum: today }), 'error');
-    } else {
-      onChange(date);
-    }
-  }
-
   if (vaccine.isRecorded) {
-    const subtitle = `${position} · ${t('profile.pastVaccines.recorded')}`;
+    const subtitle = joinDetails([position, t('profile.pastVaccines.recorded')]);
     return (
       <ListRow title={title} subtitle={subtitle} trailing={<StatusCheck state="completed" />} />
     );
@@ -58,39 +105,17 @@ export function PastVaccineRow(props: PastVaccineRowProps): ReactElement {
       <ChoiceRow
         role="checkbox"
         title={title}
-        subtitle={
-          isLaterAddition ? `${position} · ${t('profile.pastVaccines.notOffered')}` : position
-        }
+        subtitle={joinDetails([position, isLaterAddition && t('profile.pastVaccines.notOffered')])}
         isChecked={isChecked}
         onPress={() => onChange(isChecked ? undefined : null)}
       />
       {isChecked && (
-        <Row isWrapping style={{ marginTop: -SPACING.sm }}>
-          <Button
-            variant="link"
-            icon="calendar-outline"
-            label={dateGiven ? formatter.formatDate(dateGiven) : t('profile.pastVaccines.addDate')}
-            onPress={() => setIsPickerOpen(true)}
-          />
-          {dateGiven && (
-            <IconButton
-              icon="close"
-              color="secondary"
-              label={t('profile.pastVaccines.removeDate')}
-              onPress={() => onChange(null)}
-            />
-          )}
-        </Row>
-      )}
-      {isPickerOpen && (
-        <DateDialog
-          mode="date"
+        <DateGivenButton
           title={title}
-          value={dateGiven ?? vaccine.dueDate}
-          minimum={birthDate}
-          maximum={today}
-          onCancel={() => setIsPickerOpen(false)}
-          onConfirm={confirmDate}
+          value={dateGiven}
+          suggestedValue={vaccine.dueDate}
+          birthDate={birthDate}
+          onChange={onChange}
         />
       )}
     </Column>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { addDays } from '@/domain/dates/calendar_date';
 import { createId } from '@/domain/records/record_ids';
-import type { ProfileRecords } from '@/domain/records/record_types';
+import type { Pregnancy, ProfileRecords } from '@/domain/records/record_types';
 import { findCurrentPregnancy, POST_TERM_DAYS, PREGNANCY_DAYS } from '@/domain/schedule/pregnancy';
 import { useFormatter } from '@/i18n/formatter_context';
 import { useToday } from '@/store/hooks/schedule_hooks';
@@ -21,6 +21,34 @@ import { useToast } from '../../components/toast';
 import { getFieldError } from '../../forms/form_fields';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { createDateRangeSchema } from '../date_range';
+
+interface PregnancyActionsProps {
+  pregnancy: Pregnancy;
+  onSave: (draft: RecordDraft<'pregnancy'>) => Promise<void>;
+}
+
+/** Ends or removes a stored pregnancy. */
+function PregnancyActions({ pregnancy, onSave }: PregnancyActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  return (
+    <CardList>
+      <ListRow
+        icon="calendar-check-outline"
+        title={t('profile.pregnancy.end')}
+        trailing={null}
+        onPress={() => void onSave({ ...pregnancy, endedOn: today })}
+      />
+      <ListRow
+        isDestructive
+        icon="trash-can-outline"
+        title={t('profile.pregnancy.remove')}
+        trailing={null}
+        onPress={() => void onSave({ ...pregnancy, deleted: true })}
+      />
+    </CardList>
+  );
+}
 
 interface PregnancySheetProps {
   records: ProfileRecords;
@@ -74,23 +102,7 @@ export function PregnancySheet({ records, onClose }: PregnancySheetProps): React
         error={getFieldError(form, 'date')}
         onChange={(date) => void form.setFieldValue('date', date)}
       />
-      {pregnancy && (
-        <CardList>
-          <ListRow
-            icon="calendar-check-outline"
-            title={t('profile.pregnancy.end')}
-            trailing={null}
-            onPress={() => void savePregnancy({ ...pregnancy, endedOn: today })}
-          />
-          <ListRow
-            isDestructive
-            icon="trash-can-outline"
-            title={t('profile.pregnancy.remove')}
-            trailing={null}
-            onPress={() => void savePregnancy({ ...pregnancy, deleted: true })}
-          />
-        </CardList>
-      )}
+      {pregnancy && <PregnancyActions pregnancy={pregnancy} onSave={savePregnancy} />}
     </Sheet>
   );
 }

@@ -30,57 +30,65 @@ interface ProfileMenuProps {
   onClose: () => void;
 }
 
-export function ProfileMenu({ records, onOpenOverlay, onClose }: ProfileMenuProps): ReactElement {
+/** The entries that change the profile's schedule, as far as they apply to it. */
+function useScheduleActions({ records, onOpenOverlay }: ProfileMenuProps): SheetAction[] {
   const { profile } = records;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
   const dataset = useDataset();
   const { updateProfile } = useProfileUpdate(profile);
-  const canEdit = useCanEdit();
-  const reminderActions = useReminderActions(records);
-  const params = { profileId: profile.id };
-  const isAlive = profile.diedOn === null;
-  const isPregnant = findCurrentPregnancy(records.pregnancies, today) !== undefined;
+  if (profile.diedOn !== null) {
+    const undoDeath = (): void => updateProfile({ diedOn: null });
+    return [{ icon: 'undo', label: t('profile.died.undo'), onPress: undoDeath }];
+  }
 
+  const isPregnant = findCurrentPregnancy(records.pregnancies, today) !== undefined;
   const actions: (SheetAction | false)[] = [
     {
-      icon: 'pencil-outline',
-      label: t('profile.form.editTitle'),
-      onPress: () => navigation.navigate('ProfileForm', params),
-    },
-    isAlive && {
       icon: 'playlist-check',
       label: t('profile.pastVaccines.title'),
-      onPress: () => navigation.navigate('PastVaccines', params),
+      onPress: () => navigation.navigate('PastVaccines', { profileId: profile.id }),
     },
     (isPregnant || canBePregnant(profile, today)) && {
       icon: 'human-pregnant',
       label: t(isPregnant ? 'profile.pregnancy.title' : 'profile.pregnancy.add'),
       onPress: () => onOpenOverlay('pregnancy'),
     },
-    isAlive &&
-      listOptIns(dataset, profile).length > 0 && {
-        icon: 'pine-tree',
-        label: t('profile.lifestyle.title'),
-        onPress: () => onOpenOverlay('lifestyle'),
-      },
-    isAlive && {
+    listOptIns(dataset, profile).length > 0 && {
+      icon: 'pine-tree',
+      label: t('profile.lifestyle.title'),
+      onPress: () => onOpenOverlay('lifestyle'),
+    },
+    {
       icon: 'earth',
       label: t('profile.changeCountry.title'),
-      onPress: () => navigation.navigate('ChangeCountry', params),
+      onPress: () => navigation.navigate('ChangeCountry', { profileId: profile.id }),
     },
-    isAlive &&
-      profile.kind === 'pet' && {
-        icon: 'heart-outline',
-        label: t('profile.died.action'),
-        onPress: () => onOpenOverlay('death'),
-      },
-    !isAlive && {
-      icon: 'undo',
-      label: t('profile.died.undo'),
-      onPress: () => updateProfile({ diedOn: null }),
+    profile.kind === 'pet' && {
+      icon: 'heart-outline',
+      label: t('profile.died.action'),
+      onPress: () => onOpenOverlay('death'),
     },
+  ];
+  return actions.filter((action) => action !== false);
+}
+
+export function ProfileMenu(props: ProfileMenuProps): ReactElement {
+  const { records, onOpenOverlay, onClose } = props;
+  const { profile } = records;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canEdit = useCanEdit();
+  const scheduleActions = useScheduleActions(props);
+  const reminderActions = useReminderActions(records);
+  const editorActions: SheetAction[] = [
+    {
+      icon: 'pencil-outline',
+      label: t('profile.form.editTitle'),
+      onPress: () => navigation.navigate('ProfileForm', { profileId: profile.id }),
+    },
+    ...scheduleActions,
     ...reminderActions,
     {
       icon: 'trash-can-outline',
@@ -92,7 +100,7 @@ export function ProfileMenu({ records, onOpenOverlay, onClose }: ProfileMenuProp
   return (
     <ActionSheet
       title={profile.name}
-      actions={canEdit ? actions.filter((action) => action !== false) : reminderActions}
+      actions={canEdit ? editorActions : reminderActions}
       onClose={onClose}
     />
   );

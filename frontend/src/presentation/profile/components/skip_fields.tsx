@@ -10,13 +10,7 @@ import { Field } from '../../components/field';
 import { ChoiceRow } from '../../components/list_row';
 import { getFieldError } from '../../forms/form_fields';
 import { useCatalogueNames } from '../../hooks/use_catalogue_names';
-
-export interface SkipFormValues {
-  reason: SkipReason | null;
-  /** The diseases that the reason `had_disease` refers to. */
-  diseaseIds: string[];
-  notes: string;
-}
+import type { SkipFormValues } from '../skip_form_values';
 
 interface SkipFieldProps<Option> {
   form: FormikProps<SkipFormValues>;

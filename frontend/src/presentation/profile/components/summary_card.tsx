@@ -38,7 +38,7 @@ function describeProgress(t: TFunction, progress: ScheduleProgress): string {
 }
 
 /** "Dog · 3 years · born around Nov 2023" */
-function describeLife(formatter: Formatter, profile: Profile, today: CalendarDate): string {
+function describeAgeAndBirth(formatter: Formatter, profile: Profile, today: CalendarDate): string {
   const { t } = formatter;
   const { species, birthDate, diedOn } = profile;
   const birth = profile.isBirthDateEstimated
@@ -79,7 +79,9 @@ function CountryLink({ profile, schedule }: SummaryCardProps): ReactElement {
 }
 
 export function SummaryCard({ profile, schedule }: SummaryCardProps): ReactElement {
-  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const today = useToday();
   const progress = getScheduleProgress(schedule);
   const antibodyCount = schedule.counts.completedAntibodies;
   return (
@@ -93,7 +95,7 @@ export function SummaryCard({ profile, schedule }: SummaryCardProps): ReactEleme
           {antibodyCount > 0 && (
             <Text variant="caption">{t('profile.card.antibodies', { count: antibodyCount })}</Text>
           )}
-          <Text variant="caption">{describeLife(useFormatter(), profile, useToday())}</Text>
+          <Text variant="caption">{describeAgeAndBirth(formatter, profile, today)}</Text>
           <CountryLink profile={profile} schedule={schedule} />
         </Column>
       </Row>

@@ -5,16 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { createId } from '@/domain/records/record_ids';
 import type { ProfileRecords } from '@/domain/records/record_types';
 import { computeSchedule } from '@/domain/schedule/compute_schedule';
-import { diffCountryChange } from '@/domain/schedule/country_change';
-import { useProfileRecords } from '@/store/hooks/record_hooks';
 import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
 import { useServices } from '@/store/services_context';
 
 import { Button } from '../../components/button';
 import { CountryField } from '../../components/country_picker';
 import { EmptyState } from '../../components/empty_state';
-import { FallbackNotice } from '../../components/fallback_notice';
-import { NotFoundScreen } from '../../components/not_found_screen';
+import { ProfileGuard } from '../../components/profile_guard';
 import { ProfileHeading } from '../../components/profile_heading';
 import { Screen } from '../../components/screen';
 import { useToast } from '../../components/toast';
@@ -43,10 +40,6 @@ function ChangeCountryForm({ records, initialCountry }: ChangeCountryFormProps):
   const schedule = useMemo(
     () => computeSchedule(records, dataset, today),
     [records, dataset, today],
-  );
-  const difference = useMemo(
-    () => (isChanged ? diffCountryChange(records, dataset, today, toCountry, schedule) : null),
-    [isChanged, records, dataset, today, toCountry, schedule],
   );
 
   async function saveCountryChange(): Promise<void> {
@@ -81,9 +74,8 @@ function ChangeCountryForm({ records, initialCountry }: ChangeCountryFormProps):
         value={isChanged ? toCountry : null}
         onChange={setToCountry}
       />
-      {difference?.schedule.isFallback && <FallbackNotice countryCode={toCountry} />}
-      {difference ? (
-        <CountryChangePreview difference={difference} />
+      {isChanged ? (
+        <CountryChangePreview records={records} previousSchedule={schedule} toCountry={toCountry} />
       ) : (
         <EmptyState
           illustration="earth"
@@ -96,8 +88,11 @@ function ChangeCountryForm({ records, initialCountry }: ChangeCountryFormProps):
 }
 
 export function ChangeCountryPage({ route }: PageProps<'ChangeCountry'>): ReactElement {
+  const { profileId, toCountry } = route.params;
   const { t } = useTranslation();
-  const records = useProfileRecords(route.params.profileId);
-  if (!records) return <NotFoundScreen title={t('profile.changeCountry.title')} />;
-  return <ChangeCountryForm records={records} initialCountry={route.params.toCountry} />;
+  return (
+    <ProfileGuard title={t('profile.changeCountry.title')} profileId={profileId}>
+      {(records) => <ChangeCountryForm records={records} initialCountry={toCountry} />}
+    </ProfileGuard>
+  );
 }

@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,13 +10,11 @@ import { useProfiles } from '@/store/hooks/record_hooks';
 import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
 import { useServices } from '@/store/services_context';
 
-import { Button } from '../../components/button';
 import { CardList } from '../../components/card';
+import { FormScreen } from '../../components/form_screen';
 import { ChoiceRow } from '../../components/list_row';
 import { NotFoundScreen } from '../../components/not_found_screen';
-import { Screen } from '../../components/screen';
-import { useActionRunner } from '../../hooks/use_action_runner';
-import { useDiscardGuard } from '../../hooks/use_discard_guard';
+import { usePageForm } from '../../forms/use_page_form';
 import type { PageProps } from '../../navigation/route_types';
 import { AvatarColorField } from '../components/avatar_color_field';
 import { BirthDateFields } from '../components/birth_date_fields';
@@ -39,41 +36,38 @@ interface ProfileFormProps {
 }
 
 function ProfileForm({ records, initialValues }: ProfileFormProps): ReactElement {
-  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { t } = formatter;
   const navigation = useNavigation();
   const services = useServices();
   const dataset = useDataset();
   const today = useToday();
   const { clock } = useAdapters();
-  const { runAction, isRunning } = useActionRunner();
-  const { profile, doses = [] } = records ?? {};
-
-  const form = useFormik({
+  const profile = records?.profile;
+  const form = usePageForm({
     initialValues,
-    validationSchema: createProfileSchema(useFormatter(), doses, today),
-    onSubmit: (values) => runAction(() => saveProfile(normalizeValues(values))),
+    validationSchema: createProfileSchema(formatter, records, today),
+    onSave: (values) => saveProfile(normalizeValues(values)),
   });
-  const { discardDialog, allowLeaving } = useDiscardGuard(form.dirty);
 
   async function saveProfile(values: ProfileFormValues): Promise<void> {
     const draft = profile
       ? { ...profile, ...values, country: profile.country }
       : createProfile(values, dataset, today, new Date(clock.now()).toISOString());
     await services.records.save({ profile: [draft] });
-    allowLeaving();
+    form.allowLeaving();
     navigation.dispatch(
       profile ? StackActions.pop() : StackActions.replace('Profile', { profileId: draft.id }),
     );
   }
 
   const { kind, hasWeakenedImmunity, avatarColorIndex } = form.values;
-  const isKindEditable = doses.length === 0 && !profile?.diedOn;
+  const isKindEditable = !records?.doses.length && !profile?.diedOn;
   return (
-    <Screen
+    <FormScreen
       title={t(profile ? 'profile.form.editTitle' : 'profile.form.addTitle')}
-      leading="close"
-      submitCount={form.submitCount}
-      footer={<Button label={t('common.save')} isLoading={isRunning} onPress={form.submitForm} />}
+      form={form}
+      saveLabel={t('common.save')}
     >
       {isKindEditable && <KindField form={form} />}
       <NameField form={form} />
@@ -96,9 +90,8 @@ function ProfileForm({ records, initialValues }: ProfileFormProps): ReactElement
           />
         </CardList>
       )}
-      {profile && <DeleteProfileButton profile={profile} onLeave={allowLeaving} />}
-      {discardDialog}
-    </Screen>
+      {profile && <DeleteProfileButton profile={profile} onLeave={form.allowLeaving} />}
+    </FormScreen>
   );
 }
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ProfileRecords } from '@/domain/records/record_types';
 import { isOpenStatus } from '@/domain/schedule/item_status';
@@ -22,7 +21,9 @@ interface DoseRowProps {
 
 export const DoseRow = memo(function DoseRow(props: DoseRowProps): ReactElement {
   const { records, row, onSelect } = props;
-  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const today = useToday();
   const navigation = useNavigation();
   const canEdit = useCanEdit();
   const title = useRowTitle(records.doses)(row);
@@ -35,7 +36,7 @@ export const DoseRow = memo(function DoseRow(props: DoseRowProps): ReactElement 
   };
   return (
     <StatusRow
-      {...describeRowStatus(row, useFormatter(), useToday())}
+      {...describeRowStatus(row, formatter, today)}
       title={title}
       subtitle={describeDosePosition(t, row)}
       badges={[...listRowBadges(t, row), ...bookingBadges]}

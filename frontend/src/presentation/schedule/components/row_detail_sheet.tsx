@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ProfileRecords } from '@/domain/records/record_types';
 import { isOpenStatus } from '@/domain/schedule/item_status';
@@ -26,9 +25,12 @@ interface RowDetailSheetProps {
 }
 
 export function RowDetailSheet({ records, row, onClose }: RowDetailSheetProps): ReactElement {
-  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const today = useToday();
   const navigation = useNavigation();
   const canEdit = useCanEdit();
+  const getRowTitle = useRowTitle(records.doses);
   const profileId = records.profile.id;
 
   function openPage(pageName: RowPageName): void {
@@ -55,9 +57,9 @@ export function RowDetailSheet({ records, row, onClose }: RowDetailSheetProps): 
   }
 
   return (
-    <Sheet title={useRowTitle(records.doses)(row)} footer={renderActions()} onClose={onClose}>
+    <Sheet title={getRowTitle(row)} footer={renderActions()} onClose={onClose}>
       <StatusRow
-        {...describeRowStatus(row, useFormatter(), useToday())}
+        {...describeRowStatus(row, formatter, today)}
         title={describeDosePosition(t, row)}
         badges={[describeCategory(t, row.category)]}
       />
