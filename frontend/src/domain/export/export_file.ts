@@ -42,7 +42,7 @@ const exportFileSchema = v.object({
 export type ExportFile = v.InferOutput<typeof exportFileSchema>;
 export type ExportedRecords = ExportFile['records'];
 export type ExportedPhoto = v.InferOutput<typeof photoSchema>;
-export type ExportContent = Omit<ExportFile, 'format' | 'version'>;
+type ExportContent = Omit<ExportFile, 'format' | 'version'>;
 
 export function isExportFile(json: unknown): boolean {
   return v.is(formatSchema, json);
@@ -57,7 +57,7 @@ export function writeExportFile({ exportedOn, family, records, photos }: ExportC
     records,
     photos,
   };
-  return JSON.stringify(file, null, 1);
+  return JSON.stringify(file);
 }
 
 /** Returns the validated content of an export, or throws an `ImportError`. */

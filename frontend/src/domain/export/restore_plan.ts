@@ -1,6 +1,7 @@
-import { v5 as deriveUuid } from 'uuid';
+import { parse as parseUuid, v5 as deriveUuid } from 'uuid';
 
 import { getSkipId } from '@/domain/schedule/skips';
+import { memoizeByValue } from '@/domain/utils/memoize';
 
 import type { ExportedPhoto, ExportedRecords, ExportFile } from './export_file';
 
@@ -51,31 +52,43 @@ export function countRecords(records: ExportedRecords): number {
   return Object.values(records).reduce((sum, { length }) => sum + length, 0);
 }
 
+/** Returns a function that derives ids in `namespaceId`, each once: a hash is slow without a JIT. */
+function createIdDeriver(namespaceId: string): (id: string) => string {
+  const namespaceBytes = parseUuid(namespaceId);
+  return memoizeByValue((id: string) => deriveUuid(id, namespaceBytes));
+}
+
+/** Returns the functions that give an exported record its id in `target`. */
+function createIdMapping(isSameFamily: boolean, target: RestoreTarget) {
+  const getIdDeriver = memoizeByValue(createIdDeriver);
+
+  function getFamilyRecordId(id: string): string {
+    return isSameFamily ? id : getIdDeriver(target.familyId)(id);
+  }
+
+  const getProfileId = memoizeByValue((exportedId: string) => {
+    let id = getFamilyRecordId(exportedId);
+    while (target.isErased(id)) id = getIdDeriver(target.familyId)(id);
+    return id;
+  });
+
+  function getProfileRecordId(id: string, exportedProfileId: string): string {
+    const profileId = getProfileId(exportedProfileId);
+    return profileId === exportedProfileId ? id : getIdDeriver(profileId)(id);
+  }
+
+  return { getFamilyRecordId, getProfileId, getProfileRecordId };
+}
+
 function assignIds(
   { family, records, photos }: ExportFile,
   target: RestoreTarget,
 ): Pick<RestorePlan, 'records' | 'photos'> {
   const isSameFamily = family.id === target.familyId;
-  const profileIds = new Map(records.profile.map(({ id }) => [id, findUsableProfileId(id)]));
-
-  function getFamilyRecordId(id: string): string {
-    return isSameFamily ? id : deriveUuid(id, target.familyId);
-  }
-
-  function findUsableProfileId(exportedId: string): string {
-    let id = getFamilyRecordId(exportedId);
-    while (target.isErased(id)) id = deriveUuid(id, target.familyId);
-    return id;
-  }
-
-  function getProfileId(exportedId: string): string {
-    return profileIds.get(exportedId) ?? exportedId;
-  }
-
-  function getProfileRecordId(id: string, exportedProfileId: string): string {
-    const profileId = getProfileId(exportedProfileId);
-    return profileId === exportedProfileId ? id : deriveUuid(id, profileId);
-  }
+  const { getFamilyRecordId, getProfileId, getProfileRecordId } = createIdMapping(
+    isSameFamily,
+    target,
+  );
 
   function moveToProfile<Item extends { id: string; profileId: string }>(item: Item): Item {
     const { id, profileId } = item;
@@ -90,9 +103,10 @@ function assignIds(
         attachmentId: dose.attachmentId && getProfileRecordId(dose.attachmentId, dose.profileId),
         createdBy: isSameFamily ? dose.createdBy : target.userId,
       })),
-      skip: records.skip
-        .map(moveToProfile)
-        .map((skip) => ({ ...skip, id: getSkipId(skip.profileId, skip) })),
+      skip: records.skip.map((skip) => {
+        const profileId = getProfileId(skip.profileId);
+        return { ...skip, id: getSkipId(profileId, skip), profileId };
+      }),
       reaction: records.reaction.map((reaction) => ({
         ...moveToProfile(reaction),
         doseId: getProfileRecordId(reaction.doseId, reaction.profileId),

@@ -20,7 +20,7 @@ export interface CardDiseaseGroup {
 }
 
 /** What a printed card shows. Notes, reactions and declined doses are private and left out. */
-export interface VaccinationCard {
+interface VaccinationCard {
   /** Diseases with the same history, as a combination vaccine gives them, share a group. */
   diseaseGroups: CardDiseaseGroup[];
   /** Oldest first. */

@@ -14,7 +14,7 @@ import exportFixture from '@test/fixtures/export_version_1.json';
 const file = readExportFile(strToU8(JSON.stringify(exportFixture)));
 const OTHER_FAMILY_ID = buildId(900);
 
-function plan(overrides: Partial<RestoreTarget> = {}) {
+function planFixtureRestore(overrides: Partial<RestoreTarget> = {}) {
   const target = { familyId: file.family.id, userId: buildId(901), presentIds: new Set<string>() };
   return planRestore(file, { ...target, isErased: () => false, ...overrides });
 }
@@ -25,24 +25,24 @@ function listIds({ records, photos }: Pick<RestorePlan, 'records' | 'photos'>) {
 
 describe('planRestore', () => {
   it('gives the same family its records unchanged', () => {
-    expect(plan()).toMatchObject({ records: file.records, photos: file.photos });
+    expect(planFixtureRestore()).toMatchObject({ records: file.records, photos: file.photos });
   });
 
   it('gives the same family only what it lacks', () => {
     const missingId = file.records.dose[0]!.id;
     const presentIds = new Set(listIds(file).filter((id) => id !== missingId));
 
-    expect(listIds(plan({ presentIds }))).toEqual([missingId]);
+    expect(listIds(planFixtureRestore({ presentIds }))).toEqual([missingId]);
   });
 
   it('gives another family none of the exported ids', () => {
-    const planText = JSON.stringify(plan({ familyId: OTHER_FAMILY_ID }));
+    const planText = JSON.stringify(planFixtureRestore({ familyId: OTHER_FAMILY_ID }));
 
     expect(listIds(file).filter((id) => planText.includes(id))).toEqual([]);
   });
 
   it('keeps a dose linked to its profile, reaction and photo in another family', () => {
-    const { records, photos } = plan({ familyId: OTHER_FAMILY_ID });
+    const { records, photos } = planFixtureRestore({ familyId: OTHER_FAMILY_ID });
 
     expect(records.dose[0]).toMatchObject({
       id: records.reaction[0]?.doseId,
@@ -52,20 +52,24 @@ describe('planRestore', () => {
   });
 
   it("derives a skip's id from its new profile", () => {
-    const skip = plan({ familyId: OTHER_FAMILY_ID }).records.skip[0]!;
+    const skip = planFixtureRestore({ familyId: OTHER_FAMILY_ID }).records.skip[0]!;
 
     expect(skip.id).toBe(getSkipId(skip.profileId, skip));
   });
 
   it('adds nothing when another family restores the file again', () => {
-    const presentIds = new Set(listIds(plan({ familyId: OTHER_FAMILY_ID })));
+    const presentIds = new Set(listIds(planFixtureRestore({ familyId: OTHER_FAMILY_ID })));
 
-    expect(countRecords(plan({ familyId: OTHER_FAMILY_ID, presentIds }).records)).toBe(0);
+    expect(
+      countRecords(planFixtureRestore({ familyId: OTHER_FAMILY_ID, presentIds }).records),
+    ).toBe(0);
   });
 
   it('does not reuse the id of an erased profile', () => {
     const erasedId = file.records.profile[0]!.id;
 
-    expect(JSON.stringify(plan({ isErased: (id) => id === erasedId }))).not.toContain(erasedId);
+    expect(JSON.stringify(planFixtureRestore({ isErased: (id) => id === erasedId }))).not.toContain(
+      erasedId,
+    );
   });
 });
