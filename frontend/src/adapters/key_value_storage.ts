@@ -1,8 +1,6 @@
 /** Unencrypted persistent strings. Android cannot read back a value larger than 2 MB. */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
-  /** Returns the values in the order of `keys`. */
-  getItems(keys: readonly string[]): Promise<(string | null)[]>;
   setItem(key: string, value: string): Promise<void>;
   removeItems(keys: readonly string[]): Promise<void>;
   getAllKeys(): Promise<readonly string[]>;

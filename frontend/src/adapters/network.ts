@@ -1,7 +1,6 @@
 import type { Unsubscribe } from './subscription';
 
-/** Whether the device has a network connection; the server may still be unreachable. */
+/** Reports whether the device has a network connection; the server may still be unreachable. */
 export interface Network {
-  isOnline(): Promise<boolean>;
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 }

@@ -51,11 +51,9 @@ export class ApiClient {
     timeoutMs: number = DEFAULT_TIMEOUT_MS,
   ): Promise<ResponseData<Result>> {
     const generation = this.session.getGeneration();
-    const result = await this.fetchWithTimeout(call, timeoutMs);
-    if (generation !== this.session.getGeneration()) {
-      // The response must not reach the store of the user who signed in meanwhile.
-      throw new ServiceError('unexpected', { message: 'The session changed during the request' });
-    }
+    const result = await this.fetchWithTimeout(call, timeoutMs).finally(() =>
+      this.assertSameSession(generation),
+    );
     if (result.response.ok) {
       return result.data as ResponseData<Result>;
     }
@@ -64,6 +62,13 @@ export class ApiClient {
       await this.session.end(error.code === 'session_expired' ? 'expired' : 'revoked');
     }
     throw error;
+  }
+
+  /** No outcome of a request may reach the store of a user who signed in meanwhile. */
+  private assertSameSession(generation: number): void {
+    if (generation !== this.session.getGeneration()) {
+      throw new ServiceError('unexpected', { message: 'The session changed during the request' });
+    }
   }
 
   private async fetchWithTimeout<Result>(call: ApiCall<Result>, timeoutMs: number) {

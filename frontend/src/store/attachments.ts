@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 
-import type { PrivateFiles } from '@/adapters/private_files';
-import type { Clock } from '@/adapters/clock';
+import type { ServiceAdapters } from '@/adapters/adapters';
 import { createId } from '@/domain/records/record_ids';
 
 import type { DeviceValue, DeviceValues } from './device_values';
@@ -26,17 +25,13 @@ export const ATTACHMENTS: DeviceValue<Attachment[]> = {
 /** Photos of paper records. They stay on this device. */
 export class Attachments {
   constructor(
-    private readonly adapters: { clock: Clock; files: PrivateFiles },
+    private readonly adapters: Pick<ServiceAdapters, 'clock' | 'files'>,
     private readonly storage: UserStorage,
     private readonly deviceValues: DeviceValues,
   ) {}
 
   list(): Attachment[] {
     return this.deviceValues.get(ATTACHMENTS);
-  }
-
-  find(attachmentId: string): Attachment | undefined {
-    return this.list().find(({ id }) => id === attachmentId);
   }
 
   /** Copies the temporary image at `sourceUri` into the private directory. */
@@ -51,9 +46,9 @@ export class Attachments {
   }
 
   async remove(attachmentId: string): Promise<void> {
-    const attachment = this.find(attachmentId);
+    const attachment = this.list().find(({ id }) => id === attachmentId);
     if (attachment) {
-      await this.storage.enqueue(() => this.adapters.files.deleteFile(attachment.localPath));
+      await this.deleteFile(attachment.localPath);
       await this.deviceValues.update(ATTACHMENTS, (attachments) =>
         attachments.filter(({ id }) => id !== attachmentId),
       );
@@ -68,20 +63,30 @@ export class Attachments {
     }
   }
 
+  private deleteFile(localPath: string): Promise<void> {
+    return this.storage.enqueue(() => this.adapters.files.deleteFile(localPath));
+  }
+
   private async create(
     { id, profileId }: Pick<Attachment, 'id' | 'profileId'>,
     writeFile: (path: string) => Promise<void>,
   ): Promise<Attachment> {
     await this.remove(id);
+    // `id` can come from an imported file, so it is not used in the path.
     const localPath = await this.storage.enqueue(async () => {
-      // `id` can come from an imported file, so it is not used in the path.
       const path = `${this.storage.getDirectory()}/attachments/${createId()}.jpg`;
       await writeFile(path);
       return path;
     });
     const createdAt = new Date(this.adapters.clock.now()).toISOString();
     const attachment = { id, profileId, localPath, createdAt };
-    await this.deviceValues.update(ATTACHMENTS, (attachments) => [...attachments, attachment]);
+    try {
+      await this.deviceValues.update(ATTACHMENTS, (attachments) => [...attachments, attachment]);
+    } catch (error) {
+      // Nothing would ever delete a file that the index lacks.
+      await this.deleteFile(localPath);
+      throw error;
+    }
     return attachment;
   }
 }

@@ -31,14 +31,11 @@ export class DeviceValues {
   constructor(private readonly storage: UserStorage) {}
 
   async load(): Promise<void> {
-    const values = new Map<string, unknown>();
-    for (const name of await this.storage.listNames(NAME_PREFIX)) {
-      const value = await this.storage.read(name, v.unknown());
-      if (value !== undefined) {
-        values.set(name, value);
-      }
-    }
-    this.store.setState({ values });
+    const names = await this.storage.listNames(NAME_PREFIX);
+    const entries = await Promise.all(
+      names.map(async (name) => [name, await this.storage.read(name, v.unknown())] as const),
+    );
+    this.store.setState({ values: new Map(entries.filter(([, value]) => value !== undefined)) });
   }
 
   unload(): void {

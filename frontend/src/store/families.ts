@@ -78,15 +78,24 @@ export class Families {
     reason: 'membership_revoked' | 'family_deleted',
   ): Promise<void> {
     const { replicas, notices } = this.dependencies;
-    const summary = replicas.findSummary(familyId);
+    const summary = replicas.findView(familyId)?.summary;
     if (summary && !this.departingFamilyIds.has(familyId)) {
       await notices.add(reason, summary.name);
     }
     await this.erase(familyId);
   }
 
-  /** Erases the photos and drafts of a profile. */
-  async eraseDeviceData(profileId: string): Promise<void> {
+  /** Erases a profile's photos and drafts, and reports the unsynced edits that go with its records. */
+  async prepareProfileErasure(familyId: string, profileId: string): Promise<void> {
+    const { replicas, notices } = this.dependencies;
+    const entries = replicas.findReplica(familyId)?.partitions.get(profileId)?.values() ?? [];
+    if ([...entries].some(({ change }) => change && !change.record.deleted)) {
+      await notices.add('profile_erased', replicas.findView(familyId)?.summary.name);
+    }
+    await this.erasePhotosAndDrafts(profileId);
+  }
+
+  private async erasePhotosAndDrafts(profileId: string): Promise<void> {
     await this.dependencies.attachments.eraseProfile(profileId);
     await this.dependencies.deviceValues.eraseProfile(profileId);
   }
@@ -112,7 +121,7 @@ export class Families {
   private async erase(familyId: string): Promise<void> {
     const { replicas } = this.dependencies;
     for (const profileId of replicas.findReplica(familyId)?.partitions.keys() ?? []) {
-      await this.eraseDeviceData(profileId);
+      await this.erasePhotosAndDrafts(profileId);
     }
     await replicas.erase(familyId);
   }

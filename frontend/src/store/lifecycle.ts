@@ -6,6 +6,8 @@ import { startSyncTriggers } from '@/sync/sync_triggers';
 
 import type { DatasetUpdates } from './dataset/dataset_updates';
 import type { DevicePreferences } from './preferences';
+import type { Replicas } from './replica/replicas';
+import type { Retention } from './retention';
 import type { Auth } from './session/auth';
 import type { Session } from './session/session';
 import type { Today } from './today';
@@ -14,6 +16,8 @@ interface LifecycleDependencies {
   auth: Auth;
   dataset: DatasetUpdates;
   preferences: DevicePreferences;
+  replicas: Replicas;
+  retention: Retention;
   session: Session;
   sync: SyncEngine;
   today: Today;
@@ -62,5 +66,19 @@ export class Lifecycle {
     } catch (error) {
       session.publishStartupError(getErrorCode(error));
     }
+    // The next start repeats a failed clean-up.
+    await this.cleanUp().catch(() => undefined);
+  }
+
+  private async cleanUp(): Promise<void> {
+    const { replicas, retention, session } = this.dependencies;
+    // While the session is active, the sync engine does this after a failed attempt.
+    if (session.store.getState().status === 'expired') {
+      for (const { summary } of replicas.getViews()) {
+        await retention.eraseExpiredProfiles(summary.id);
+      }
+    }
+    // The pickers leave a copy of each photo there, which would outlive the photo.
+    await this.adapters.exportCache.clear();
   }
 }

@@ -104,11 +104,7 @@ export class Records {
     const familyId = replicas.getActiveFamilyId();
     await replicas.update(familyId, (replica) => {
       const editor = new PartitionEditor(replica.partitions);
-      for (const entry of listEntries(replica.partitions)) {
-        if (entry.change?.rejectionCode) {
-          editor.update(entry, { change: { ...entry.change, rejectionCode: null } });
-        }
-      }
+      editor.requeueRejectedChanges();
       return { ...replica, partitions: editor.partitions };
     });
     requestSync(familyId);

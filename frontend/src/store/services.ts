@@ -16,6 +16,7 @@ import { DevicePreferences } from './preferences';
 import { Records } from './records';
 import { NotificationPermission } from './reminders/notification_permission';
 import { Replicas } from './replica/replicas';
+import { Retention } from './retention';
 import { Schedules } from './schedules';
 import { Auth } from './session/auth';
 import { Session } from './session/session';
@@ -45,50 +46,59 @@ export interface Services {
   stop(): void;
 }
 
+/** The services that hold the device's stored state and need no server. */
+function createStoredState(adapters: ServiceAdapters) {
+  const storage = new UserStorage(adapters);
+  const deviceValues = new DeviceValues(storage);
+  const notices = new Notices(deviceValues);
+  const replicas = new Replicas(storage, deviceValues);
+  return {
+    attachments: new Attachments(adapters, storage, deviceValues),
+    deviceValues,
+    notices,
+    preferences: new DevicePreferences(adapters.storage, storage),
+    replicas,
+    serverClock: new ServerClock(adapters.clock, deviceValues),
+    session: new Session({ adapters, storage, deviceValues, replicas, notices }),
+  };
+}
+
 /** Wires the services of one device. Two instances must not share a storage. */
 export function createServices(adapters: ServiceAdapters): Services {
   const { clock } = adapters;
+  const storedState = createStoredState(adapters);
+  const { replicas, session } = storedState;
   const requestSync = (familyId: string): void => sync.requestSync(familyId);
 
-  const storage = new UserStorage(adapters);
-  const preferences = new DevicePreferences(adapters.storage, storage);
-  const deviceValues = new DeviceValues(storage);
-  const notices = new Notices(deviceValues);
-  const attachments = new Attachments(adapters, storage, deviceValues);
-  const replicas = new Replicas(storage, deviceValues);
-  const serverClock = new ServerClock(clock, deviceValues);
-  const getCatalogue = () => dataset.store.getState().dataset.getCatalogue();
-  const records = new Records({ replicas, serverClock, getCatalogue, requestSync });
-  const session = new Session({ adapters, storage, deviceValues, replicas, notices });
-
   const api = new ApiClient(adapters, session);
-  const families = new Families({ api, replicas, deviceValues, attachments, notices, requestSync });
-  const members = new Members(api, replicas, session);
-  const auth = new Auth({ api, session, replicas, families, attachments });
-  const familySync = new FamilySync({ api, clock, serverClock, replicas, families, notices });
-  const sync: SyncEngine = new SyncEngine({ session, auth, replicas, familySync });
+  const families = new Families({ ...storedState, api, requestSync });
+  const auth = new Auth({ ...storedState, api, families });
+  const familySync = new FamilySync({ ...storedState, api, clock, families });
+  const retention = new Retention({ ...storedState, clock, families });
+  const sync: SyncEngine = new SyncEngine({ ...storedState, auth, familySync, retention });
 
   const dataset = new DatasetUpdates(adapters, api);
+  const getCatalogue = () => dataset.store.getState().dataset.getCatalogue();
   const today = new Today(adapters);
-  const schedules = new Schedules(replicas, dataset, today);
-  const lifecycle = new Lifecycle(adapters, { auth, dataset, preferences, session, sync, today });
-
-  return {
-    api,
-    attachments,
+  const lifecycle = new Lifecycle(adapters, {
+    ...storedState,
     auth,
     dataset,
-    deviceValues,
+    retention,
+    sync,
+    today,
+  });
+
+  return {
+    ...storedState,
+    api,
+    auth,
+    dataset,
     families,
-    members,
-    notices,
+    members: new Members(api, replicas, session),
     notificationPermission: new NotificationPermission(adapters.reminderScheduler),
-    preferences,
-    records,
-    replicas,
-    schedules,
-    serverClock,
-    session,
+    records: new Records({ ...storedState, getCatalogue, requestSync }),
+    schedules: new Schedules(replicas, dataset, today),
     sync,
     today,
     start: () => lifecycle.start(),

@@ -1,20 +1,19 @@
 import type { Clock } from '@/adapters/clock';
 import type { ApiClient } from '@/api/api_client';
-import { getErrorCode } from '@/api/service_error';
-import { moveOrphanedReactions } from '@/domain/records/duplicate_doses';
+import { getErrorCode, type ServiceErrorCode } from '@/api/service_error';
 import type { Families } from '@/store/families';
 import type { Notice, Notices } from '@/store/notices';
-import { stageBatch } from '@/store/replica/local_changes';
-import { groupRecords, type Partition, type Replica } from '@/store/replica/replica';
+import type { ReplicaMetadata } from '@/store/replica/replica_schemas';
 import type { Replicas } from '@/store/replica/replicas';
 
+import { applySyncPages, discardEdits } from './apply_pages';
+import { repairMergedDoses } from './merge_repair';
 import { selectOutgoingChanges, type OutgoingChange } from './outgoing_changes';
 import type { ServerClock } from './server_clock';
 import {
-  applySyncPage,
-  discardEdits,
   isDatabaseRestored,
   listErasedProfileIds,
+  parseSyncPage,
   type SyncPage,
 } from './sync_page';
 
@@ -27,23 +26,19 @@ interface FamilySyncDependencies {
   notices: Notices;
 }
 
-/** Stamps each move 1 ms after the reaction's version, so that a member's later edit wins. */
-function repairMergedDoses(replica: Replica): Replica {
-  const { metadata, partitions } = replica;
-  if (metadata.summary.role === 'viewer' || metadata.hasMorePages) {
-    return replica;
-  }
-  const reaction = [...partitions.values()].flatMap((partition) => {
-    const records = groupRecords(partition.values());
-    const isProfileLive = records.profile.some((profile) => !profile.deleted);
-    return isProfileLive ? moveOrphanedReactions(records.dose, records.reaction) : [];
-  });
-  return reaction.length > 0 ? stageBatch(replica, { reaction }, { now: 0 }) : replica;
-}
+/**
+ * The pages that arrive within this time are stored together. Storing each on its own would rewrite
+ * every profile once a page.
+ */
+const CHECKPOINT_INTERVAL_MS = 5000;
 
-function hasUnsyncedEdit(partition: Partition | undefined): boolean {
-  return [...(partition?.values() ?? [])].some(({ change }) => change && !change.record.deleted);
-}
+/** The failures of a request after which the earlier pages of its pull are still stored. */
+const TRANSIENT_ERROR_CODES: readonly ServiceErrorCode[] = [
+  'unreachable',
+  'database_unavailable',
+  'internal_error',
+  'rate_limited',
+];
 
 /** Pushes and pulls one family. */
 export class FamilySync {
@@ -74,58 +69,99 @@ export class FamilySync {
       if (isPullComplete && changes.length === 0) {
         return;
       }
-      isPullComplete = await this.exchange(replica, changes);
+      const { metadata } = replica;
+      isPullComplete = await (changes.length > 0
+        ? this.push(metadata, changes)
+        : this.pull(metadata));
       replica = replicas.findReplica(familyId);
     }
   }
 
   /** Sends one request. Resolves to true if the replica then has the server's latest revision. */
-  private async exchange(replica: Replica, sentChanges: OutgoingChange[]): Promise<boolean> {
+  private async push(metadata: ReplicaMetadata, sentChanges: OutgoingChange[]): Promise<boolean> {
+    const familyId = metadata.summary.id;
+    try {
+      const page = await this.requestPage(familyId, metadata.cursor, sentChanges);
+      await this.storePages(metadata, sentChanges, [page]);
+      const hasRejection = page.results.some(({ status }) => status === 'rejected');
+      if (hasRejection && !isDatabaseRestored(metadata, page)) {
+        await this.addNotice('change_rejected', familyId);
+      }
+      return !page.hasMore;
+    } catch (error) {
+      if (getErrorCode(error) !== 'role_forbidden') {
+        throw error;
+      }
+      await this.discardRefusedEdits(familyId, sentChanges);
+      return false;
+    }
+  }
+
+  /** Pulls up to the next checkpoint. Resolves to true if that is the server's latest revision. */
+  private async pull(metadata: ReplicaMetadata): Promise<boolean> {
+    const { clock } = this.dependencies;
+    const familyId = metadata.summary.id;
+    const checkpointTime = clock.now() + CHECKPOINT_INTERVAL_MS;
+    let page = await this.requestPage(familyId, metadata.cursor, []);
+    const pages = [page];
+    try {
+      while (page.hasMore && clock.now() < checkpointTime) {
+        page = await this.requestPage(familyId, page.cursor, []);
+        pages.push(page);
+      }
+    } catch (error) {
+      if (TRANSIENT_ERROR_CODES.includes(getErrorCode(error))) {
+        await this.storePages(metadata, [], pages);
+      }
+      throw error;
+    }
+    await this.storePages(metadata, [], pages);
+    return !page.hasMore;
+  }
+
+  private async requestPage(
+    familyId: string,
+    cursor: string | null,
+    sentChanges: OutgoingChange[],
+  ): Promise<SyncPage> {
     const { api, clock, serverClock } = this.dependencies;
-    const { summary, cursor } = replica.metadata;
     const changes = sentChanges.map(({ changeId, type, record, restore }) => ({
       changeId,
       type,
       record,
       restore,
     }));
-    const body = { familyId: summary.id, cursor, changes };
+    const body = { familyId, cursor, changes };
     const sentAt = clock.now();
-    try {
-      const page = await api.send((client) => client.POST('/sync', { body }));
-      await serverClock.correct(page.serverTime, sentAt);
-      await this.receivePage(replica, sentChanges, page);
-      return !page.hasMore;
-    } catch (error) {
-      if (getErrorCode(error) !== 'role_forbidden' || sentChanges.length === 0) {
-        throw error;
-      }
-      await this.discardRefusedEdits(summary.id, sentChanges);
-      return false;
-    }
+    const response = await api.send((client) => client.POST('/sync', { body }));
+    await serverClock.correct(response.serverTime, sentAt);
+    return parseSyncPage(response);
   }
 
-  private async receivePage(sentReplica: Replica, sentChanges: OutgoingChange[], page: SyncPage) {
+  /** `sentMetadata` is the replica's metadata at the time of the first request. */
+  private async storePages(
+    sentMetadata: ReplicaMetadata,
+    sentChanges: OutgoingChange[],
+    pages: SyncPage[],
+  ): Promise<void> {
     const { clock, replicas, families } = this.dependencies;
-    const familyId = sentReplica.metadata.summary.id;
-    for (const profileId of listErasedProfileIds(page)) {
-      if (hasUnsyncedEdit(replicas.findReplica(familyId)?.partitions.get(profileId))) {
-        await this.addNotice('profile_erased', familyId);
-      }
-      await families.eraseDeviceData(profileId);
+    const familyId = sentMetadata.summary.id;
+    for (const profileId of listErasedProfileIds(pages)) {
+      await families.prepareProfileErasure(familyId, profileId);
     }
     await replicas.update(familyId, (replica) => {
-      if (replica.metadata.cursor !== sentReplica.metadata.cursor) {
+      if (replica.metadata.cursor !== sentMetadata.cursor) {
         // The family was erased and joined again during the request, which started a new pull.
         return replica;
       }
-      const syncedReplica = applySyncPage(replica, { sentChanges, page, receivedAt: clock.now() });
-      return page.records.length > 0 ? repairMergedDoses(syncedReplica) : syncedReplica;
+      const syncedReplica = applySyncPages(replica, {
+        sentChanges,
+        pages,
+        receivedAt: clock.now(),
+      });
+      const hasRecords = pages.some(({ records }) => records.length > 0);
+      return hasRecords ? repairMergedDoses(syncedReplica) : syncedReplica;
     });
-    const hasRejection = page.results.some(({ status }) => status === 'rejected');
-    if (hasRejection && !isDatabaseRestored(sentReplica, page)) {
-      await this.addNotice('change_rejected', familyId);
-    }
   }
 
   private async discardRefusedEdits(familyId: string, sentChanges: OutgoingChange[]) {
@@ -140,7 +176,7 @@ export class FamilySync {
   /** A backup can be older than the family. Resolves to false unless the user is its owner. */
   private async recreateOwnFamily(familyId: string): Promise<boolean> {
     const { api, replicas } = this.dependencies;
-    const summary = replicas.findSummary(familyId);
+    const summary = replicas.findView(familyId)?.summary;
     if (summary?.role !== 'owner') {
       return false;
     }
@@ -151,6 +187,6 @@ export class FamilySync {
 
   private addNotice(code: Notice['code'], familyId: string) {
     const { notices, replicas } = this.dependencies;
-    return notices.add(code, replicas.findSummary(familyId)?.name ?? null);
+    return notices.add(code, replicas.findView(familyId)?.summary.name);
   }
 }

@@ -1,14 +1,11 @@
 import { LIMITS } from '@/domain/records/limits';
 import { createId } from '@/domain/records/record_ids';
-import type { RecordType } from '@/domain/records/record_types';
 import { splitBySize } from '@/store/persistence/split_by_size';
 import { isPending, listEntries, type Replica } from '@/store/replica/replica';
-import { RECORD_TYPES, type RecordEntry, type SyncedRecord } from '@/store/replica/replica_schemas';
+import { RECORD_TYPES, type RecordEntry, type TypedRecord } from '@/store/replica/replica_schemas';
 
-export interface OutgoingChange {
+export interface OutgoingChange extends TypedRecord {
   changeId: string;
-  type: RecordType;
-  record: SyncedRecord;
   restore: boolean;
   /** True for a version that the server once confirmed, false for an edit. Not sent. */
   isReupload: boolean;

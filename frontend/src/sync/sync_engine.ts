@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { convertError, type ServiceError } from '@/api/service_error';
 import type { Replicas } from '@/store/replica/replicas';
+import type { Retention } from '@/store/retention';
 import type { Auth } from '@/store/session/auth';
 import type { Session } from '@/store/session/session';
 
@@ -15,6 +16,7 @@ interface SyncEngineDependencies {
   auth: Auth;
   replicas: Replicas;
   familySync: FamilySync;
+  retention: Retention;
 }
 
 /** Runs one sync at a time, merges the requests that arrive meanwhile, and retries failures. */
@@ -91,7 +93,7 @@ export class SyncEngine {
 
   /** Resolves to the last error. One family's failure does not hold back the others. */
   private async runPass(): Promise<ServiceError | null> {
-    const { auth, familySync } = this.dependencies;
+    const { auth } = this.dependencies;
     let lastError: ServiceError | null = null;
     const keepError = (error: unknown): void => {
       lastError = convertError(error, 'unexpected');
@@ -103,10 +105,22 @@ export class SyncEngine {
     }
     for (const familyId of this.takeFamilyIds(isFullSync)) {
       if (this.canSync()) {
-        await familySync.run(familyId).catch(keepError);
+        await this.syncFamily(familyId).catch(keepError);
       }
     }
     return lastError;
+  }
+
+  private async syncFamily(familyId: string): Promise<void> {
+    const { familySync, retention } = this.dependencies;
+    try {
+      await familySync.run(familyId);
+    } catch (error) {
+      await retention.eraseExpiredProfiles(familyId);
+      throw error;
+    } finally {
+      await retention.removeUnusedPhotos(familyId);
+    }
   }
 
   private takeFamilyIds(isFullSync: boolean): string[] {

@@ -60,10 +60,15 @@ describe('several families', () => {
 });
 
 describe('members', () => {
-  it("shows a new member the family's profiles and members", async () => {
+  it("shows a new member the family's profiles", async () => {
     const { member } = await createSharedFamily();
 
     expect(listProfileNames(member)).toEqual([profile.name]);
+  });
+
+  it("shows a new member the family's members", async () => {
+    const { member } = await createSharedFamily();
+
     expect(getView(member).members).toMatchObject([{ role: 'owner' }, { role: 'editor' }]);
   });
 
@@ -77,7 +82,7 @@ describe('members', () => {
     expect(getView(member).summary.role).toBe('viewer');
   });
 
-  it('makes the previous owner an editor after a hand-over', async () => {
+  it('makes the previous owner an editor after an ownership transfer', async () => {
     const { owner, member } = await createSharedFamily();
 
     await owner.services.members.transferOwnership(getUserId(member));
@@ -96,7 +101,7 @@ describe('members', () => {
 });
 
 describe('losing a family', () => {
-  it("erases a removed member's records and photos, with a notice", async () => {
+  it("erases a removed member's records and photos", async () => {
     const { owner, member } = await createSharedFamily();
     await member.services.attachments.add(profile.id, 'file:///cache/card.jpg');
 
@@ -106,6 +111,14 @@ describe('losing a family', () => {
     const storedKeys = [...member.adapters.storage.values.keys()];
     expect(storedKeys.filter((key) => key.includes('families/'))).toEqual([]);
     expect(member.adapters.files.contents.size).toBe(0);
+  });
+
+  it('tells a removed member which family it was', async () => {
+    const { owner, member } = await createSharedFamily();
+
+    await owner.services.members.remove(getUserId(member));
+    await syncDevices(member);
+
     expect(member.services.notices.list()).toMatchObject([
       { code: 'membership_revoked', familyName: 'Sharma family' },
     ]);

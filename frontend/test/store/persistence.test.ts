@@ -1,4 +1,4 @@
-import { MAX_CHUNK_BYTES } from '@/store/persistence/replica_storage';
+import { MAX_CHUNK_BYTES } from '@/store/persistence/chunks';
 import { buildDose, buildId, buildProfile } from '@test/builders/record_builders';
 import {
   getStatus,
@@ -13,7 +13,7 @@ import { createSignedInDevice, OWNER_EMAIL, type TestDevice } from '@test/suppor
 const profile = buildProfile();
 const sibling = buildProfile({ id: buildId(), name: 'Ravi' });
 const BASE64_GROWTH = 4 / 3;
-const ENVELOPE_BYTES = 100;
+const CIPHER_OVERHEAD_BYTES = 100;
 
 function buildLongDoses(length: number) {
   return Array.from({ length }, () => buildDose({ notes: 'ज'.repeat(2000) }));
@@ -89,7 +89,9 @@ describe('layout', () => {
 
     const sizes = [...device.adapters.storage.values.values()].map((value) => value.length);
 
-    expect(Math.max(...sizes)).toBeLessThan(MAX_CHUNK_BYTES * BASE64_GROWTH + ENVELOPE_BYTES);
+    expect(Math.max(...sizes)).toBeLessThan(
+      MAX_CHUNK_BYTES * BASE64_GROWTH + CIPHER_OVERHEAD_BYTES,
+    );
   });
 
   it('reads a split profile back whole', async () => {
@@ -150,7 +152,7 @@ describe('unreadable values', () => {
     return { device, oldValues };
   }
 
-  it('keeps them aside when the key is missing', async () => {
+  it('quarantines them when the key is missing', async () => {
     const { device, oldValues } = await createDeviceWithoutKey();
 
     expect([...device.adapters.storage.values.values()]).toEqual(expect.arrayContaining(oldValues));

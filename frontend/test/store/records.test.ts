@@ -1,11 +1,12 @@
 import { LIMITS } from '@/domain/records/limits';
+import type { RecordBatch } from '@/store/records';
 import { buildDose, buildId, buildProfile, buildReaction } from '@test/builders/record_builders';
 import { getFirstProfile, getView, listDoses, listProfileNames } from '@test/support/device_state';
 import { addMemberDevice, createSignedInDevice } from '@test/support/test_device';
 
 const profile = buildProfile();
 
-async function createOfflineDevice(records = {}) {
+async function createOfflineDevice(records: RecordBatch = {}) {
   const device = await createSignedInDevice({ records: { profile: [profile], ...records } });
   device.setOnline(false);
   return device;

@@ -8,6 +8,7 @@ import {
   createSignedInDevice,
   MEMBER_EMAIL,
   OWNER_EMAIL,
+  reconnect,
   syncDevices,
   type TestDevice,
 } from '@test/support/test_device';
@@ -20,11 +21,6 @@ async function createDeviceWithPendingDose(): Promise<TestDevice> {
   await device.services.records.save({ dose: [buildDose()] });
   await device.services.sync.waitUntilIdle();
   return device;
-}
-
-async function reconnect(device: TestDevice): Promise<void> {
-  device.setOnline(true);
-  await device.services.sync.waitUntilIdle();
 }
 
 function listUserData({ adapters }: TestDevice): string[] {
@@ -109,7 +105,7 @@ describe('an expired session', () => {
     return device;
   }
 
-  it('keeps the data visible and the queue', async () => {
+  it('keeps the queue across a restart', async () => {
     const device = await createExpiredDevice();
 
     await device.restart();

@@ -1,6 +1,6 @@
 import type { Http } from '@/adapters/http';
 
-type Interceptor = (sendRequest: () => Promise<Response>) => Promise<Response>;
+export type Interceptor = (sendRequest: () => Promise<Response>) => Promise<Response>;
 
 /** Routes the device's next request to `path` through `intercept`. */
 export function interceptNextRequest(

@@ -100,3 +100,12 @@ export async function syncDevices(...devices: TestDevice[]): Promise<void> {
     await device.services.sync.syncNow();
   }
 }
+
+export async function reconnect(device: TestDevice): Promise<void> {
+  device.setOnline(true);
+  await device.services.sync.waitUntilIdle();
+}
+
+export function advanceClocks(devices: readonly TestDevice[], milliseconds: number): void {
+  devices.forEach(({ adapters }) => adapters.clock.advanceBy(milliseconds));
+}

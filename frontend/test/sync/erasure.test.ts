@@ -1,65 +1,172 @@
-import { DAY_MS } from '@/domain/dates/time_units';
+import { DAY_MS, MINUTE_MS } from '@/domain/dates/time_units';
 import { buildDose, buildProfile } from '@test/builders/record_builders';
-import { listNoticeCodes } from '@test/support/device_state';
-import { addMemberDevice, createSignedInDevice, syncDevices } from '@test/support/test_device';
+import { getView, listDoses, listNoticeCodes, listProfileNames } from '@test/support/device_state';
+import {
+  advanceClocks,
+  createSharedFamily,
+  reconnect,
+  syncDevices,
+  type TestDevice,
+} from '@test/support/test_device';
 
 const profile = buildProfile();
 
-/** Returns a member who has gone offline after learning that the owner deleted the profile. */
-async function deleteProfile() {
-  const owner = await createSignedInDevice({
-    records: { profile: [profile], dose: [buildDose()] },
-  });
-  const member = await addMemberDevice(owner);
-  await member.services.attachments.add(profile.id, 'file:///cache/card.jpg');
-  await owner.services.records.delete('profile', profile.id);
-  await syncDevices(owner, member);
-  member.setOnline(false);
-
-  async function reconnectAfter(dayCount: number): Promise<void> {
-    [owner, member].forEach(({ adapters }) => adapters.clock.advanceBy(dayCount * DAY_MS));
-    owner.server.runRetentionJob();
-    member.setOnline(true);
-    await member.restart();
-  }
-
-  return { member, reconnectAfter };
+/** The profile has one dose, whose photo is on the member's device. */
+async function createFamilyWithPhoto() {
+  const family = await createSharedFamily();
+  const { attachments, records } = family.member.services;
+  const photo = await attachments.add(profile.id, 'file:///cache/card.jpg');
+  await records.save({ dose: [buildDose({ attachmentId: photo.id })] });
+  await syncDevices(family.member, family.owner);
+  advanceClocks([family.owner, family.member], MINUTE_MS);
+  return family;
 }
 
-describe('erasure after 30 days', () => {
-  it('keeps the records and photos until then', async () => {
-    const { member, reconnectAfter } = await deleteProfile();
+/** The member goes offline after learning that the owner deleted the profile. */
+async function createFamilyWithDeletedProfile() {
+  const family = await createFamilyWithPhoto();
+  await family.owner.services.records.delete('profile', profile.id);
+  await syncDevices(family.owner, family.member);
+  family.member.setOnline(false);
+  return family;
+}
 
-    await reconnectAfter(29);
+type Family = Awaited<ReturnType<typeof createSharedFamily>>;
 
-    expect(member.services.records.listAll().dose).toHaveLength(1);
-    expect(member.services.attachments.list()).toHaveLength(1);
+async function restartMemberAfter(
+  { owner, member, server }: Family,
+  dayCount: number,
+  isOnline: boolean,
+) {
+  member.services.stop();
+  advanceClocks([owner, member], dayCount * DAY_MS);
+  server.runRetentionJob();
+  member.setOnline(isOnline);
+  await member.restart();
+}
+
+function countContent({ services, adapters }: TestDevice) {
+  const records = services.records.listAll();
+  return {
+    profileCount: records.profile.length,
+    doseCount: records.dose.length,
+    photoCount: adapters.files.contents.size,
+  };
+}
+
+describe.each([
+  ['an online device', true],
+  ['an offline device', false],
+])('a deleted profile on %s', (_description, isOnline) => {
+  it('keeps its records and photos for 29 days', async () => {
+    const family = await createFamilyWithDeletedProfile();
+
+    await restartMemberAfter(family, 29, isOnline);
+
+    expect(countContent(family.member)).toEqual({ profileCount: 1, doseCount: 1, photoCount: 1 });
   });
 
-  it('erases the records and photos, and keeps only the id', async () => {
-    const { member, reconnectAfter } = await deleteProfile();
+  it('loses its records and photos after 30 days', async () => {
+    const family = await createFamilyWithDeletedProfile();
 
-    await reconnectAfter(30);
+    await restartMemberAfter(family, 30, isOnline);
 
-    expect(member.services.records.listAll()).toMatchObject({ profile: [], dose: [] });
-    expect(member.adapters.files.contents.size).toBe(0);
-    expect(member.services.records.isErased(profile.id)).toBe(true);
+    expect(countContent(family.member)).toEqual({ profileCount: 0, doseCount: 0, photoCount: 0 });
   });
 
-  it('shows no notice to a member without unsynced edits', async () => {
-    const { member, reconnectAfter } = await deleteProfile();
+  it('leaves its id marked as erased', async () => {
+    const family = await createFamilyWithDeletedProfile();
 
-    await reconnectAfter(30);
+    await restartMemberAfter(family, 30, isOnline);
 
-    expect(listNoticeCodes(member)).toEqual([]);
+    expect(family.member.services.records.isErased(profile.id)).toBe(true);
   });
 
-  it('shows a notice when an offline restore reaches the server too late', async () => {
-    const { member, reconnectAfter } = await deleteProfile();
-    await member.services.records.restoreProfile(profile.id);
+  it('is erased without a notice if it has no unsynced edits', async () => {
+    const family = await createFamilyWithDeletedProfile();
 
-    await reconnectAfter(30);
+    await restartMemberAfter(family, 30, isOnline);
 
-    expect(listNoticeCodes(member)).toEqual(['profile_erased']);
+    expect(listNoticeCodes(family.member)).toEqual([]);
   });
+});
+
+describe('a deleted profile that another member restored', () => {
+  async function createFamilyWithRestoredProfile() {
+    const family = await createFamilyWithDeletedProfile();
+    await family.owner.services.records.restoreProfile(profile.id);
+    await syncDevices(family.owner);
+    return family;
+  }
+
+  it('keeps its photo on a device that reaches the server after 30 days', async () => {
+    const family = await createFamilyWithRestoredProfile();
+
+    await restartMemberAfter(family, 31, true);
+
+    expect(countContent(family.member).photoCount).toBe(1);
+  });
+
+  it('returns with its records to a device that erased it offline', async () => {
+    const family = await createFamilyWithRestoredProfile();
+    await restartMemberAfter(family, 31, false);
+
+    await reconnect(family.member);
+
+    expect(listDoses(family.member)).toHaveLength(1);
+  });
+});
+
+describe('a deleted profile that was restored offline', () => {
+  it('is not erased while the device stays offline', async () => {
+    const family = await createFamilyWithDeletedProfile();
+    await family.member.services.records.restoreProfile(profile.id);
+
+    await restartMemberAfter(family, 30, false);
+
+    expect(listDoses(family.member)).toHaveLength(1);
+  });
+
+  it('causes a notice when the restore reaches the server too late', async () => {
+    const family = await createFamilyWithDeletedProfile();
+    await family.member.services.records.restoreProfile(profile.id);
+
+    await restartMemberAfter(family, 30, true);
+
+    expect(listNoticeCodes(family.member)).toEqual(['profile_erased']);
+  });
+});
+
+describe('a profile that was deleted offline 30 days ago', () => {
+  async function createFamilyWithQueuedDelete() {
+    const family = await createFamilyWithPhoto();
+    family.member.setOnline(false);
+    await family.member.services.records.delete('profile', profile.id);
+    await restartMemberAfter(family, 30, false);
+    return family;
+  }
+
+  it('keeps only the record that carries the delete', async () => {
+    const { member } = await createFamilyWithQueuedDelete();
+
+    expect(countContent(member)).toEqual({ profileCount: 1, doseCount: 0, photoCount: 0 });
+  });
+
+  it('is deleted for the other members after a reconnect', async () => {
+    const { owner, member } = await createFamilyWithQueuedDelete();
+
+    await reconnect(member);
+    await syncDevices(owner);
+
+    expect(listProfileNames(owner)).toEqual([]);
+  });
+});
+
+it('erases a deleted profile after 30 days on a device whose session has expired', async () => {
+  const family = await createFamilyWithDeletedProfile();
+  await family.member.services.session.end('expired');
+
+  await restartMemberAfter(family, 30, true);
+
+  expect(getView(family.member).deletedProfiles).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import packageManifest from '../../../package.json';
 import type { BuildConfig } from '../build_config';
 
-export interface BuildVariables {
+interface BuildVariables {
   apiUrl?: string;
   feedbackEmail?: string;
   /** A JSON object of network names and addresses. */

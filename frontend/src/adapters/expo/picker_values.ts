@@ -5,7 +5,7 @@ import type { DatePickerProps } from '../date_picker';
 /** A day without a daylight-saving transition, on which every time of day exists. */
 const TIME_MODE_DATE = '2001-01-10';
 
-export interface PickerDates {
+interface PickerDates {
   value: Date;
   minimumDate?: Date;
   maximumDate?: Date;

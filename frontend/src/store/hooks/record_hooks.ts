@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { findDuplicateDoses } from '@/domain/records/duplicate_doses';
 import type { Dose, ProfileRecords, TravelPlan } from '@/domain/records/record_types';
 
-import type { DeletedProfile, RejectedChange } from '../replica/family_view';
+import { hasExpired, type DeletedProfile, type RejectedChange } from '../replica/family_view';
 import { useServices } from '../services_context';
 import { useActiveView } from './family_hooks';
 import { useDataset } from './schedule_hooks';
@@ -26,7 +26,7 @@ export function useDeletedProfiles(): readonly DeletedProfile[] {
   const { serverClock } = useServices();
   return useActiveView((view) =>
     (view?.deletedProfiles ?? []).filter(
-      ({ erasesAt }) => Date.parse(erasesAt) > serverClock.now(),
+      (deletedProfile) => !hasExpired(deletedProfile, serverClock.now()),
     ),
   );
 }

@@ -1,25 +1,21 @@
 import * as v from 'valibot';
-import { shallow } from 'zustand/vanilla/shallow';
 
 import { createId } from '@/domain/records/record_ids';
 
-import { getEntryKey, type Partition, type Replica } from '../replica/replica';
+import type { Replica } from '../replica/replica';
 import {
   recordEntrySchema,
   replicaMetadataSchema,
-  type RecordEntry,
+  type ReplicaMetadata,
 } from '../replica/replica_schemas';
-import { splitBySize } from './split_by_size';
+import {
+  assemblePartitions,
+  planChunks,
+  serializeEntries,
+  type Chunk,
+  type PlannedChunk,
+} from './chunks';
 import type { UserStorage } from './user_storage';
-
-/** One stored value: some or all of a partition's entries. */
-interface Chunk {
-  partitionId: string;
-  name: string;
-  entries: RecordEntry[];
-}
-
-export const MAX_CHUNK_BYTES = 256 * 1024;
 
 const FAMILIES_PREFIX = 'families/';
 
@@ -35,30 +31,6 @@ type Manifest = v.InferOutput<typeof manifestSchema>;
 export async function listStoredFamilyIds(storage: UserStorage): Promise<string[]> {
   const names = await storage.listNames(FAMILIES_PREFIX);
   return [...new Set(names.flatMap((name) => name.slice(FAMILIES_PREFIX.length).split('/', 1)))];
-}
-
-function groupChunks(chunks: readonly Chunk[]): Map<string, Partition> {
-  const partitions = new Map<string, Map<string, RecordEntry>>();
-  for (const { partitionId, entries } of chunks) {
-    const partition = partitions.get(partitionId) ?? new Map<string, RecordEntry>();
-    entries.forEach((entry) => partition.set(getEntryKey(entry), entry));
-    partitions.set(partitionId, partition);
-  }
-  return partitions;
-}
-
-/** Keeps each entry in its chunk and appends new entries to the last, so an edit changes one group. */
-function assignEntries(partition: Partition, chunks: readonly Chunk[]): RecordEntry[][] {
-  const unassignedEntries = new Map(partition);
-  const groups = chunks.map((chunk) =>
-    chunk.entries.flatMap((storedEntry) => {
-      const key = getEntryKey(storedEntry);
-      unassignedEntries.delete(key);
-      return partition.get(key) ?? [];
-    }),
-  );
-  const lastGroup = groups.pop() ?? [];
-  return [...groups, [...lastGroup, ...unassignedEntries.values()]];
 }
 
 /**
@@ -93,11 +65,10 @@ export class ReplicaStorage {
       await Promise.all(storedNames.map((name) => this.storage.quarantine(name)));
       return null;
     }
-    const usedNames = new Set([this.manifestName, ...manifest.chunks.map(({ name }) => name)]);
-    await this.removeUnusedChunks(storedNames.filter((name) => !usedNames.has(name)));
+    await this.removeUnusedChunks(storedNames, manifest.chunks);
     this.chunks = await this.readChunks(manifest);
     this.hasLostValues = this.chunks.length < manifest.chunks.length;
-    const partitions = groupChunks(this.chunks);
+    const partitions = assemblePartitions(this.chunks);
     if (this.hasLostValues) {
       return { metadata: { ...manifest.metadata, cursor: null }, partitions };
     }
@@ -106,32 +77,15 @@ export class ReplicaStorage {
   }
 
   async save(replica: Replica): Promise<void> {
-    const chunks = [...replica.partitions].flatMap(([id, partition]) =>
-      this.planChunks(id, partition),
-    );
-    const addedChunks = chunks.filter((chunk) => !this.chunks.includes(chunk));
-    const removedChunks = this.chunks.filter((chunk) => !chunks.includes(chunk));
-    const isMetadataSaved = replica.metadata === this.savedReplica?.metadata;
-    const [addedChunk] = addedChunks;
-    const [removedChunk] = removedChunks;
-    const isSingleChunkEdit =
-      isMetadataSaved &&
-      addedChunks.length === 1 &&
-      removedChunks.length === 1 &&
-      addedChunk?.partitionId === removedChunk?.partitionId;
-
+    const { savedReplica } = this;
+    const plan = planChunks(replica.partitions, savedReplica?.partitions, this.chunks);
+    const isManifestCurrent =
+      replica.metadata === savedReplica?.metadata && plan.length === this.chunks.length;
     this.savedReplica = null;
-    if (isSingleChunkEdit && addedChunk && removedChunk) {
-      addedChunk.name = removedChunk.name;
-      await this.storage.write(addedChunk.name, addedChunk.entries);
-    } else {
-      for (const chunk of addedChunks) {
-        await this.storage.write(chunk.name, chunk.entries);
-      }
-      await this.writeManifest(replica, chunks);
-      await this.removeUnusedChunks(removedChunks.map(({ name }) => name));
+    const isOverwritten = isManifestCurrent && (await this.overwriteSingleChunk(plan));
+    if (!isOverwritten) {
+      await this.switchManifest(replica.metadata, await this.writeChangedChunks(plan));
     }
-    this.chunks = chunks;
     this.savedReplica = replica;
   }
 
@@ -149,32 +103,54 @@ export class ReplicaStorage {
     return chunks.flat();
   }
 
-  /** Returns the partition's chunks: the stored object where unchanged, otherwise a new one. */
-  private planChunks(partitionId: string, partition: Partition): Chunk[] {
-    const storedChunks = this.chunks.filter((chunk) => chunk.partitionId === partitionId);
-    if (partition === this.savedReplica?.partitions.get(partitionId)) {
-      return storedChunks;
+  /** Resolves to false, without a write, unless `plan` changes one stored chunk that still fits. */
+  private async overwriteSingleChunk(plan: readonly PlannedChunk[]): Promise<boolean> {
+    const [edit, ...otherEdits] = plan.filter(
+      ({ entries, storedChunk }) => entries !== storedChunk?.entries,
+    );
+    if (edit?.storedChunk === undefined || otherEdits.length > 0) {
+      return false;
     }
-    return assignEntries(partition, storedChunks).flatMap((group, index) => {
-      const storedChunk = storedChunks[index];
-      if (storedChunk && shallow(storedChunk.entries, group)) {
-        return storedChunk;
+    const [part, ...otherParts] = serializeEntries(edit.entries);
+    if (part === undefined || otherParts.length > 0) {
+      return false;
+    }
+    const { storedChunk, entries } = edit;
+    await this.storage.writeSerialized(storedChunk.name, part.text);
+    this.chunks = this.chunks.map((chunk) =>
+      chunk === storedChunk ? { ...chunk, entries } : chunk,
+    );
+    return true;
+  }
+
+  /** Writes under new names, which the manifest lacks so far. Resolves to every chunk of `plan`. */
+  private async writeChangedChunks(plan: readonly PlannedChunk[]): Promise<Chunk[]> {
+    const chunks: Chunk[] = [];
+    for (const { partitionId, entries, storedChunk } of plan) {
+      if (storedChunk?.entries === entries) {
+        chunks.push(storedChunk);
+        continue;
       }
-      return splitBySize(group, MAX_CHUNK_BYTES).map((entries) => ({
-        partitionId,
-        name: this.namePrefix + createId(),
-        entries,
-      }));
-    });
+      for (const part of serializeEntries(entries)) {
+        const name = this.namePrefix + createId();
+        await this.storage.writeSerialized(name, part.text);
+        chunks.push({ partitionId, name, entries: part.entries });
+      }
+    }
+    return chunks;
   }
 
-  private writeManifest({ metadata }: Replica, chunks: readonly Chunk[]): Promise<void> {
+  private async switchManifest(metadata: ReplicaMetadata, chunks: Chunk[]): Promise<void> {
     const references = chunks.map(({ partitionId, name }) => ({ partitionId, name }));
-    return this.storage.write(this.manifestName, { metadata, chunks: references });
+    await this.storage.write(this.manifestName, { metadata, chunks: references });
+    const previousNames = this.chunks.map(({ name }) => name);
+    this.chunks = chunks;
+    await this.removeUnusedChunks(previousNames, references);
   }
 
-  private async removeUnusedChunks(names: readonly string[]): Promise<void> {
+  private async removeUnusedChunks(names: string[], usedChunks: Manifest['chunks']): Promise<void> {
+    const usedNames = new Set([this.manifestName, ...usedChunks.map(({ name }) => name)]);
     // A failure loses nothing: the next `load` removes the chunks that the manifest does not name.
-    await this.storage.remove(names).catch(() => undefined);
+    await this.storage.remove(names.filter((name) => !usedNames.has(name))).catch(() => undefined);
   }
 }

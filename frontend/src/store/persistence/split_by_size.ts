@@ -1,19 +1,25 @@
+const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+
 const textEncoder = new TextEncoder();
 
-function countJsonBytes(value: unknown): number {
-  return textEncoder.encode(JSON.stringify(value)).length;
+function countBytes(text: string): number {
+  return textEncoder.encode(text).length;
+}
+
+/** True if `text` is at most `maxByteCount` in UTF-8. A short text is not encoded to find out. */
+export function fitsInBytes(text: string, maxByteCount: number): boolean {
+  return (
+    text.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= maxByteCount || countBytes(text) <= maxByteCount
+  );
 }
 
 /** Splits `items`, in order, into groups whose JSON array is at most `maxByteCount` in UTF-8. */
 export function splitBySize<Item>(items: readonly Item[], maxByteCount: number): Item[][] {
-  if (items.length > 0 && countJsonBytes(items) <= maxByteCount) {
-    return [[...items]];
-  }
   const groups: Item[][] = [];
   let group: Item[] = [];
   let groupByteCount = Infinity;
   for (const item of items) {
-    const itemByteCount = countJsonBytes(item) + ','.length;
+    const itemByteCount = countBytes(JSON.stringify(item)) + ','.length;
     if (groupByteCount + itemByteCount > maxByteCount) {
       group = [];
       groups.push(group);

@@ -4,9 +4,9 @@ import type { ServiceAdapters } from '@/adapters/adapters';
 import { convertError } from '@/api/service_error';
 import { createId } from '@/domain/records/record_ids';
 
+import { SerialQueue } from '../serial_queue';
 import { readSecureItem } from './secure_store_retry';
 import { parseVersioned, serializeVersioned } from './versioned_json';
-import { WriteQueue } from './write_queue';
 
 type StorageAdapters = Pick<ServiceAdapters, 'cipher' | 'files' | 'secureStore' | 'storage'>;
 
@@ -23,7 +23,7 @@ const getSecureStoreKey = (userId: string): string => `encryption-key.${userId}`
 
 /** The signed-in user's encrypted values, addressed by name. Writers call it inside `enqueue`. */
 export class UserStorage {
-  private readonly queue = new WriteQueue();
+  private readonly queue = new SerialQueue();
   private user: OpenUser | null = null;
 
   constructor(private readonly adapters: StorageAdapters) {}
@@ -88,9 +88,13 @@ export class UserStorage {
     return value;
   }
 
-  async write(name: string, value: unknown): Promise<void> {
+  write(name: string, value: unknown): Promise<void> {
+    return this.writeSerialized(name, serializeVersioned(value));
+  }
+
+  /** `text` is a result of `serializeVersioned`. */
+  async writeSerialized(name: string, text: string): Promise<void> {
     const { cipher, storage } = this.adapters;
-    const text = serializeVersioned(value);
     const ciphertext = await cipher.encrypt(text, this.getUser().encryptionKey);
     await storage.setItem(this.getKey(name), ciphertext);
   }

@@ -1,5 +1,3 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import type { ServiceAdapters } from '@/adapters/adapters';
 import type { PendingReminder } from '@/adapters/reminder_scheduler';
 import type { Unsubscribe } from '@/adapters/subscription';
@@ -8,12 +6,12 @@ import { HOUR_MS } from '@/domain/dates/time_units';
 import { MAX_PENDING_COUNT, selectNearestReminders } from '@/domain/reminders/reminder_limit';
 import { getStartDate } from '@/domain/reminders/reminder_time';
 
-import { WriteQueue } from '../persistence/write_queue';
+import { SerialQueue } from '../serial_queue';
 import type { Services } from '../services';
 import { ReminderPlanner } from './reminder_planner';
 import { ReminderRenderer, type ReminderTexts } from './reminder_renderer';
 
-export type ReconcilerAdapters = Pick<
+type ReconcilerAdapters = Pick<
   ServiceAdapters,
   'appLifecycle' | 'backgroundRefresh' | 'clock' | 'reminderScheduler'
 >;
@@ -21,12 +19,13 @@ export type ReconcilerAdapters = Pick<
 /** Android can deliver a notification this long after its time, and lists it as pending meanwhile. */
 const MAX_DELIVERY_DELAY_MS = HOUR_MS;
 
+/** For two notifications of one key, which already determines the profile and the date. */
 function isSameNotification(first: PendingReminder, second: PendingReminder | undefined): boolean {
   return (
     first.fireAt === second?.fireAt &&
     first.item.title === second.item.title &&
     first.item.body === second.item.body &&
-    shallow(first.item.data, second.item.data)
+    first.item.data.familyId === second.item.data.familyId
   );
 }
 
@@ -43,7 +42,7 @@ function isAwaitingDelivery(
 /** Keeps the system's pending notifications equal to the plan. It does not depend on React. */
 export class ReminderReconciler {
   private readonly planner: ReminderPlanner;
-  private readonly queue = new WriteQueue();
+  private readonly queue = new SerialQueue();
   private queuedRun: Promise<void> | null = null;
   private renderer: ReminderRenderer | null = null;
   private channelName: string | null = null;

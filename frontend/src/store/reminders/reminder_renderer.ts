@@ -3,6 +3,7 @@ import type { CalendarDate } from '@/domain/dates/calendar_date';
 import type { ReminderSelection } from '@/domain/reminders/reminder_limit';
 import { getFireTime } from '@/domain/reminders/reminder_time';
 import type { Reminder } from '@/domain/reminders/reminder_types';
+import { memoizeByObject } from '@/domain/utils/memoize';
 
 export type ReminderText = Pick<ReminderItem, 'title' | 'body'>;
 
@@ -12,6 +13,8 @@ export interface ReminderTexts {
   refillText: ReminderText;
   describeReminder: (reminder: Reminder) => ReminderText;
 }
+
+const getCacheKey = memoizeByObject((reminder: Reminder) => JSON.stringify(reminder));
 
 /** Turns reminders into notifications for one language and time zone. */
 export class ReminderRenderer {
@@ -27,7 +30,7 @@ export class ReminderRenderer {
   renderNotifications({ reminders, refillDate }: ReminderSelection): PendingReminder[] {
     this.cache = new Map(
       reminders.map((reminder) => {
-        const cacheKey = JSON.stringify(reminder);
+        const cacheKey = getCacheKey(reminder);
         return [cacheKey, this.cache.get(cacheKey) ?? this.renderReminder(reminder)];
       }),
     );

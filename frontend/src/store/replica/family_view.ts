@@ -2,13 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { DAY_MS } from '@/domain/dates/time_units';
 import { LIMITS } from '@/domain/records/limits';
-import type {
-  Family,
-  Profile,
-  ProfileRecords,
-  RecordType,
-  TravelPlan,
-} from '@/domain/records/record_types';
+import type { Family, Profile, ProfileRecords, TravelPlan } from '@/domain/records/record_types';
 import { memoizeByObject } from '@/domain/utils/memoize';
 
 import {
@@ -19,7 +13,13 @@ import {
   type RecordsByType,
   type Replica,
 } from './replica';
-import type { FamilySummary, Member, RejectionCode, SyncedRecord } from './replica_schemas';
+import type {
+  FamilySummary,
+  Member,
+  RejectionCode,
+  SyncedRecord,
+  TypedRecord,
+} from './replica_schemas';
 
 export interface DeletedProfile {
   profile: Profile;
@@ -27,9 +27,7 @@ export interface DeletedProfile {
   erasesAt: string;
 }
 
-export interface RejectedChange {
-  type: RecordType;
-  record: SyncedRecord;
+export interface RejectedChange extends TypedRecord {
   code: RejectionCode;
 }
 
@@ -80,18 +78,24 @@ function buildDeletedProfile(profile: Profile): DeletedProfile {
   return { profile, erasesAt };
 }
 
+/** `now` is the server's time in epoch milliseconds. */
+export function hasExpired({ erasesAt }: DeletedProfile, now: number): boolean {
+  return Date.parse(erasesAt) <= now;
+}
+
 function buildPartitionView(partition: Partition): PartitionView {
   const entries = [...partition.values()];
   const records = groupRecords(entries);
+  const unsyncedEntries = entries.filter(({ change, needsUpload }) => change || needsUpload);
   return {
     family: records.family[0],
     travelPlans: listLive(records.travelPlan),
     profiles: listLive(records.profile).map((profile) => buildProfileRecords(profile, records)),
     deletedProfiles: records.profile.filter((profile) => profile.deleted).map(buildDeletedProfile),
-    rejectedChanges: entries.flatMap(({ type, change }) =>
+    rejectedChanges: unsyncedEntries.flatMap(({ type, change }) =>
       change?.rejectionCode ? [{ type, record: change.record, code: change.rejectionCode }] : [],
     ),
-    pendingCount: entries.filter((entry) => isPending(entry) || entry.needsUpload).length,
+    pendingCount: unsyncedEntries.filter((entry) => isPending(entry) || entry.needsUpload).length,
   };
 }
 

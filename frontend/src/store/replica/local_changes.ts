@@ -15,7 +15,12 @@ import {
   type Partitions,
   type Replica,
 } from './replica';
-import { RECORD_TYPES, type RecordEntry, type SyncedRecord } from './replica_schemas';
+import {
+  RECORD_TYPES,
+  type RecordEntry,
+  type SyncedRecord,
+  type TypedRecord,
+} from './replica_schemas';
 
 /** A record to save. The store sets `updatedAt`; `deleted` defaults to false. */
 export type RecordDraft<Type extends RecordType> = Omit<
@@ -46,14 +51,15 @@ function removeNulCharacters(_key: string, value: unknown): unknown {
 /** A record that failed its schema would make its whole chunk unreadable on the next start. */
 function parseDraft(type: RecordType, draft: RecordDraft<RecordType>): SyncedRecord {
   const fields = { ...draft, updatedAt: '', deleted: draft.deleted ?? false };
-  const json = JSON.stringify(fields, removeNulCharacters);
-  const result = v.safeParse(RECORD_SCHEMAS[type], JSON.parse(json));
+  const json = JSON.stringify(fields);
+  const storedFields = JSON.parse(json, json.includes('\\u0000') ? removeNulCharacters : undefined);
+  const result = v.safeParse(RECORD_SCHEMAS[type], storedFields);
   if (!result.success) {
     const message = `${type} ${draft.id} has an invalid ${v.getDotPath(result.issues[0])}`;
     throw new ServiceError('invalid_record', { message });
   }
   const record = result.output;
-  if ('notes' in record && [...(record.notes ?? '')].length > LIMITS.noteLength) {
+  if ('notes' in record && record.notes !== null && [...record.notes].length > LIMITS.noteLength) {
     throw new ServiceError('note_limit');
   }
   if (json.length > MAX_RECORD_JSON_LENGTH) {
@@ -78,7 +84,7 @@ function assertProfileIsLive(editor: PartitionEditor, profileId: string): void {
 
 function stageRecord(
   editor: PartitionEditor,
-  { type, record }: { type: RecordType; record: SyncedRecord },
+  { type, record }: TypedRecord,
   { now, restoresProfiles = false }: StageOptions,
 ): void {
   const entry = editor.findEntry(type, record.id, getPartitionId(type, record));

@@ -1,29 +1,34 @@
 import type { RecordOfType, RecordType } from '@/domain/records/record_types';
 
-import { getEntryKey, getPartitionId, getVisibleRecord, type Partitions } from './replica';
-import type { RecordEntry } from './replica_schemas';
+import {
+  getEntryKey,
+  getPartitionId,
+  getVisibleRecord,
+  listEntries,
+  type Partition,
+  type Partitions,
+} from './replica';
+import type { RecordEntry, RejectionCode } from './replica_schemas';
 
 /** Applies edits to immutable partitions, copying each partition on its first write. */
 export class PartitionEditor {
   private readonly copies = new Map<string, Map<string, RecordEntry>>();
-  private result: Partitions;
+  private editedPartitions: Map<string, Partition> | null = null;
 
-  constructor(original: Partitions) {
-    this.result = original;
-  }
+  constructor(private readonly original: Partitions) {}
 
   /** The edited partitions; the original object if nothing was written. */
   get partitions(): Partitions {
-    return this.result;
+    return this.editedPartitions ?? this.original;
   }
 
   /** Searches every partition unless `partitionId` is given. */
   findEntry(type: RecordType, id: string, partitionId?: string): RecordEntry | undefined {
     const key = getEntryKey({ type, id });
     if (partitionId !== undefined) {
-      return this.result.get(partitionId)?.get(key);
+      return this.partitions.get(partitionId)?.get(key);
     }
-    return [...this.result.values()].find((partition) => partition.has(key))?.get(key);
+    return [...this.partitions.values()].find((partition) => partition.has(key))?.get(key);
   }
 
   findRecord<Type extends RecordType>(
@@ -49,18 +54,33 @@ export class PartitionEditor {
     }
   }
 
+  /** Makes the rejected changes pending again: all of them, or those with `rejectionCode`. */
+  requeueRejectedChanges(rejectionCode?: RejectionCode): void {
+    for (const entry of listEntries(this.partitions)) {
+      const { change } = entry;
+      if (change?.rejectionCode && (!rejectionCode || change.rejectionCode === rejectionCode)) {
+        this.add({ ...entry, change: { ...change, rejectionCode: null } });
+      }
+    }
+  }
+
   removePartition(partitionId: string): void {
     this.copies.delete(partitionId);
-    this.result = new Map([...this.result].filter(([id]) => id !== partitionId));
+    this.getWritablePartitions().delete(partitionId);
+  }
+
+  private getWritablePartitions(): Map<string, Partition> {
+    this.editedPartitions ??= new Map(this.original);
+    return this.editedPartitions;
   }
 
   private getWritablePartition(entry: RecordEntry): Map<string, RecordEntry> {
     const partitionId = getPartitionId(entry.type, getVisibleRecord(entry));
     let copy = this.copies.get(partitionId);
     if (copy === undefined) {
-      copy = new Map(this.result.get(partitionId));
+      copy = new Map(this.partitions.get(partitionId));
       this.copies.set(partitionId, copy);
-      this.result = new Map(this.result).set(partitionId, copy);
+      this.getWritablePartitions().set(partitionId, copy);
     }
     return copy;
   }

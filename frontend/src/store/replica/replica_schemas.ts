@@ -16,6 +16,11 @@ export const REJECTION_CODES = [
 export type RejectionCode = (typeof REJECTION_CODES)[number];
 export type SyncedRecord = RecordOfType<RecordType>;
 
+export interface TypedRecord {
+  type: RecordType;
+  record: SyncedRecord;
+}
+
 function createEntrySchema(type: RecordType) {
   const recordSchema: v.GenericSchema<unknown, SyncedRecord> = RECORD_SCHEMAS[type];
   return v.object({
@@ -37,7 +42,16 @@ function createEntrySchema(type: RecordType) {
   });
 }
 
-export const recordEntrySchema = v.variant('type', RECORD_TYPES.map(createEntrySchema));
+type EntrySchema = ReturnType<typeof createEntrySchema>;
+
+const ENTRY_SCHEMAS = new Map<unknown, EntrySchema>(
+  RECORD_TYPES.map((type) => [type, createEntrySchema(type)]),
+);
+
+/** Selects the schema by `type`. `v.variant` would try each type in turn, for every stored record. */
+export const recordEntrySchema = v.lazy(
+  (input) => ENTRY_SCHEMAS.get((input as { type?: unknown } | null)?.type) ?? v.never(),
+);
 
 const familySummarySchema = v.object({
   id: v.string(),

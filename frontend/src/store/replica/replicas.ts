@@ -78,8 +78,8 @@ export class Replicas {
     return this.families.get(familyId)?.replica;
   }
 
-  findSummary(familyId: string): FamilySummary | undefined {
-    return this.families.get(familyId)?.view.summary;
+  findView(familyId: string): FamilyView | undefined {
+    return this.families.get(familyId)?.view;
   }
 
   async setActive(familyId: string): Promise<void> {

@@ -7,7 +7,7 @@ import type { Families } from '../families';
 import type { Replicas } from '../replica/replicas';
 import type { Session } from './session';
 
-export interface SignOutWarning {
+interface SignOutWarning {
   pendingChangeCount: number;
   photoCount: number;
 }

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '@/adapters/subscription';
 
-export interface Emitter<Value> {
+interface Emitter<Value> {
   subscribe(listener: (value: Value) => void): Unsubscribe;
   emit(value: Value): void;
   hasListeners(): boolean;

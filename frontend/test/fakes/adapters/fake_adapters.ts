@@ -8,7 +8,7 @@ import {
   type FakeServiceAdapters,
 } from './fake_service_adapters';
 
-export interface FakeAdapters extends FakeServiceAdapters {
+interface FakeAdapters extends FakeServiceAdapters {
   DatePicker: Adapters['DatePicker'];
   qrScanner: FakeQrScanner;
 }

@@ -7,7 +7,7 @@ import type { Network } from '@/adapters/network';
 
 import { createEmitter } from './emitter';
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
   /** `time` is an ISO 8601 instant or epoch milliseconds. */
   setTime(time: string | number): void;
   advanceBy(milliseconds: number): void;
@@ -15,19 +15,20 @@ export interface FakeClock extends Clock {
 }
 
 export interface FakeNetwork extends Network {
+  isOnline(): boolean;
   setOnline(isOnline: boolean): void;
 }
 
-export interface FakeAppLifecycle extends AppLifecycle {
+interface FakeAppLifecycle extends AppLifecycle {
   setForeground(isForeground: boolean): void;
 }
 
-export interface FakeLocalization extends Localization {
+interface FakeLocalization extends Localization {
   languageTags: string[];
   regionCode: string | null;
 }
 
-export interface FakeBackgroundRefresh extends BackgroundRefresh {
+interface FakeBackgroundRefresh extends BackgroundRefresh {
   isRegistered: boolean;
   /** Runs the defined task, as the system would, if it is registered. */
   runTask(): Promise<void>;
@@ -56,7 +57,7 @@ export function createFakeNetwork(): FakeNetwork {
   const changes = createEmitter<boolean>();
   let isCurrentlyOnline = true;
   return {
-    isOnline: async () => isCurrentlyOnline,
+    isOnline: () => isCurrentlyOnline,
     subscribe: changes.subscribe,
     setOnline(isOnline) {
       isCurrentlyOnline = isOnline;

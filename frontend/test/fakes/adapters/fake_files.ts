@@ -5,7 +5,7 @@ import { createFaultInjector, type FaultInjector } from './fault_injector';
 
 const DOCUMENT_URI_PREFIX = 'file:///documents/';
 
-export interface FakeFiles extends PrivateFiles {
+interface FakeFiles extends PrivateFiles {
   /** File contents by relative path. */
   contents: Map<string, Buffer>;
   writeFaults: FaultInjector;

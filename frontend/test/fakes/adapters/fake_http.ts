@@ -1,5 +1,6 @@
 import type { Http, Socket, SocketHandlers } from '@/adapters/http';
-import type { Network } from '@/adapters/network';
+
+import type { FakeNetwork } from './fake_environment';
 
 const ABNORMAL_CLOSURE_CODE = 1006;
 
@@ -9,11 +10,9 @@ function openRefusedSocket(_url: string, handlers: SocketHandlers): Socket {
 }
 
 /** Forwards to `server` while `network` is online. Without a server every call fails. */
-export function createFakeHttp(network: Network, server?: Http): Http {
-  let isOnline = true;
+export function createFakeHttp(network: FakeNetwork, server?: Http): Http {
   const openSockets = new Set<Socket>();
-  network.subscribe((isNowOnline) => {
-    isOnline = isNowOnline;
+  network.subscribe((isOnline) => {
     if (!isOnline) {
       [...openSockets].forEach((socket) => socket.close());
     }
@@ -21,13 +20,13 @@ export function createFakeHttp(network: Network, server?: Http): Http {
 
   return {
     async fetch(request) {
-      if (!server || !isOnline) {
+      if (!server || !network.isOnline()) {
         throw new TypeError('Network request failed');
       }
       return server.fetch(request);
     },
     openSocket(url, handlers) {
-      if (!server || !isOnline) {
+      if (!server || !network.isOnline()) {
         return openRefusedSocket(url, handlers);
       }
       const socket = server.openSocket(url, {

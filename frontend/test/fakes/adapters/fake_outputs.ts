@@ -6,20 +6,20 @@ import type { SplashScreen } from '@/adapters/splash_screen';
 
 import type { FakeExportCache } from './fake_files';
 
-export interface FakeSharing extends Sharing {
+interface FakeSharing extends Sharing {
   sharedFiles: (SharedFile & { fileName: string; text: string })[];
   sharedTexts: string[];
 }
 
-export interface FakeLinks extends Links {
+interface FakeLinks extends Links {
   openedUrls: string[];
   mailDrafts: MailDraft[];
   hasMailApp: boolean;
   systemSettingsOpenCount: number;
 }
 
-export type FakeHaptics = Haptics & { playedEffects: HapticEffect[] };
-export type FakeSplashScreen = SplashScreen & { isVisible: boolean };
+type FakeHaptics = Haptics & { playedEffects: HapticEffect[] };
+type FakeSplashScreen = SplashScreen & { isVisible: boolean };
 
 export function createFakeSharing(exportCache: FakeExportCache): FakeSharing {
   const sharing: FakeSharing = {

@@ -6,12 +6,12 @@ import type { FakePermission } from './fake_permission';
 
 const CAMERA_PHOTO_SIZE = { width: 1200, height: 1600 };
 
-export interface FakePhotoPicker extends PhotoPicker {
+interface FakePhotoPicker extends PhotoPicker {
   /** Sets the result of the next pick. Without one, a pick returns one new photo. */
   queueResult(result: PhotoPickResult): void;
 }
 
-export interface FakeDocumentPicker extends DocumentPicker {
+interface FakeDocumentPicker extends DocumentPicker {
   /** Sets the file of the next pick. Without one, a pick is cancelled. */
   queueDocument(name: string, content: string | Uint8Array): void;
 }

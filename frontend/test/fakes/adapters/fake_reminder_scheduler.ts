@@ -10,7 +10,7 @@ import { createFakePermission, type FakePermission } from './fake_permission';
 
 type ReminderCall = { method: 'schedule' | 'cancel'; key: string } | { method: 'cancelAll' };
 
-export interface FakeReminderScheduler extends ReminderScheduler {
+interface FakeReminderScheduler extends ReminderScheduler {
   calls: ReminderCall[];
   channelName: string | null;
   notificationPermission: FakePermission;

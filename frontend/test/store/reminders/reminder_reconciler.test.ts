@@ -1,6 +1,7 @@
 import { refreshReminders } from '@/app/reminders';
 import { addDays } from '@/domain/dates/calendar_date';
 import { defineIsMuted } from '@/store/reminders/reminder_values';
+import type { Services } from '@/store/services';
 import {
   buildId,
   buildProfile,
@@ -8,7 +9,7 @@ import {
   DEFAULT_PROFILE_ID,
 } from '@test/builders/record_builders';
 import { buildRulesDataset, buildSeries } from '@test/builders/schedule_builders';
-import { addMemberDevice, syncDevices } from '@test/support/test_device';
+import { addMemberDevice, syncDevices, type TestDevice } from '@test/support/test_device';
 
 import {
   buildBabyRecords,
@@ -99,7 +100,7 @@ describe('the plan', () => {
     expect(bodies).toEqual(['Due on 8 Feb: MMR', 'Overdue: MMR']);
   });
 
-  it('is worded again after a change of language', async () => {
+  it('is translated again after a change of language', async () => {
     const device = await createReminderDevice(BABY_RECORDS);
 
     await device.services.preferences.update({ language: 'fr' });
@@ -134,12 +135,15 @@ describe('the plan', () => {
     expect(await listFireTimes(device, FIRST_DOSE)).toHaveLength(1);
   });
 
-  it.each([
-    ['the profile is muted', (s) => s.deviceValues.set(defineIsMuted(DEFAULT_PROFILE_ID), true)],
-    ['the profile is deleted', (s) => s.records.delete('profile', DEFAULT_PROFILE_ID)],
-    ['the user signs out', (s) => s.auth.signOut()],
-    ['the session is revoked', (s) => s.session.end('revoked')],
-  ])('is empty after %s', async (_, applyChange) => {
+  it.each<[string, (services: Services) => Promise<void>]>([
+    [
+      'the profile is muted',
+      ({ deviceValues }) => deviceValues.set(defineIsMuted(DEFAULT_PROFILE_ID), true),
+    ],
+    ['the profile is deleted', ({ records }) => records.delete('profile', DEFAULT_PROFILE_ID)],
+    ['the user signs out', ({ auth }) => auth.signOut()],
+    ['the session is revoked', ({ session }) => session.end('revoked')],
+  ])('is empty after %s', async (_description, applyChange) => {
     const device = await createReminderDevice(BABY_RECORDS);
 
     await applyChange(device.services);
@@ -178,9 +182,8 @@ describe('the scheduler', () => {
     await device.services.records.save({ dose: [buildRotavirusDose('2027-01-11')] });
     await listPending(device);
 
-    expect(new Set(calls.map(({ key }) => key.split('/')[0]))).toEqual(
-      new Set([DEFAULT_PROFILE_ID]),
-    );
+    const profileIds = calls.map((call) => ('key' in call ? call.key.split('/')[0] : 'all'));
+    expect(new Set(profileIds)).toEqual(new Set([DEFAULT_PROFILE_ID]));
   });
 
   it('is called again on foreground after a failure', async () => {
@@ -200,7 +203,7 @@ describe('a family of 12', () => {
     buildProfile({ id: buildId(), country: 'US', birthDate: addDays('2027-01-10', -3 * index) }),
   );
 
-  function fireReminders({ adapters }) {
+  function fireReminders({ adapters }: TestDevice) {
     adapters.clock.setTime('2027-03-01T12:00:00Z');
     adapters.reminderScheduler.fireDue();
   }
@@ -217,7 +220,7 @@ describe('a family of 12', () => {
   it('ends with a request to open the app', async () => {
     const pending = await listPending(await createReminderDevice({ profile }));
 
-    expect(pending.at(-1).item.body).toMatch(/^Open Dosekin/);
+    expect(pending.at(-1)?.item.body).toMatch(/^Open Dosekin/);
   });
 
   it('is refilled on foreground', async () => {

@@ -7,6 +7,7 @@ import { EDITS } from './edits';
 import { EVENTS, FAULTS, Simulation, type Step } from './simulation';
 
 const RUN_COUNT = Number(process.env.SIMULATION_RUNS ?? 15);
+const SEED = Number(process.env.SIMULATION_SEED ?? 20270110);
 const TIMEOUT_PER_RUN_MS = 4000;
 const DEVICE_COUNT = 3;
 const MAX_CLOCK_SKEW_MS = 3 * DAY_MS;
@@ -59,7 +60,7 @@ it(
     const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 120, size: 'max' });
 
     await fc.assert(fc.asyncProperty(clockSkewsArbitrary, stepsArbitrary, runSimulation), {
-      seed: 20270110,
+      seed: SEED,
       numRuns: RUN_COUNT,
     });
   },

@@ -1,7 +1,7 @@
 import type { Http } from '@/adapters/http';
 import { getErrorCode } from '@/api/service_error';
-import type { Dose } from '@/domain/records/record_types';
 import type { RecordsByType } from '@/store/records';
+import type { TypedRecord } from '@/store/replica/replica_schemas';
 import { createFakeClock } from '@test/fakes/adapters/fake_environment';
 import { createFakeServiceAdapters } from '@test/fakes/adapters/fake_service_adapters';
 import type { Database } from '@test/fakes/server/database';
@@ -119,7 +119,7 @@ export class Simulation {
       case 'sync':
         return device.services.sync.syncNow();
       case 'toggleNetwork':
-        return device.setOnline(!(await device.adapters.network.isOnline()));
+        return device.setOnline(!device.adapters.network.isOnline());
       case 'toggleRole':
         return this.toggleRole(device);
       case 'backUp':
@@ -134,7 +134,7 @@ export class Simulation {
 
   private async toggleRole(device: TestDevice): Promise<void> {
     const owner = this.devices[0]!;
-    if (device !== owner && (await owner.adapters.network.isOnline())) {
+    if (device !== owner && owner.adapters.network.isOnline()) {
       const role = getView(device).summary.role === 'viewer' ? 'editor' : 'viewer';
       await owner.services.members.changeRole(getUserId(device), role);
     }
@@ -177,7 +177,7 @@ export class Simulation {
         await this.applyFault(step);
       }
       if (response.status === 403) {
-        changes.forEach(({ record }: { record: Dose }) =>
+        changes.forEach(({ record }: TypedRecord) =>
           this.model.refuseWrites(deviceIndex, record.id),
         );
       }

@@ -17,7 +17,7 @@ export function useReminderTaps(): void {
   /** The open pages belong to the previous family, so they are closed. */
   async function activateFamily(familyId: string): Promise<void> {
     const { families, replicas } = services;
-    if (!replicas.findSummary(familyId) || familyId === replicas.getActiveFamilyId()) return;
+    if (!replicas.findView(familyId) || familyId === replicas.getActiveFamilyId()) return;
     await families.setActive(familyId);
     navigationRef.dispatch(StackActions.popTo('Tabs'));
   }

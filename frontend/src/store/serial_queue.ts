@@ -1,5 +1,5 @@
 /** Runs tasks one at a time, in the order of submission. A task must not await a later task. */
-export class WriteQueue {
+export class SerialQueue {
   private lastTask: Promise<unknown> = Promise.resolve();
 
   run<Result>(task: () => Promise<Result>): Promise<Result> {

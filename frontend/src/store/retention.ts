@@ -1,0 +1,82 @@
+import type { Clock } from '@/adapters/clock';
+import { HOUR_MS } from '@/domain/dates/time_units';
+import { memoizeByObject } from '@/domain/utils/memoize';
+
+import type { Attachment, Attachments } from './attachments';
+import type { DeviceValues } from './device_values';
+import type { Families } from './families';
+import { definePaperDraft } from './paper_draft';
+import { hasExpired } from './replica/family_view';
+import { eraseDeletedProfile } from './replica/profile_expiry';
+import type { Partition, Replica } from './replica/replica';
+import type { Replicas } from './replica/replicas';
+
+interface RetentionDependencies {
+  clock: Clock;
+  serverClock: { now(): number };
+  replicas: Replicas;
+  families: Families;
+  attachments: Attachments;
+  deviceValues: DeviceValues;
+}
+
+/** A photo is stored before the draft that refers to it, so a new one never counts as unused. */
+const PHOTO_GRACE_PERIOD_MS = HOUR_MS;
+
+/** The server's version of a dose counts too: it returns if the server refuses a pending delete. */
+const getDosePhotoIds = memoizeByObject((partition: Partition) => {
+  const versions = [...partition.values()].flatMap(({ serverRecord, change }) => [
+    serverRecord,
+    change?.record,
+  ]);
+  return new Set(
+    versions.map((record) =>
+      record && 'attachmentId' in record && !record.deleted ? record.attachmentId : null,
+    ),
+  );
+});
+
+function isPullComplete({ metadata }: Replica): boolean {
+  return metadata.cursor !== null && !metadata.hasMorePages;
+}
+
+/** Erases what the device no longer needs and the server cannot erase for it. */
+export class Retention {
+  constructor(private readonly dependencies: RetentionDependencies) {}
+
+  /** Deletes the photos that no dose and no import draft refers to. */
+  async removeUnusedPhotos(familyId: string): Promise<void> {
+    const { attachments } = this.dependencies;
+    for (const attachment of attachments.list()) {
+      if (this.isUnused(attachment, familyId)) {
+        await attachments.remove(attachment.id);
+      }
+    }
+  }
+
+  /** Call it only if the family cannot be synced: otherwise the server decides what has expired. */
+  async eraseExpiredProfiles(familyId: string): Promise<void> {
+    const { families, replicas, serverClock } = this.dependencies;
+    const expiredProfiles = (replicas.findView(familyId)?.deletedProfiles ?? []).filter(
+      (deletedProfile) => hasExpired(deletedProfile, serverClock.now()),
+    );
+    for (const { profile } of expiredProfiles) {
+      await families.prepareProfileErasure(familyId, profile.id);
+      await replicas.update(familyId, (replica) => eraseDeletedProfile(replica, profile.id));
+    }
+  }
+
+  private isUnused({ id, profileId, createdAt }: Attachment, familyId: string): boolean {
+    const { clock, deviceValues, replicas } = this.dependencies;
+    const replica = replicas.findReplica(familyId);
+    const partition = replica?.partitions.get(profileId);
+    if (!replica || !partition || !isPullComplete(replica)) {
+      return false;
+    }
+    return (
+      clock.now() - Date.parse(createdAt) >= PHOTO_GRACE_PERIOD_MS &&
+      !getDosePhotoIds(partition).has(id) &&
+      !deviceValues.get(definePaperDraft(profileId)).pages.some((page) => page.attachmentId === id)
+    );
+  }
+}
