@@ -51,6 +51,7 @@ const limitsSchema = v.strictObject({
   maxStartAge: optionalAge,
   maxAge: optionalAge,
   lateCourse: v.optional(v.pipe(v.string(), v.transform(parseLateCourse))),
+  pregnancyDoseValidity: optionalAge,
 });
 
 const requirementSchema = v.strictObject({

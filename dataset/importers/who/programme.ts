@@ -45,6 +45,8 @@ export interface NationalLimits {
   /** The source of `maxStartAge` and `maxAge`. */
   ageSourceId?: string;
   lateStart?: LateStart;
+  /** How long the doses of an earlier pregnancy count towards the next one. */
+  pregnancyDoseValidity?: Duration;
 }
 
 /** The first year of a disease's doses, from `fromDoseNumber` on, in the national programme. */
