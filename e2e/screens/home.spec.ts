@@ -1,7 +1,7 @@
 import { API_URL } from '../support/addresses';
 import { addMember, createFamily } from '../support/api';
 import { test } from '../support/fixtures';
-import { BABY, buildSampleRecords } from '../support/sample_family';
+import { BABY, buildSampleRecords, LONG_NAME } from '../support/sample_family';
 
 const GRANTED = { notificationPermission: 'granted' };
 
@@ -29,15 +29,15 @@ test('home of a family, and after its session has expired', async ({
   await page.reload();
   await page.getByText(app.t('home.sessionExpired.message')).waitFor();
   await captureScreen('home_session_expired');
-  await page
-    .getByRole('button', { name: app.t('home.sessionExpired.action'), exact: true })
-    .click();
+  await app.pressExact(app.t('home.sessionExpired.action'));
   await captureScreen('home_sign_in_again');
 });
 
 test('home of a viewer, with a 60-character name', async ({ app, captureScreen }) => {
-  const name = 'Maria del Carmen Esperanza Fernández de Córdoba y Villanueva';
-  const family = await createFamily({ profile: [{ ...BABY, name }] }, { name });
+  const family = await createFamily(
+    { profile: [{ ...BABY, name: LONG_NAME }] },
+    { name: LONG_NAME },
+  );
   await app.openAs(await addMember(family, 'viewer'), GRANTED);
   await app.page.getByText(app.t('home.nextDoses')).waitFor();
   await captureScreen('home_viewer_long_name');

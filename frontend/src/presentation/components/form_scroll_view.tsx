@@ -68,6 +68,18 @@ export function useRevealedField({ hasError, isFocused }: FieldState): RefObject
   return fieldRef;
 }
 
+/** Scrolls `children` into view when it is mounted, for a warning that must not be missed. */
+export function RevealOnMount({ children }: { children: ReactNode }): ReactElement {
+  const viewRef = useRef<View>(null);
+  const revealField = useContext(FormScrollContext)?.revealField;
+  useEffect(() => revealField?.(viewRef.current), [revealField]);
+  return (
+    <View ref={viewRef} collapsable={false}>
+      {children}
+    </View>
+  );
+}
+
 interface FormScrollViewProps extends Pick<ScrollViewProps, 'refreshControl'> {
   children: ReactNode;
   contentStyle: StyleProp<ViewStyle>;

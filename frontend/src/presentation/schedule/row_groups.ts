@@ -25,7 +25,7 @@ const GROUPS: readonly { key: RowGroupKey; tone: Tone; minPreviewCount: number }
 ];
 
 /** Null for a dose that is listed only once the unrecorded dose before it is resolved. */
-function getGroupKey(row: ScheduleRow): RowGroupKey | null {
+export function getGroupKey(row: ScheduleRow): RowGroupKey | null {
   const { status, askDoctorReason, isNoRecord } = row;
   if (isNoRecord && row.isProjected) return null;
   if (status !== 'due' && status !== 'overdue') return status;

@@ -1,16 +1,21 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 
-import { FormScrollView } from '@/presentation/components/form_scroll_view';
+import { FormScrollView, RevealOnMount } from '@/presentation/components/form_scroll_view';
 import { TextField } from '@/presentation/components/text_field';
 
 const FIELD_TOP = 400;
 const FIELD_HEIGHT = 70;
 const MARGIN = 16;
 
-function Form({ error = undefined, submitCount = 0 }) {
+function Form({ error = undefined, submitCount = 0, hasWarning = false }) {
   return (
     <FormScrollView contentStyle={null} submitCount={submitCount}>
+      {hasWarning && (
+        <RevealOnMount>
+          <View />
+        </RevealOnMount>
+      )}
       <TextField label="Notes" error={error} />
     </FormScrollView>
   );
@@ -42,6 +47,15 @@ it('scrolls up to an error that appears above the viewport', () => {
   setViewport({ top: 900, height: 600 });
 
   screen.rerender(<Form error="Too long" />);
+
+  expect(getScrollOffset()).toBe(FIELD_TOP - MARGIN);
+});
+
+it('scrolls up to a warning that is mounted above the viewport', () => {
+  render(<Form />);
+  setViewport({ top: 900, height: 600 });
+
+  screen.rerender(<Form hasWarning />);
 
   expect(getScrollOffset()).toBe(FIELD_TOP - MARGIN);
 });

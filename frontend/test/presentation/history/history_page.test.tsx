@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildDose } from '@test/builders/record_builders';
 import { BABY } from '@test/builders/sample_profiles';
-import { pressChoice } from '@test/support/user_actions';
+import { pressButton, pressChoice } from '@test/support/user_actions';
 
 import { buildRotavirusDose, renderPage } from '../dose/dose_actions';
 
@@ -30,4 +30,12 @@ it('lists all doses again when the last dose of the selected disease is deleted'
   await act(() => services.records.delete('dose', ROTAVIRUS_DOSE.id));
 
   expect(screen.getByRole('button', HEPATITIS_B_ROW)).toBeOnTheScreen();
+});
+
+it('offers to log a dose while it is empty', async () => {
+  const { user } = await renderPage('History');
+
+  await pressButton(user, 'Log dose');
+
+  expect(screen.getByRole('button', { name: 'Save dose' })).toBeOnTheScreen();
 });

@@ -70,7 +70,7 @@ export function SeriesCard({ series }: { series: SeriesDescription }): ReactElem
         )}
         {condition && <Badge label={getOptInText(condition).title} tone="neutral" />}
       </Row>
-      <Column>
+      <Column style={{ marginTop: SPACING.xs }}>
         {steps.map((step, index) => (
           <TimelineStep key={index} step={step} isLast={index === steps.length - 1} />
         ))}

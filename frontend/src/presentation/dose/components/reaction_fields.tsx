@@ -13,6 +13,7 @@ import { Chip } from '../../components/chip';
 import { DateField } from '../../components/date_field';
 import { Field } from '../../components/field';
 import { FieldPair } from '../../components/field_pair';
+import { RevealOnMount } from '../../components/form_scroll_view';
 import { SegmentedControl } from '../../components/segmented_control';
 import { Row } from '../../components/stack';
 import { TextField } from '../../components/text_field';
@@ -44,7 +45,11 @@ export function ReactionFields(props: ReactionFieldsProps): ReactElement {
           onChange={(value) => void form.setFieldValue('severity', value)}
         />
       </Field>
-      {needsUrgentCare(form.values) && <UrgentCareBanner kind={profile.kind} />}
+      {needsUrgentCare(form.values) && (
+        <RevealOnMount>
+          <UrgentCareBanner kind={profile.kind} />
+        </RevealOnMount>
+      )}
       <Field label={t('dose.reaction.symptoms')} error={getFieldError(form, 'symptoms')}>
         <Row isWrapping style={styles.chips}>
           {SYMPTOMS_BY_KIND[profile.kind].map((symptom) => (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -7,6 +8,7 @@ import { getDateParts } from '@/domain/dates/calendar_date';
 import { type HistoryEvent, listHistoryEvents } from '@/domain/records/history';
 import type { ProfileRecords } from '@/domain/records/record_types';
 import type { Schedule } from '@/domain/schedule/schedule_types';
+import { useCanEdit } from '@/store/hooks/family_hooks';
 import { useServices } from '@/store/services_context';
 
 import { Banner } from '../../components/banner';
@@ -19,6 +21,25 @@ import { HistoryEventRow } from './history_event_row';
 
 function getYear(event: HistoryEvent | undefined): number | undefined {
   return event && getDateParts(event.date).year;
+}
+
+function EmptyHistory({ profileId }: { profileId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canEdit = useCanEdit();
+  const logAction = {
+    label: t('schedule.detail.logDose'),
+    icon: 'plus',
+    onPress: () => navigation.navigate('LogDose', { profileId }),
+  } as const;
+  return (
+    <EmptyState
+      illustration="history"
+      title={t('history.emptyTitle')}
+      message={t('history.emptyMessage')}
+      action={canEdit ? logAction : undefined}
+    />
+  );
 }
 
 interface HistoryListProps {
@@ -53,13 +74,7 @@ export function HistoryList({ records, schedule, diseaseId }: HistoryListProps):
           <HistoryEventRow event={item} profile={records.profile} schedule={schedule} />
         </Column>
       )}
-      ListEmptyComponent={
-        <EmptyState
-          illustration="history"
-          title={t('history.emptyTitle')}
-          message={t('history.emptyMessage')}
-        />
-      }
+      ListEmptyComponent={<EmptyHistory profileId={records.profile.id} />}
       ListFooterComponent={
         undatedCount > 0 ? <Banner message={t('history.undated', { count: undatedCount })} /> : null
       }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -20,28 +19,7 @@ import { joinLabelParts, Touchable } from '../../components/touchable';
 import { getScheduleProgress } from '../../schedule/schedule_progress';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
-
-function listCountBadges(t: TFunction, { counts, rows }: Schedule): BadgeProps[] {
-  const noRecordCount = rows.filter(
-    (row) => row.isNoRecord && !row.isProjected && !row.askDoctorReason,
-  ).length;
-  const openCounts = [
-    { key: 'overdue', number: counts.overdue - noRecordCount, tone: 'overdue' },
-    { key: 'due', number: counts.dueSoon, tone: 'due' },
-    { key: 'noRecord', number: noRecordCount, tone: 'neutral' },
-  ] as const;
-  const openBadges = openCounts
-    .filter(({ number }) => number > 0)
-    .map(({ key, number, tone }) => ({ label: t(`home.counts.${key}`, { number }), tone }));
-  const completeBadge: BadgeProps = {
-    label: t('home.counts.complete', { number: counts.completed }),
-    tone: 'completed',
-  };
-  const isUpToDate = openBadges.length === 0 && rows.length > 0;
-  return isUpToDate
-    ? [{ label: t('home.counts.upToDate'), tone: 'completed', icon: 'check' }, completeBadge]
-    : [...openBadges, completeBadge];
-}
+import { listStatusBadges } from '../status_badges';
 
 interface ProfileCardProps {
   profile: Profile;
@@ -63,7 +41,7 @@ export const ProfileCard = memo(function ProfileCard({
   ]);
   const badges: BadgeProps[] = profile.diedOn
     ? [{ label: t('home.inMemory'), tone: 'neutral', icon: 'heart-outline' }]
-    : listCountBadges(t, schedule);
+    : listStatusBadges(t, schedule);
   return (
     <Touchable
       label={joinLabelParts(profile.name, details, ...badges.map((badge) => badge.label))}

@@ -9,6 +9,7 @@ import { Card } from '../../components/card';
 import { IconCircle } from '../../components/icon';
 import { Column, Row } from '../../components/stack';
 import { Text } from '../../components/text';
+import { SPACING } from '../../theme/metrics';
 import { useProfileUpdate } from '../hooks/use_profile_update';
 
 export function PastVaccinesOffer({ profile }: { profile: Profile }): ReactElement {
@@ -16,7 +17,7 @@ export function PastVaccinesOffer({ profile }: { profile: Profile }): ReactEleme
   const navigation = useNavigation();
   const { updateProfile } = useProfileUpdate(profile);
   return (
-    <Card style={{ paddingBottom: 0 }}>
+    <Card style={{ gap: SPACING.md, paddingBottom: SPACING.xs }}>
       <Row gap="md">
         <IconCircle name="playlist-check" tone="completed" size={44} />
         <Column isFlexible>
