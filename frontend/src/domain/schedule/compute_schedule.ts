@@ -8,7 +8,8 @@ import { groupBy } from '@/domain/utils/group_by';
 import { summarizeDiseases } from './disease_summaries';
 import { findRepeatedDose, listDoseEvaluations } from './dose_evaluations';
 import { attributeDoses } from './engine/attribute_doses';
-import { projectTrack, type TrackProjection } from './engine/project';
+import type { TrackProjection } from './engine/engine_types';
+import { projectTrack } from './engine/project';
 import { reconcileTracks } from './engine/reconcile_tracks';
 import { createSubject } from './engine/subject';
 import { listRuleTracks, listTravelTracks } from './engine/tracks';
@@ -59,7 +60,10 @@ function applyRules(
   const exemptedTracks = tracks.map((track) =>
     applyExemptions(projectTrack(track), records, rules),
   );
-  const projections = reconcileTracks(exemptedTracks.map(({ projection }) => projection));
+  const projections = reconcileTracks(
+    input,
+    exemptedTracks.map(({ projection }) => projection),
+  );
 
   const attributions = attributeDoses(projections.flatMap(({ progress }) => progress ?? []));
   const repeatedDoses = new Set(
@@ -67,7 +71,7 @@ function applyRules(
   );
   const context = { ...input, attributions, repeatedDoses };
   const items = createItems(context, projections);
-  const rows = createRows(items, rules, catalogue);
+  const rows = createRows(input, items);
   const trackInformation = exemptedTracks.flatMap(({ information }) => information ?? []);
   const information = listInformation(rules, records.profile, today, { items, trackInformation });
   return {

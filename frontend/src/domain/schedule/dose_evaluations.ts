@@ -1,6 +1,5 @@
 import type { DoseAttributions } from './engine/attribute_doses';
-import type { EvaluatedDose, HistoryDose } from './engine/engine_types';
-import type { TrackProjection } from './engine/project';
+import type { EvaluatedDose, HistoryDose, TrackProjection } from './engine/engine_types';
 import { findOpenDose } from './engine/reconcile_tracks';
 import { getNextDoseNumber, getRule } from './engine/series_progress';
 import type { DiseaseEvaluation, DoseEvaluation, DoseWarning } from './schedule_types';

@@ -1,9 +1,8 @@
 import { addDurationToDay } from '@/domain/dates/duration';
 import type { Profile, ProfileRecords } from '@/domain/records/record_types';
 
-import type { TrackProjection } from './engine/project';
+import type { TrackProjection } from './engine/engine_types';
 import { findOpenDose, withoutOpenDoses } from './engine/reconcile_tracks';
-import { getVaccineId } from './engine/rule_limits';
 import { listValidDoses } from './engine/series_progress';
 import type { CountrySchedule } from './rule_model';
 import { findSource } from './rule_selection';
@@ -43,10 +42,9 @@ export function applyExemptions(
 ): ExemptedTrack {
   const openDose = findOpenDose(projection);
   if (!openDose) return { projection };
-  const { progress, forecast, plannedDay } = openDose;
+  const { progress, vaccineId, plannedDay } = openDose;
   const { track, series } = progress;
   const withInformation = (reason: InformationItem['reason']): ExemptedTrack => {
-    const vaccineId = getVaccineId(progress, forecast.rule, plannedDay);
     const source = findSource(track.sources, series.sourceId);
     const isRelevant = vaccineId !== null && plannedDay === track.subject.today;
     return {

@@ -107,6 +107,8 @@ const scheduleRuleSchema = v.object({
    * next booster's `recommendedAge` is reached.
    */
   isBooster: optionalFlag,
+  /** The booster of a 2+1 course. It completes the primary series, so no later booster replaces it. */
+  isPrimaryBooster: optionalFlag,
   isCatchUp: optionalFlag,
   /** Someone vaccinated on time never needs this dose, so descriptions leave it out. */
   isSupplemental: optionalFlag,
@@ -166,6 +168,8 @@ export const seriesSchema = v.object({
   priorDoseLimit: v.optional(v.number()),
   /** The same for dated doses from 15 years of age on. */
   priorAdultDoseLimit: v.optional(v.number()),
+  /** The adult doses no longer count once the last of them is older than this. */
+  priorDoseValidity: optionalDuration,
   /** The age range, end exclusive, of the first dose (or of today, before the first dose). */
   minStartAge: optionalDuration,
   maxStartAge: optionalDuration,

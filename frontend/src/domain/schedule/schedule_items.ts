@@ -1,33 +1,36 @@
 import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import type { Catalogue } from '@/domain/catalogue/catalogue_model';
 import { type CalendarDate, type DayNumber, toCalendarDate } from '@/domain/dates/calendar_date';
-import { addDurationToDay, estimateDayCount } from '@/domain/dates/duration';
+import { estimateDayCount } from '@/domain/dates/duration';
 import type { ProfileRecords } from '@/domain/records/record_types';
 
 import { createWarning, findRepeatedDose } from './dose_evaluations';
 import type { AttributedDose, DoseAttributions } from './engine/attribute_doses';
-import type { DoseDates, EvaluatedDose, SeriesProgress, Track } from './engine/engine_types';
+import type {
+  DoseDates,
+  EvaluatedDose,
+  PlannedDose,
+  SeriesProgress,
+  Track,
+  TrackProjection,
+} from './engine/engine_types';
 import { computeDoseDates } from './engine/forecast';
 import { getOutgrownDay } from './engine/omitted_rules';
-import type { PlannedDose, TrackProjection } from './engine/project';
 import {
   addOptionalDuration,
   getSourceId,
-  getVaccineId,
   isBoosterRule,
   isWithinAges,
 } from './engine/rule_limits';
 import { getSeasonEndDay } from './engine/seasons';
 import { getNextDoseNumber, getRule, getSkipDoseNumber } from './engine/series_progress';
 import { getSkipOccurrence, isReportedSkip } from './engine/skipped_doses';
-import { getItemStatus, getOverdueDay } from './item_status';
+import { getItemStatus, getOverdueDay, isNoRecordDay } from './item_status';
 import { getAskDoctorReason } from './live_vaccines';
 import type { CountrySchedule, ScheduleRule } from './rule_model';
 import { findSource, isInAudience } from './rule_selection';
 import type { ItemCategory, Requirement, ScheduleItem } from './schedule_types';
 
-/** An open dose that was due this long ago reads "No record" instead of "late". */
-const NO_RECORD_AGE = 'P2Y';
 const INFANT_COURSE_DAYS = 730;
 
 export interface ItemContext {
@@ -45,6 +48,7 @@ interface SeriesDose {
   rule: ScheduleRule;
   dates: DoseDates;
   day: DayNumber;
+  vaccineId: string | null;
   isCatchUp: boolean;
 }
 
@@ -96,7 +100,7 @@ function createItem(context: ItemContext, dose: SeriesDose): ScheduleItem {
   return {
     key: `${diseaseId}:${occurrence ?? 'main'}:${skipTarget.doseNumber}`,
     diseaseId,
-    vaccineId: getVaccineId(progress, rule, day),
+    vaccineId: dose.vaccineId,
     doseNumber: getNextDoseNumber(progress, rule),
     doseCount: null,
     isBooster: isBoosterRule(rule),
@@ -124,6 +128,8 @@ function createItem(context: ItemContext, dose: SeriesDose): ScheduleItem {
     skipTarget,
     skip: null,
     supersededDate: null,
+    plannedDate: null,
+    isCovered: false,
   };
 }
 
@@ -131,15 +137,15 @@ function createGivenItem(context: ItemContext, attributed: AttributedDose): Sche
   const { evaluated, progress } = attributed;
   const { dose, skip } = evaluated;
   const rule = getRule(progress, evaluated.ruleIndex);
-  const dates = computeDoseDates(progress, rule, dose.day - 1);
+  const { day, vaccineId } = dose;
+  const dates = computeDoseDates(progress, rule, day - 1);
   const isCatchUp = !!progress.series.isCatchUp;
-  const item = createItem(context, { progress, rule, dates, day: dose.day, isCatchUp });
+  const item = createItem(context, { progress, rule, dates, day, vaccineId, isCatchUp });
   if (dose.id === null) return Object.assign(item, { isReported: true, skip });
   return Object.assign(item, {
     key: `${item.diseaseId}:dose:${dose.id}`,
-    vaccineId: dose.vaccineId,
     doseId: dose.id,
-    dateGiven: toCalendarDate(dose.day),
+    dateGiven: toCalendarDate(day),
     warning: createWarning(evaluated, item.diseaseId, context.repeatedDoses),
   });
 }
@@ -166,30 +172,37 @@ function findSupersededDate(progress: SeriesProgress, ruleIndex: number): Calend
 function createPlannedItem(
   context: ItemContext,
   projection: TrackProjection,
-  { progress, forecast, skip, plannedDay, isProjected }: PlannedDose,
+  { progress, forecast, skip, plannedDay, vaccineId, isProjected, isCovered }: PlannedDose,
 ): ScheduleItem {
   const { track, isCatchUp } = projection;
   // A projected dose is due on its planned day; a reported one is never due in the future.
   const dates = isProjected ? { ...forecast, dueDay: plannedDay } : forecast;
   const { rule } = forecast;
-  const item = createItem(context, { progress, rule, dates, day: plannedDay, isCatchUp });
+  const item = createItem(context, {
+    progress,
+    rule,
+    dates,
+    day: plannedDay,
+    vaccineId,
+    isCatchUp,
+  });
   if (isReportedSkip(skip)) return Object.assign(item, { isReported: true, skip });
   if (skip) return Object.assign(item, { status: 'skipped', skip });
 
   item.status = getItemStatus(item, context.today);
   item.isProjected = isProjected;
+  item.isCovered = isCovered;
+  item.plannedDate = plannedDay === dates.dueDay ? item.dueDate : toCalendarDate(plannedDay);
   if (findVaccine(context.catalogue, item.vaccineId)?.isLive) {
-    item.askDoctorReason = getAskDoctorReason(context.records, toCalendarDate(plannedDay));
+    item.askDoctorReason = getAskDoctorReason(context.records, item.plannedDate);
   }
   if (isProjected) return item;
-  return Object.assign(item, {
-    isNoRecord:
-      item.status === 'overdue' &&
-      addDurationToDay(dates.dueDay, NO_RECORD_AGE) <= track.subject.today,
-    supersededDate: findSupersededDate(progress, forecast.ruleIndex),
-    severeReactionDoseId: findSevereReactionDoseId(context, track),
-    repeatReason: findRepeatedDose(projection, context.attributions)?.problem ?? null,
-  });
+
+  item.isNoRecord = item.status === 'overdue' && isNoRecordDay(dates.dueDay, track.subject.today);
+  item.supersededDate = findSupersededDate(progress, forecast.ruleIndex);
+  item.severeReactionDoseId = findSevereReactionDoseId(context, track);
+  item.repeatReason = findRepeatedDose(projection, context.attributions)?.problem ?? null;
+  return item;
 }
 
 /** A dose has an item if a rule asks for it or if it carries a warning. */
@@ -219,21 +232,19 @@ export function createTrackItems(
   context: ItemContext,
   projection: TrackProjection,
 ): ScheduleItem[] {
-  const entries = [
-    ...listGivenDoses(context, projection).map((dose) => ({
-      item: createGivenItem(context, dose),
-      rule: getRule(dose.progress, dose.evaluated.ruleIndex),
-    })),
-    ...projection.plannedDoses.map((dose) => ({
-      item: createPlannedItem(context, projection, dose),
-      rule: dose.forecast.rule,
-    })),
-  ];
-  const items = entries.map(({ item }) => item);
+  const items: ScheduleItem[] = [];
+  const courseItems: ScheduleItem[] = [];
+  const addItem = (item: ScheduleItem, rule: ScheduleRule): void => {
+    items.push(item);
+    if (isCourseDose(item, rule)) courseItems.push(item);
+  };
+  for (const dose of listGivenDoses(context, projection)) {
+    addItem(createGivenItem(context, dose), getRule(dose.progress, dose.evaluated.ruleIndex));
+  }
+  for (const dose of projection.plannedDoses) {
+    addItem(createPlannedItem(context, projection, dose), dose.forecast.rule);
+  }
   propagateNoRecord(items);
-  const courseItems = entries
-    .filter(({ item, rule }) => isCourseDose(item, rule))
-    .map(({ item }) => item);
   const countedItems = courseItems.filter(({ warning }) => warning?.isCounted !== false);
   const doseCount = Math.max(0, ...countedItems.map(({ doseNumber }) => doseNumber));
   // "1 of 1" would say that nothing follows.

@@ -26,14 +26,8 @@ export function selectDoseNumber(doseNumbers: readonly number[]): number {
   return selected ?? 1;
 }
 
-/** Doses that are due or overdue are all given today, whichever day each became due. */
-export function getVisitKey(entry: ScheduleItem | ScheduleRow): string {
-  const { status, dueDate } = entry;
-  return status === 'due' || status === 'overdue' ? 'today' : `${status}/${dueDate}`;
-}
-
-function getMergeKey(item: ScheduleItem): string {
-  return item.doseId ?? `${item.vaccineId}/${getVisitKey(item)}/${item.skip?.reason}`;
+function getMergeKey({ doseId, vaccineId, plannedDate, dueDate, skip }: ScheduleItem): string {
+  return doseId ?? `${vaccineId}/${plannedDate ?? dueDate}/${skip?.reason}`;
 }
 
 /** Lists the fields because an object spread takes several times as long without a JIT compiler. */
@@ -76,7 +70,8 @@ function createRow(items: [ScheduleItem, ...ScheduleItem[]]): ScheduleRow {
   if (items.length === 1) return createSingleRow(firstItem);
 
   const overdueItems = items.filter(({ status }) => status === 'overdue');
-  const leadItems = overdueItems.length > 0 ? overdueItems : items;
+  const leadItems =
+    overdueItems.length > 0 ? overdueItems : items.filter(({ isCovered }) => !isCovered);
   const doseNumber = selectDoseNumber(leadItems.map((item) => item.doseNumber));
   const row = createSingleRow(
     leadItems.find((item) => item.doseNumber === doseNumber) ?? firstItem,
@@ -98,7 +93,7 @@ function createRow(items: [ScheduleItem, ...ScheduleItem[]]): ScheduleRow {
     row.severeReactionDoseId ??= item.severeReactionDoseId;
     row.repeatReason ??= item.repeatReason;
     row.isPregnancy ||= item.isPregnancy;
-    row.isProjected &&= item.isProjected;
+    row.isProjected &&= item.isProjected || item.isCovered;
     if (row.status === 'upcoming') row.isNoRecord &&= item.isNoRecord;
   }
   return row;

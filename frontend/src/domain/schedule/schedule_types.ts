@@ -106,6 +106,10 @@ export interface ScheduleItem extends ScheduleEntry {
   skip: Skip | null;
   /** The day from which age drops the series' next dose, or moves it to another series. */
   supersededDate: CalendarDate | null;
+  /** The date of the visit at which an open dose is expected; today if it is due or overdue. */
+  plannedDate: CalendarDate | null;
+  /** True if a combination that another disease needs gives this dose early. It joins that row. */
+  isCovered: boolean;
 }
 
 /** The items that are given as one vaccine. */

@@ -1,10 +1,12 @@
 import type { DayNumber } from '@/domain/dates/calendar_date';
 import { addDurationToDay } from '@/domain/dates/duration';
 
+import { isEarlyBooster } from './dose_problems';
 import type { EvaluatedDose, HistoryDose, SeriesProgress, Track } from './engine_types';
 import { findRoutineSeries } from './evaluate_doses';
-import { addOptionalDuration } from './rule_limits';
+import { addOptionalDuration, isBoosterRule } from './rule_limits';
 import { findDoseSeasonYear } from './seasons';
+import { getRule } from './series_progress';
 
 /** A dose's evaluation in the one track that speaks for a disease. */
 export interface AttributedDose {
@@ -47,13 +49,24 @@ function getProgressBefore(progress: SeriesProgress, historyIndex: number): Seri
   };
 }
 
-/** A combination that is needed for one disease is not too soon for another that needs no dose. */
+function isPrimaryDose({ evaluated, progress }: AttributedDose): boolean {
+  return evaluated.outcome === 'valid' && !isBoosterRule(getRule(progress, evaluated.ruleIndex));
+}
+
+/**
+ * A combination that is needed for one disease is not too soon for another that needs no dose. As a
+ * primary dose it is not too soon for another disease's booster either.
+ */
 function removeIncidentalWarnings(byDisease: Map<string, AttributedDose>): void {
   if (byDisease.size === 1) return;
-  for (const [diseaseId, { evaluated }] of byDisease) {
-    if (evaluated.outcome !== 'extra' || evaluated.problem?.code !== 'too_soon') continue;
-    const isNeeded = [...byDisease.values()].some((other) => other.evaluated.outcome === 'valid');
-    if (isNeeded) byDisease.delete(diseaseId);
+  for (const [diseaseId, { evaluated, progress }] of byDisease) {
+    if (evaluated.outcome === 'valid' || evaluated.problem?.code !== 'too_soon') continue;
+    const others = [...byDisease.values()];
+    const isIncidental =
+      evaluated.outcome === 'extra'
+        ? others.some((other) => other.evaluated.outcome === 'valid')
+        : isEarlyBooster(progress, evaluated) && others.some(isPrimaryDose);
+    if (isIncidental) byDisease.delete(diseaseId);
   }
 }
 

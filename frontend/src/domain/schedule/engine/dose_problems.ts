@@ -4,7 +4,7 @@ import { type Duration, estimateDayCount } from '@/domain/dates/duration';
 import { LIVE_VACCINE_SPACING_DAYS } from '../live_vaccines';
 import type { Interval, ScheduleRule } from '../rule_model';
 import type { DoseProblem } from '../schedule_types';
-import type { HistoryDose, SeriesProgress } from './engine_types';
+import type { EvaluatedDose, HistoryDose, SeriesProgress } from './engine_types';
 import {
   addOptionalDuration,
   findIntervalStart,
@@ -121,6 +121,18 @@ export function checkExtraDoseInterval(
   return dayCount < minimumDayCount - GRACE_PERIOD_DAYS
     ? { code: 'too_soon', dayCount, minimumDayCount }
     : null;
+}
+
+/** True for a dose that is too soon for a booster, but meets the minimum between primary doses. */
+export function isEarlyBooster(
+  { series }: SeriesProgress,
+  { ruleIndex, problem }: EvaluatedDose,
+): boolean {
+  return (
+    problem?.code === 'too_soon' &&
+    problem.dayCount >= DEFAULT_MIN_INTERVAL_DAYS &&
+    !!series.rules[ruleIndex]?.isBooster
+  );
 }
 
 export function checkLiveSpacing(progress: SeriesProgress, dose: HistoryDose): Finding | null {

@@ -1,3 +1,4 @@
+import type { Vaccine } from '@/domain/catalogue/catalogue_model';
 import type { DayNumber } from '@/domain/dates/calendar_date';
 import type { Skip } from '@/domain/records/record_types';
 
@@ -18,7 +19,7 @@ export interface LiveGroup {
 
 /** A logged dose with the catalogue facts that rules match against. */
 export interface HistoryDose {
-  /** Null for a dose that is assumed: reported, skipped or projected. */
+  /** Null for a reported or skipped dose, whose day is an estimate. */
   id: string | null;
   vaccineId: string | null;
   diseaseIds: readonly string[];
@@ -39,7 +40,7 @@ export interface Subject {
   /** Oldest first. */
   doses: readonly HistoryDose[];
   liveDoses: readonly HistoryDose[];
-  getCvxCodes(vaccineId: string | null): readonly string[];
+  findVaccine(vaccineId: string | null): Vaccine | undefined;
   needsLiveSpacing(vaccineId: string | null): boolean;
 }
 
@@ -103,3 +104,28 @@ export interface DoseForecast extends DoseDates {
 }
 
 export type Forecast = DoseForecast | { status: 'complete' | 'aged_out' };
+
+/** A dose that is open or skipped. */
+export interface PlannedDose {
+  /** The series before this dose. */
+  progress: SeriesProgress;
+  forecast: DoseForecast;
+  skip: Skip | null;
+  /** The day on which the dose is expected: usually its due date, or today if that has passed. */
+  plannedDay: DayNumber;
+  vaccineId: string | null;
+  isProjected: boolean;
+  /** True if a combination that another disease needs gives this dose before its due date. */
+  isCovered: boolean;
+}
+
+export interface TrackProjection {
+  track: Track;
+  /** The selected series after the given doses; undefined if no series applies. */
+  progress: SeriesProgress | undefined;
+  plannedDoses: PlannedDose[];
+  /** True if the open doses follow a late-start series, or a series shortened by a late start. */
+  isCatchUp: boolean;
+  /** True if the series ends, by age, before its last dose. */
+  isAgedOut: boolean;
+}

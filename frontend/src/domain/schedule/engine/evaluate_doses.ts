@@ -7,7 +7,7 @@ import {
   checkVaccine,
   selectWorstFinding,
 } from './dose_problems';
-import type { HistoryDose, SeriesProgress, Track, TrackSeries } from './engine_types';
+import type { HistoryDose, PlannedDose, SeriesProgress, Track, TrackSeries } from './engine_types';
 import { hasConditionalSkip, isRuleOutgrown } from './omitted_rules';
 import {
   getAgeLimits,
@@ -16,7 +16,13 @@ import {
   hasCvxCode,
   isDoseOfSeries,
 } from './rule_limits';
-import { appendDose, getRule } from './series_progress';
+import {
+  appendDose,
+  appendValidDose,
+  createProjectedDose,
+  getRule,
+  listValidDoses,
+} from './series_progress';
 import { applyReportedDoses } from './skipped_doses';
 
 interface Verdict {
@@ -71,6 +77,19 @@ function followsOmittedRule({ series, history }: SeriesProgress, ruleIndex: numb
   );
 }
 
+/**
+ * True if the dose is old enough for its position in the routine series. A dose that counts for a
+ * later rule or a late-start series by the grace period is then not early.
+ */
+function meetsRoutineAge(progress: SeriesProgress, dose: HistoryDose): boolean {
+  const routineSeries = findRoutineSeries(progress.track);
+  const ruleIndex =
+    progress.series === routineSeries ? progress.ruleIndex : listValidDoses(progress).length;
+  const rule = routineSeries?.rules[ruleIndex];
+  if (!rule || rule.skipFromAge || progress.series.isProductSpecific) return false;
+  return !checkAge(progress, rule, dose);
+}
+
 function judgeDose(progress: SeriesProgress, ruleIndex: number, dose: HistoryDose): Verdict {
   const rule = progress.series.rules[ruleIndex];
   if (!rule) return judgeExtraDose(progress, dose);
@@ -98,7 +117,7 @@ function judgeDose(progress: SeriesProgress, ruleIndex: number, dose: HistoryDos
 
   const finding = selectWorstFinding([
     intervalFinding,
-    ageFinding,
+    ageFinding?.isCounted && meetsRoutineAge(progress, dose) ? null : ageFinding,
     checkLiveSpacing(progress, dose),
     checkVaccine(progress, rule, dose),
   ]);
@@ -116,6 +135,17 @@ export function evaluateDose(progress: SeriesProgress, dose: HistoryDose): Serie
     ? judgeDuplicateDose(progress, dose)
     : judgeDose(progress, ruleIndex, dose);
   return appendDose(progress, { dose, ruleIndex, outcome, problem, startsInterval, skip: null });
+}
+
+/** Continues the series as if the dose were given on its planned day. */
+export function assumeProjectedDose({
+  progress,
+  vaccineId,
+  plannedDay,
+}: PlannedDose): SeriesProgress {
+  const dose = createProjectedDose(progress.track, vaccineId, plannedDay);
+  // The dose can satisfy another rule than the one that was forecast, as a logged dose would.
+  return appendValidDose(progress, dose, findTargetRuleIndex(progress, dose), null);
 }
 
 /** The series that someone vaccinated on time follows. */

@@ -56,19 +56,20 @@ function applyExternalBounds(
     const seasonStartDay = getSeasonStartDay(series.season, track.seasonYear);
     bound = selectLater(bound, { day: seasonStartDay, reason: { code: 'season' } });
   }
-  const lastLiveDose = track.subject.liveDoses.findLast((dose) => dose.day <= day);
+  const { liveDoses, needsLiveSpacing } = track.subject;
+  if (liveDoses.length === 0 || !needsLiveSpacing(getVaccineId(progress, rule, day))) return bound;
+  const lastLiveDose = liveDoses.findLast((dose) => dose.day <= day);
   const conflictEndDay = (lastLiveDose?.day ?? -Infinity) + LIVE_VACCINE_SPACING_DAYS;
-  return conflictEndDay > bound.day &&
-    track.subject.needsLiveSpacing(getVaccineId(progress, rule, day))
-    ? { day: conflictEndDay, reason: { code: 'live_vaccine' } }
-    : bound;
+  return selectLater(bound, { day: conflictEndDay, reason: { code: 'live_vaccine' } });
 }
 
 function computeRuleDates(progress: SeriesProgress, rule: ScheduleRule, day: DayNumber): DoseDates {
   const ages = getAgeLimits(rule, day);
   let earliest = createAgeBound(progress, ages.minAge ?? 'P0D');
   let recommended = ages.recommendedAge ? createAgeBound(progress, ages.recommendedAge) : undefined;
-  let pastDueDay = ages.pastDueAge ? createAgeBound(progress, ages.pastDueAge).day : null;
+  let pastDueDay = ages.pastDueAge
+    ? addDurationToDay(progress.track.originDay, ages.pastDueAge)
+    : null;
 
   for (const interval of listIntervals(rule, day)) {
     const startDay = findIntervalStart(progress, interval, day)?.day;

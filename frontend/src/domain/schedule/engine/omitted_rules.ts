@@ -12,8 +12,10 @@ import {
   isWithinAges,
 } from './rule_limits';
 import { getSeasonCountingDay } from './seasons';
+import { PROJECTED_DOSE_ID } from './series_progress';
 
 type Step = NonNullable<ConditionalSkip['context']>;
+type DiseaseCountCondition = Extract<SkipCondition, { type: 'disease_count' }>;
 type CountCondition = Extract<SkipCondition, { type: 'count' }>;
 
 /** Moves a date that was written for the series' first season to the season under assessment. */
@@ -57,6 +59,23 @@ function countReportedDoses(track: Track): number {
   return new Set(reported.map(({ doseNumber }) => doseNumber)).size;
 }
 
+/** Counts the days, up to `lastDay`, with a logged dose or one that is projected in this track. */
+function countDiseaseDoses(
+  { track, history }: SeriesProgress,
+  condition: DiseaseCountCondition,
+  lastDay: DayNumber,
+): number {
+  const days = new Set<DayNumber>();
+  const addDose = (dose: HistoryDose): void => {
+    if (dose.day <= lastDay && isDoseOfSeries(condition, dose)) days.add(dose.day);
+  };
+  track.doses.forEach(addDose);
+  for (const { dose } of history) {
+    if (dose.id === PROJECTED_DOSE_ID) addDose(dose);
+  }
+  return days.size + (condition.includesReported ? countReportedDoses(track) : 0);
+}
+
 function isConditionMet(
   progress: SeriesProgress,
   condition: SkipCondition,
@@ -69,13 +88,8 @@ function isConditionMet(
       const previous = findPreviousDose(progress);
       return !!previous && day >= addDurationToDay(previous.dose.day, condition.minInterval);
     }
-    case 'disease_count': {
-      const doses = progress.track.doses.filter(
-        (dose) => dose.day <= day && isDoseOfSeries(condition, dose),
-      );
-      const reportedCount = condition.includesReported ? countReportedDoses(progress.track) : 0;
-      return new Set(doses.map((dose) => dose.day)).size + reportedCount >= condition.min;
-    }
+    case 'disease_count':
+      return countDiseaseDoses(progress, condition, day) >= condition.min;
     case 'count': {
       const doseCount = countDoses(progress, condition, day);
       return doseCount >= (condition.min ?? 0) && doseCount <= (condition.max ?? Infinity);
@@ -92,10 +106,11 @@ function hasDoseThisSeason({ track, series, history }: SeriesProgress): boolean 
 /** The day of the rule's `skipFromAge`, or on which a later booster replaces this one. */
 export function getOutgrownDay(progress: SeriesProgress, ruleIndex: number): DayNumber {
   const rule = progress.series.rules[ruleIndex];
+  if (!rule?.skipFromAge && !rule?.isBooster) return Infinity;
   const nextRule = progress.series.rules[ruleIndex + 1];
-  const nextBoosterAge =
-    rule?.isBooster && nextRule?.isBooster ? nextRule.recommendedAge : undefined;
-  const skipFromAge = rule?.skipFromAge ?? nextBoosterAge;
+  const isReplaceable = rule.isBooster && !rule.isPrimaryBooster && nextRule?.isBooster;
+  const nextBoosterAge = isReplaceable ? nextRule.recommendedAge : undefined;
+  const skipFromAge = rule.skipFromAge ?? nextBoosterAge;
   return addOptionalDuration(progress.track.originDay, skipFromAge, Infinity);
 }
 

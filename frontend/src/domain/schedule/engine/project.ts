@@ -1,56 +1,21 @@
 import type { DayNumber } from '@/domain/dates/calendar_date';
 import type { Skip } from '@/domain/records/record_types';
 
-import type { DueReason } from '../schedule_types';
-import type { DoseForecast, Forecast, SeriesProgress, Track } from './engine_types';
-import { evaluateDose, evaluateDoses } from './evaluate_doses';
+import type {
+  DoseForecast,
+  Forecast,
+  PlannedDose,
+  SeriesProgress,
+  Track,
+  TrackProjection,
+} from './engine_types';
+import { assumeProjectedDose, evaluateDose, evaluateDoses } from './evaluate_doses';
 import { forecastNextDose } from './forecast';
-import { isBirthDoseRule, isRecurringRule } from './rule_limits';
+import { getVaccineId, isBirthDoseRule, isRecurringRule } from './rule_limits';
 import { findOpenSeasonYear, getSeasonEndDay } from './seasons';
 import { selectSeries } from './select_series';
-import { assumeDose, createAssumedDose, listValidDoses } from './series_progress';
+import { assumeDose, createProjectedDose, getRule, listValidDoses } from './series_progress';
 import { findSkippedDose } from './skipped_doses';
-
-/** A dose that is open or skipped. */
-export interface PlannedDose {
-  /** The series before this dose. */
-  progress: SeriesProgress;
-  forecast: DoseForecast;
-  skip: Skip | null;
-  /** The day on which the dose is expected: its due date, or today if that has passed. */
-  plannedDay: DayNumber;
-  isProjected: boolean;
-}
-
-export interface TrackProjection {
-  track: Track;
-  /** The selected series after the given doses; undefined if no series applies. */
-  progress: SeriesProgress | undefined;
-  plannedDoses: PlannedDose[];
-  /** True if the open doses follow a late-start series, or a series shortened by a late start. */
-  isCatchUp: boolean;
-  /** True if the series ends, by age, before its last dose. */
-  isAgedOut: boolean;
-}
-
-export function postponeDose(dose: PlannedDose, day: DayNumber, reason: DueReason): PlannedDose {
-  return {
-    ...dose,
-    plannedDay: day,
-    forecast: { ...dose.forecast, dueDay: day, dueReason: reason },
-  };
-}
-
-export function replaceDoses(
-  projections: readonly TrackProjection[],
-  replacements: ReadonlyMap<PlannedDose, PlannedDose>,
-): TrackProjection[] {
-  if (replacements.size === 0) return [...projections];
-  return projections.map((projection) => ({
-    ...projection,
-    plannedDoses: projection.plannedDoses.map((dose) => replacements.get(dose) ?? dose),
-  }));
-}
 
 function getSeasonLastDay({ track, series }: SeriesProgress): DayNumber {
   return series.season && track.seasonYear !== null
@@ -64,43 +29,69 @@ function assumeOpenDose(
   dose: PlannedDose,
 ): SeriesProgress {
   const { progress, forecast, plannedDay } = dose;
-  const assumed = assumeDose(progress, forecast, plannedDay, null);
-  const isLateStart = plannedDay > forecast.dueDay && listValidDoses(progress).length === 0;
-  if (!isLateStart || !progress.series.isDefault) return assumed;
+  const assumed = assumeProjectedDose(dose);
+  const isLateStart =
+    progress.series.isDefault &&
+    plannedDay > forecast.dueDay &&
+    listValidDoses(progress).length === 0;
+  if (!isLateStart) return assumed;
 
-  const firstDose = createAssumedDose(progress, forecast.rule, plannedDay);
+  const firstDose = createProjectedDose(progress.track, dose.vaccineId, plannedDay);
   const started = alternatives.map((other) =>
     other.series === progress.series ? assumed : evaluateDose(other, firstDose),
   );
   return selectSeries(started, plannedDay) ?? assumed;
 }
 
-/** The usual interval gives way to the minimum where it would pass the age limit. */
-function fitWithinAgeLimit(forecast: Forecast): Forecast {
-  return forecast.status === 'open' && forecast.dueDay >= forecast.endDay
-    ? { ...forecast, dueDay: forecast.earliestDay }
-    : forecast;
+/** The usual interval gives way to the minimum where it would pass the age limit, except between boosters. */
+function fitWithinAgeLimit(progress: SeriesProgress, forecast: Forecast): Forecast {
+  if (forecast.status !== 'open' || forecast.dueDay < forecast.endDay) return forecast;
+  const { rule, earliestDay, dueReason } = forecast;
+  const previous = listValidDoses(progress).at(-1);
+  if (rule.isBooster && previous && getRule(progress, previous.ruleIndex).isBooster) {
+    return { status: 'complete' };
+  }
+  return {
+    ...forecast,
+    dueDay: earliestDay,
+    dueReason: rule.minInterval
+      ? { code: 'minimum_interval', duration: rule.minInterval }
+      : dueReason,
+  };
 }
 
 /** True if the forecast passes over a primary dose because of the subject's age. */
 function omitsPrimaryDose({ series, ruleIndex }: SeriesProgress, forecast: Forecast): boolean {
   if (forecast.status === 'aged_out') return false;
+  if (forecast.status === 'open' && forecast.ruleIndex === ruleIndex) return false;
   return series.rules
     .slice(ruleIndex, forecast.status === 'open' ? forecast.ruleIndex : undefined)
     .some((rule) => rule.skipFromAge && !rule.isBooster && !isBirthDoseRule(rule));
 }
 
-/** `previousDay` is the day of the planned dose that `selected` already assumes, if any. */
-function projectSeries(
+function createPlannedDose(
+  progress: SeriesProgress,
+  forecast: DoseForecast,
+  plannedDay: DayNumber,
+  isProjected: boolean,
+  skip: Skip | null,
+): PlannedDose {
+  const vaccineId = getVaccineId(progress, forecast.rule, plannedDay);
+  return { progress, forecast, skip, plannedDay, vaccineId, isProjected, isCovered: false };
+}
+
+/** Plans the doses after `selected` from `fromDay` on. `startsProjected` is the first one's flag. */
+export function projectSeries(
   alternatives: readonly SeriesProgress[],
   selected: SeriesProgress,
-  previousDay?: DayNumber,
+  fromDay: DayNumber,
+  startsProjected: boolean,
 ): TrackProjection {
   const { track } = selected;
   const plannedDoses: PlannedDose[] = [];
   let progress = selected;
-  let day = previousDay ?? track.subject.today;
-  let isProjected = previousDay !== undefined;
+  let day = fromDay;
+  let isProjected = startsProjected;
   let isAgedOut = false;
   let isShortened = false;
 
@@ -108,17 +99,18 @@ function projectSeries(
     const skipped = findSkippedDose(progress, track.skips);
     if (skipped) {
       const { forecast, skip, assumedDay } = skipped;
-      plannedDoses.push({ progress, forecast, skip, plannedDay: assumedDay, isProjected });
+      plannedDoses.push(createPlannedDose(progress, forecast, assumedDay, isProjected, skip));
       progress = assumeDose(progress, forecast, assumedDay, skip);
       continue;
     }
-    const forecast = fitWithinAgeLimit(forecastNextDose(progress, day));
+    const forecast = fitWithinAgeLimit(progress, forecastNextDose(progress, day));
     isAgedOut = forecast.status === 'aged_out';
     isShortened ||= omitsPrimaryDose(progress, forecast);
     if (forecast.status !== 'open' || forecast.dueDay > getSeasonLastDay(progress)) break;
 
-    day = Math.max(forecast.dueDay, isProjected ? day + 1 : day);
-    const openDose = { progress, forecast, skip: null, plannedDay: day, isProjected };
+    const previousDose = isProjected ? progress.history.at(-1)?.dose : undefined;
+    day = Math.max(forecast.dueDay, day, previousDose ? previousDose.day + 1 : day);
+    const openDose = createPlannedDose(progress, forecast, day, isProjected, null);
     plannedDoses.push(openDose);
     if (isRecurringRule(forecast.rule)) break;
     progress = assumeOpenDose(alternatives, openDose);
@@ -129,22 +121,6 @@ function projectSeries(
   return { track, progress: selected, plannedDoses, isCatchUp, isAgedOut };
 }
 
-/** Replaces `original` with `postponed` and projects the later doses again from its day. */
-export function reprojectFromDose(
-  projection: TrackProjection,
-  original: PlannedDose,
-  postponed: PlannedDose,
-): TrackProjection {
-  const { progress, forecast, plannedDay } = postponed;
-  const earlierDoses = projection.plannedDoses.slice(0, projection.plannedDoses.indexOf(original));
-  const plannedDoses = [...earlierDoses, postponed];
-  if (isRecurringRule(forecast.rule)) return { ...projection, plannedDoses };
-
-  const later = projectSeries([], assumeDose(progress, forecast, plannedDay, null), plannedDay);
-  plannedDoses.push(...later.plannedDoses);
-  return { ...projection, plannedDoses, isAgedOut: later.isAgedOut };
-}
-
 export function evaluateAlternatives(track: Track): SeriesProgress[] {
   return track.series.map((series) => evaluateDoses(track, series));
 }
@@ -153,7 +129,7 @@ function projectSeason(track: Track): TrackProjection {
   const alternatives = evaluateAlternatives(track);
   const selected = selectSeries(alternatives, track.subject.today);
   return selected
-    ? projectSeries(alternatives, selected)
+    ? projectSeries(alternatives, selected, track.subject.today, false)
     : { track, progress: undefined, plannedDoses: [], isCatchUp: false, isAgedOut: true };
 }
 

@@ -1,10 +1,13 @@
 import type { DayNumber } from '@/domain/dates/calendar_date';
+import { addDurationToDay } from '@/domain/dates/duration';
 import { groupBy } from '@/domain/utils/group_by';
 
-import { LIVE_VACCINE_SPACING_DAYS } from '../live_vaccines';
-import { spaceCombinations } from './combination_spacing';
-import { type PlannedDose, postponeDose, reprojectFromDose, type TrackProjection } from './project';
-import { getVaccineId } from './rule_limits';
+import type { HistoryDose, PlannedDose, Track, TrackProjection } from './engine_types';
+import { evaluateDoses } from './evaluate_doses';
+import { planVisits } from './plan_visits';
+import { projectSeries } from './project';
+import { createProjectedDose } from './series_progress';
+import { listVisits, type VaccineContext } from './shots';
 
 export function findOpenDose({ plannedDoses }: TrackProjection): PlannedDose | undefined {
   return plannedDoses.find(({ skip }) => !skip);
@@ -41,57 +44,61 @@ function removeDosesDuringPregnancy(
     : projection;
 }
 
-function removeDuplicateDoses(projections: readonly TrackProjection[]): TrackProjection[] {
-  const byDisease = groupBy(projections, ({ track }) => track.diseaseId);
-  return [...byDisease.values()].flatMap((group) => {
-    const remaining = group.map((projection) =>
-      projection.track.kind === 'routine'
-        ? removeDosesDuringPregnancy(projection, group)
-        : projection,
-    );
-    return remaining.map((projection) =>
-      projection.track.kind === 'travel'
-        ? removeCoveredTravelDoses(projection, remaining)
-        : projection,
-    );
-  });
-}
-
-function isOpenLiveDose({ progress, forecast, skip, plannedDay }: PlannedDose): boolean {
-  const vaccineId = getVaccineId(progress, forecast.rule, plannedDay);
-  return !skip && progress.track.subject.needsLiveSpacing(vaccineId);
-}
-
-/** A trip's dose keeps its date, because the trip sets its deadline. */
-function hasLiveConflict({ plannedDay, progress }: PlannedDose, visitDay: DayNumber): boolean {
-  return (
-    plannedDay > visitDay &&
-    plannedDay < visitDay + LIVE_VACCINE_SPACING_DAYS &&
-    progress.track.kind !== 'travel'
+/** Removes the open doses for which a parallel track of the same disease stands. */
+function removeDuplicateDoses(projections: TrackProjection[]): TrackProjection[] {
+  if (projections.length === 1) return projections;
+  const remaining = projections.map((projection) =>
+    projection.track.kind === 'routine'
+      ? removeDosesDuringPregnancy(projection, projections)
+      : projection,
+  );
+  return remaining.map((projection) =>
+    projection.track.kind === 'travel'
+      ? removeCoveredTravelDoses(projection, remaining)
+      : projection,
   );
 }
 
-/** Postpones each live dose that would follow another one too closely, the earliest first. */
-function spaceLiveDoses(projections: TrackProjection[]): TrackProjection[] {
-  const liveDoses = projections.flatMap(({ plannedDoses }) => plannedDoses.filter(isOpenLiveDose));
-  const visitDay = [...new Set(liveDoses.map(({ plannedDay }) => plannedDay))]
-    .sort((first, second) => first - second)
-    .find((day) => liveDoses.some((dose) => hasLiveConflict(dose, day)));
-  if (visitDay === undefined) return projections;
+/** The planned shots against the track's disease, oldest first. */
+function listProjectedDoses(track: Track, projections: readonly TrackProjection[]): HistoryDose[] {
+  return listVisits(projections).flatMap(({ day, shots }) =>
+    shots
+      .filter(({ vaccineId }) =>
+        track.subject.findVaccine(vaccineId)?.diseaseIds.includes(track.diseaseId),
+      )
+      .map(({ vaccineId }) => createProjectedDose(track, vaccineId, day)),
+  );
+}
 
-  const allowedDay = visitDay + LIVE_VACCINE_SPACING_DAYS;
-  const spacedProjections = projections.map((projection) => {
-    const dose = projection.plannedDoses.find(
-      (candidate) => hasLiveConflict(candidate, visitDay) && isOpenLiveDose(candidate),
-    );
-    if (!dose) return projection;
-    const postponed = postponeDose(dose, allowedDay, { code: 'live_vaccine' });
-    return reprojectFromDose(projection, dose, postponed);
-  });
-  return spaceLiveDoses(spacedProjections);
+/** Projects, from its start age, a track that continues a series that ends by age: late polio. */
+function projectSuccessorTrack(
+  projection: TrackProjection,
+  projections: readonly TrackProjection[],
+): TrackProjection {
+  const { track, progress, plannedDoses } = projection;
+  const startAge = progress?.series.minStartAge;
+  if (!startAge || plannedDoses.length > 0 || track.occurrence === null) return projection;
+  const startDay = addDurationToDay(track.originDay, startAge);
+  const hasPredecessor = projections.some(
+    (other) => other.isAgedOut && other.track.diseaseId === track.diseaseId,
+  );
+  if (startDay <= track.subject.today || !hasPredecessor) return projection;
+
+  const projectedDoses = listProjectedDoses(track, projections);
+  const projectedTrack = { ...track, doses: [...track.doses, ...projectedDoses] };
+  const started = evaluateDoses(projectedTrack, progress.series);
+  const successor = projectSeries([], started, startDay, projectedDoses.length > 0);
+  return successor.plannedDoses.length > 0 ? { ...successor, track, progress } : projection;
 }
 
 /** Applies the rules that span several tracks. */
-export function reconcileTracks(projections: readonly TrackProjection[]): TrackProjection[] {
-  return spaceLiveDoses(spaceCombinations(removeDuplicateDoses(projections)));
+export function reconcileTracks(
+  context: VaccineContext,
+  projections: readonly TrackProjection[],
+): TrackProjection[] {
+  const byDisease = groupBy(projections, ({ track }) => track.diseaseId);
+  const planned = planVisits(context, [...byDisease.values()].flatMap(removeDuplicateDoses));
+  const continued = planned.map((projection) => projectSuccessorTrack(projection, planned));
+  const hasSuccessor = continued.some((projection, index) => projection !== planned[index]);
+  return hasSuccessor ? planVisits(context, continued) : planned;
 }

@@ -56,9 +56,9 @@ export function hasCvxCode(dose: HistoryDose, cvxCodes: readonly string[]): bool
 
 export function isDoseOfSeries(
   { excludedValences }: Pick<TrackSeries, 'excludedValences'>,
-  dose: HistoryDose,
+  { valences }: Pick<HistoryDose, 'valences'>,
 ): boolean {
-  return !excludedValences?.some((valence) => dose.valences.includes(valence));
+  return !excludedValences?.some((valence) => valences.includes(valence));
 }
 
 export function findPreviousDose(progress: SeriesProgress): EvaluatedDose | undefined {

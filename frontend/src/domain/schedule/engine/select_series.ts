@@ -43,11 +43,13 @@ function selectStartedSeries(
   alternatives: readonly SeriesProgress[],
   day: DayNumber,
 ): SeriesProgress | undefined {
-  const candidates = alternatives
-    .filter((progress) => {
-      const startDay = findStartDay(progress);
-      return startDay !== undefined && canStartOn(progress, startDay);
-    })
+  const started = alternatives.filter((progress) => {
+    const startDay = findStartDay(progress);
+    return startDay !== undefined && canStartOn(progress, startDay);
+  });
+  if (started.length <= 1 && !started[0]?.series.isEvaluationOnly) return started[0];
+
+  const candidates = started
     .map((progress) => toCandidate(progress, day))
     .filter(({ progress, isComplete }) => isComplete || !progress.series.isEvaluationOnly);
   return candidates.reduce<Candidate | undefined>(
@@ -64,11 +66,13 @@ export function selectSeries(
   alternatives: readonly SeriesProgress[],
   day: DayNumber,
 ): SeriesProgress | undefined {
+  const started = selectStartedSeries(alternatives, day);
+  if (started) return started;
+
   const startable = alternatives.filter(({ series }) => !series.isEvaluationOnly);
   const startsLater = ({ track, series }: SeriesProgress): boolean =>
     addOptionalDuration(track.originDay, series.minStartAge, -Infinity) > day;
   return (
-    selectStartedSeries(alternatives, day) ??
     startable.find(({ series }) => series.isDefault) ??
     startable.find((progress) => canStartOn(progress, day)) ??
     startable.find(startsLater) ??

@@ -2,9 +2,17 @@ import type { DayNumber } from '@/domain/dates/calendar_date';
 import type { Skip } from '@/domain/records/record_types';
 
 import type { ScheduleRule } from '../rule_model';
-import type { DoseForecast, EvaluatedDose, HistoryDose, SeriesProgress } from './engine_types';
+import type {
+  DoseForecast,
+  EvaluatedDose,
+  HistoryDose,
+  SeriesProgress,
+  Track,
+} from './engine_types';
 import { addOptionalDuration, getVaccineId, isBirthDoseRule, isRecurringRule } from './rule_limits';
 import { getSeasonStartDay } from './seasons';
+
+export const PROJECTED_DOSE_ID = 'projected';
 
 /** A dose beyond the end of the series is listed under its last rule. */
 export function getRule({ series }: SeriesProgress, ruleIndex: number): ScheduleRule {
@@ -25,34 +33,41 @@ export function appendDose(progress: SeriesProgress, evaluated: EvaluatedDose): 
   return { track, series, ruleIndex, history: [...history, evaluated] };
 }
 
-export function createAssumedDose(
-  progress: SeriesProgress,
-  rule: ScheduleRule,
+function createAssumedDose(
+  id: string | null,
+  track: Track,
+  vaccineId: string | null,
   day: DayNumber,
 ): HistoryDose {
-  const vaccineId = getVaccineId(progress, rule, day);
+  const vaccine = track.subject.findVaccine(vaccineId);
   return {
-    id: null,
+    id,
     vaccineId,
-    diseaseIds: [progress.track.diseaseId],
+    diseaseIds: [track.diseaseId],
     enteredDoseNumber: 0,
     day,
     validUntilDay: null,
-    cvxCodes: progress.track.subject.getCvxCodes(vaccineId),
-    valences: [],
-    isOral: false,
+    cvxCodes: vaccine?.equivalentCvxCodes ?? [],
+    valences: vaccine?.valences ?? [],
+    isOral: vaccine?.route === 'oral',
     liveGroup: null,
   };
 }
 
-/** Continues the series as if the forecast dose were given on `day`. */
-export function assumeDose(
-  progress: SeriesProgress,
-  { rule, ruleIndex }: DoseForecast,
+export function createProjectedDose(
+  track: Track,
+  vaccineId: string | null,
   day: DayNumber,
+): HistoryDose {
+  return createAssumedDose(PROJECTED_DOSE_ID, track, vaccineId, day);
+}
+
+export function appendValidDose(
+  progress: SeriesProgress,
+  dose: HistoryDose,
+  ruleIndex: number,
   skip: Skip | null,
 ): SeriesProgress {
-  const dose = createAssumedDose(progress, rule, day);
   return appendDose(progress, {
     dose,
     ruleIndex,
@@ -61,6 +76,17 @@ export function assumeDose(
     startsInterval: true,
     skip,
   });
+}
+
+/** Continues the series as if the forecast dose, which `skip` refers to, were given on `day`. */
+export function assumeDose(
+  progress: SeriesProgress,
+  { rule, ruleIndex }: DoseForecast,
+  day: DayNumber,
+  skip: Skip,
+): SeriesProgress {
+  const dose = createAssumedDose(null, progress.track, getVaccineId(progress, rule, day), day);
+  return appendValidDose(progress, dose, ruleIndex, skip);
 }
 
 export function listValidDoses({ history }: SeriesProgress): EvaluatedDose[] {
@@ -73,11 +99,12 @@ export function getNextDoseNumber(progress: SeriesProgress, rule: ScheduleRule):
   const { season } = progress.series;
   const { seasonYear } = progress.track;
   const fromDay = season && seasonYear ? getSeasonStartDay(season, seasonYear) : -Infinity;
-  const countedDoses = progress.history.filter(
-    ({ outcome, dose, ruleIndex }) =>
-      dose.day >= fromDay && outcome === 'valid' && !progress.series.rules[ruleIndex]?.isDoseZero,
-  );
-  return countedDoses.length + 1;
+  let doseNumber = 1;
+  for (const { outcome, dose, ruleIndex } of progress.history) {
+    const isCounted = outcome === 'valid' && !progress.series.rules[ruleIndex]?.isDoseZero;
+    if (isCounted && dose.day >= fromDay) doseNumber += 1;
+  }
+  return doseNumber;
 }
 
 /** The `doseNumber` of a skip record for the dose that follows `progress`. */
@@ -87,6 +114,6 @@ export function getSkipDoseNumber(progress: SeriesProgress, rule: ScheduleRule):
   const hasCountedBirthDose =
     isBirthDoseRule(firstRule) &&
     !firstRule.isDoseZero &&
-    listValidDoses(progress)[0]?.ruleIndex === 0;
+    progress.history.find(({ outcome }) => outcome === 'valid')?.ruleIndex === 0;
   return getNextDoseNumber(progress, rule) - (hasCountedBirthDose ? 1 : 0);
 }

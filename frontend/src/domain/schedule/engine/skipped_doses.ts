@@ -101,8 +101,8 @@ export function findSkippedDose(
  */
 function isSameDose(progress: SeriesProgress, reported: SkippedDose, dose: HistoryDose): boolean {
   if (dose.enteredDoseNumber > Math.max(reported.skip.doseNumber, 1)) return false;
-  const { assumedDay, forecast } = reported;
-  const following = forecastNextDose(assumeDose(progress, forecast, assumedDay, null), assumedDay);
+  const { assumedDay, forecast, skip } = reported;
+  const following = forecastNextDose(assumeDose(progress, forecast, assumedDay, skip), assumedDay);
   const followingDay =
     following.status === 'open' ? following.dueDay : addDurationToDay(assumedDay, 'P1Y');
   return dose.day < (assumedDay + followingDay) / 2;

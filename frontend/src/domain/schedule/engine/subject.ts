@@ -8,6 +8,7 @@ import {
 } from '@/domain/dates/calendar_date';
 import { addDuration } from '@/domain/dates/duration';
 import type { Dose, ProfileRecords } from '@/domain/records/record_types';
+import { memoizeByValue } from '@/domain/utils/memoize';
 
 import { isInjectedLiveVaccine } from '../live_vaccines';
 import type { CountrySchedule } from '../rule_model';
@@ -86,13 +87,15 @@ export function createSubject(
       liveGroup: findLiveGroup(vaccine, rules),
     };
   });
+  const isSpacedVaccine = memoizeByValue(
+    (vaccineId: string) => findLiveGroup(findVaccine(catalogue, vaccineId), rules) !== null,
+  );
   return {
     birthDay,
     today: toDayNumber(today),
     doses,
     liveDoses: doses.filter(({ liveGroup }) => liveGroup),
-    getCvxCodes: (vaccineId) => findVaccine(catalogue, vaccineId)?.equivalentCvxCodes ?? [],
-    needsLiveSpacing: (vaccineId) =>
-      findLiveGroup(findVaccine(catalogue, vaccineId), rules) !== null,
+    findVaccine: (vaccineId) => findVaccine(catalogue, vaccineId),
+    needsLiveSpacing: (vaccineId) => vaccineId !== null && isSpacedVaccine(vaccineId),
   };
 }

@@ -8,7 +8,7 @@ import type { CountrySchedule, Source } from '../rule_model';
 import { isInAudience } from '../rule_selection';
 import type { TravelSeries } from '../schedule_types';
 import type { Subject, Track, TrackKind, TrackSeries } from './engine_types';
-import { isDoseOfSeries } from './rule_limits';
+import { addOptionalDuration, isDoseOfSeries } from './rule_limits';
 import { findOpenSeasonYear, getSeasonCountingDay } from './seasons';
 import { isReportedSkip, TRAVEL_OCCURRENCE_PREFIX } from './skipped_doses';
 
@@ -68,13 +68,22 @@ function countDosesBefore(track: Track, series: TrackSeries, day: DayNumber): nu
   return loggedDoses.length + reportedDoses.length;
 }
 
+/** Zero if the last of them is older than `priorDoseValidity` when the series' first dose is due. */
+function countAdultDosesBefore(track: Track, series: TrackSeries, startDay: DayNumber): number {
+  const adultDay = addDurationToDay(track.originDay, ADULT_DOSE_AGE);
+  const doses = track.doses.filter(({ day }) => day >= adultDay && day < startDay);
+  const lastDay = doses.at(-1)?.day ?? startDay;
+  const dueDay = addOptionalDuration(startDay, series.rules[0]?.recommendedAge, startDay);
+  return dueDay > addOptionalDuration(lastDay, series.priorDoseValidity, Infinity)
+    ? 0
+    : doses.length;
+}
+
 function isNeededInPregnancy(track: Track, series: TrackSeries, startDay: DayNumber): boolean {
   const { priorDoseLimit = Infinity, priorAdultDoseLimit = Infinity } = series;
-  const adultDay = addDurationToDay(track.originDay, ADULT_DOSE_AGE);
-  const adultDoses = track.doses.filter(({ day }) => day >= adultDay && day < startDay);
   return (
     countDosesBefore(track, series, startDay) < priorDoseLimit &&
-    adultDoses.length < priorAdultDoseLimit
+    countAdultDosesBefore(track, series, startDay) < priorAdultDoseLimit
   );
 }
 
