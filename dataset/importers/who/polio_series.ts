@@ -22,7 +22,7 @@ import {
   selectEntries,
 } from './programme';
 import { RECOMMENDATIONS_SOURCE } from './sources';
-import { listLateBoosterRules } from './tetanus_series';
+import { listLateBoosterRules, markPrimaryBooster } from './tetanus_series';
 
 const ORAL_VACCINE_ID = 'generic_opv';
 const FRACTIONAL_VACCINE_ID = 'generic_ipv_fractional';
@@ -78,7 +78,7 @@ function combineWithTetanus(
 
 function buildSequentialSeries(course: Course, programme: Programme): Series[] {
   const lifetimeCourse = addAdultBoosters(course, programme);
-  const routine = addRecurrence(buildTrack(lifetimeCourse), lifetimeCourse);
+  const routine = markPrimaryBooster(addRecurrence(buildTrack(lifetimeCourse), lifetimeCourse));
   const alternatives = addLateSeries(course, routine);
   const vaccines = selectLateVaccines(programme);
   if (!vaccines.hasPolio) return alternatives;

@@ -38,21 +38,32 @@ function buildSeries(entry: ProgrammeEntry, defaults: WeekRange): Series {
   };
 }
 
+/** A pregnancy whose window misses the season gets no dose; the baby gets the antibody instead. */
+function buildRsvSeries(entry: ProgrammeEntry): Series {
+  const series = buildSeries(entry, RSV_WEEKS);
+  return entry.season ? { ...series, maxAge: series.rules[0]?.pastDueAge } : series;
+}
+
 /**
  * Two doses, or one for a woman who had two as an adult. Where the table lists two doses, every
- * pregnancy has at least one. Any other course ends once the woman is protected for life.
+ * pregnancy has at least one. Any other course ends once the woman is protected for life, unless
+ * the country counts earlier doses only for `priorDoseValidity`.
  */
-function buildTetanusSeries(entry: ProgrammeEntry): Series[] {
+function buildTetanusSeries(entry: ProgrammeEntry, priorDoseValidity?: Duration): Series[] {
   const singleDose = buildSeries(entry, FIRST_VISIT_WEEKS);
   const limitedSingleDose = {
     ...singleDose,
     priorDoseLimit: LIFETIME_DOSE_COUNT,
     priorAdultDoseLimit: LIFETIME_ADULT_DOSE_COUNT,
   };
-  if (entry.timings.length === 1) return [limitedSingleDose];
+  if (entry.timings.length === 1) {
+    return priorDoseValidity
+      ? [{ ...singleDose, priorAdultDoseLimit: 1, priorDoseValidity }]
+      : [limitedSingleDose];
+  }
 
   const rules = [...singleDose.rules, { minInterval: 'P4W', pastDueAge: 'P38W' }];
-  const twoDoses = { ...singleDose, rules, priorAdultDoseLimit: rules.length };
+  const twoDoses = { ...singleDose, rules, priorAdultDoseLimit: rules.length, priorDoseValidity };
   if (entry.timings.length === 2) return [twoDoses, singleDose];
   return [{ ...twoDoses, priorDoseLimit: SINGLE_DOSE_PRIOR_COUNT }, limitedSingleDose];
 }
@@ -74,10 +85,11 @@ export function buildPregnancySeries(programme: Programme): Series[] {
   const pertussisEntries = findEntry(entries, 'pertussis');
   const hasTdap = pertussisEntries.some((entry) => coversDisease(entry, 'tetanus'));
   const tetanusEntries = findEntry([...entries, ...listWomenEntries(programme)], 'tetanus');
+  const validity = programme.limits.get('tetanus')?.pregnancyDoseValidity;
   return [
     ...pertussisEntries.map((entry) => buildSeries(entry, PERTUSSIS_WEEKS)),
-    ...(hasTdap ? [] : tetanusEntries.flatMap(buildTetanusSeries)),
-    ...findEntry(entries, 'rsv').map((entry) => buildSeries(entry, RSV_WEEKS)),
+    ...(hasTdap ? [] : tetanusEntries.flatMap((entry) => buildTetanusSeries(entry, validity))),
+    ...findEntry(entries, 'rsv').map(buildRsvSeries),
     ...ANNUAL_DISEASE_IDS.flatMap((diseaseId) => findEntry(entries, diseaseId)).map((entry) =>
       buildSeries({ ...entry, season: entry.season ?? programme.season }, ANY_WEEK),
     ),

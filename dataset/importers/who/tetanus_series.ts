@@ -3,16 +3,16 @@ import type { ScheduleRule, Series } from '@/domain/schedule/rule_model';
 
 import { addAdultBoosters, addRecurrence, type LifetimeCourse } from './adult_boosters';
 import { buildIntervalRules, buildRoutineSeries, type Course } from './course_series';
-import { SCHOOL_AGE } from './disease_limits';
+import { LATE_COURSE_INTERVALS, SCHOOL_AGE } from './disease_limits';
 import { ADULT_AGE, BIRTH, isShorter } from './durations';
 import { type LateVaccines, selectLateVaccines } from './late_vaccines';
 import { type Programme, type ProgrammeEntry, selectEntries } from './programme';
 import { MODEL_SOURCE, RECOMMENDATIONS_SOURCE } from './sources';
 
-const LATE_COURSE_INTERVALS = ['P4W', 'P6M'];
 const WOMEN_COURSE_INTERVALS = [...LATE_COURSE_INTERVALS, 'P1Y', 'P1Y'];
 /** WHO counts six doses as lifelong protection when the first three were given in infancy. */
 export const LIFETIME_DOSE_COUNT = 6;
+const PRIMARY_DOSE_COUNT = 3;
 const CHILDBEARING_AGES = { from: 'P15Y', until: 'P50Y' };
 
 /** The boosters that follow a late course: the adult ones, or else the last adolescent one. */
@@ -28,6 +28,17 @@ export function listLateBoosterRules({ rules }: Series, vaccineId: string): Sche
     .filter((rule) => isFrom(rule, SCHOOL_AGE))
     .slice(-1)
     .map((rule) => ({ ...rule, vaccineId }));
+}
+
+/** In a 2+1 course the first booster is the third primary dose, however late it is. */
+export function markPrimaryBooster(series: Series): Series {
+  const primaryRules = series.rules.filter(({ isDoseZero }) => !isDoseZero);
+  const rules = series.rules.map((rule) =>
+    rule.isBooster && rule === primaryRules[PRIMARY_DOSE_COUNT - 1]
+      ? { ...rule, isPrimaryBooster: true }
+      : rule,
+  );
+  return { ...series, rules };
 }
 
 function buildLateSeries(routine: Series, vaccines: LateVaccines, rules: ScheduleRule[]): Series {
@@ -82,7 +93,7 @@ function buildWomenSeries(routine: Series, late: Series, entry: ProgrammeEntry):
 export function buildTetanusSeries(course: Course, programme: Programme): Series[] {
   const lifetimeCourse = addAdultBoosters(course, programme);
   const vaccines = selectLateVaccines(programme);
-  const routine = buildLifetimeSeries(lifetimeCourse, vaccines);
+  const routine = markPrimaryBooster(buildLifetimeSeries(lifetimeCourse, vaccines));
   const late = buildLateSeries(routine, vaccines, [
     ...buildIntervalRules(LATE_COURSE_INTERVALS),
     ...listLateBoosterRules(routine, vaccines.laterId),
