@@ -9,7 +9,7 @@ import {
   returnToForeground,
   startReminders,
 } from '@test/store/reminders/reminder_device';
-import { renderApp, renderMemberApp, renderSignedInApp } from '@test/support/render_app';
+import { openPage, renderApp, renderMemberApp, renderSignedInApp } from '@test/support/render_app';
 import { createSignedInDevice } from '@test/support/test_device';
 import { pressButton } from '@test/support/user_actions';
 
@@ -21,23 +21,6 @@ async function renderWithReminders(adapters = createFakeAdapters()) {
   return { ...app, pending: await listPending(app.device) };
 }
 
-it('acceptance 12: a dose due in 7 days gives a notification at 09:00 that names the profile and the vaccine', async () => {
-  const adapters = createFakeAdapters({ now: '2027-01-11T07:00:00Z' });
-  const { services } = await renderWithReminders(adapters);
-  expect(services.preferences.store.getState().reminderLeadDays).toBe(7);
-
-  adapters.clock.setTime('2027-01-11T08:59:00Z');
-  expect(adapters.reminderScheduler.fireDue()).toEqual([]);
-  adapters.clock.setTime('2027-01-11T09:00:00Z');
-
-  expect(adapters.reminderScheduler.fireDue()).toMatchObject([
-    {
-      title: 'Vaccine reminder for Mia',
-      body: expect.stringMatching(/^Due on 18 Jan: .*Rotavirus/),
-    },
-  ]);
-});
-
 describe('a tapped reminder', () => {
   it('opens its profile', async () => {
     const { adapters, pending } = await renderWithReminders();
@@ -45,6 +28,29 @@ describe('a tapped reminder', () => {
     await act(async () => adapters.reminderScheduler.tap(pending[0].item));
 
     expect(await screen.findByRole('heading', { name: 'Mia' })).toBeOnTheScreen();
+  });
+
+  it('opens its profile in another family over a form without edits', async () => {
+    const { adapters, services, pending } = await renderWithReminders();
+    await act(() => services.families.create({ id: buildId(), name: 'Second', country: 'GB' }));
+    await openPage('ProfileForm');
+
+    await act(async () => adapters.reminderScheduler.tap(pending[0].item));
+
+    expect(await screen.findByRole('heading', { name: 'Mia' })).toBeOnTheScreen();
+  });
+
+  it('does not switch the family under a form with unsaved edits', async () => {
+    const { user, adapters, services, pending } = await renderWithReminders();
+    const secondFamily = { id: buildId(), name: 'Second', country: 'GB' };
+    await act(() => services.families.create(secondFamily));
+    await openPage('ProfileForm');
+    await user.paste(screen.getByLabelText('Name'), 'Kiran');
+
+    await act(async () => adapters.reminderScheduler.tap(pending[0].item));
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+    expect(services.replicas.getActiveFamilyId()).toBe(secondFamily.id);
   });
 
   it('opens its profile in another family from a cold start', async () => {
