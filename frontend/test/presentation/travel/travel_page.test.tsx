@@ -7,9 +7,8 @@ import {
   buildProfile,
   buildTravelPlan,
 } from '@test/builders/record_builders';
-import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
-import { openPage, renderApp, renderSignedInApp } from '@test/support/render_app';
-import { addMemberDevice, createSignedInDevice } from '@test/support/test_device';
+import { openPage, renderMemberApp, renderSignedInApp } from '@test/support/render_app';
+import { addMemberDevice } from '@test/support/test_device';
 import { pickCountry, pickDate, pressButton, pressChoice } from '@test/support/user_actions';
 
 const ADA = buildProfile({ name: 'Ada', country: 'DE', birthDate: '1990-05-20' });
@@ -48,6 +47,11 @@ async function saveTripToUganda({ user }: Awaited<ReturnType<typeof openNewTrip>
 function listScheduledDiseaseIds({ services }: Awaited<ReturnType<typeof openNewTrip>>) {
   const [{ schedule }] = services.schedules.getFamilySchedules(services.replicas.getActiveView());
   return schedule.items.filter((item) => item.category === 'travel').map((item) => item.diseaseId);
+}
+
+async function moveDeparture(services, departure: string) {
+  const [plan] = services.replicas.getActiveView().travelPlans;
+  await act(() => services.records.save({ travelPlan: [{ ...plan, departure }] }));
 }
 
 describe('a new trip', () => {
@@ -174,12 +178,26 @@ describe('a saved trip', () => {
     expect(listScheduledDiseaseIds(app)).toEqual([]);
   });
 
+  it('follows a change that arrives while it is open', async () => {
+    const { services } = await openSavedTrip();
+
+    await moveDeparture(services, '2027-01-20');
+
+    expect(screen.getByText('Leaving in 9 days')).toBeOnTheScreen();
+  });
+
+  it('keeps unsaved edits when a change arrives', async () => {
+    const { user, services } = await openSavedTrip();
+    await pickDate(user, /^Departure date/, '2027-01-31');
+
+    await moveDeparture(services, '2027-01-20');
+
+    expect(screen.getByText('Leaving in 20 days')).toBeOnTheScreen();
+  });
+
   it('has no edit controls for a viewer', async () => {
     const records = buildRecords();
-    const owner = await createSignedInDevice({ records });
-    await renderApp(
-      await addMemberDevice(owner, { role: 'viewer', adapters: createFakeAdapters() }),
-    );
+    await renderMemberApp('viewer', records);
 
     await openPage('Travel', { planId: records.travelPlan[0]!.id });
 

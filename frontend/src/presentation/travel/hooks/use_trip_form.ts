@@ -1,4 +1,5 @@
 import { type FormikProps, useFormik } from 'formik';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 
@@ -13,18 +14,19 @@ export type TripForm = FormikProps<TripValues>;
 
 interface TripFormOptions {
   initialValues: TripValues;
-  /** A read-only form follows the changes that sync brings. */
   isReadOnly: boolean;
   onSubmit: (values: TripValues) => Promise<void>;
 }
 
+/** The form follows `initialValues`, which sync can change, unless it has edits to save. */
 export function useTripForm({ initialValues, isReadOnly, onSubmit }: TripFormOptions): TripForm {
   const { t } = useTranslation();
   const today = useToday();
   const limit = LIMITS.listLength;
-  return useFormik({
+  const [hasEdits, setHasEdits] = useState(false);
+  const form = useFormik({
     initialValues,
-    enableReinitialize: isReadOnly,
+    enableReinitialize: isReadOnly || !hasEdits,
     validationSchema: yup.object({
       profileIds: yup.array().min(1, t('travel.errors.travellers')),
       countries: yup
@@ -43,4 +45,6 @@ export function useTripForm({ initialValues, isReadOnly, onSubmit }: TripFormOpt
     }),
     onSubmit,
   });
+  if (form.dirty !== hasEdits) setHasEdits(form.dirty);
+  return form;
 }
