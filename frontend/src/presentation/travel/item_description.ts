@@ -28,7 +28,7 @@ function describeLevel(level: TravelLevel, { t }: Formatter): BadgeProps {
   return { label: t(`travel.level.${level}`), tone: LEVEL_TONES[level] };
 }
 
-function describeCover(item: TravelItem, formatter: Formatter): TimingDescription {
+function describeCoverage(item: TravelItem, formatter: Formatter): TimingDescription {
   const { t } = formatter;
   const { timing } = item;
   if (item.reliesOnReportedDose) {
@@ -38,13 +38,13 @@ function describeCover(item: TravelItem, formatter: Formatter): TimingDescriptio
       statusDetail: t('schedule.status.dateUnknown'),
     };
   }
-  const cover = { tone: 'completed', status: t('travel.row.covered') } as const;
-  if (timing.status !== 'covered') return cover;
+  const coverage = { tone: 'completed', status: t('travel.row.covered') } as const;
+  if (timing.status !== 'covered') return coverage;
   if (timing.validUntil) {
     const date = formatter.formatDate(timing.validUntil);
-    return { ...cover, statusDetail: t('schedule.status.until', { date }) };
+    return { ...coverage, statusDetail: t('schedule.status.until', { date }) };
   }
-  return { ...cover, statusDetail: timing.isLifelong ? t('travel.row.forLife') : undefined };
+  return { ...coverage, statusDetail: timing.isLifelong ? t('travel.row.forLife') : undefined };
 }
 
 export function describeTiming(
@@ -82,7 +82,7 @@ export function describeTiming(
         statusDetail: t('travel.row.fromAge', { age: formatter.formatDuration(timing.minAge) }),
       };
     case 'covered':
-      return describeCover(item, formatter);
+      return describeCoverage(item, formatter);
     case 'not_required':
       return { tone: 'completed' };
     case 'unknown':

@@ -7,7 +7,7 @@ import { joinList } from '@/i18n/text_lists';
 const YELLOW_FEVER_PRECAUTION_AGE_YEARS = 60;
 
 /** What to do about an item that can't simply be completed. */
-export function describeObstacle(item: TravelItem, formatter: Formatter): string | null {
+export function describeTimingWarning(item: TravelItem, formatter: Formatter): string | null {
   const { t } = formatter;
   const { timing, petEntry } = item;
   switch (timing.status) {

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import { StyleSheet } from 'react-native';
 
 import { useAdapters } from '@/adapters/adapters_context';
 import { useFormatter } from '@/i18n/formatter_context';
@@ -10,23 +9,17 @@ import { useDeletedProfiles, useProfiles } from '@/store/hooks/record_hooks';
 import type { Invite, InviteRole } from '@/store/members';
 
 import { Banner } from '../../components/banner';
-import { Button, IconButton } from '../../components/button';
-import { useCardStyles } from '../../components/card';
+import { Button } from '../../components/button';
 import { SegmentedControl } from '../../components/segmented_control';
 import { Sheet } from '../../components/sheet';
-import { Column, Row } from '../../components/stack';
-import { Text } from '../../components/text';
+import { Row } from '../../components/stack';
 import { useToast } from '../../components/toast';
 import { useActionRunner } from '../../hooks/use_action_runner';
-import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
-import { createStylesHook, useTheme } from '../../theme/theme';
-import { formatInviteCode } from '../invite_code';
-import { describeTimeLeft } from '../time_descriptions';
+import { SPACING } from '../../theme/metrics';
+import { InviteDetails } from './invite_details';
 import { RoleBadge } from './role_badge';
 
 const INVITE_ROLES: readonly InviteRole[] = ['editor', 'viewer'];
-const MAX_QR_SIZE = 168;
-const QR_HEIGHT_RATIO = 0.2;
 
 interface InviteSheetProps {
   invite: Invite;
@@ -46,12 +39,10 @@ export function InviteSheet(props: InviteSheetProps): ReactElement {
   const { t } = formatter;
   const { clipboard, sharing } = useAdapters();
   const showToast = useToast();
-  const styles = useStyles();
   const { runAction } = useActionRunner();
   // A role change replaces the code, which would invalidate one that was already sent.
   const [isRoleLocked, setIsRoleLocked] = useState(!isNew);
   const { code, role, expiresAt } = invite;
-  const time = formatter.formatInstant(expiresAt);
 
   async function copyCode(): Promise<void> {
     await clipboard.writeText(code);
@@ -60,6 +51,7 @@ export function InviteSheet(props: InviteSheetProps): ReactElement {
   }
 
   async function shareCode(): Promise<void> {
+    const time = formatter.formatInstant(expiresAt);
     await sharing.shareText(t('family.invite.shareMessage', { family, time, code }));
     setIsRoleLocked(true);
   }
@@ -77,38 +69,13 @@ export function InviteSheet(props: InviteSheetProps): ReactElement {
       }
       onClose={props.onClose}
     >
-      {isRoleLocked ? (
-        <Row style={styles.lockedRole}>
-          <RoleBadge role={role} />
-        </Row>
-      ) : (
-        <SegmentedControl
-          label={t('family.invite.role')}
-          options={INVITE_ROLES.map((value) => ({ value, label: t(`family.roles.${value}`) }))}
-          value={role}
-          onChange={(newRole) => newRole !== role && onChangeRole(newRole)}
-        />
-      )}
-      <Column style={styles.centred}>
-        <InviteQrCode code={code} />
-        <Row gap="xs" style={styles.codeRow}>
-          <Text variant="display" selectable maxFontSizeMultiplier={1.3} style={styles.code}>
-            {formatInviteCode(code)}
-          </Text>
-          <IconButton
-            label={t('family.invite.copy')}
-            icon="content-copy"
-            isDisabled={isBusy}
-            onPress={() => runAction(copyCode)}
-          />
-        </Row>
-        <Text variant="caption" align="center">
-          {t('family.invite.validity', { time })}
-        </Text>
-        <Text variant="caption" weight="medium" align="center">
-          {describeTimeLeft(t, expiresAt, now)}
-        </Text>
-      </Column>
+      <InviteRoleControl role={role} onChange={isRoleLocked ? undefined : onChangeRole} />
+      <InviteDetails
+        invite={invite}
+        now={now}
+        isCopyDisabled={isBusy}
+        onCopy={() => runAction(copyCode)}
+      />
       <RevealedProfiles />
       <Button
         variant="dangerLink"
@@ -121,20 +88,28 @@ export function InviteSheet(props: InviteSheetProps): ReactElement {
   );
 }
 
-function InviteQrCode({ code }: { code: string }): ReactElement {
+interface InviteRoleControlProps {
+  role: InviteRole;
+  /** Absent once the role can no longer change. */
+  onChange?: (role: InviteRole) => void;
+}
+
+function InviteRoleControl({ role, onChange }: InviteRoleControlProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { height } = useWindowDimensions();
-  const style = [useCardStyles().surface, useStyles().qrCode];
+  if (!onChange) {
+    return (
+      <Row style={styles.lockedRole}>
+        <RoleBadge role={role} />
+      </Row>
+    );
+  }
   return (
-    <View accessible role="img" aria-label={t('family.invite.qrCode')} style={style}>
-      <QRCode
-        value={code}
-        size={Math.min(MAX_QR_SIZE, height * QR_HEIGHT_RATIO)}
-        color={colors.codeForeground}
-        backgroundColor={colors.codeBackground}
-      />
-    </View>
+    <SegmentedControl
+      label={t('family.invite.role')}
+      options={INVITE_ROLES.map((value) => ({ value, label: t(`family.roles.${value}`) }))}
+      value={role}
+      onChange={(newRole) => newRole !== role && onChange(newRole)}
+    />
   );
 }
 
@@ -149,11 +124,7 @@ function RevealedProfiles(): ReactElement {
   return <Banner icon="eye-outline" message={message} />;
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  centred: { alignItems: 'center' },
+const styles = StyleSheet.create({
   lockedRole: { justifyContent: 'center' },
-  qrCode: { padding: SPACING.lg, backgroundColor: colors.codeBackground },
-  codeRow: { marginTop: SPACING.sm, paddingStart: MIN_TOUCH_SIZE / 2 },
-  code: { letterSpacing: 2 },
   cancel: { marginTop: -SPACING.sm, marginBottom: -SPACING.lg },
-}));
+});

@@ -1,22 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCanEdit, useMembers } from '@/store/hooks/family_hooks';
-import { useDeletedProfiles } from '@/store/hooks/record_hooks';
 import type { FamilySummary } from '@/store/replica/replica_schemas';
 
 import { CardList } from '../../components/card';
 import { ListRow } from '../../components/list_row';
 import { SectionHeader } from '../../components/section_header';
 import { DeleteFamilyDialog, LeaveFamilyDialog } from './departure_dialogs';
+import { RecentlyDeletedRow } from './recently_deleted_row';
 import { RenameSheet } from './rename_sheet';
 
 export function ManageSection({ family }: { family: FamilySummary }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const canEdit = useCanEdit();
-  const deletedCount = useDeletedProfiles().length;
   const isOwner = family.role === 'owner';
   const hasOtherMembers = useMembers().length > 1;
   const [openOverlay, setOpenOverlay] = useState<'rename' | 'leave' | 'delete' | null>(null);
@@ -32,12 +29,7 @@ export function ManageSection({ family }: { family: FamilySummary }): ReactEleme
             onPress={() => setOpenOverlay('rename')}
           />
         )}
-        <ListRow
-          icon="delete-restore"
-          title={t('family.deleted.title')}
-          value={deletedCount > 0 ? String(deletedCount) : undefined}
-          onPress={() => navigation.navigate('RecentlyDeleted')}
-        />
+        <RecentlyDeletedRow />
         {(!isOwner || hasOtherMembers) && (
           <ListRow
             isDestructive

@@ -10,9 +10,9 @@ import { type SyncStatus, useSyncStatus } from '@/store/hooks/sync_hooks';
 import { Icon, type IconName } from '../../components/icon';
 import { Row } from '../../components/stack';
 import { Text } from '../../components/text';
+import { useCurrentTime } from '../../hooks/use_current_time';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
-import { useCurrentTime } from '../hooks/use_current_time';
 import { describeLastSync } from '../time_descriptions';
 
 function getStatusIcon({ state, pendingCount }: SyncStatus): IconName {

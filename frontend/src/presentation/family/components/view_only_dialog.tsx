@@ -1,6 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { useActiveFamily } from '@/store/hooks/family_hooks';
 import { useServices } from '@/store/services_context';
@@ -24,7 +23,6 @@ export function ViewOnlyDialog(): ReactElement | null {
           previous?.id === current.id &&
           previous.role !== 'viewer'
         ) {
-          Keyboard.dismiss();
           setDemotedFamilyId(current.id);
         }
       }),

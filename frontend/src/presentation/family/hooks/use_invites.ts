@@ -7,7 +7,7 @@ import { useSyncStatus } from '@/store/hooks/sync_hooks';
 import type { Invite, InviteRole } from '@/store/members';
 import { useServices } from '@/store/services_context';
 
-import { useCurrentTime } from './use_current_time';
+import { useCurrentTime } from '../../hooks/use_current_time';
 
 interface PendingInvites {
   invites: readonly Invite[];

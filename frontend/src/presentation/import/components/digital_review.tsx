@@ -1,17 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { DateOrder } from '@/domain/catalogue/country_model';
 import type { ImportDraft } from '@/domain/import/import_draft';
-import { hasOtherBirthDate, type PatientImport } from '@/domain/import/patient_import';
+import type { PatientImport } from '@/domain/import/patient_import';
 import type { ProfileRecords } from '@/domain/records/record_types';
-import { useFormatter } from '@/i18n/formatter_context';
 
-import { Banner } from '../../components/banner';
-import { SectionHeader } from '../../components/section_header';
 import { Text } from '../../components/text';
 import { useDiscardGuard } from '../../hooks/use_discard_guard';
-import { useImportReview, type ImportReview } from '../hooks/use_import_review';
+import { useImportReview } from '../hooks/use_import_review';
+import { DigitalListHeader } from './digital_list_header';
 import { ReviewScreen } from './review_screen';
 
 interface DigitalReviewProps {
@@ -20,9 +17,7 @@ interface DigitalReviewProps {
 }
 
 export function DigitalReview({ records, patient }: DigitalReviewProps): ReactElement {
-  const { profile } = records;
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const [draft, setDraft] = useState<ImportDraft>({
     rows: patient.rows,
     dateOrder: patient.dateOrder,
@@ -38,42 +33,18 @@ export function DigitalReview({ records, patient }: DigitalReviewProps): ReactEl
     review.doses.length + review.unfinishedRows.length > 0,
   );
 
-  const listHeader = (
-    <>
-      {hasOtherBirthDate(patient, profile.birthDate) && (
-        <Banner
-          variant="warning"
-          title={t('import.digital.otherBirthDateTitle', { name: profile.name })}
-          message={t('import.digital.otherBirthDate', {
-            name: profile.name,
-            fileDate: patient.birthDates.map((date) => formatter.formatDate(date)).join(' / '),
-            profileDate: formatter.formatDate(profile.birthDate),
-          })}
-        />
-      )}
-      <OpenQuestion
-        review={review}
-        onChooseDateOrder={(dateOrder) => setDraft({ ...draft, dateOrder })}
-      />
-      {patient.notGivenCount > 0 && (
-        <Banner message={t('import.digital.notGiven', { count: patient.notGivenCount })} />
-      )}
-      <SectionHeader
-        title={
-          patient.name
-            ? t('import.digital.recordOf', { name: patient.name })
-            : t('import.review.rowCount', { count: draft.rows.length })
-        }
-      />
-    </>
-  );
-
   return (
     <>
       <ReviewScreen
         title={t('import.digital.title')}
         review={review}
-        listHeader={listHeader}
+        listHeader={
+          <DigitalListHeader
+            review={review}
+            patient={patient}
+            onChooseDateOrder={(dateOrder) => setDraft({ ...draft, dateOrder })}
+          />
+        }
         listFooter={
           <Text variant="caption" align="center">
             {t('import.digital.notVerified')}
@@ -83,47 +54,5 @@ export function DigitalReview({ records, patient }: DigitalReviewProps): ReactEl
       />
       {discardDialog}
     </>
-  );
-}
-
-interface OpenQuestionProps {
-  review: ImportReview;
-  onChooseDateOrder: (dateOrder: DateOrder | null) => void;
-}
-
-/** Asks first for the order of the file's dates, which answers many rows at once. */
-function OpenQuestion({ review, onChooseDateOrder }: OpenQuestionProps): ReactElement | null {
-  const { unfinishedRows } = review;
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const [firstRow] = unfinishedRows;
-  const ambiguousRow = unfinishedRows.find(({ dateProblem }) => dateProblem === 'ambiguous_date');
-  if (!firstRow) return null;
-  if (!ambiguousRow) {
-    return (
-      <Banner
-        variant="warning"
-        icon="help-circle-outline"
-        message={t('import.review.questions', { count: unfinishedRows.length })}
-        actions={[
-          {
-            label: t('import.review.showQuestion'),
-            onPress: () => review.activateRow(firstRow.row.id),
-          },
-        ]}
-      />
-    );
-  }
-  return (
-    <Banner
-      variant="warning"
-      icon="calendar-question"
-      title={t('import.digital.dateOrderTitle', { text: ambiguousRow.row.dateText })}
-      message={t('import.digital.dateOrder')}
-      actions={ambiguousRow.dateReadings.map(({ date, order }) => ({
-        label: formatter.formatDate(date),
-        onPress: () => onChooseDateOrder(order),
-      }))}
-    />
   );
 }

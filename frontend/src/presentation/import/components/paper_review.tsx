@@ -1,6 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import type { Dose } from '@/domain/records/record_types';
 
@@ -29,16 +28,8 @@ export function PaperReview({
   const { currentPage } = pages;
   const { t } = useTranslation();
   const [isChoosingSource, setIsChoosingSource] = useState(false);
-
-  function chooseSource(): void {
-    Keyboard.dismiss();
-    setIsChoosingSource(true);
-  }
-
-  function cropPage(): void {
-    Keyboard.dismiss();
-    pages.setIsCropping(true);
-  }
+  const chooseSource = (): void => setIsChoosingSource(true);
+  const cropPage = (): void => pages.setIsCropping(true);
 
   return (
     <>

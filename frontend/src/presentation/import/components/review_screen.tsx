@@ -31,34 +31,14 @@ export function ReviewScreen(props: ReviewScreenProps): ReactElement {
   const { t } = useTranslation();
   const { saveDoses, isSaving } = useImportSave(review, onSaved);
   const isKeyboardOpen = useIsKeyboardOpen();
-  const isLargeText = useIsLargeText();
   const [isConfirming, setIsConfirming] = useState(false);
-  const count = review.doses.length;
-  const isAllRecorded =
-    review.reviewedRows.length > 0 &&
-    review.reviewedRows.every(({ status }) => status === 'duplicate');
 
   const buttons = (
-    <View style={[styles.buttons, !isLargeText && styles.sideBySide]}>
-      <Button
-        variant="secondary"
-        icon="plus"
-        label={t('import.review.addRow')}
-        onPress={() => review.addRows()}
-        style={!isLargeText && styles.button}
-      />
-      <Button
-        label={
-          count > 0
-            ? t('import.review.save', { count })
-            : t(isAllRecorded ? 'common.done' : 'common.save')
-        }
-        isDisabled={count === 0 && !isAllRecorded}
-        isLoading={isSaving}
-        onPress={() => (review.unfinishedRows.length > 0 ? setIsConfirming(true) : saveDoses())}
-        style={!isLargeText && styles.button}
-      />
-    </View>
+    <ReviewButtons
+      review={review}
+      isSaving={isSaving}
+      onSave={() => (review.unfinishedRows.length > 0 ? setIsConfirming(true) : saveDoses())}
+    />
   );
 
   return (
@@ -69,7 +49,7 @@ export function ReviewScreen(props: ReviewScreenProps): ReactElement {
           review={review}
           header={
             <>
-              {isAllRecorded && !isSaving && (
+              {review.isAllRecorded && !isSaving && (
                 <Banner variant="success" message={t('import.review.allRecorded')} />
               )}
               {listHeader}
@@ -96,6 +76,38 @@ export function ReviewScreen(props: ReviewScreenProps): ReactElement {
         />
       )}
     </Screen>
+  );
+}
+
+interface ReviewButtonsProps {
+  review: ImportReview;
+  isSaving: boolean;
+  onSave: () => void;
+}
+
+function ReviewButtons({ review, isSaving, onSave }: ReviewButtonsProps): ReactElement {
+  const { isAllRecorded } = review;
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const count = review.doses.length;
+  const labelWithoutDoses = t(isAllRecorded ? 'common.done' : 'common.save');
+  return (
+    <View style={[styles.buttons, !isLargeText && styles.sideBySide]}>
+      <Button
+        variant="secondary"
+        icon="plus"
+        label={t('import.review.addRow')}
+        onPress={() => review.addRows()}
+        style={!isLargeText && styles.button}
+      />
+      <Button
+        label={count > 0 ? t('import.review.save', { count }) : labelWithoutDoses}
+        isDisabled={count === 0 && !isAllRecorded}
+        isLoading={isSaving}
+        onPress={onSave}
+        style={!isLargeText && styles.button}
+      />
+    </View>
   );
 }
 

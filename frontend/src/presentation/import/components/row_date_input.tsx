@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 
+import type { CalendarDate } from '@/domain/dates/calendar_date';
 import { hasVaccine, setRowDate } from '@/domain/import/import_draft';
 import type { ReviewedRow } from '@/domain/import/row_review';
 import { useToday } from '@/store/hooks/schedule_hooks';
@@ -28,12 +29,9 @@ interface RowDateInputProps {
 export function RowDateInput(props: RowDateInputProps): ReactElement {
   const { review, reviewedRow, inputRef, onSubmit, children } = props;
   const { row, date, dateProblem } = reviewedRow;
-  const { birthDate } = review.records.profile;
   const { t } = useTranslation();
-  const today = useToday();
   const isLargeText = useIsLargeText();
   const [isTyping, setIsTyping] = useState(false);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function setDateText(text: string): void {
     review.editRows((rows) => setRowDate(rows, row.id, text));
@@ -62,11 +60,10 @@ export function RowDateInput(props: RowDateInputProps): ReactElement {
               if (!dateProblem || dateProblem === 'missing_date') onSubmit();
             }}
             trailing={
-              <IconButton
-                label={t('common.chooseDate')}
-                icon="calendar-outline"
-                color="secondary"
-                onPress={() => setIsPickerOpen(true)}
+              <DatePickerButton
+                initialDate={(!dateProblem && date) || row.scheduledDate}
+                birthDate={review.records.profile.birthDate}
+                onPick={setDateText}
               />
             }
           />
@@ -76,21 +73,44 @@ export function RowDateInput(props: RowDateInputProps): ReactElement {
       <RowDateEcho review={review} reviewedRow={reviewedRow} isTyping={isTyping} />
       {!dateProblem && <SharedDateNote rows={review.draft.rows} rowId={row.id} />}
       <RowDateSuggestions review={review} reviewedRow={reviewedRow} onSelect={setDateText} />
-      {isPickerOpen && (
+    </Column>
+  );
+}
+
+interface DatePickerButtonProps {
+  /** Where the picker opens; null for today. */
+  initialDate: CalendarDate | null;
+  birthDate: CalendarDate;
+  onPick: (date: CalendarDate) => void;
+}
+
+function DatePickerButton({ initialDate, birthDate, onPick }: DatePickerButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        label={t('common.chooseDate')}
+        icon="calendar-outline"
+        color="secondary"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
         <DateDialog
           mode="date"
           title={t('import.editor.date')}
-          value={(!dateProblem && date) || row.scheduledDate || today}
+          value={initialDate ?? today}
           minimum={birthDate}
           maximum={today}
-          onCancel={() => setIsPickerOpen(false)}
-          onConfirm={(pickedDate) => {
-            setIsPickerOpen(false);
-            setDateText(pickedDate);
+          onCancel={() => setIsOpen(false)}
+          onConfirm={(date) => {
+            setIsOpen(false);
+            onPick(date);
           }}
         />
       )}
-    </Column>
+    </>
   );
 }
 

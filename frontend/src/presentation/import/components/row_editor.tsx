@@ -41,19 +41,12 @@ function getAdvanceAction(review: ImportReview, reviewedRow: ReviewedRow): (() =
 export function RowEditor({ review, reviewedRow }: RowEditorProps): ReactElement {
   const { row } = reviewedRow;
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
   const dateInput = useRef<TextInput>(null);
-  const computedNumber = review.doses.find(({ id }) => id === row.id)?.doseNumber;
   const advance = getAdvanceAction(review, reviewedRow);
 
   function editRow(fields: Partial<DraftRow>): void {
     review.editRows((rows) => updateRow(rows, row.id, fields));
-  }
-
-  function typeDoseNumber(digits: string): void {
-    editRow({ doseNumber: /^\d+$/.test(digits) ? Number(digits) : null });
   }
 
   function closeEditor(): void {
@@ -75,17 +68,11 @@ export function RowEditor({ review, reviewedRow }: RowEditorProps): ReactElement
         inputRef={dateInput}
         onSubmit={advance ?? closeEditor}
       >
-        <View style={!isLargeText && styles.doseNumber}>
-          <TextField
-            label={t('import.editor.dose')}
-            value={String(row.doseNumber ?? '')}
-            placeholder={String(computedNumber ?? t('import.editor.automatic'))}
-            placeholderTextColor={computedNumber === undefined ? colors.secondary : colors.text}
-            keyboardType="number-pad"
-            maxLength={String(LIMITS.doseNumber).length}
-            onChangeText={(text) => typeDoseNumber(convertToLatinDigits(text))}
-          />
-        </View>
+        <DoseNumberField
+          typedNumber={row.doseNumber}
+          computedNumber={review.doses.find(({ id }) => id === row.id)?.doseNumber}
+          onChange={(doseNumber) => editRow({ doseNumber })}
+        />
       </RowDateInput>
       <RowDetailFields row={row} onChange={editRow} />
       <Row isWrapping style={styles.actions}>
@@ -103,6 +90,41 @@ export function RowEditor({ review, reviewedRow }: RowEditorProps): ReactElement
         />
       </Row>
     </Card>
+  );
+}
+
+interface DoseNumberFieldProps {
+  /** Null while the user leaves the number to the app. */
+  typedNumber: number | null;
+  /** Undefined until the row is ready to save. */
+  computedNumber: number | undefined;
+  onChange: (doseNumber: number | null) => void;
+}
+
+function DoseNumberField(props: DoseNumberFieldProps): ReactElement {
+  const { typedNumber, computedNumber, onChange } = props;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+
+  function changeText(text: string): void {
+    const digits = convertToLatinDigits(text);
+    onChange(/^\d+$/.test(digits) ? Number(digits) : null);
+  }
+
+  return (
+    <View style={!isLargeText && styles.doseNumber}>
+      <TextField
+        label={t('import.editor.dose')}
+        value={String(typedNumber ?? '')}
+        placeholder={String(computedNumber ?? t('import.editor.automatic'))}
+        placeholderTextColor={computedNumber === undefined ? colors.secondary : colors.text}
+        keyboardType="number-pad"
+        maxLength={String(LIMITS.doseNumber).length}
+        onChangeText={changeText}
+      />
+    </View>
   );
 }
 

@@ -1,20 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
-import { hasVaccine, setRowVaccine, updateRow, type DraftRow } from '@/domain/import/import_draft';
-import { listDtpMeanings, matchVaccineName } from '@/domain/import/vaccine_matching';
-import { LIMITS } from '@/domain/records/limits';
-import { useDataset } from '@/store/hooks/schedule_hooks';
+import { hasVaccine, type DraftRow } from '@/domain/import/import_draft';
 
 import { VaccinePicker } from '../../catalogue/components/vaccine_picker';
-import { useCatalogueTerms } from '../../catalogue/hooks/use_catalogue_terms';
 import type { VaccineChoice } from '../../catalogue/vaccine_choice';
 import { IconButton } from '../../components/button';
 import { Column } from '../../components/stack';
 import { TextField } from '../../components/text_field';
-import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import type { ImportReview } from '../hooks/use_import_review';
+import { useRowVaccine } from '../hooks/use_row_vaccine';
 import { RowVaccineSuggestions } from './row_vaccine_suggestions';
 
 interface RowVaccineInputProps {
@@ -25,63 +20,40 @@ interface RowVaccineInputProps {
 
 /** An exact name identifies the vaccine as it is typed; anything else only brings up suggestions. */
 export function RowVaccineInput({ review, row, onSubmit }: RowVaccineInputProps): ReactElement {
-  const { profile } = review.records;
   const { t } = useTranslation();
-  const catalogue = useDataset().getCatalogue();
-  const terms = useCatalogueTerms();
-  const { getVaccineName, formatDiseaseList } = useCatalogueNames();
-  const query = row.vaccineText.slice(0, LIMITS.shortTextLength);
-  const [unknownName] = useState(hasVaccine(row) ? '' : row.vaccineText);
+  const { field, query, dtpMeanings, setName, setVaccine } = useRowVaccine(review, row);
   const [isTyping, setIsTyping] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const matchContext = { catalogue, recipient: profile, terms };
-  const dtpMeanings = hasVaccine(row) ? [] : listDtpMeanings(query, matchContext);
+  const openPicker = (): void => setIsPickerOpen(true);
 
-  function typeName(vaccineText: string): void {
-    const match = matchVaccineName(vaccineText, matchContext);
-    const vaccine = {
-      vaccineText,
-      vaccineId: match?.id ?? null,
-      diseaseIds: match?.diseaseIds ?? [],
-    };
+  function typeName(text: string): void {
     setIsTyping(true);
-    review.editRows((rows) => updateRow(rows, row.id, vaccine));
+    setName(text);
   }
 
-  function chooseVaccine({ vaccineId, customVaccineName, diseaseIds }: VaccineChoice): void {
-    const vaccine = { vaccineText: customVaccineName ?? '', vaccineId, diseaseIds };
+  function submitName(): void {
     setIsTyping(false);
-    review.editRows((rows) => setRowVaccine(rows, row.id, vaccine, unknownName));
     onSubmit();
   }
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
+  function chooseVaccine(choice: VaccineChoice): void {
+    setVaccine(choice);
+    submitName();
   }
 
-  const name = row.vaccineText || (row.vaccineId ? getVaccineName(row.vaccineId) : '');
-  const hint =
-    dtpMeanings.length > 0 ? t('import.editor.ambiguousDtp') : formatDiseaseList(row.diseaseIds);
-  const isNameOverlong = row.vaccineId === null && query !== row.vaccineText;
   return (
     <Column>
       <TextField
+        {...field}
         label={t('import.editor.vaccine')}
         placeholder={t('import.editor.vaccinePlaceholder')}
-        value={name}
-        hint={hint === name ? undefined : hint}
-        error={isNameOverlong ? t('common.tooLong', { count: LIMITS.shortTextLength }) : undefined}
-        autoFocus={!hasVaccine(row) && row.vaccineText === ''}
+        autoFocus={field.value === ''}
         autoCorrect={false}
         selectTextOnFocus={hasVaccine(row) && !isTyping}
         returnKeyType="next"
         submitBehavior="submit"
         onChangeText={typeName}
-        onSubmitEditing={() => {
-          setIsTyping(false);
-          onSubmit();
-        }}
+        onSubmitEditing={submitName}
         trailing={
           <IconButton
             label={t('import.editor.browse')}
@@ -102,7 +74,7 @@ export function RowVaccineInput({ review, row, onSubmit }: RowVaccineInputProps)
       )}
       {isPickerOpen && (
         <VaccinePicker
-          profile={profile}
+          profile={review.records.profile}
           initialQuery={query}
           onSelect={chooseVaccine}
           onClose={() => setIsPickerOpen(false)}

@@ -34,6 +34,8 @@ export interface ImportReview {
   unfinishedRows: readonly ReviewedRow[];
   /** The doses that a save would add. */
   doses: readonly Dose[];
+  /** True if there are rows and each of them duplicates a recorded dose. */
+  isAllRecorded: boolean;
   /** The row whose editor is open. */
   activeRowId: string | null;
   /** Opens a row, or closes the open one, and drops the blank rows. */
@@ -73,6 +75,8 @@ export function useImportReview(options: ImportReviewOptions): ImportReview {
     reviewedRows,
     unfinishedRows: reviewedRows.filter(needsInput),
     doses,
+    isAllRecorded:
+      reviewedRows.length > 0 && reviewedRows.every(({ status }) => status === 'duplicate'),
     activeRowId,
     activateRow: (rowId) => {
       updateRows((rows) => rows.filter((row) => row.id === rowId || !isBlankRow(row)));

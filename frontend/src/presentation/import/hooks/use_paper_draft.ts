@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { importDraftSchema, isBlankRow, type ImportDraft } from '@/domain/import/import_draft';
+import { isBlankRow, type ImportDraft } from '@/domain/import/import_draft';
 import type { Dose, Profile } from '@/domain/records/record_types';
 import { translateError } from '@/i18n/translate_error';
-import type { DeviceValue } from '@/store/device_values';
+import { definePaperDraft } from '@/store/paper_draft';
 import { useServices } from '@/store/services_context';
 
 import { useToast } from '../../components/toast';
@@ -24,12 +24,7 @@ export function usePaperDraft(profile: Profile): PaperDraft {
   const { t } = useTranslation();
   const showToast = useToast();
   const { attachments, deviceValues } = useServices();
-  const storedDraft: DeviceValue<ImportDraft> = {
-    name: 'paperImportDraft',
-    profileId: profile.id,
-    schema: importDraftSchema,
-    defaultValue: { rows: [], pages: [], dateOrder: useCountryDateOrder(profile.country) },
-  };
+  const storedDraft = definePaperDraft(profile.id, useCountryDateOrder(profile.country));
   // Text inputs need their value at once, while the stored value follows the write.
   const [draft, setDraft] = useState<ImportDraft>(() => {
     const { rows, ...otherFields } = deviceValues.get(storedDraft);

@@ -17,8 +17,8 @@ import { bindTextField } from '../../forms/form_fields';
 import { EraseDeviceButton } from '../../settings/components/erase_device_button';
 import { Introduction } from './introduction';
 
-/** Catches slips only. The server decides whether an address is valid. */
-const EMAIL_SHAPE = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
+/** Detects typing errors only. The server decides whether an address is valid. */
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
 interface EmailStepProps {
   initialEmail: string;
@@ -37,7 +37,7 @@ export function EmailStep({ initialEmail, onCodeSent, onCancel }: EmailStepProps
   const form = useFormik({
     initialValues: { email: initialEmail },
     validationSchema: yup.object({
-      email: yup.string().trim().required(invalidMessage).matches(EMAIL_SHAPE, invalidMessage),
+      email: yup.string().trim().required(invalidMessage).matches(EMAIL_PATTERN, invalidMessage),
     }),
     onSubmit: async ({ email }) => {
       setFailure(null);

@@ -1,4 +1,3 @@
-import { useFormik } from 'formik';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
@@ -17,8 +16,7 @@ import { Column } from '../../components/stack';
 import { TextField } from '../../components/text_field';
 import { createFamilyNameSchema } from '../../family/family_name_schema';
 import { bindTextField, getFieldError } from '../../forms/form_fields';
-import { useActionRunner } from '../../hooks/use_action_runner';
-import { useDiscardGuard } from '../../hooks/use_discard_guard';
+import { usePageForm } from '../../forms/use_page_form';
 import type { PageProps } from '../../navigation/route_types';
 
 function useDeviceCountryCode(): string {
@@ -29,23 +27,21 @@ function useDeviceCountryCode(): string {
 export function NewFamilyPage({ navigation }: PageProps<'NewFamily'>): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
-  const { runAction, isRunning } = useActionRunner();
   const [familyId] = useState(createId);
   const [isCreated, setIsCreated] = useState(false);
 
-  const form = useFormik({
+  const form = usePageForm({
     initialValues: { name: '', country: useDeviceCountryCode() },
     validationSchema: yup.object({
       name: createFamilyNameSchema(t),
       country: yup.string().required(t('onboarding.newFamily.countryRequired')),
     }),
-    onSubmit: ({ name, country }) =>
-      runAction(async () => {
-        await services.families.create({ id: familyId, name: name.trim(), country });
-        setIsCreated(true);
-      }),
+    onSave: async ({ name, country }, { allowLeaving }) => {
+      await services.families.create({ id: familyId, name: name.trim(), country });
+      allowLeaving();
+      setIsCreated(true);
+    },
   });
-  const { discardDialog } = useDiscardGuard(form.dirty && !isCreated);
 
   // The main routes exist only after the navigator has rendered with the first family.
   useEffect(() => {
@@ -61,7 +57,7 @@ export function NewFamilyPage({ navigation }: PageProps<'NewFamily'>): ReactElem
       footer={
         <Button
           label={t('onboarding.newFamily.submit')}
-          isLoading={isRunning}
+          isLoading={form.isSaving}
           onPress={form.submitForm}
         />
       }
@@ -83,7 +79,7 @@ export function NewFamilyPage({ navigation }: PageProps<'NewFamily'>): ReactElem
         error={getFieldError(form, 'country')}
         onChange={(country) => void form.setFieldValue('country', country)}
       />
-      {discardDialog}
+      {form.discardDialog}
     </Screen>
   );
 }

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { useAdapters } from '@/adapters/adapters_context';
+import { toLocalTime } from '@/domain/dates/local_time';
 import type { Profile } from '@/domain/records/record_types';
 import { type Booking, getStartTime, listBookings } from '@/domain/reminders/appointments';
 import { useFormatter } from '@/i18n/formatter_context';
@@ -13,8 +15,8 @@ import { Banner } from '../../components/banner';
 import { useToast } from '../../components/toast';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { useCatalogueNames } from '../../hooks/use_catalogue_names';
+import { useCurrentTime } from '../../hooks/use_current_time';
 import { formatDoseNames } from '../dose_names';
-import { useLocalTime } from '../hooks/use_local_time';
 
 interface AppointmentQuestionProps extends Booking {
   profile: Profile;
@@ -28,7 +30,8 @@ function AppointmentQuestion(props: AppointmentQuestionProps): ReactElement | nu
   const services = useServices();
   const names = useCatalogueNames();
   const today = useToday();
-  const time = useLocalTime();
+  const { clock } = useAdapters();
+  const time = toLocalTime(useCurrentTime(clock), clock.getTimeZone());
   const showToast = useToast();
   const { runAction } = useActionRunner();
   if (getStartTime(appointment) > getStartTime({ date: today, time })) return null;

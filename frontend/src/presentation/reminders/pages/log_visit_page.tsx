@@ -1,4 +1,3 @@
-import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,13 +7,11 @@ import { useToday } from '@/store/hooks/schedule_hooks';
 import { useUserId } from '@/store/hooks/session_hooks';
 import { useServices } from '@/store/services_context';
 
-import { Button } from '../../components/button';
+import { FormScreen } from '../../components/form_screen';
 import { NotFoundScreen } from '../../components/not_found_screen';
 import { ProfileHeading } from '../../components/profile_heading';
-import { Screen } from '../../components/screen';
 import { trimToNull } from '../../forms/text_rules';
-import { useActionRunner } from '../../hooks/use_action_runner';
-import { useDiscardGuard } from '../../hooks/use_discard_guard';
+import { usePageForm } from '../../forms/use_page_form';
 import type { PageProps } from '../../navigation/route_types';
 import { VisitFields } from '../components/visit_fields';
 import { useVisit, type Visit } from '../hooks/use_visit';
@@ -29,14 +26,12 @@ function VisitForm({ visit }: { visit: Visit }): ReactElement {
   const services = useServices();
   const createdBy = useUserId();
   const today = useToday();
-  const { runAction, isRunning } = useActionRunner();
-  const form = useFormik({
+  const form = usePageForm({
     initialValues: getVisitValues(visit, today),
     validationSchema: createVisitSchema(formatter, records.profile.birthDate, today),
-    onSubmit: (values): Promise<void> => runAction(() => saveVisit(values)),
+    onSave: saveVisit,
   });
   const findDose = useVisitDoses(visit, form.values);
-  const { discardDialog, closePage } = useDiscardGuard(form.dirty);
 
   /** A past appointment is removed, so that the doses left out get their reminders back. */
   async function saveVisit({ clinic, lots }: VisitFormValues): Promise<void> {
@@ -49,27 +44,18 @@ function VisitForm({ visit }: { visit: Visit }): ReactElement {
       appointment && appointment.date <= today ? [{ ...appointment, deleted: true }] : [];
     await services.records.save({ dose: doses, appointment: tombstones });
     haptics.play('success');
-    closePage(t('reminders.visit.saved', { count: doses.length }));
+    form.closePage(t('reminders.visit.saved', { count: doses.length }));
   }
 
   return (
-    <Screen
+    <FormScreen
       title={t('reminders.visit.title')}
-      leading="close"
-      submitCount={form.submitCount}
-      footer={
-        <Button
-          icon="check"
-          label={t('reminders.visit.save')}
-          isLoading={isRunning}
-          onPress={form.submitForm}
-        />
-      }
+      form={form}
+      saveLabel={t('reminders.visit.save')}
     >
       <ProfileHeading profile={records.profile} />
       <VisitFields form={form} visit={visit} findDose={findDose} />
-      {discardDialog}
-    </Screen>
+    </FormScreen>
   );
 }
 

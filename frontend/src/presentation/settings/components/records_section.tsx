@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useActiveFamily, useCanEdit } from '@/store/hooks/family_hooks';
-import { useDeletedProfiles } from '@/store/hooks/record_hooks';
 
 import { CardList } from '../../components/card';
 import { ListRow } from '../../components/list_row';
 import { SectionHeader } from '../../components/section_header';
+import { RecentlyDeletedRow } from '../../family/components/recently_deleted_row';
 import { useCountryName } from '../../hooks/use_country_name';
 
 export function RecordsSection(): ReactElement {
@@ -16,7 +16,6 @@ export function RecordsSection(): ReactElement {
   const family = useActiveFamily();
   const canEdit = useCanEdit();
   const getCountryName = useCountryName();
-  const deletedCount = useDeletedProfiles().length;
   return (
     <>
       <SectionHeader title={t('settings.sections.records')} />
@@ -32,12 +31,7 @@ export function RecordsSection(): ReactElement {
           title={t('export.backup.title')}
           onPress={() => navigation.navigate('ExportRestore')}
         />
-        <ListRow
-          icon="delete-restore"
-          title={t('family.deleted.title')}
-          value={deletedCount > 0 ? String(deletedCount) : undefined}
-          onPress={() => navigation.navigate('RecentlyDeleted')}
-        />
+        <RecentlyDeletedRow />
       </CardList>
     </>
   );

@@ -31,39 +31,38 @@ export function ItemFacts({ item }: { item: TravelItem }): ReactElement | null {
 
   const formatDate = (date: string): string => formatter.formatDate(date, 'full');
 
-  const valuesByLabel = {
-    [t('travel.detail.lastStart')]:
-      timing.status === 'can_complete' && formatDate(timing.plan.lastStartDate),
-    [t('travel.detail.earliest')]:
-      plan && plan.earliestDate > today && formatDate(plan.earliestDate),
-    [t('travel.detail.ready')]: timing.status === 'too_late' && formatDate(timing.plan.readyDate),
-    [t('travel.detail.remaining')]:
+  const facts = {
+    lastStart: timing.status === 'can_complete' && formatDate(timing.plan.lastStartDate),
+    earliest: plan && plan.earliestDate > today && formatDate(plan.earliestDate),
+    ready: timing.status === 'too_late' && formatDate(timing.plan.readyDate),
+    remaining:
       remainingDoseCount > 0 &&
       t('travel.detail.dosesOf', {
         vaccine: names.getVaccineName(item.vaccineId),
         count: remainingDoseCount,
       }),
-    [t('travel.detail.intervals')]: joinList(
+    intervals: joinList(
       t,
       listPlannedIntervals(item).map((interval) => formatter.formatDuration(interval)),
     ),
-    [t('travel.detail.lead')]: plan && leadDays > 0 && t('time.span.days', { count: leadDays }),
-    [t('travel.detail.given')]:
-      givenDoseCount > 0 && t('travel.row.doses', { count: givenDoseCount }),
-    [t('travel.detail.validUntil')]:
-      timing.status === 'covered' && timing.validUntil && formatDate(timing.validUntil),
+    lead: plan && leadDays > 0 && t('time.span.days', { count: leadDays }),
+    given: givenDoseCount > 0 && t('travel.row.doses', { count: givenDoseCount }),
+    validUntil: timing.status === 'covered' && timing.validUntil && formatDate(timing.validUntil),
   };
-  const petRulesByLabel = {
-    [t('travel.pet.rules')]: petRules.filter((rule) => !rule.isConditional),
-    [t('travel.pet.conditional')]: petRules.filter((rule) => rule.isConditional),
+  const petRuleGroups = {
+    rules: petRules.filter((rule) => !rule.isConditional),
+    conditional: petRules.filter((rule) => rule.isConditional),
   };
   const rows = [
-    ...Object.entries(valuesByLabel).flatMap(([label, value]) =>
-      value ? [<DetailRow key={label} label={label} value={value} />] : [],
-    ),
-    ...Object.entries(petRulesByLabel).flatMap(([label, rules]) =>
-      rules.length > 0 ? [<PetRuleList key={label} label={label} rules={rules} />] : [],
-    ),
+    ...(Object.keys(facts) as (keyof typeof facts)[]).flatMap((name) => {
+      const value = facts[name];
+      return value ? <DetailRow key={name} label={t(`travel.detail.${name}`)} value={value} /> : [];
+    }),
+    ...(['rules', 'conditional'] as const)
+      .filter((name) => petRuleGroups[name].length > 0)
+      .map((name) => (
+        <PetRuleList key={name} label={t(`travel.pet.${name}`)} rules={petRuleGroups[name]} />
+      )),
   ];
   return rows.length > 0 ? <CardList>{rows}</CardList> : null;
 }

@@ -12,7 +12,7 @@ import { CardList } from '../../components/card';
 import { ChoiceRow } from '../../components/list_row';
 import { Sheet } from '../../components/sheet';
 import { useItemNames } from '../hooks/use_item_names';
-import { describeObstacle, listItemNotes } from '../item_notes';
+import { describeTimingWarning, listItemNotes } from '../item_notes';
 import { ItemFacts } from './item_facts';
 import { ItemReasons } from './item_reasons';
 
@@ -34,7 +34,7 @@ export function ItemSheet(props: ItemSheetProps): ReactElement {
   const { getItemName, getDiseaseKeyName } = useItemNames();
   const { optInKey } = item;
   const isCovered = item.timing.status === 'covered';
-  const obstacle = describeObstacle(item, formatter);
+  const timingWarning = describeTimingWarning(item, formatter);
   const notes = listItemNotes(
     item,
     { birthDate: profile.birthDate, departure },
@@ -50,7 +50,7 @@ export function ItemSheet(props: ItemSheetProps): ReactElement {
         onLogDose && <Button icon="needle" label={t('travel.detail.logDose')} onPress={onLogDose} />
       }
     >
-      {obstacle && <Banner variant="warning" message={obstacle} />}
+      {timingWarning && <Banner variant="warning" message={timingWarning} />}
       {hasNoRoutineRecord && onAddPastVaccines && (
         <Banner
           message={t('travel.note.noRecord')}

@@ -52,13 +52,13 @@ export function TripBody({ form, isReadOnly }: TripBodyProps): ReactElement {
   const trip = form.values;
   const travellers = useProfiles().filter(({ profile }) => trip.profileIds.includes(profile.id));
   const travellerProfiles = travellers.map(({ profile }) => profile);
-  const [shownId, setShownId] = useState<string | null>(null);
-  const shown = travellers.find(({ profile }) => profile.id === shownId) ?? travellers[0];
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const traveller = travellers.find(({ profile }) => profile.id === selectedId) ?? travellers[0];
 
   const hasItinerary = trip.countries.length > 0 && trip.departure !== '';
-  const isDescribed = shown !== undefined && hasItinerary;
+  const isDescribed = traveller !== undefined && hasItinerary;
   const isUpcoming = isDescribed && trip.departure >= today;
-  const items = isUpcoming ? assessTraveller(shown, trip, dataset, today) : [];
+  const items = isUpcoming ? assessTraveller(traveller, trip, dataset, today) : [];
   const toggleOptIn = (optInKey: string): void =>
     void form.setFieldValue('conditions', toggleValue(trip.conditions, optInKey));
 
@@ -77,15 +77,15 @@ export function TripBody({ form, isReadOnly }: TripBodyProps): ReactElement {
           <ProfileSelector
             role="radio"
             profiles={travellerProfiles}
-            selectedIds={[shown.profile.id]}
-            onToggle={setShownId}
+            selectedIds={[traveller.profile.id]}
+            onToggle={setSelectedId}
           />
         </Column>
       )}
       {isUpcoming && (
         <TripAdvice
           trip={trip}
-          profile={shown.profile}
+          profile={traveller.profile}
           items={items}
           onToggleOptIn={isReadOnly ? undefined : toggleOptIn}
         />

@@ -17,7 +17,7 @@ import { useActionRunner } from '../../hooks/use_action_runner';
 import { useDiscardGuard } from '../../hooks/use_discard_guard';
 import type { PageProps } from '../../navigation/route_types';
 import { TripBody } from '../components/trip_body';
-import { type TripValues, useTripForm } from '../hooks/use_trip_form';
+import { type TripForm, type TripValues, useTripForm } from '../hooks/use_trip_form';
 
 interface TripEditorProps {
   /** Absent for a new trip. */
@@ -40,6 +40,29 @@ function getInitialValues(profiles: Profile[], plan?: TravelPlan, profileId?: st
   };
 }
 
+interface TripFooterProps {
+  form: TripForm;
+  isNew: boolean;
+  isSaving: boolean;
+}
+
+/** The trip's card has no room for errors, so the first one stands above the save button. */
+function TripFooter({ form, isNew, isSaving }: TripFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const [error] = form.submitCount > 0 ? Object.values(form.errors).flat() : [];
+  return (
+    <>
+      {error && <Banner variant="error" message={error} />}
+      <Button
+        icon={isNew ? 'bell-outline' : 'check'}
+        label={t(isNew ? 'travel.trip.save' : 'travel.trip.saveChanges')}
+        isLoading={isSaving}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+}
+
 function TripEditor({ plan, initialValues, onBeforeDelete }: TripEditorProps): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
@@ -51,7 +74,6 @@ function TripEditor({ plan, initialValues, onBeforeDelete }: TripEditorProps): R
 
   const form = useTripForm({ initialValues, isReadOnly, onSubmit: saveTrip });
   const { discardDialog, closePage } = useDiscardGuard(form.dirty && canEdit);
-  const [error] = form.submitCount > 0 ? Object.values(form.errors).flat() : [];
 
   function saveTrip(values: TripValues): Promise<void> {
     return runAction(async () => {
@@ -73,22 +95,15 @@ function TripEditor({ plan, initialValues, onBeforeDelete }: TripEditorProps): R
     icon: 'trash-can-outline',
     onPress: () => setIsDeleting(true),
   } as const;
-  const footer = (
-    <>
-      {error && <Banner variant="error" message={error} />}
-      <Button
-        icon={plan ? 'check' : 'bell-outline'}
-        label={t(plan ? 'travel.trip.saveChanges' : 'travel.trip.save')}
-        isLoading={isRunning}
-        onPress={form.submitForm}
-      />
-    </>
-  );
+
   return (
     <Screen
       title={t('travel.title')}
       action={plan && canEdit ? deleteAction : undefined}
-      footer={canEdit && (!plan || form.dirty) && footer}
+      footer={
+        canEdit &&
+        (!plan || form.dirty) && <TripFooter form={form} isNew={!plan} isSaving={isRunning} />
+      }
     >
       {!canEdit && <Banner icon="eye-outline" message={t('travel.trip.viewOnly')} />}
       <TripBody form={form} isReadOnly={isReadOnly} />
