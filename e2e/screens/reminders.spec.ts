@@ -79,6 +79,7 @@ test('denied permission and the question after an appointment', async ({ app, ca
 test('a viewer taps a reminder and mutes the profile', async ({ app, captureScreen }) => {
   const family = await createFamily(buildBookedRecords(addDays(TODAY, 4)));
   await app.openAs(await addMember(family, 'viewer'), GRANTED);
+  await app.page.getByText(app.t('home.nextDoses')).waitFor();
   await expect.poll(() => readReminders(app)).not.toEqual([]);
   const { item } = (await readReminders(app)).find(({ item }) => item.data.profileId === BABY.id);
   await app.page.evaluate(

@@ -2,20 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 
 import { getI18n } from '@/i18n/i18n';
 import { listImportedDoses } from '@test/builders/import_builders';
-import {
-  buildDose,
-  buildPetProfile,
-  buildProfile,
-  DEFAULT_PROFILE_ID,
-} from '@test/builders/record_builders';
+import { buildPetProfile, buildProfile, DEFAULT_PROFILE_ID } from '@test/builders/record_builders';
+import { buildVaccineDose } from '@test/builders/schedule_builders';
 import { openPage, renderSignedInApp } from '@test/support/render_app';
 import { pressButton, pressChoice } from '@test/support/user_actions';
 
-const BCG_DOSE = buildDose({
-  vaccineId: 'generic_bcg',
-  diseaseIds: ['tuberculosis'],
-  dateGiven: '2026-01-02',
-});
+const BCG_DOSE = buildVaccineDose('generic_bcg', '2026-01-02');
 
 async function openProfileByDisease(profile = buildProfile()) {
   const app = await renderSignedInApp({ records: { profile: [profile], dose: [BCG_DOSE] } });

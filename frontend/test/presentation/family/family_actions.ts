@@ -2,14 +2,14 @@ import { act, screen } from '@testing-library/react-native';
 
 import { BABY } from '@test/builders/sample_profiles';
 import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
-import { renderApp } from '@test/support/render_app';
+import { openPage, renderApp } from '@test/support/render_app';
 import {
   addMemberDevice,
   createSignedInDevice,
   MEMBER_EMAIL,
   syncDevices,
 } from '@test/support/test_device';
-import { pressButton, pressChoice } from '@test/support/user_actions';
+import { pressButton } from '@test/support/user_actions';
 
 /** Returns the devices of priya, the owner, and arjun. Either one can be rendered. */
 export async function createRenderableFamily({ role = 'editor', records = {} } = {}) {
@@ -27,7 +27,7 @@ export function createOwnerDevice(records = {}) {
 
 export async function renderFamilyTab(device) {
   const user = await renderApp(device);
-  await pressChoice(user, 'tab', 'Family');
+  await openPage('Tabs', { screen: 'Family' });
   return user;
 }
 

@@ -1,20 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createId } from '@/domain/records/record_ids';
-import { buildDose, buildId, buildReaction } from '@test/builders/record_builders';
+import { buildId, buildReaction } from '@test/builders/record_builders';
+import { BABY } from '@test/builders/sample_profiles';
+import { buildVaccineDose } from '@test/builders/schedule_builders';
 import { getFirstProfile, getUserId, getView, listDoses } from '@test/support/device_state';
-import { renderApp } from '@test/support/render_app';
+import { openPage, renderApp } from '@test/support/render_app';
 import { pressButton } from '@test/support/user_actions';
 
 import { createOwnerDevice, createRenderableFamily, syncRenderedDevices } from './family_actions';
 
 function buildBcgDose(overrides = {}) {
-  return buildDose({
-    vaccineId: 'generic_bcg',
-    diseaseIds: ['tuberculosis'],
-    dateGiven: '2026-10-26',
-    ...overrides,
-  });
+  return buildVaccineDose('generic_bcg', '2026-10-26', overrides);
 }
 
 describe('sync status', () => {
@@ -65,18 +62,27 @@ describe('losing access', () => {
     expect(screen.queryByLabelText('Name')).toBeNull();
   });
 
-  it('tells an editor who is made a viewer over the open form, and again if they save', async () => {
+  async function demoteEditorInForm() {
     const { owner, member } = await createRenderableFamily();
     const user = await renderApp(member);
-    await pressButton(user, /^Asha, /);
-    await pressButton(user, 'Log BCG');
-
+    await openPage('LogDose', { profileId: BABY.id, vaccineId: 'generic_bcg' });
     await act(() => owner.services.members.changeRole(getUserId(member), 'viewer'));
     await syncRenderedDevices(member);
+    return user;
+  }
+
+  it('tells an editor over the open form that they are now a viewer', async () => {
+    await demoteEditorInForm();
 
     expect(screen.getByText('You can now only view Sharma family')).toBeOnTheScreen();
+  });
+
+  it('refuses to save the open form of a new viewer', async () => {
+    const user = await demoteEditorInForm();
+
     await pressButton(user, 'OK');
     await pressButton(user, 'Save dose');
+
     expect(
       await screen.findByText(/^You can view this family's records but not change/),
     ).toBeOnTheScreen();
@@ -149,7 +155,7 @@ describe('rejected changes', () => {
     const { owner, user } = await reviewRejectedDose();
 
     await pressButton(user, 'Discard');
-    await user.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
+    await pressButton(user, 'Discard');
 
     expect(await screen.findByText('No changes need your attention')).toBeOnTheScreen();
     expect(listDoses(owner)).toEqual([]);

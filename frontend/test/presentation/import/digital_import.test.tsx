@@ -6,7 +6,8 @@ import {
   buildHealthCardFile,
   buildQrTexts,
 } from '@test/builders/import_builders';
-import { buildDose, buildProfile, DEFAULT_PROFILE_ID } from '@test/builders/record_builders';
+import { buildProfile, DEFAULT_PROFILE_ID } from '@test/builders/record_builders';
+import { buildVaccineDose } from '@test/builders/schedule_builders';
 import { openPage, renderSignedInApp } from '@test/support/render_app';
 import { pressButton } from '@test/support/user_actions';
 
@@ -14,8 +15,7 @@ const MIA = buildProfile({ name: 'Mia', birthDate: '2019-03-14', country: 'GB' }
 
 async function openDigitalImport(records = {}) {
   const app = await renderSignedInApp({ records: { profile: [MIA], ...records } });
-  await openPage('ImportPaper', { profileId: DEFAULT_PROFILE_ID });
-  await pressButton(app.user, /^Import a file or QR code/);
+  await openPage('ImportDigital', { profileId: DEFAULT_PROFILE_ID });
   return app;
 }
 
@@ -66,11 +66,7 @@ describe('Import file or QR code', () => {
   });
 
   it('has nothing to add from a file that was imported before', async () => {
-    const dose = buildDose({
-      vaccineId: 'generic_mmr',
-      diseaseIds: ['measles', 'mumps', 'rubella'],
-      dateGiven: '2020-03-20',
-    });
+    const dose = buildVaccineDose('generic_mmr', '2020-03-20');
 
     await chooseFile(buildHealthCardFile(), { dose: [dose] });
 

@@ -7,7 +7,7 @@ import {
   DEFAULT_PROFILE_ID,
 } from '@test/builders/record_builders';
 import { openPage, renderApp, renderSignedInApp } from '@test/support/render_app';
-import { pressButton } from '@test/support/user_actions';
+import { pickDate, pressButton } from '@test/support/user_actions';
 
 const PHOTO_LABEL = 'Photo of the vaccination card';
 
@@ -32,6 +32,20 @@ async function takePhoto(user) {
   await pressButton(user, 'Done');
 }
 
+async function startWithoutPhoto(profileOverrides = {}) {
+  const app = await openPaperImport(profileOverrides);
+  await pressButton(app.user, 'Type without a photo');
+  return app;
+}
+
+async function enterRowWithPhoto() {
+  const app = await openPaperImport();
+  await takePhoto(app.user);
+  await pressButton(app.user, 'Add row');
+  await typeRow('BCG', '16.03.25');
+  return app;
+}
+
 async function saveDoses({ user, services }, buttonName: string) {
   await pressButton(user, buttonName);
   await screen.findByText(/doses? saved/);
@@ -40,10 +54,7 @@ async function saveDoses({ user, services }, buttonName: string) {
 
 describe('Import paper record', () => {
   it('saves a row as a dose with the photo of its page', async () => {
-    const app = await openPaperImport();
-    await takePhoto(app.user);
-    await pressButton(app.user, 'Add row');
-    await typeRow('BCG', '16.03.25');
+    const app = await enterRowWithPhoto();
 
     const doses = await saveDoses(app, 'Save 1 dose');
 
@@ -54,8 +65,7 @@ describe('Import paper record', () => {
   });
 
   it('takes a 22-row infant card from the schedule with one date per visit', async () => {
-    const app = await openPaperImport();
-    await pressButton(app.user, 'Type without a photo');
+    const app = await startWithoutPhoto();
     await pressButton(app.user, 'Fill from schedule');
 
     for (const visitDate of ['14.3.25', '28.4.25', '27.5.25', '25.6.25', '18.12.25']) {
@@ -68,8 +78,7 @@ describe('Import paper record', () => {
   });
 
   it('names the other shots that a typed date fills', async () => {
-    const { user } = await openPaperImport();
-    await pressButton(user, 'Type without a photo');
+    const { user } = await startWithoutPhoto();
     await pressButton(user, 'Fill from schedule');
 
     await typeInto('Date', '14.3.25');
@@ -78,8 +87,7 @@ describe('Import paper record', () => {
   });
 
   it('offers the date of an earlier row for a shot of the same visit', async () => {
-    const { user } = await openPaperImport();
-    await pressButton(user, 'Type without a photo');
+    const { user } = await startWithoutPhoto();
     await typeRow('BCG', '16.03.25');
     await pressButton(user, 'Next row');
     await typeInto('Vaccine', 'Hep B');
@@ -90,8 +98,7 @@ describe('Import paper record', () => {
   });
 
   it('numbers the doses of one vaccine by date', async () => {
-    const app = await openPaperImport();
-    await pressButton(app.user, 'Type without a photo');
+    const app = await startWithoutPhoto();
     await typeRow('Rotavirus', '25 May 2025');
     await pressButton(app.user, 'Next row');
     await typeRow('Rotavirus', '25 Apr 2025');
@@ -108,17 +115,40 @@ describe('Import paper record', () => {
     ['IN', /4 May 2025 · 7 weeks old/],
     ['US', /5 April 2025 · 3 weeks old/],
   ])('echoes 4/5/25 as %s reads it, with the age', async (country, expectedEcho) => {
-    const { user } = await openPaperImport({ country });
-    await pressButton(user, 'Type without a photo');
+    await startWithoutPhoto({ country });
 
     await typeInto('Date', '4/5/25');
 
     expect(screen.getByText(expectedEcho)).toBeOnTheScreen();
   });
 
-  it('names both dates when a row is dated before birth', async () => {
+  it('takes a date from the picker', async () => {
+    const { user } = await startWithoutPhoto();
+
+    await pickDate(user, 'Choose a date', '2025-05-04');
+
+    expect(screen.getByText(/4 May 2025 · 7 weeks old/)).toBeOnTheScreen();
+  });
+
+  it('saves a typed dose number instead of the computed one', async () => {
+    const app = await startWithoutPhoto();
+    await typeRow('Rotavirus', '25 May 2025');
+
+    await typeInto('Dose', '2');
+
+    expect(await saveDoses(app, 'Save 1 dose')).toMatchObject([{ doseNumber: 2 }]);
+  });
+
+  it('leads to the import of a file', async () => {
     const { user } = await openPaperImport();
-    await pressButton(user, 'Type without a photo');
+
+    await pressButton(user, /^Import a file or QR code/);
+
+    expect(await screen.findByRole('button', { name: /^Choose a file/ })).toBeOnTheScreen();
+  });
+
+  it('names both dates when a row is dated before birth', async () => {
+    await startWithoutPhoto();
 
     await typeRow('BCG', '16.03.24');
 
@@ -126,8 +156,7 @@ describe('Import paper record', () => {
   });
 
   it('counts a misspelt name only after its suggestion is chosen', async () => {
-    const { user } = await openPaperImport();
-    await pressButton(user, 'Type without a photo');
+    const { user } = await startWithoutPhoto();
     await typeRow('priorx', '20.03.26');
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 
@@ -137,8 +166,7 @@ describe('Import paper record', () => {
   });
 
   it('asks before it leaves out an unfinished row', async () => {
-    const { user } = await openPaperImport();
-    await pressButton(user, 'Type without a photo');
+    const { user } = await startWithoutPhoto();
     await typeRow('BCG', '16.03.25');
     await pressButton(user, 'Next row');
     await typeInto('Vaccine', 'MMR');
@@ -149,10 +177,7 @@ describe('Import paper record', () => {
   });
 
   it('keeps the rows and the photo when the app restarts', async () => {
-    const { user, device } = await openPaperImport();
-    await takePhoto(user);
-    await pressButton(user, 'Add row');
-    await typeRow('BCG', '16.03.25');
+    const { device } = await enterRowWithPhoto();
     screen.unmount();
 
     await device.restart();
@@ -164,8 +189,7 @@ describe('Import paper record', () => {
   });
 
   it('keeps the rows when the save fails', async () => {
-    const { user, adapters } = await openPaperImport();
-    await pressButton(user, 'Type without a photo');
+    const { user, adapters } = await startWithoutPhoto();
     await typeRow('BCG', '16.03.25');
     adapters.storage.writeFaults.failNext();
 
@@ -207,10 +231,7 @@ describe('Import paper record', () => {
   });
 
   it("shows a saved dose's photo", async () => {
-    const app = await openPaperImport();
-    await takePhoto(app.user);
-    await pressButton(app.user, 'Add row');
-    await typeRow('BCG', '16.03.25');
+    const app = await enterRowWithPhoto();
     const [{ id: doseId }] = await saveDoses(app, 'Save 1 dose');
 
     await openPage('DoseDetail', { profileId: DEFAULT_PROFILE_ID, doseId });

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { HOUR_MS } from '@/domain/dates/time_units';
 import { buildAppointment } from '@test/builders/record_builders';
 import { chooseMenuEntry, renderProfile, TODAY } from '@test/presentation/profile/profile_actions';
-import { buildBabyRecords } from '@test/store/reminders/reminder_device';
+import { buildBabyRecords, returnToForeground } from '@test/store/reminders/reminder_device';
 import { getFirstProfile } from '@test/support/device_state';
 import { renderMemberApp, renderSignedInApp } from '@test/support/render_app';
 import { pickDate, pressButton, pressChoice } from '@test/support/user_actions';
@@ -96,7 +97,7 @@ describe('booking', () => {
     await pressButton(user, /^Rotavirus.*, Mia · Dose 1/);
 
     expect(screen.getByText('Riverside')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /Riverside|^Log the visit|^Yes/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /Riverside|^Log the visit/ })).toBeNull();
   });
 });
 
@@ -138,6 +139,21 @@ describe('the question after an appointment', () => {
     await renderHome(TODAY, time);
 
     expect(screen.queryAllByText('Was it given?')).toHaveLength(questionCount);
+  });
+
+  it('is asked on return to the app once the time has passed', async () => {
+    const { adapters, device } = await renderHome(TODAY, '12:30');
+
+    adapters.clock.advanceBy(HOUR_MS);
+    await act(async () => returnToForeground(device));
+
+    expect(screen.getByText('Was it given?')).toBeOnTheScreen();
+  });
+
+  it('is not put to a viewer', async () => {
+    await renderMemberApp('viewer', { profile: [BABY], ...buildBooking('2027-01-09') });
+
+    expect(screen.queryByText('Was it given?')).toBeNull();
   });
 
   it("logs the booked doses with the appointment's date and clinic", async () => {

@@ -1,17 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildProfile, DEFAULT_PROFILE_ID } from '@test/builders/record_builders';
+import { buildId, buildProfile, DEFAULT_PROFILE_ID } from '@test/builders/record_builders';
 import { createFakeAdapters } from '@test/fakes/adapters/fake_adapters';
+import { getUserId } from '@test/support/device_state';
 import { renderApp, renderSignedInApp } from '@test/support/render_app';
 import { createSignedInDevice, MEMBER_EMAIL, OWNER_EMAIL } from '@test/support/test_device';
 import { pressButton } from '@test/support/user_actions';
 
 import { renderMemberSettings, renderSettings } from './settings_actions';
-
-/** The dialog renders after the page, whose own row has the same name. */
-async function confirmSignOut(user) {
-  await user.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
-}
 
 async function deleteAccount(user, typedEmail) {
   await pressButton(user, 'Delete my account');
@@ -28,7 +24,7 @@ describe('sign out', () => {
     const { user } = await renderSettings();
 
     await pressButton(user, 'Sign out');
-    await confirmSignOut(user);
+    await pressButton(user, 'Sign out');
 
     expect(await screen.findByText('Sign in to Dosekin')).toBeOnTheScreen();
   });
@@ -46,14 +42,22 @@ describe('sign out', () => {
     expect(screen.queryByText(/not reached the server/)).not.toBeOnTheScreen();
   });
 
-  it('warns about photos and offers an export', async () => {
+  async function startSignOutWithPhoto() {
     const { user, services } = await renderSettings({ records: { profile: [buildProfile()] } });
-    const photo = { id: DEFAULT_PROFILE_ID, profileId: DEFAULT_PROFILE_ID, base64: 'AA==' };
+    const photo = { id: buildId(), profileId: DEFAULT_PROFILE_ID, base64: 'AA==' };
     await act(() => services.attachments.addFromBase64(photo));
-
     await pressButton(user, 'Sign out');
+    return user;
+  }
+
+  it('warns about a photo that is only on the phone', async () => {
+    await startSignOutWithPhoto();
+
     expect(screen.getByText(/^1 photo is only on this phone/)).toBeOnTheScreen();
-    await pressButton(user, 'Export first');
+  });
+
+  it('leads from the warning to the export', async () => {
+    await pressButton(await startSignOutWithPhoto(), 'Export first');
 
     expect(await screen.findByText('Export everything')).toBeOnTheScreen();
   });
@@ -64,7 +68,7 @@ it('signs out of other devices', async () => {
   const otherDevice = await createSignedInDevice({ server, family: null });
 
   await pressButton(user, 'Sign out of other devices');
-  await confirmSignOut(user);
+  await pressButton(user, 'Sign out');
   await screen.findByText('Other devices are signed out');
   await otherDevice.services.sync.syncNow();
 
@@ -73,7 +77,7 @@ it('signs out of other devices', async () => {
 
 it('erases the hidden data of a revoked session from the sign-in page', async () => {
   const device = await createSignedInDevice({ adapters: createFakeAdapters() });
-  const userId = device.services.session.store.getState().user.id;
+  const userId = getUserId(device);
   const otherDevice = await createSignedInDevice({ server: device.server, family: null });
   await otherDevice.services.auth.signOutOtherDevices();
   await device.services.sync.syncNow();

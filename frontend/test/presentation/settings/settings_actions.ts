@@ -1,15 +1,14 @@
-import { renderMemberApp, renderSignedInApp } from '@test/support/render_app';
-import { pressChoice } from '@test/support/user_actions';
+import { openPage, renderMemberApp, renderSignedInApp } from '@test/support/render_app';
 
 export async function renderSettings(options = {}) {
   const app = await renderSignedInApp(options);
-  await pressChoice(app.user, 'tab', 'Settings');
+  await openPage('Tabs', { screen: 'Settings' });
   return app;
 }
 
 /** Renders Settings for a member with `role` in another user's family. */
 export async function renderMemberSettings(role) {
   const { owner, user } = await renderMemberApp(role);
-  await pressChoice(user, 'tab', 'Settings');
+  await openPage('Tabs', { screen: 'Settings' });
   return { owner, user };
 }
