@@ -4,7 +4,6 @@ import { memoizeByObject } from '@/domain/utils/memoize';
 
 import type { Attachment, Attachments } from './attachments';
 import type { DeviceValues } from './device_values';
-import type { Families } from './families';
 import { definePaperDraft } from './paper_draft';
 import { hasExpired } from './replica/family_view';
 import { eraseDeletedProfile } from './replica/profile_expiry';
@@ -15,7 +14,6 @@ interface RetentionDependencies {
   clock: Clock;
   serverClock: { now(): number };
   replicas: Replicas;
-  families: Families;
   attachments: Attachments;
   deviceValues: DeviceValues;
 }
@@ -54,16 +52,30 @@ export class Retention {
     }
   }
 
-  /** Call it only if the family cannot be synced: otherwise the server decides what has expired. */
+  /**
+   * Call it only if the family cannot be synced: otherwise the server decides what has expired.
+   * Another member may have restored the profile, so it erases only what the server can return.
+   */
   async eraseExpiredProfiles(familyId: string): Promise<void> {
-    const { families, replicas, serverClock } = this.dependencies;
+    const { replicas, serverClock } = this.dependencies;
     const expiredProfiles = (replicas.findView(familyId)?.deletedProfiles ?? []).filter(
-      (deletedProfile) => hasExpired(deletedProfile, serverClock.now()),
+      (deletedProfile) =>
+        hasExpired(deletedProfile, serverClock.now()) &&
+        !this.hasDeviceOnlyData(familyId, deletedProfile.profile.id),
     );
     for (const { profile } of expiredProfiles) {
-      await families.prepareProfileErasure(familyId, profile.id);
       await replicas.update(familyId, (replica) => eraseDeletedProfile(replica, profile.id));
     }
+  }
+
+  private hasDeviceOnlyData(familyId: string, profileId: string): boolean {
+    const { attachments, deviceValues, replicas } = this.dependencies;
+    const entries = replicas.findReplica(familyId)?.partitions.get(profileId)?.values() ?? [];
+    return (
+      [...entries].some(({ change, needsUpload }) => change !== null || needsUpload) ||
+      attachments.list().some((attachment) => attachment.profileId === profileId) ||
+      deviceValues.get(definePaperDraft(profileId)).rows.length > 0
+    );
   }
 
   private isUnused({ id, profileId, createdAt }: Attachment, familyId: string): boolean {

@@ -74,7 +74,7 @@ export function createServices(adapters: ServiceAdapters): Services {
   const families = new Families({ ...storedState, api, requestSync });
   const auth = new Auth({ ...storedState, api, families });
   const familySync = new FamilySync({ ...storedState, api, clock, families });
-  const retention = new Retention({ ...storedState, clock, families });
+  const retention = new Retention({ ...storedState, clock });
   const sync: SyncEngine = new SyncEngine({ ...storedState, auth, familySync, retention });
 
   const dataset = new DatasetUpdates(adapters, api);

@@ -11,20 +11,20 @@ import {
 
 const profile = buildProfile();
 
-/** The profile has one dose, whose photo is on the member's device. */
-async function createFamilyWithPhoto() {
+/** The profile has one dose. With `hasPhoto`, its photo is on the member's device. */
+async function createFamilyWithDose({ hasPhoto = false } = {}) {
   const family = await createSharedFamily();
   const { attachments, records } = family.member.services;
-  const photo = await attachments.add(profile.id, 'file:///cache/card.jpg');
-  await records.save({ dose: [buildDose({ attachmentId: photo.id })] });
+  const photo = hasPhoto ? await attachments.add(profile.id, 'file:///cache/card.jpg') : null;
+  await records.save({ dose: [buildDose({ attachmentId: photo?.id ?? null })] });
   await syncDevices(family.member, family.owner);
   advanceClocks([family.owner, family.member], MINUTE_MS);
   return family;
 }
 
 /** The member goes offline after learning that the owner deleted the profile. */
-async function createFamilyWithDeletedProfile() {
-  const family = await createFamilyWithPhoto();
+async function createFamilyWithDeletedProfile({ hasPhoto = false } = {}) {
+  const family = await createFamilyWithDose({ hasPhoto });
   await family.owner.services.records.delete('profile', profile.id);
   await syncDevices(family.owner, family.member);
   family.member.setOnline(false);
@@ -59,14 +59,14 @@ describe.each([
   ['an offline device', false],
 ])('a deleted profile on %s', (_description, isOnline) => {
   it('keeps its records and photos for 29 days', async () => {
-    const family = await createFamilyWithDeletedProfile();
+    const family = await createFamilyWithDeletedProfile({ hasPhoto: true });
 
     await restartMemberAfter(family, 29, isOnline);
 
     expect(countContent(family.member)).toEqual({ profileCount: 1, doseCount: 1, photoCount: 1 });
   });
 
-  it('loses its records and photos after 30 days', async () => {
+  it('loses its records after 30 days', async () => {
     const family = await createFamilyWithDeletedProfile();
 
     await restartMemberAfter(family, 30, isOnline);
@@ -91,18 +91,28 @@ describe.each([
   });
 });
 
+it('erases the photo of a deleted profile when the server confirms the erasure', async () => {
+  const family = await createFamilyWithDeletedProfile({ hasPhoto: true });
+  await restartMemberAfter(family, 30, false);
+
+  await reconnect(family.member);
+
+  expect(countContent(family.member)).toEqual({ profileCount: 0, doseCount: 0, photoCount: 0 });
+});
+
 describe('a deleted profile that another member restored', () => {
-  async function createFamilyWithRestoredProfile() {
-    const family = await createFamilyWithDeletedProfile();
+  async function createFamilyWithRestoredProfile({ hasPhoto = false } = {}) {
+    const family = await createFamilyWithDeletedProfile({ hasPhoto });
     await family.owner.services.records.restoreProfile(profile.id);
     await syncDevices(family.owner);
     return family;
   }
 
-  it('keeps its photo on a device that reaches the server after 30 days', async () => {
-    const family = await createFamilyWithRestoredProfile();
+  it('keeps its photo on a device that was offline for over 30 days', async () => {
+    const family = await createFamilyWithRestoredProfile({ hasPhoto: true });
+    await restartMemberAfter(family, 31, false);
 
-    await restartMemberAfter(family, 31, true);
+    await reconnect(family.member);
 
     expect(countContent(family.member).photoCount).toBe(1);
   });
@@ -139,17 +149,17 @@ describe('a deleted profile that was restored offline', () => {
 
 describe('a profile that was deleted offline 30 days ago', () => {
   async function createFamilyWithQueuedDelete() {
-    const family = await createFamilyWithPhoto();
+    const family = await createFamilyWithDose();
     family.member.setOnline(false);
     await family.member.services.records.delete('profile', profile.id);
     await restartMemberAfter(family, 30, false);
     return family;
   }
 
-  it('keeps only the record that carries the delete', async () => {
+  it('stays on the device until the delete is pushed', async () => {
     const { member } = await createFamilyWithQueuedDelete();
 
-    expect(countContent(member)).toEqual({ profileCount: 1, doseCount: 0, photoCount: 0 });
+    expect(countContent(member)).toEqual({ profileCount: 1, doseCount: 1, photoCount: 0 });
   });
 
   it('is deleted for the other members after a reconnect', async () => {
