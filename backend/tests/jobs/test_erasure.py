@@ -120,6 +120,14 @@ def test_stale_write_does_not_recreate_an_erased_dose(owner, dose, erase_after):
     assert owner.push(build_edit(dose, 1))["status"] == "erased"
 
 
+def test_retry_of_a_clamped_change_does_not_recreate_an_erased_dose(owner, profile, erase_after):
+    clamped_dose = build_child("dose", profile, updatedAt="2999-01-01T00:00:00.000Z")
+    owner.push(clamped_dose, build_edit(clamped_dose, 7200, deleted=True))
+    erase_after(30)
+
+    assert owner.push(clamped_dose)["current"] is None
+
+
 def test_later_write_recreates_an_erased_skip(owner, profile, erase_after):
     skip = build_child("skip", profile, deleted=True)
     owner.push(skip)

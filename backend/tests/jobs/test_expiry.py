@@ -1,6 +1,7 @@
 import pytest
 
 from dev.harness.api_client import create_email
+from dev.harness.records import build_change
 from dosekin.jobs.erasure import erase_deleted_content
 from dosekin.jobs.expiry import delete_expired_rows
 from dosekin.jobs.scheduler import create_scheduler
@@ -14,10 +15,12 @@ def count_rows(sql, table):
 
 
 @pytest.mark.parametrize("table", TABLES)
-def test_deletes_only_the_expired_row(api, sql, run_job, owner, dose, table):
+def test_deletes_only_the_expired_row(api, sql, run_job, owner, table):
     for _ in range(2):
         api.request_code(create_email())
         owner.create_invite()
+        # Only a change with a future timestamp gets a receipt.
+        owner.push(build_change("profile", updatedAt="2999-01-01T00:00:00.000Z"))
     api.sign_in(create_email())
     run_job(delete_expired_rows)
     row_count = count_rows(sql, table)

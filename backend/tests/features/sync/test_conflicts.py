@@ -69,6 +69,14 @@ def test_retry_writes_nothing(owner, dose):
     assert (page["results"][0]["status"], page["cursor"]) == ("applied", cursor)
 
 
+def test_retry_after_a_later_edit_is_superseded(owner, dose):
+    owner.push(build_edit(dose, 1, lot="later"))
+
+    result = owner.push(dose)
+
+    assert (result["status"], get_current(result)["lot"]) == ("superseded", "later")
+
+
 def test_retry_of_a_clamped_change_does_not_overwrite_a_later_edit(owner, dose):
     clamped_edit = build_edit(dose, ONE_YEAR_SECONDS, lot="fast clock")
     owner.push(clamped_edit)

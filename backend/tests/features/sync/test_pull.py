@@ -2,7 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from dev.harness.records import build_change, build_child, build_edit
+from dev.harness.records import build_change, build_child, build_edit, build_record_set
 from dev.harness.statement_counter import count_statements
 from dosekin.features.sync.cursor import format_cursor
 from tests.helpers import get_error, get_id, get_roles
@@ -85,6 +85,33 @@ def test_cursor_ahead_of_the_family_resets_the_pull(owner):
     page = owner.sync(cursor=format_cursor(owner.sync()["epoch"], 999))
 
     assert (page["isReset"], get_ids(page)) == (True, [owner.family_id])
+
+
+def test_push_that_overtakes_a_cursor_ahead_of_the_family_resets_the_pull(owner):
+    epoch, head_revision = owner.sync()["cursor"].split(":")
+    profiles = [build_change("profile") for _ in range(2)]
+
+    page = owner.sync(*profiles, cursor=format_cursor(epoch, int(head_revision) + 1))
+
+    assert (page["isReset"], get_ids(page)) == (True, [owner.family_id, *map(get_id, profiles)])
+
+
+def test_push_at_the_latest_cursor_returns_the_page_that_a_pull_returns(owner, dose):
+    cursor = owner.sync()["cursor"]
+    edits = [build_edit(dose, offset, lot=str(offset)) for offset in (1, 2, -1)]
+
+    pushed_page = owner.sync(*edits, *build_record_set().values(), cursor=cursor)
+
+    ignored_fields = {"results": None, "serverTime": None}
+    assert pushed_page | ignored_fields == owner.sync(cursor=cursor) | ignored_fields
+
+
+def test_push_at_an_earlier_cursor_also_returns_the_records_of_others(owner, editor, profile):
+    cursor = owner.sync()["cursor"]
+    other_dose, own_dose = build_child("dose", profile), build_child("dose", profile)
+    editor.push(other_dose)
+
+    assert get_ids(owner.sync(own_dose, cursor=cursor)) == [get_id(other_dose), get_id(own_dose)]
 
 
 def test_rejects_a_malformed_cursor(owner):

@@ -99,11 +99,9 @@ def test_rejects_text_with_half_a_surrogate_pair(api, owner, dose):
 
 
 def test_rejects_an_unknown_type(owner):
-    assert get_rejection(owner.push(build_change("allergy"))) == (
-        "rejected",
-        "invalid_record",
-        "type",
-    )
+    result = owner.push(build_change("allergy"))
+
+    assert get_rejection(result) == ("rejected", "invalid_record", "type")
 
 
 def test_rejected_change_returns_the_stored_record(owner, profile):
@@ -150,10 +148,8 @@ def test_sync_cannot_transfer_or_delete_the_family(owner, editor):
 def test_rejects_the_family_record_of_another_family(api, owner):
     result = api.sign_in_as_owner().push(build_family_edit(owner.family_id, name="Raos"))
 
-    assert (get_rejection(result), result["current"]) == (
-        ("rejected", "invalid_record", "id"),
-        None,
-    )
+    assert get_rejection(result) == ("rejected", "invalid_record", "id")
+    assert result["current"] is None
 
 
 @pytest.mark.parametrize("record_type", SAMPLE_FIELDS_BY_TYPE)

@@ -20,10 +20,14 @@ class FamilyRow(Base):
     head_revision: Mapped[int] = mapped_column(BigInteger, default=0)
     members_revision: Mapped[int] = mapped_column(BigInteger, default=0)
 
+    def allocate_revisions(self, count: int) -> range:
+        """Return the next `count` revisions. The caller must hold the row lock."""
+        first_revision = self.head_revision + 1
+        self.head_revision += count
+        return range(first_revision, first_revision + count)
+
     def allocate_revision(self) -> int:
-        """Return the next revision. The caller must hold the row lock."""
-        self.head_revision += 1
-        return self.head_revision
+        return self.allocate_revisions(1)[0]
 
 
 class MembershipRow(Base):

@@ -7,7 +7,6 @@ from uuid import UUID
 from pydantic import ValidationError
 
 from dosekin.core import limits
-from dosekin.features.families.models import FamilyRow
 from dosekin.features.sync.changes import ParsedChange
 from dosekin.features.sync.record_schemas import (
     Profile,
@@ -15,6 +14,7 @@ from dosekin.features.sync.record_schemas import (
     Reaction,
     SyncedRecord,
     TravelPlan,
+    get_profile_id,
 )
 from dosekin.features.sync.record_types import RECORD_DEFINITIONS, RecordKey, RecordType
 from dosekin.features.sync.schemas import ChangeStatus, RejectionCode
@@ -23,7 +23,7 @@ from dosekin.features.sync.snapshot import Snapshot, StoredRecord
 TIMESTAMP_RESOLUTION = timedelta(milliseconds=1)
 
 
-@dataclass(frozen=True)
+@dataclass
 class Outcome:
     status: ChangeStatus
     code: RejectionCode | None = None
@@ -39,11 +39,11 @@ class RejectionError(Exception):
 class ChangeMerger:
     """Applies changes to `snapshot`, and collects what the caller has to write."""
 
-    def __init__(self, snapshot: Snapshot, family: FamilyRow, user_id: UUID, now: datetime) -> None:
+    def __init__(self, snapshot: Snapshot, family_id: UUID, user_id: UUID, now: datetime) -> None:
         self.written_records: dict[RecordKey, StoredRecord] = {}
-        self.written_change_ids: list[UUID] = []
+        self.clamped_change_ids: set[UUID] = set()
         self._snapshot = snapshot
-        self._family = family
+        self._family_id = family_id
         self._user_id = user_id
         self._now = now
 
@@ -54,12 +54,15 @@ class ChangeMerger:
             return error.outcome
 
     def _merge(self, parsed: ParsedChange) -> ChangeStatus:
-        if parsed.change.change_id in self._snapshot.applied_change_ids:
+        stored = self._snapshot.records.get(parsed.key)
+        if self._is_retry(parsed.change.change_id, stored):
             return ChangeStatus.APPLIED
         if self._belongs_to_erased_profile(parsed):
             return ChangeStatus.ERASED
-        stored = self._snapshot.records.get(parsed.key)
         record = self._build_record(parsed, stored)
+        is_future = record.updated_at > self._now
+        if is_future:
+            record.updated_at = min(record.updated_at, self._get_latest_timestamp(stored))
         if stored and is_superseded(parsed, record, stored):
             return ChangeStatus.SUPERSEDED
         erased_timestamp = self._snapshot.erased_timestamps.get(parsed.key)
@@ -68,9 +71,18 @@ class ChangeMerger:
         self._check_parents(record, stored.record if stored else None)
         self._update_live_count(record, stored.record if stored else None)
         self._store(parsed, record, stored)
+        if is_future:
+            self.clamped_change_ids.add(parsed.change.change_id)
         return ChangeStatus.APPLIED
 
+    def _is_retry(self, change_id: UUID, stored: StoredRecord | None) -> bool:
+        """A retry that this misses keeps its timestamp, so the edit that followed supersedes it."""
+        is_stored_version = stored is not None and stored.change_id == change_id
+        return is_stored_version or change_id in self._snapshot.receipt_change_ids
+
     def _belongs_to_erased_profile(self, parsed: ParsedChange) -> bool:
+        if not self._snapshot.erased_timestamps:
+            return False
         # A travel plan lists profiles but does not belong to one.
         parent_keys = () if parsed.key.type is RecordType.TRAVEL_PLAN else parsed.parent_keys
         return any(
@@ -79,7 +91,7 @@ class ChangeMerger:
         )
 
     def _build_record(self, parsed: ParsedChange, stored: StoredRecord | None) -> SyncedRecord:
-        """Overlay the sent fields on the stored ones, validate them and clamp the timestamp."""
+        """Overlay the sent fields on the stored ones and validate them."""
         definition = RECORD_DEFINITIONS[parsed.key.type]
         if stored:
             stored_fields = stored.record.model_dump(exclude={"updated_at"})
@@ -96,8 +108,6 @@ class ChangeMerger:
             raise RejectionError(RejectionCode.INVALID_RECORD, field) from error
         if stored and get_profile_id(record) != get_profile_id(stored.record):
             raise RejectionError(RejectionCode.INVALID_RECORD, "profileId")
-        if record.updated_at > self._now:
-            record.updated_at = min(record.updated_at, self._get_latest_timestamp(stored))
         return record
 
     def _get_latest_timestamp(self, stored: StoredRecord | None) -> datetime:
@@ -126,7 +136,7 @@ class ChangeMerger:
 
     def _update_live_count(self, record: SyncedRecord, previous: SyncedRecord | None) -> None:
         if isinstance(record, Profile):
-            key = RecordKey(RecordType.FAMILY, self._family.id)
+            key = RecordKey(RecordType.FAMILY, self._family_id)
             limit, code = limits.PROFILES_PER_FAMILY, RejectionCode.PROFILE_LIMIT_REACHED
         elif isinstance(record, ProfileRecord):
             key = RecordKey(RecordType.PROFILE, record.profile_id)
@@ -134,25 +144,19 @@ class ChangeMerger:
         else:
             return
         increase = int(is_live(record)) - int(is_live(previous))
-        if increase > 0 and self._snapshot.live_counts[key] >= limit:
+        live_count = self._snapshot.live_counts[key] + increase
+        if increase > 0 and live_count > limit:
             raise RejectionError(code)
-        self._snapshot.live_counts[key] += increase
+        self._snapshot.live_counts[key] = live_count
 
     def _store(
         self, parsed: ParsedChange, record: SyncedRecord, stored: StoredRecord | None
     ) -> None:
-        change_id = parsed.change.change_id
         deleted_at = stored.deleted_at if stored and stored.deleted_at else self._now
         version = StoredRecord(
-            record=record,
-            change_id=change_id,
-            revision=self._family.allocate_revision(),
-            deleted_at=deleted_at if record.deleted else None,
+            record, parsed.change.change_id, deleted_at if record.deleted else None
         )
-        self._snapshot.records[parsed.key] = version
-        self._snapshot.applied_change_ids.add(change_id)
-        self.written_records[parsed.key] = version
-        self.written_change_ids.append(change_id)
+        self._snapshot.records[parsed.key] = self.written_records[parsed.key] = version
 
 
 def is_superseded(parsed: ParsedChange, record: SyncedRecord, stored: StoredRecord) -> bool:
@@ -166,7 +170,3 @@ def is_superseded(parsed: ParsedChange, record: SyncedRecord, stored: StoredReco
 
 def is_live(record: SyncedRecord | None) -> bool:
     return record is not None and not record.deleted
-
-
-def get_profile_id(record: SyncedRecord) -> UUID | None:
-    return record.profile_id if isinstance(record, ProfileRecord) else None

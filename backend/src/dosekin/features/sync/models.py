@@ -191,9 +191,10 @@ class ErasedRecordRow(Base):
 
 
 class ChangeReceiptRow(Base):
-    """Marks a change as applied, so that a retry writes nothing.
+    """Marks a change whose future timestamp was clamped as applied.
 
-    It holds no content and expires by itself, so it omits the cost of a foreign key.
+    Its retry would be clamped to a later time, and so overwrite the edits made in between.
+    A receipt holds no content and expires by itself, so it omits the cost of a foreign key.
     """
 
     __tablename__ = "change_receipts"

@@ -1,4 +1,5 @@
 from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -6,13 +7,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dosekin.core import limits
 from dosekin.core.clock import get_current_time
 from dosekin.core.errors import ApiError, ErrorCode
-from dosekin.features.families.access import lock_family_as_member
+from dosekin.features.families.access import FamilyAccess, lock_family_as_member
 from dosekin.features.families.models import FamilyRow
 from dosekin.features.families.revisions import publish_family_change
 from dosekin.features.families.schemas import Role
 from dosekin.features.sync import writes
 from dosekin.features.sync.changes import ParsedChange, parse_change
 from dosekin.features.sync.merge import ChangeMerger, Outcome
+from dosekin.features.sync.pull import Page
 from dosekin.features.sync.record_types import RECORD_DEFINITIONS
 from dosekin.features.sync.schemas import (
     Change,
@@ -26,6 +28,15 @@ from dosekin.features.sync.snapshot import Snapshot, load_snapshot
 APPLY_ORDER = {record_type: index for index, record_type in enumerate(RECORD_DEFINITIONS)}
 
 
+@dataclass(frozen=True)
+class Push:
+    results: list[ChangeResult]
+    # The family's state before the push.
+    access: FamilyAccess
+    # What a pull from `access.head_revision` would have read when the push committed.
+    written_page: Page
+
+
 class ViewerPushError(ApiError):
     def __init__(self, results: list[ChangeResult]) -> None:
         super().__init__(ErrorCode.ROLE_FORBIDDEN, "A viewer cannot push changes.")
@@ -34,8 +45,8 @@ class ViewerPushError(ApiError):
 
 async def push_changes(
     db: AsyncSession, session_id: UUID, family_id: UUID, changes: Sequence[Change]
-) -> list[ChangeResult]:
-    """Apply `changes` under the family's lock and return their results in request order."""
+) -> Push:
+    """Apply `changes` under the family's lock. The results are in request order."""
     if len(changes) > limits.CHANGES_PER_SYNC_REQUEST:
         raise ApiError(
             ErrorCode.TOO_MANY_CHANGES,
@@ -56,26 +67,25 @@ async def push_changes(
     if access.role is Role.VIEWER:
         refusals = dict.fromkeys(range(len(changes)), Outcome(ChangeStatus.REJECTED))
         raise ViewerPushError(build_results(refusals))
-    return build_results(await apply_changes(db, family, access.user_id, snapshot, parsed_by_index))
-
-
-async def apply_changes(
-    db: AsyncSession,
-    family: FamilyRow,
-    user_id: UUID,
-    snapshot: Snapshot,
-    parsed_by_index: Mapping[int, ParsedChange],
-) -> dict[int, Outcome]:
-    merger = ChangeMerger(snapshot, family, user_id, get_current_time())
+    merger = ChangeMerger(snapshot, family_id, access.user_id, get_current_time())
     parents_first = sorted(parsed_by_index.items(), key=lambda item: APPLY_ORDER[item[1].key.type])
     outcomes = {index: merger.apply_change(parsed) for index, parsed in parents_first}
-    if merger.written_records:
-        recreated_keys = merger.written_records.keys() & snapshot.erased_timestamps.keys()
+    written_page = await write_merged_changes(db, family, snapshot, merger)
+    return Push(build_results(outcomes), access, written_page)
+
+
+async def write_merged_changes(
+    db: AsyncSession, family: FamilyRow, snapshot: Snapshot, merger: ChangeMerger
+) -> Page:
+    records = merger.written_records
+    if records:
+        recreated_keys = {key for key in snapshot.erased_timestamps if key in records}
         await writes.delete_tombstones(db, family.id, recreated_keys)
-        await writes.save_records(db, family.id, merger.written_records)
-        await writes.save_receipts(db, family.id, merger.written_change_ids)
+        await writes.save_records(db, family, records)
+        await writes.save_receipts(db, family.id, merger.clamped_change_ids)
         await publish_family_change(db, family)
-    return outcomes
+    envelopes = [{"type": key.type, "record": item.record} for key, item in records.items()]
+    return Page(last_revision=family.head_revision, records=envelopes)
 
 
 def build_result(

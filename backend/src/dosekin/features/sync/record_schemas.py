@@ -110,3 +110,7 @@ class TravelPlan(SyncedRecord):
     departure: datetime.date
     conditions: TextList
     created_at: Timestamp
+
+
+def get_profile_id(record: SyncedRecord) -> UUID | None:
+    return record.profile_id if isinstance(record, ProfileRecord) else None

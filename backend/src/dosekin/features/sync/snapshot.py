@@ -1,47 +1,38 @@
-"""Loads what a batch of changes depends on, with a fixed number of statements."""
+"""Loads what a batch of changes depends on, with a fixed number of prebuilt statements."""
 
 from collections import Counter, defaultdict
 from collections.abc import Collection, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from functools import cache
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    ColumnElement,
     Executable,
-    SQLColumnExpression,
+    Row,
     Table,
     Uuid,
     any_,
     bindparam,
+    cast,
     func,
-    literal,
     select,
     true,
     union_all,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dosekin.core.json_parameters import bind_json, encode_json
 from dosekin.features.sync.changes import ParsedChange
 from dosekin.features.sync.models import ChangeReceiptRow, ErasedRecordRow, ProfileRow
-from dosekin.features.sync.record_schemas import SyncedRecord
+from dosekin.features.sync.record_schemas import SyncedRecord, get_profile_id
 from dosekin.features.sync.record_types import RECORD_DEFINITIONS, RecordKey, RecordType
 
-PROFILE_RECORD_TABLES = [
-    definition.table
-    for definition in RECORD_DEFINITIONS.values()
-    if "profile_id" in definition.table.c
-]
 
-
-@dataclass(frozen=True)
+@dataclass
 class StoredRecord:
     record: SyncedRecord
     change_id: UUID
-    revision: int
     deleted_at: datetime | None
 
 
@@ -51,27 +42,58 @@ class Snapshot:
 
     records: dict[RecordKey, StoredRecord]
     erased_timestamps: dict[RecordKey, datetime]
-    applied_change_ids: set[UUID]
+    receipt_change_ids: set[UUID]
     # Live records by owner: profiles count for the family, other records for their profile.
     live_counts: Counter[RecordKey]
 
 
-def match_any(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
-    """`column = ANY(ids)`. Unlike IN, it binds one parameter for any number of ids."""
-    return column == any_(literal(list(ids), ARRAY(Uuid)))
+FAMILY_ID = bindparam("family_id", type_=Uuid)
+SELECT_IDS = select(cast(func.json_array_elements_text(bind_json("ids")), Uuid).label("id"))
+ANY_ID = any_(func.array(SELECT_IDS.scalar_subquery()))
 
 
-@cache
 def build_lookup(table: Table) -> Executable:
     """Select rows by id. LATERAL with LIMIT forces one primary key lookup per id."""
-    ids = func.unnest(bindparam("ids", type_=ARRAY(Uuid))).table_valued("id").render_derived()
-    row = (
-        select(table)
-        .where(table.c.family_id == bindparam("family_id"), table.c.id == ids.c.id)
-        .limit(1)
-        .lateral()
-    )
-    return select(row).select_from(ids.join(row, true()))
+    ids = SELECT_IDS.subquery()
+    row = select(table).where(table.c.family_id == FAMILY_ID, table.c.id == ids.c.id).limit(1)
+    lateral_row = row.lateral()
+    return select(lateral_row).select_from(ids.join(lateral_row, true()))
+
+
+def build_record_count() -> Executable:
+    """Count the live records of each profile."""
+    tables = (definition.table for definition in RECORD_DEFINITIONS.values())
+    live_records = union_all(
+        *(
+            select(table.c.profile_id).where(table.c.family_id == FAMILY_ID, ~table.c.deleted)
+            for table in tables
+            if "profile_id" in table.c
+        )
+    ).subquery()
+    profile_id = live_records.c.profile_id
+    return select(profile_id, func.count()).where(profile_id == ANY_ID).group_by(profile_id)
+
+
+SELECT_RECORDS_BY_TYPE = {
+    record_type: build_lookup(definition.table)
+    for record_type, definition in RECORD_DEFINITIONS.items()
+}
+SELECT_TOMBSTONES = select(
+    ErasedRecordRow.type, ErasedRecordRow.id, ErasedRecordRow.updated_at
+).where(ErasedRecordRow.family_id == FAMILY_ID, ErasedRecordRow.id == ANY_ID)
+SELECT_RECEIPTS = select(ChangeReceiptRow.change_id).where(
+    ChangeReceiptRow.family_id == FAMILY_ID, ChangeReceiptRow.change_id == ANY_ID
+)
+COUNT_PROFILES = select(func.count()).where(ProfileRow.family_id == FAMILY_ID, ~ProfileRow.deleted)
+COUNT_RECORDS = build_record_count()
+
+
+async def select_by_ids(
+    db: AsyncSession, statement: Executable, family_id: UUID, ids: Collection[UUID]
+) -> Sequence[Row[*tuple[Any, ...]]]:
+    if not ids:
+        return []
+    return (await db.execute(statement, {"family_id": family_id, "ids": encode_json(ids)})).all()
 
 
 async def load_snapshot(
@@ -79,21 +101,18 @@ async def load_snapshot(
 ) -> Snapshot:
     keys = {key for change in changes for key in (change.key, *change.parent_keys)}
     records = await load_records(db, family_id, keys)
+    erased_timestamps = await load_erased_timestamps(db, family_id, keys.difference(records))
+    # A change to a record that was never stored cannot be a retry.
+    known_keys = records.keys() | erased_timestamps.keys()
+    possible_retry_ids = [parsed.change.change_id for parsed in changes if parsed.key in known_keys]
+    receipts = await select_by_ids(db, SELECT_RECEIPTS, family_id, possible_retry_ids)
     profile_ids = {key.id for key in records if key.type is RecordType.PROFILE} | {
-        profile_id
-        for stored in records.values()
-        if (profile_id := getattr(stored.record, "profile_id", None))
+        profile_id for stored in records.values() if (profile_id := get_profile_id(stored.record))
     }
-    applied_change_ids = await db.scalars(
-        select(ChangeReceiptRow.change_id).where(
-            ChangeReceiptRow.family_id == family_id,
-            match_any(ChangeReceiptRow.change_id, (parsed.change.change_id for parsed in changes)),
-        )
-    )
     return Snapshot(
         records=records,
-        erased_timestamps=await load_erased_timestamps(db, family_id, keys - records.keys()),
-        applied_change_ids=set(applied_change_ids),
+        erased_timestamps=erased_timestamps,
+        receipt_change_ids={receipt.change_id for receipt in receipts},
         live_counts=await count_live_records(db, family_id, profile_ids),
     )
 
@@ -106,13 +125,10 @@ async def load_records(
         ids_by_type[key.type].append(key.id)
     records = {}
     for record_type, ids in ids_by_type.items():
-        definition = RECORD_DEFINITIONS[record_type]
-        rows = await db.execute(
-            build_lookup(definition.table), {"family_id": family_id, "ids": ids}
-        )
-        for row in rows:
-            record = definition.schema.model_validate(row._asdict())
-            stored = StoredRecord(record, row.change_id, row.revision, row.deleted_at)
+        schema = RECORD_DEFINITIONS[record_type].schema
+        for row in await select_by_ids(db, SELECT_RECORDS_BY_TYPE[record_type], family_id, ids):
+            record = schema.model_validate(row._asdict())
+            stored = StoredRecord(record, row.change_id, row.deleted_at)
             records[RecordKey(record_type, row.id)] = stored
     return records
 
@@ -120,35 +136,15 @@ async def load_records(
 async def load_erased_timestamps(
     db: AsyncSession, family_id: UUID, keys: Iterable[RecordKey]
 ) -> dict[RecordKey, datetime]:
-    rows = await db.scalars(
-        select(ErasedRecordRow).where(
-            ErasedRecordRow.family_id == family_id,
-            match_any(ErasedRecordRow.id, (key.id for key in keys)),
-        )
-    )
+    rows = await select_by_ids(db, SELECT_TOMBSTONES, family_id, [key.id for key in keys])
     return {RecordKey(RecordType(row.type), row.id): row.updated_at for row in rows}
 
 
 async def count_live_records(
     db: AsyncSession, family_id: UUID, profile_ids: Collection[UUID]
 ) -> Counter[RecordKey]:
-    profile_count = await db.scalar(
-        select(func.count()).where(ProfileRow.family_id == family_id, ~ProfileRow.deleted)
-    )
+    profile_count = await db.scalar(COUNT_PROFILES, {"family_id": family_id})
     counts = Counter({RecordKey(RecordType.FAMILY, family_id): profile_count or 0})
-    if not profile_ids:
-        return counts
-    live_records = union_all(
-        *(
-            select(table.c.profile_id).where(table.c.family_id == family_id, ~table.c.deleted)
-            for table in PROFILE_RECORD_TABLES
-        )
-    ).subquery()
-    rows = await db.execute(
-        select(live_records.c.profile_id, func.count())
-        .where(match_any(live_records.c.profile_id, profile_ids))
-        .group_by(live_records.c.profile_id)
-    )
-    for profile_id, record_count in rows:
+    for profile_id, record_count in await select_by_ids(db, COUNT_RECORDS, family_id, profile_ids):
         counts[RecordKey(RecordType.PROFILE, profile_id)] = record_count
     return counts

@@ -1,19 +1,20 @@
 """Bulk writes: one statement and one JSON parameter per table, however many rows there are."""
 
 from collections import defaultdict
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping
 from datetime import timedelta
 from functools import cache
 from typing import Any
 from uuid import UUID
 
-from pydantic_core import to_json
-from sqlalchemy import Table, Text, bindparam, cast, column, delete, func, select, tuple_
-from sqlalchemy.dialects.postgresql import JSON, Insert, insert
+from sqlalchemy import Table, column, delete, func, select, tuple_
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dosekin.core.clock import get_current_time
 from dosekin.core.database import Base
+from dosekin.core.json_parameters import bind_json, encode_json
+from dosekin.features.families.models import FamilyRow
 from dosekin.features.sync.models import ChangeReceiptRow, ErasedRecordRow
 from dosekin.features.sync.record_types import RECORD_DEFINITIONS, RecordKey
 from dosekin.features.sync.snapshot import StoredRecord
@@ -24,7 +25,7 @@ RECEIPT_LIFETIME = timedelta(days=30)
 @cache
 def build_upsert(table: Table) -> Insert:
     source = (
-        func.json_to_recordset(cast(bindparam("rows", type_=Text), JSON))
+        func.json_to_recordset(bind_json("rows"))
         .table_valued(*(column(target.name, target.type) for target in table.c))
         .render_derived(with_types=True)
     )
@@ -42,20 +43,22 @@ def build_upsert(table: Table) -> Insert:
 async def upsert_rows(db: AsyncSession, model: type[Base], rows: list[dict[str, Any]]) -> None:
     if rows:
         table = Base.metadata.tables[model.__tablename__]
-        await db.execute(build_upsert(table), {"rows": to_json(rows).decode()})
+        await db.execute(build_upsert(table), {"rows": encode_json(rows)})
 
 
 async def save_records(
-    db: AsyncSession, family_id: UUID, records: Mapping[RecordKey, StoredRecord]
+    db: AsyncSession, family: FamilyRow, records: Mapping[RecordKey, StoredRecord]
 ) -> None:
+    """Write `records` to the locked `family`, with revisions in the order given."""
+    family_id, revisions = family.id, family.allocate_revisions(len(records))
     rows_by_type = defaultdict(list)
-    for key, stored in records.items():
+    for revision, (key, stored) in zip(revisions, records.items(), strict=True):
         rows_by_type[key.type].append(
             {
                 **vars(stored.record),
                 "family_id": family_id,
                 "change_id": stored.change_id,
-                "revision": stored.revision,
+                "revision": revision,
                 "deleted_at": stored.deleted_at,
             }
         )
@@ -63,7 +66,7 @@ async def save_records(
         await upsert_rows(db, definition.model, rows_by_type[record_type])
 
 
-async def save_receipts(db: AsyncSession, family_id: UUID, change_ids: Sequence[UUID]) -> None:
+async def save_receipts(db: AsyncSession, family_id: UUID, change_ids: Collection[UUID]) -> None:
     expires_at = get_current_time() + RECEIPT_LIFETIME
     rows = [
         {"family_id": family_id, "change_id": change_id, "expires_at": expires_at}
