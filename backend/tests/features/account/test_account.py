@@ -1,5 +1,9 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 
+from dev.databases import connect
+from dev.harness.polling import wait_until
 from dev.harness.records import build_child, create_id
 from tests.helpers import get_error, get_id, get_roles, read_database_text
 
@@ -26,10 +30,9 @@ def test_updates_only_the_given_fields(owner):
 
 @pytest.mark.parametrize("name", ["", "   ", "x" * 61, "a\0b"])
 def test_rejects_an_invalid_display_name(owner, name):
-    assert get_error(owner.request("PATCH", "/me", {"displayName": name})) == (
-        422,
-        "invalid_request",
-    )
+    response = owner.request("PATCH", "/me", {"displayName": name})
+
+    assert get_error(response) == (422, "invalid_request")
 
 
 def test_new_display_name_reaches_other_members(owner, editor):
@@ -64,6 +67,23 @@ def test_deletion_revokes_every_session(api, editor):
     editor.request("DELETE", "/me")
 
     assert get_error(other_device.request("GET", "/me")) == (401, "session_revoked")
+
+
+def count_blocked_connections(sql):
+    query = """
+        SELECT count(*) FROM pg_stat_activity
+        WHERE datname = current_database() AND wait_event_type = 'Lock'
+    """
+    return sql.execute(query).fetchone()[0]
+
+
+def test_simultaneous_deletions_do_not_deadlock(database_url, sql, editor):
+    with ThreadPoolExecutor(2) as executor, connect(database_url) as blocker, blocker.transaction():
+        blocker.execute("SELECT FROM users WHERE id = %s FOR UPDATE", [editor.user_id])
+        deletions = [executor.submit(editor.request, "DELETE", "/me") for _ in range(2)]
+        wait_until(lambda: count_blocked_connections(sql) == 2)
+
+    assert sorted(deletion.result().status_code for deletion in deletions) == [204, 401]
 
 
 def test_deletion_erases_the_address(editor, sql):

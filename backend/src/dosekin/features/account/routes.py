@@ -4,7 +4,7 @@ from dosekin.core.dependencies import TransactionDep
 from dosekin.core.errors import SESSION_ERRORS, ErrorCode, describe_errors
 from dosekin.features.account import service
 from dosekin.features.account.schemas import Account, User, UserUpdate
-from dosekin.features.auth.dependencies import CurrentUserDep
+from dosekin.features.auth.dependencies import CurrentUserDep, SessionIdDep, lock_session_user
 from dosekin.features.families.repository import list_memberships
 
 router = APIRouter(tags=["account"])
@@ -26,6 +26,8 @@ async def update_me(body: UserUpdate, user: CurrentUserDep, db: TransactionDep) 
     status_code=204,
     responses=describe_errors(*SESSION_ERRORS, ErrorCode.OWNER_MUST_HAND_OVER),
 )
-async def delete_me(user: CurrentUserDep, db: TransactionDep) -> None:
+async def delete_me(session_id: SessionIdDep, db: TransactionDep) -> None:
     """Delete the account. Its doses stay with their families, without an author."""
+    # Two requests that upgraded the shared lock of `CurrentUserDep` would deadlock.
+    user = await lock_session_user(db, session_id, is_exclusive=True)
     await service.delete_user(db, user)

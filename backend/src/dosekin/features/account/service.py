@@ -57,7 +57,7 @@ async def update_user(db: AsyncSession, user: UserRow, update: UserUpdate) -> No
 
 
 async def delete_user(db: AsyncSession, user: UserRow) -> None:
-    await db.refresh(user, with_for_update=True)
+    """Delete `user`, whose row must be locked exclusively."""
     family_ids = union(
         select(MembershipRow.family_id).where(MembershipRow.user_id == user.id),
         select(DoseRow.family_id).where(DoseRow.created_by == user.id),

@@ -5,6 +5,7 @@ from fastapi import Depends, Request
 from fastapi.openapi.models import HTTPBearer
 from fastapi.security.base import SecurityBase
 from fastapi.security.utils import get_authorization_scheme_param
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from dosekin.core.dependencies import TransactionDep, get_resources
 from dosekin.core.errors import ApiError, ErrorCode
@@ -28,13 +29,18 @@ class SessionTokenScheme(SecurityBase):
 SessionIdDep = Annotated[UUID, Depends(SessionTokenScheme())]
 
 
-async def get_current_user(session_id: SessionIdDep, db: TransactionDep) -> UserRow:
+async def lock_session_user(db: AsyncSession, session_id: UUID, *, is_exclusive: bool) -> UserRow:
+    """The shared lock makes an account deletion, which takes the exclusive one, wait."""
     user_id = await get_session_user_id(db, session_id)
-    # FOR KEY SHARE makes a concurrent account deletion wait for this request.
-    user = await db.get(UserRow, user_id, with_for_update={"read": True, "key_share": True})
+    lock_mode = True if is_exclusive else {"read": True, "key_share": True}
+    user = await db.get(UserRow, user_id, with_for_update=lock_mode)
     if user is None:
         raise ApiError(ErrorCode.SESSION_REVOKED, "The account was deleted.")
     return user
+
+
+async def get_current_user(session_id: SessionIdDep, db: TransactionDep) -> UserRow:
+    return await lock_session_user(db, session_id, is_exclusive=False)
 
 
 CurrentUserDep = Annotated[UserRow, Depends(get_current_user)]
