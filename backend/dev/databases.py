@@ -12,7 +12,7 @@ from psycopg.rows import TupleRow
 from sqlalchemy import make_url
 
 from dev.settings import BACKEND_DIRECTORY, get_database_url
-from dosekin.core.database import CONNECT_TIMEOUT_SECONDS
+from dosekin.core.database import CONNECT_TIMEOUT_SECONDS, get_libpq_url
 
 
 def replace_database_name(database_url: str, name: str) -> str:
@@ -20,7 +20,7 @@ def replace_database_name(database_url: str, name: str) -> str:
 
 
 def connect(database_url: str) -> psycopg.Connection[TupleRow]:
-    url = make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
+    url = get_libpq_url(database_url)
     return psycopg.connect(url, autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS)
 
 

@@ -20,7 +20,7 @@ from dosekin.features.sync.schemas import Change
 
 DEMO_EMAIL = "demo@example.com"
 COUNTRY = "US"
-YEAR = 365
+YEAR_DAYS = 365
 DTP = ["diphtheria", "tetanus", "pertussis"]
 DHPP = ["canine_distemper", "canine_adenovirus", "canine_parvovirus", "canine_parainfluenza"]
 
@@ -55,21 +55,23 @@ DEMO_PROFILES = [
     ),
     DemoProfile(
         {"kind": "human", "name": "Daniel", "sex": "m"},
-        age_in_days=34 * YEAR,
+        age_in_days=34 * YEAR_DAYS,
         clinic="Riverside Family Practice",
         series=[
             DemoSeries("generic_hepb", ["hepatitis_b"], [1, 62, 186]),
-            DemoSeries("generic_dtwp", DTP, [62, 124, 186, 480, 5 * YEAR]),
-            DemoSeries("generic_ipv", ["polio"], [62, 124, 480, 5 * YEAR]),
-            DemoSeries("generic_mmr", ["measles", "mumps", "rubella"], [380, 5 * YEAR]),
-            DemoSeries("generic_varicella", ["varicella"], [5 * YEAR, 14 * YEAR]),
-            DemoSeries("generic_tdap", DTP, [14 * YEAR, 24 * YEAR + 30], first_dose_number=6),
-            DemoSeries("generic_influenza", ["influenza"], [34 * YEAR - 75]),
+            DemoSeries("generic_dtwp", DTP, [62, 124, 186, 480, 5 * YEAR_DAYS]),
+            DemoSeries("generic_ipv", ["polio"], [62, 124, 480, 5 * YEAR_DAYS]),
+            DemoSeries("generic_mmr", ["measles", "mumps", "rubella"], [380, 5 * YEAR_DAYS]),
+            DemoSeries("generic_varicella", ["varicella"], [5 * YEAR_DAYS, 14 * YEAR_DAYS]),
+            DemoSeries(
+                "generic_tdap", DTP, [14 * YEAR_DAYS, 24 * YEAR_DAYS + 30], first_dose_number=6
+            ),
+            DemoSeries("generic_influenza", ["influenza"], [34 * YEAR_DAYS - 75]),
         ],
     ),
     DemoProfile(
         {"kind": "pet", "species": "dog", "name": "Biscuit", "sex": "m"},
-        age_in_days=2 * YEAR + 120,
+        age_in_days=2 * YEAR_DAYS + 120,
         clinic="Oak Street Veterinary Clinic",
         series=[
             DemoSeries("generic_dog_dhppi", DHPP, [56, 84, 114, 480]),

@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
 from threading import Barrier
 
 from dev.settings import MAINTAINER_TOKEN
@@ -32,6 +33,15 @@ def run_in_parallel(function, arguments):
 
     with ThreadPoolExecutor(len(arguments)) as executor:
         return list(executor.map(call_after_barrier, arguments))
+
+
+@contextmanager
+def simulate_outage(stop, start):
+    stop()
+    try:
+        yield
+    finally:
+        start()
 
 
 def read_database_text(sql):

@@ -22,7 +22,7 @@ def printed_urls():
         process.terminate()
 
 
-def test_test_login_opens_the_whole_demo_family(printed_urls):
+def test_demo_account_pulls_the_whole_demo_family(printed_urls):
     inbox_url, api_url = printed_urls
     with create_http_client(api_url) as http:
         http.post("/auth/code", json={"email": DEMO_EMAIL})
@@ -37,7 +37,7 @@ def test_test_login_opens_the_whole_demo_family(printed_urls):
     assert len(records) == 1 + len(DEMO_PROFILES) + dose_count
 
 
-def test_unreachable_database_gets_one_sentence():
+def test_reports_an_unreachable_database_in_one_line_without_the_password():
     url = f"postgresql://postgres:password@127.0.0.1:{find_free_port()}/dosekin"
 
     result = subprocess.run(

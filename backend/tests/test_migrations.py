@@ -15,9 +15,9 @@ RELEASE_DUMPS = sorted(FIXTURE_DIRECTORY.glob("database_*.sql"))
 
 
 def test_migrations_match_the_models(database_url):
-    with create_engine(
-        get_sqlalchemy_url(database_url), poolclass=NullPool
-    ).connect() as connection:
+    engine = create_engine(get_sqlalchemy_url(database_url), poolclass=NullPool)
+
+    with engine.connect() as connection:
         assert compare_metadata(MigrationContext.configure(connection), Base.metadata) == []
 
 

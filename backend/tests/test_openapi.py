@@ -37,7 +37,7 @@ def test_committed_document_matches_the_routes():
     assert json.loads(OPENAPI_PATH.read_bytes()) == build_document()
 
 
-def address_family(case, family_id):
+def replace_family_id(case, family_id):
     """Replace a generated family id, so that the request gets past authorization."""
     for parameters in (case.path_parameters, case.query, case.body):
         if isinstance(parameters, dict) and "familyId" in parameters:
@@ -49,7 +49,7 @@ def address_family(case, family_id):
 def test_generated_request_gets_a_documented_response(api, owner, case):
     is_maintainer_route = case.path in ("/rules", "/voices")
     session_headers = {"Authorization": f"Bearer {owner.token}"}
-    address_family(case, owner.family_id)
+    replace_family_id(case, owner.family_id)
 
     case.call_and_validate(
         base_url=str(api.http.base_url),

@@ -40,6 +40,10 @@ def get_sqlalchemy_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def get_libpq_url(database_url: str) -> str:
+    return make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
+
+
 def create_pooled_engine(settings: DatabaseSettings, **options: Any) -> AsyncEngine:
     return create_async_engine(
         get_sqlalchemy_url(settings.database_url),

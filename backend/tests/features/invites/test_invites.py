@@ -25,6 +25,10 @@ def send_create(owner, role="editor"):
     return owner.request("POST", "/invites", {"familyId": owner.family_id, "role": role})
 
 
+def send_cancel(owner, invite_id):
+    return owner.request("DELETE", f"/invites/{invite_id}")
+
+
 def age_invite(sql, invite, age):
     query = "UPDATE invites SET expires_at = expires_at - %s::interval WHERE id = %s"
     sql.execute(query, [age, invite["id"]])
@@ -119,25 +123,19 @@ def test_lists_only_pending_invites(sql, owner, invite, guest):
 
 
 def test_cancelled_code_is_unknown(owner, invite, guest):
-    owner.request("DELETE", f"/invites/{invite['id']}")
+    send_cancel(owner, invite["id"])
 
     assert get_error(guest.send_join(invite["code"])) == (404, "invite_not_found")
 
 
 def test_cannot_cancel_an_unknown_invite(owner):
-    assert get_error(owner.request("DELETE", f"/invites/{create_id()}")) == (
-        404,
-        "invite_not_found",
-    )
+    assert get_error(send_cancel(owner, create_id())) == (404, "invite_not_found")
 
 
 def test_cannot_cancel_a_used_invite(owner, invite, guest):
     guest.send_join(invite["code"])
 
-    assert get_error(owner.request("DELETE", f"/invites/{invite['id']}")) == (
-        404,
-        "invite_not_found",
-    )
+    assert get_error(send_cancel(owner, invite["id"])) == (404, "invite_not_found")
 
 
 def test_does_not_store_the_code(sql, invite):

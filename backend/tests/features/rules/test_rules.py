@@ -18,12 +18,12 @@ def build_document(version):
     }
 
 
-def upload(api, content):
+def upload_file(api, content):
     return api.http.post("/rules", files={"file": ("r.json", content)}, headers=MAINTAINER_HEADERS)
 
 
-def publish(api, version):
-    return upload(api, json.dumps(build_document(version)))
+def publish_version(api, version):
+    return upload_file(api, json.dumps(build_document(version)))
 
 
 def test_has_no_content_before_the_first_publication(api):
@@ -31,8 +31,8 @@ def test_has_no_content_before_the_first_publication(api):
 
 
 def test_returns_the_newest_dataset(api):
-    publish(api, "2027.01.10.9")
-    publish(api, "2027.01.10.10")
+    publish_version(api, "2027.01.10.9")
+    publish_version(api, "2027.01.10.10")
 
     assert api.http.get("/rules").json() == build_document("2027.01.10.10")
 
@@ -42,7 +42,7 @@ def test_returns_the_newest_dataset(api):
     [("2027.01.10.9", 200), ("2027.1.10", 200), ("2027.1.10.10", 204), ("2027.02.01.1", 204)],
 )
 def test_compares_versions_by_numeric_component(api, since, status):
-    publish(api, "2027.01.10.10")
+    publish_version(api, "2027.01.10.10")
 
     assert api.http.get("/rules", params={"since": since}).status_code == status
 
@@ -53,32 +53,30 @@ def test_rejects_a_malformed_version(api):
 
 @pytest.mark.parametrize(("accepted", "expected"), [("gzip, br", "gzip"), ("identity", None)])
 def test_compresses_for_clients_that_accept_gzip(api, accepted, expected):
-    publish(api, "1")
+    publish_version(api, "1")
 
     response = api.http.get("/rules", headers={"Accept-Encoding": accepted})
 
-    assert (response.headers.get("Content-Encoding"), response.json()) == (
-        expected,
-        build_document("1"),
-    )
+    assert response.headers.get("Content-Encoding") == expected
+    assert response.json() == build_document("1")
 
 
 @pytest.mark.parametrize("version", ["2027.01.10.2", "2027.1.10.1"])
 def test_refuses_a_version_that_is_not_newer(api, version):
-    publish(api, "2027.01.10.2")
+    publish_version(api, "2027.01.10.2")
 
-    assert get_error(publish(api, version)) == (409, "rules_version_not_newer")
+    assert get_error(publish_version(api, version)) == (409, "rules_version_not_newer")
 
 
 @pytest.mark.parametrize(
     "content", [b"", b"\xff", b"[]", b'{"formatVersion": 1, "rulesVersion": "2", "parts": {}}']
 )
 def test_rejects_an_invalid_document(api, content):
-    assert get_error(upload(api, content)) == (422, "rules_invalid")
+    assert get_error(upload_file(api, content)) == (422, "rules_invalid")
 
 
 @pytest.mark.parametrize(("extra_bytes", "status"), [(0, 201), (1, 413), (100_000, 413)])
 def test_limits_an_upload_to_twenty_megabytes(api, extra_bytes, status):
     content = json.dumps(build_document("1")).encode().ljust(20 * 1024 * 1024 + extra_bytes)
 
-    assert upload(api, content).status_code == status
+    assert upload_file(api, content).status_code == status

@@ -15,22 +15,22 @@ def build_entry(entry_id, **fields):
     }
 
 
-def publish(api, *entries):
+def publish_entries(api, *entries):
     return api.http.put("/voices", json=entries, headers=MAINTAINER_HEADERS)
 
 
 def test_lists_the_entries_in_their_published_order(api):
     entries = [build_entry("b"), build_entry("a")]
 
-    publish(api, *entries)
+    publish_entries(api, *entries)
 
     assert api.http.get("/voices").json() == entries
 
 
 def test_publication_replaces_all_entries(api):
-    publish(api, build_entry("a"), build_entry("b"))
+    publish_entries(api, build_entry("a"), build_entry("b"))
 
-    publish(api, build_entry("b", name="Renamed"))
+    publish_entries(api, build_entry("b", name="Renamed"))
 
     assert api.http.get("/voices").json() == [build_entry("b", name="Renamed")]
 
@@ -46,9 +46,9 @@ def test_publication_replaces_all_entries(api):
     ],
 )
 def test_invalid_entry_keeps_the_published_list(api, fields):
-    publish(api, build_entry("published"))
+    publish_entries(api, build_entry("published"))
 
-    response = publish(api, build_entry("a"), build_entry("b", **fields))
+    response = publish_entries(api, build_entry("a"), build_entry("b", **fields))
 
     assert get_error(response) == (422, "invalid_request")
     assert api.http.get("/voices").json() == [build_entry("published")]

@@ -10,7 +10,7 @@ import psycopg
 from fastapi import status
 from pydantic import ValidationError
 
-from dosekin.core.database import CONNECT_TIMEOUT_SECONDS, get_sqlalchemy_url
+from dosekin.core.database import CONNECT_TIMEOUT_SECONDS, get_libpq_url
 from dosekin.core.dependencies import Resources
 from dosekin.features.live.events import CHANNEL, LIVE_EVENT_ADAPTER, LiveEvent, SessionRevoked
 from dosekin.features.live.schemas import LiveChange
@@ -74,9 +74,8 @@ class LiveHub:
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _listen(self) -> None:
-        url = get_sqlalchemy_url(self._resources.settings.database_url).set(drivername="postgresql")
         async with await psycopg.AsyncConnection.connect(
-            url.render_as_string(hide_password=False),
+            get_libpq_url(self._resources.settings.database_url),
             autocommit=True,
             connect_timeout=CONNECT_TIMEOUT_SECONDS,
             keepalives_idle=KEEPALIVE_IDLE_SECONDS,
