@@ -22,10 +22,9 @@ describe('creating a family', () => {
 
   it("refuses another family's id", async () => {
     const { id } = await createFamily();
+    const otherUser = await signIn();
 
-    const response = await (
-      await signIn()
-    ).call('POST /families', { id, name: 'Other', country: 'DE' });
+    const response = await otherUser.call('POST /families', { id, name: 'Other', country: 'DE' });
 
     expect(response).toMatchObject(buildErrorResponse(409, 'family_id_conflict'));
   });
@@ -48,16 +47,21 @@ describe('invites', () => {
     expect(body).toMatchObject({ family: { id: family.id }, role: 'viewer' });
   });
 
-  it('accepts a retry by the user who joined, and nobody else', async () => {
+  it('accepts a retry by the user who joined', async () => {
     const { code } = await (await createFamily()).createInvite();
     const member = await signIn();
     await member.call('POST /invites/join', { code });
 
-    const retry = await member.call('POST /invites/join', { code });
-    const reuse = await (await signIn()).call('POST /invites/join', { code });
+    expect((await member.call('POST /invites/join', { code })).status).toBe(200);
+  });
 
-    expect(retry.status).toBe(200);
-    expect(reuse).toMatchObject(buildErrorResponse(410, 'invite_used'));
+  it('refuses a second user', async () => {
+    const { code } = await (await createFamily()).createInvite();
+    await (await signIn()).call('POST /invites/join', { code });
+
+    const response = await (await signIn()).call('POST /invites/join', { code });
+
+    expect(response).toMatchObject(buildErrorResponse(410, 'invite_used'));
   });
 
   it('is not consumed by someone who is already a member', async () => {
@@ -151,7 +155,7 @@ describe('members', () => {
 });
 
 describe('a sync by a non-member', () => {
-  it('answers family_not_found to a stranger', async () => {
+  it('answers family_not_found to a user who never joined', async () => {
     const response = await (await createFamily()).sync([], null, await signIn());
 
     expect(response).toMatchObject(buildErrorResponse(404, 'family_not_found'));

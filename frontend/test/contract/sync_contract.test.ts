@@ -23,6 +23,7 @@ import {
 const EARLIER = '2025-01-01T00:00:00.000Z';
 const LATER = '2026-02-01T00:00:00.000Z';
 const LATEST = '2026-03-01T00:00:00.000Z';
+const FUTURE = '2099-01-01T00:00:00.000Z';
 const profile = buildProfile();
 
 function buildDoseChanges(length: number) {
@@ -68,6 +69,15 @@ describe('pulling', () => {
       role: 'owner',
       members: null,
     });
+  });
+
+  it("returns the caller's own writes to a push at the latest cursor", async () => {
+    const family = await createFamily();
+    const { cursor } = (await family.sync()).body;
+
+    const { body } = await family.sync([buildChange('profile', profile)], cursor);
+
+    expect(body.records).toEqual([{ type: 'profile', record: profile }]);
   });
 
   it('returns the members after one joined', async () => {
@@ -133,8 +143,8 @@ describe('last write wins', () => {
     expect([lower.status, higher.status]).toEqual(['superseded', 'applied']);
   });
 
-  it('clamps a future stamp to the server time', async () => {
-    const change = buildChange('profile', { ...profile, updatedAt: '2099-01-01T00:00:00.000Z' });
+  it('clamps a future timestamp to the server time', async () => {
+    const change = buildChange('profile', { ...profile, updatedAt: FUTURE });
 
     const { results, serverTime } = (await (await createFamily()).sync([change])).body;
 
@@ -143,13 +153,33 @@ describe('last write wins', () => {
 
   it('writes nothing for a retried changeId', async () => {
     const family = await createFamily();
-    const change = buildChange('profile', { ...profile, updatedAt: '2099-01-01T00:00:00.000Z' });
+    const change = buildChange('profile', { ...profile, updatedAt: FUTURE });
     const { cursor } = (await family.sync([change])).body;
 
     expect((await family.sync([change], cursor)).body).toMatchObject({
       results: [{ status: 'applied' }],
       cursor,
     });
+  });
+
+  it('answers a retry as superseded after a later edit', async () => {
+    const family = await createFamily();
+    const change = buildChange('profile', profile);
+    await family.sync([change]);
+    await family.push('profile', { ...profile, updatedAt: LATER });
+
+    expect((await family.sync([change])).body.results).toMatchObject([{ status: 'superseded' }]);
+  });
+
+  it('keeps a later edit when a clamped change is retried', async () => {
+    const family = await createFamily();
+    const change = buildChange('profile', { ...profile, updatedAt: FUTURE });
+    await family.sync([change]);
+    await family.push('profile', { ...profile, name: 'Later', updatedAt: FUTURE });
+
+    const { results } = (await family.sync([change])).body;
+
+    expect(results[0].current.record.name).toBe('Later');
   });
 
   it('keeps the stored value of an omitted field', async () => {
@@ -190,7 +220,7 @@ describe('last write wins', () => {
     const family = await createFamily();
     const fields = {
       id: family.id,
-      updatedAt: '2099-01-01T00:00:00.000Z',
+      updatedAt: FUTURE,
       name: 'New',
       ownerId: createId(),
     };
@@ -218,9 +248,9 @@ describe('refusals', () => {
   });
 
   it('rejects an unknown type', async () => {
-    const result = await (
-      await createFamily()
-    ).push('allergy', { id: createId(), updatedAt: LATER });
+    const family = await createFamily();
+
+    const result = await family.push('allergy', { id: createId(), updatedAt: LATER });
 
     expect(result).toMatchObject({ status: 'rejected', code: 'invalid_record' });
   });
@@ -238,13 +268,12 @@ describe('refusals', () => {
   });
 
   it('rejects the profile after the last allowed one', async () => {
+    const family = await createFamily();
     const profiles = Array.from({ length: LIMITS.profilesPerFamily + 1 }, () =>
       buildProfile({ id: buildId() }),
     );
 
-    const { body } = await (
-      await createFamily()
-    ).sync(profiles.map((record) => buildChange('profile', record)));
+    const { body } = await family.sync(profiles.map((record) => buildChange('profile', record)));
 
     expect(body.results.slice(-2)).toMatchObject([
       { status: 'applied' },
@@ -268,9 +297,9 @@ describe('refusals', () => {
   });
 
   it('refuses a request with too many changes', async () => {
-    const response = await (
-      await createFamily()
-    ).sync(buildDoseChanges(LIMITS.changesPerSyncRequest + 1));
+    const family = await createFamily();
+
+    const response = await family.sync(buildDoseChanges(LIMITS.changesPerSyncRequest + 1));
 
     expect(response).toMatchObject(buildErrorResponse(413, 'too_many_changes'));
   });

@@ -58,7 +58,7 @@ function mergeFields({ type, record }: TypedChange, stored: WireRecord | null, u
   return { ...stored, ...record, ...keptFields };
 }
 
-function clampStamp(updatedAt: string, row: RecordRow | undefined, now: number): string {
+function clampTimestamp(updatedAt: string, row: RecordRow | undefined, now: number): string {
   const latestTime = row ? Math.max(now, Date.parse(row.record.updatedAt) + 1) : now;
   return new Date(Math.min(Date.parse(updatedAt), latestTime)).toISOString();
 }
@@ -125,20 +125,23 @@ function writeRecord(
   const revision = ++family.revision;
   const newRow = { type, record, changeId, revision, deletedAt, isErased: false };
   family.rows.set(getRowKey(type, record.id), newRow);
-  family.appliedChangeIds.add(changeId);
+  if (Date.parse(change.record.updatedAt) > now) {
+    family.clampedChangeIds.add(changeId);
+  }
   return createOutcome('applied');
 }
 
 function applyTypedChange(context: PushContext, change: TypedChange): Outcome {
   const { family, userId, now } = context;
   const { type, record } = change;
-  if (family.appliedChangeIds.has(change.changeId)) {
+  const row = findRow(family, type, record.id);
+  const isStoredVersion = row?.changeId === change.changeId && !row.isErased;
+  if (isStoredVersion || family.clampedChangeIds.has(change.changeId)) {
     return createOutcome('applied');
   }
   if (findRow(family, 'profile', type === 'profile' ? record.id : record.profileId)?.isErased) {
     return createOutcome('erased');
   }
-  const row = findRow(family, type, record.id);
   const stored = row && !row.isErased ? row.record : null;
   const validation = validateRecord(type, mergeFields(change, stored, userId));
   if ('invalidField' in validation) {
@@ -147,7 +150,7 @@ function applyTypedChange(context: PushContext, change: TypedChange): Outcome {
   if (stored && stored.profileId !== validation.record.profileId) {
     return createRejection('invalid_record', 'profileId');
   }
-  const updatedAt = clampStamp(record.updatedAt, row, now);
+  const updatedAt = clampTimestamp(record.updatedAt, row, now);
   return writeRecord(context, change, { ...validation.record, updatedAt });
 }
 

@@ -6,17 +6,9 @@ import * as v from 'valibot';
 import { DAY_MS, MINUTE_MS } from '@/domain/dates/time_units';
 import { createId } from '@/domain/records/record_ids';
 
-import { markMembersChanged, reviseRow, type FamilyRow, type UserRow } from './database';
-import { describeMembership, removeMember } from './family_routes';
-import { nameSchema } from './record_validation';
-import {
-  authenticate,
-  HttpError,
-  NO_CONTENT,
-  parseBody,
-  type RequestContext,
-  type Routes,
-} from './routing';
+import { getSession } from './authorization';
+import type { SessionRow, UserRow } from './database';
+import { HttpError, NO_CONTENT, parseBody, type RequestContext, type Routes } from './routing';
 
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const MAX_ATTEMPT_COUNT = 5;
@@ -47,43 +39,20 @@ function findOrCreateUser({ database, now }: RequestContext, email: string): Use
   return user;
 }
 
-function issueToken(context: RequestContext, session: { userId: string; isRevoked: boolean }) {
+function issueToken(context: RequestContext, session: SessionRow) {
   const token = createId();
   context.database.sessions.set(token, session);
   return { token, expiresAt: new Date(context.now + TOKEN_LIFETIME_MS).toISOString() };
 }
 
-function getSession(context: RequestContext) {
-  authenticate(context);
-  return context.database.sessions.get(context.token!)!;
-}
-
-function revokeSessions({ database }: RequestContext, userId: string, keptSession?: object): void {
+export function revokeSessions(
+  { database }: RequestContext,
+  userId: string,
+  keptSession?: SessionRow,
+): void {
   for (const session of database.sessions.values()) {
     session.isRevoked ||= session.userId === userId && session !== keptSession;
   }
-}
-
-function listFamilies({ database }: RequestContext, userId: string): FamilyRow[] {
-  return [...database.families.values()].filter((family) => family.members.has(userId));
-}
-
-function deleteAccount(context: RequestContext) {
-  const user = authenticate(context);
-  const families = listFamilies(context, user.id);
-  if (families.some((family) => family.members.get(user.id)?.role === 'owner')) {
-    throw new HttpError(409, 'owner_must_hand_over');
-  }
-  families.forEach((family) => removeMember(family, user.id));
-  for (const family of context.database.families.values()) {
-    const authoredRows = [...family.rows.values()].filter(
-      (row) => row.record.createdBy === user.id,
-    );
-    authoredRows.forEach((row) => reviseRow(family, row, { createdBy: null }));
-  }
-  revokeSessions(context, user.id);
-  context.database.users.delete(user.id);
-  return NO_CONTENT;
 }
 
 export const authRoutes: Routes = {
@@ -119,21 +88,4 @@ export const authRoutes: Routes = {
     revokeSessions(context, session.userId, session);
     return NO_CONTENT;
   },
-
-  'GET /me': (context) => {
-    const user = authenticate(context);
-    const families = listFamilies(context, user.id);
-    const memberships = families.map((family) => describeMembership(family, user.id));
-    return { status: 200, body: { user, memberships } };
-  },
-
-  'PATCH /me': (context) => {
-    const user = authenticate(context);
-    const bodySchema = v.partial(v.object({ displayName: nameSchema, language: v.string() }));
-    Object.assign(user, parseBody(context, bodySchema));
-    listFamilies(context, user.id).forEach(markMembersChanged);
-    return { status: 200, body: user };
-  },
-
-  'DELETE /me': deleteAccount,
 };

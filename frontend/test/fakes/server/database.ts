@@ -12,6 +12,11 @@ export interface UserRow {
   createdAt: string;
 }
 
+export interface SessionRow {
+  userId: string;
+  isRevoked: boolean;
+}
+
 export type WireRecord = Record<string, unknown> & { id: string; updatedAt: string };
 
 export interface RecordRow {
@@ -35,7 +40,8 @@ export interface FamilyRow {
   /** The error that a former member receives, by user id. */
   formerMembers: Map<string, 'membership_revoked' | 'family_deleted'>;
   rows: Map<string, RecordRow>;
-  appliedChangeIds: Set<string>;
+  /** Applied changes with a future timestamp, whose retry would otherwise win again. */
+  clampedChangeIds: Set<string>;
 }
 
 export interface InviteRow {
@@ -51,7 +57,7 @@ export interface Database {
   users: Map<string, UserRow>;
   signInCodes: Map<string, { code: string; expiresAt: number; attemptCount: number }>;
   /** By token. A renewed token shares the row of the token that it replaces. */
-  sessions: Map<string, { userId: string; isRevoked: boolean }>;
+  sessions: Map<string, SessionRow>;
   families: Map<string, FamilyRow>;
   invites: Map<string, InviteRow>;
 }

@@ -1,11 +1,10 @@
 import * as v from 'valibot';
 
 import { createId } from '@/domain/records/record_ids';
-import type { Family, Role } from '@/domain/records/record_types';
-import type { Member } from '@/store/replica/replica_schemas';
+import type { Family } from '@/domain/records/record_types';
 
+import { authenticate, requireMember, requireOwner } from './authorization';
 import {
-  getFamilyRecord,
   getFamilyRow,
   getRowKey,
   markMembersChanged,
@@ -14,43 +13,22 @@ import {
   type FamilyRow,
   type RecordRow,
 } from './database';
+import {
+  addMember,
+  assignableRoleSchema,
+  describeMembership,
+  listMembers,
+  removeMember,
+} from './memberships';
 import { countrySchema, nameSchema } from './record_validation';
 import {
-  authenticate,
   HttpError,
   NO_CONTENT,
   parseBody,
-  requireMember,
-  requireOwner,
   uuidSchema,
   type RequestContext,
   type Routes,
 } from './routing';
-
-export const inviteRoleSchema = v.picklist(['editor', 'viewer']);
-
-export function describeMembership(family: FamilyRow, userId: string) {
-  return { family: getFamilyRecord(family), ...family.members.get(userId) };
-}
-
-export function listMembers(database: Database, family: FamilyRow): Member[] {
-  return [...family.members].map(([userId, membership]) => {
-    const { displayName, email } = database.users.get(userId)!;
-    return { userId, displayName, email, ...membership };
-  });
-}
-
-export function addMember(family: FamilyRow, userId: string, role: Role, now: number): void {
-  family.members.set(userId, { role, joinedAt: new Date(now).toISOString() });
-  family.formerMembers.delete(userId);
-  markMembersChanged(family);
-}
-
-export function removeMember(family: FamilyRow, userId: string): void {
-  family.members.delete(userId);
-  family.formerMembers.set(userId, 'membership_revoked');
-  markMembersChanged(family);
-}
 
 function getMembership(family: FamilyRow, userId: string | undefined) {
   const membership = family.members.get(userId ?? '');
@@ -68,7 +46,7 @@ function getNonOwnerMembership(family: FamilyRow, userId: string | undefined) {
   return membership;
 }
 
-function deleteInvites({ invites }: Database, familyId: string): void {
+function deleteUnusedInvites({ invites }: Database, familyId: string): void {
   [...invites.values()]
     .filter((invite) => invite.familyId === familyId && invite.usedBy === null)
     .forEach((invite) => invites.delete(invite.id));
@@ -92,7 +70,7 @@ function buildFamilyRow(record: Family): FamilyRow {
     members: new Map(),
     formerMembers: new Map(),
     rows: new Map([[getRowKey('family', record.id), row]]),
-    appliedChangeIds: new Set(),
+    clampedChangeIds: new Set(),
   };
 }
 
@@ -124,7 +102,7 @@ export const familyRoutes: Routes = {
     family.rows.clear();
     family.isDeleted = true;
     markMembersChanged(family);
-    deleteInvites(context.database, family.id);
+    deleteUnusedInvites(context.database, family.id);
     return NO_CONTENT;
   },
 
@@ -135,7 +113,7 @@ export const familyRoutes: Routes = {
 
   'PATCH /families/:familyId/members/:userId': (context) => {
     const family = requireOwner(context, context.params.familyId);
-    const { role } = parseBody(context, v.object({ role: inviteRoleSchema }));
+    const { role } = parseBody(context, v.object({ role: assignableRoleSchema }));
     getNonOwnerMembership(family, context.params.userId).role = role;
     markMembersChanged(family);
     return { status: 200, body: listMembers(context.database, family) };
@@ -164,7 +142,7 @@ export const familyRoutes: Routes = {
     newOwner.role = 'owner';
     reviseRow(family, getFamilyRow(family), { ownerId: userId });
     markMembersChanged(family);
-    deleteInvites(context.database, family.id);
+    deleteUnusedInvites(context.database, family.id);
     return { status: 200, body: listMembers(context.database, family) };
   },
 };

@@ -3,6 +3,7 @@ import type { Http, Socket, SocketHandlers } from '@/adapters/http';
 import { LIMITS } from '@/domain/records/limits';
 import { compareRulesVersions, type RulesDocument } from '@/store/dataset/rules_document';
 
+import { accountRoutes } from './account_routes';
 import { authRoutes } from './auth_routes';
 import {
   createDatabase,
@@ -10,11 +11,12 @@ import {
   type Database,
   type VoiceEntry,
 } from './database';
+import { eraseExpiredRows } from './erasure_job';
 import { familyRoutes } from './family_routes';
 import { inviteRoutes } from './invite_routes';
 import { LiveHub } from './live_hub';
 import { dispatchRequest, HttpError, NO_CONTENT, type RouteResponse, type Routes } from './routing';
-import { createSyncRoutes, eraseExpiredRows } from './sync_routes';
+import { createSyncRoutes } from './sync_routes';
 
 interface InMemoryServerOptions {
   clock?: Pick<Clock, 'now'>;
@@ -50,6 +52,7 @@ export class InMemoryServer implements Http {
     this.hasLiveUpdates = hasLiveUpdates;
     this.routes = {
       ...authRoutes,
+      ...accountRoutes,
       ...familyRoutes,
       ...inviteRoutes,
       ...createSyncRoutes(pageSize),

@@ -6,14 +6,13 @@ import { HOUR_MS } from '@/domain/dates/time_units';
 import { LIMITS } from '@/domain/records/limits';
 import { createId } from '@/domain/records/record_ids';
 
+import { authenticate, requireOwner } from './authorization';
 import type { FamilyRow, InviteRow } from './database';
-import { addMember, describeMembership, inviteRoleSchema } from './family_routes';
+import { addMember, assignableRoleSchema, describeMembership } from './memberships';
 import {
-  authenticate,
   HttpError,
   NO_CONTENT,
   parseBody,
-  requireOwner,
   uuidSchema,
   type RequestContext,
   type Routes,
@@ -40,7 +39,7 @@ function listPendingInvites({ database, now }: RequestContext, familyId: string)
   );
 }
 
-function assertHasVacancy(family: FamilyRow): void {
+function requireMemberCapacity(family: FamilyRow): void {
   if (family.members.size >= LIMITS.membersPerFamily) {
     throw new HttpError(409, 'member_limit_reached');
   }
@@ -67,7 +66,7 @@ function joinFamily(context: RequestContext) {
     if (family.members.has(user.id)) {
       throw new HttpError(409, 'already_member');
     }
-    assertHasVacancy(family);
+    requireMemberCapacity(family);
     invite.usedBy = user.id;
     addMember(family, user.id, invite.role, now);
   }
@@ -76,8 +75,11 @@ function joinFamily(context: RequestContext) {
 
 export const inviteRoutes: Routes = {
   'POST /invites': (context) => {
-    const fields = parseBody(context, v.object({ familyId: uuidSchema, role: inviteRoleSchema }));
-    assertHasVacancy(requireOwner(context, fields.familyId));
+    const fields = parseBody(
+      context,
+      v.object({ familyId: uuidSchema, role: assignableRoleSchema }),
+    );
+    requireMemberCapacity(requireOwner(context, fields.familyId));
     if (listPendingInvites(context, fields.familyId).length >= MAX_PENDING_INVITE_COUNT) {
       throw new HttpError(409, 'invite_limit_reached');
     }

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import type { ServerErrorCode } from '@/api/service_error';
 
-import type { Database, FamilyRow, UserRow } from './database';
+import type { Database } from './database';
 
 export class HttpError extends Error {
   constructor(
@@ -45,39 +45,6 @@ export function parseBody<Body>(
     throw new HttpError(422, 'invalid_request');
   }
   return result.output;
-}
-
-export function authenticate({
-  database,
-  token,
-}: Pick<RequestContext, 'database' | 'token'>): UserRow {
-  const session = database.sessions.get(token ?? '');
-  if (session === undefined) {
-    throw new HttpError(401, 'session_expired');
-  }
-  if (session.isRevoked) {
-    throw new HttpError(401, 'session_revoked');
-  }
-  return database.users.get(session.userId)!;
-}
-
-export function requireMember(context: RequestContext, familyId: string | undefined): FamilyRow {
-  const user = authenticate(context);
-  const family = context.database.families.get(familyId ?? '');
-  if (family?.members.has(user.id)) {
-    return family;
-  }
-  const code = family?.formerMembers.get(user.id) ?? 'family_not_found';
-  const statuses = { membership_revoked: 403, family_deleted: 410, family_not_found: 404 };
-  throw new HttpError(statuses[code], code);
-}
-
-export function requireOwner(context: RequestContext, familyId: string | undefined): FamilyRow {
-  const family = requireMember(context, familyId);
-  if (family.members.get(authenticate(context).id)?.role !== 'owner') {
-    throw new HttpError(403, 'role_forbidden');
-  }
-  return family;
 }
 
 function matchPath(pattern: string, path: string): Record<string, string> | null {

@@ -1,24 +1,15 @@
 import * as v from 'valibot';
 
-import { DAY_MS } from '@/domain/dates/time_units';
 import { LIMITS } from '@/domain/records/limits';
 import type { RecordType } from '@/domain/records/record_types';
 
 import { applyChange, changeSchema, type Change } from './apply_change';
-import { getCursor, getRowKey, type FamilyRow, type RecordRow } from './database';
-import { listMembers } from './family_routes';
-import {
-  authenticate,
-  HttpError,
-  parseBody,
-  requireMember,
-  uuidSchema,
-  type RequestContext,
-  type Routes,
-} from './routing';
+import { authenticate, requireMember } from './authorization';
+import { getCursor, getRowKey, type FamilyRow } from './database';
+import { listMembers } from './memberships';
+import { HttpError, parseBody, uuidSchema, type RequestContext, type Routes } from './routing';
 
 const PARENT_TYPES = ['family', 'profile', 'dose'];
-const RETENTION_MS = LIMITS.deletedProfileRetentionDays * DAY_MS;
 
 const requestSchema = v.object({
   familyId: uuidSchema,
@@ -99,19 +90,4 @@ export function createSyncRoutes(pageSize: number): Routes {
       return { status: 200, body };
     },
   };
-}
-
-/** Does what the real server's retention job does. */
-export function eraseExpiredRows(family: FamilyRow, now: number): void {
-  const rows = [...family.rows.values()].filter((row) => !row.isErased);
-  const isExpired = ({ deletedAt }: RecordRow) =>
-    deletedAt !== null && deletedAt + RETENTION_MS <= now;
-  const expiredIds = new Set<unknown>(rows.filter(isExpired).map(({ record }) => record.id));
-  for (const row of rows) {
-    const { id, updatedAt, profileId, doseId } = row.record;
-    if ([id, profileId, doseId].some((candidate) => expiredIds.has(candidate))) {
-      Object.assign(row, { record: { id, updatedAt }, isErased: true, deletedAt: null });
-      row.revision = ++family.revision;
-    }
-  }
 }
