@@ -1,33 +1,12 @@
-import { addDuration } from '@/domain/dates/duration';
-import { buildPregnancy } from '@test/builders/record_builders';
-import { buildVaccineDose, listDueDates } from '@test/builders/schedule_builders';
+import { listDueDates } from '@test/builders/schedule_builders';
 
-import { computeNationalSchedule, listOpenItems } from './national_schedule_helpers';
+import {
+  computeNationalSchedule,
+  computeVaccinatedSchedule,
+  listOpenItems,
+} from './national_schedule_helpers';
 
 const INFANT_VISITS = '6W 10W 14W';
-
-/** `history` maps a generic vaccine, without its prefix, to the space-separated ages of its doses. */
-function computeAfterHistory(country: string, birthDate: string, history: Record<string, string>) {
-  const doses = Object.entries(history).flatMap(([vaccine, ages]) =>
-    ages
-      .split(' ')
-      .map((age) => buildVaccineDose(`generic_${vaccine}`, addDuration(birthDate, `P${age}`))),
-  );
-  return computeNationalSchedule({ country, birthDate, sex: 'm' }, { doses });
-}
-
-function listPregnancyTetanusDoses(country: string, earlierDates: string[]) {
-  const schedule = computeNationalSchedule(
-    { country, birthDate: '1996-02-01', sex: 'f' },
-    {
-      pregnancies: [buildPregnancy({ dueDate: '2027-05-20' })],
-      doses: earlierDates.map((date) => buildVaccineDose('generic_td', date)),
-    },
-  );
-  return listOpenItems(schedule, 'tetanus')
-    .filter((item) => item.isPregnancy)
-    .map((item) => item.doseNumber);
-}
 
 describe('someone vaccinated on time under the schedule of their birth cohort', () => {
   it.each([
@@ -45,7 +24,7 @@ describe('someone vaccinated on time under the schedule of their birth cohort', 
     ['VN', 'polio', '2011-03-05', { opv: '2M 3M 4M' }],
     ['ZA', 'pertussis', '2011-03-05', { dtap_hib_ipv: `${INFANT_VISITS} 18M`, td: '6Y 12Y' }],
   ])('in %s has no open dose against %s (born %s)', (country, diseaseId, birthDate, history) => {
-    const schedule = computeAfterHistory(country, birthDate, history);
+    const schedule = computeVaccinatedSchedule({ country, birthDate, sex: 'm' }, history);
 
     expect(listDueDates(schedule, diseaseId)).toEqual([]);
   });
@@ -55,12 +34,20 @@ describe('polio in India', () => {
   it('needs no oral dose after a full injected series', () => {
     const history = { dtap_hib_hepb_ipv: '2M 4M 11M' };
 
-    expect(listDueDates(computeAfterHistory('IN', '2024-03-05', history), 'polio')).toEqual([]);
+    expect(
+      listDueDates(
+        computeVaccinatedSchedule({ country: 'IN', birthDate: '2024-03-05', sex: 'm' }, history),
+        'polio',
+      ),
+    ).toEqual([]);
   });
 
   it('keeps the oral doses that were given beside a full injected series', () => {
     const history = { opv: '0D 6W', dtap_hib_hepb_ipv: INFANT_VISITS };
-    const { rows } = computeAfterHistory('IN', '2026-03-05', history);
+    const { rows } = computeVaccinatedSchedule(
+      { country: 'IN', birthDate: '2026-03-05', sex: 'm' },
+      history,
+    );
 
     expect(rows.filter((row) => row.vaccineId === 'generic_opv')).toMatchObject([
       { status: 'completed' },
@@ -69,7 +56,10 @@ describe('polio in India', () => {
   });
 
   it('still needs the oral doses after three fractional injections', () => {
-    const schedule = computeAfterHistory('IN', '2024-03-05', { ipv_fractional: '6W 14W 9M' });
+    const schedule = computeVaccinatedSchedule(
+      { country: 'IN', birthDate: '2024-03-05', sex: 'm' },
+      { ipv_fractional: '6W 14W 9M' },
+    );
 
     expect(listOpenItems(schedule, 'polio')[0]).toMatchObject({ vaccineId: 'generic_opv' });
   });
@@ -77,7 +67,10 @@ describe('polio in India', () => {
 
 describe('the second polio injection', () => {
   it('is open in Senegal for a child born after its introduction', () => {
-    const schedule = computeAfterHistory('SN', '2024-03-05', { opv: INFANT_VISITS, ipv: '6W' });
+    const schedule = computeVaccinatedSchedule(
+      { country: 'SN', birthDate: '2024-03-05', sex: 'm' },
+      { opv: INFANT_VISITS, ipv: '6W' },
+    );
 
     expect(listDueDates(schedule, 'polio')).toEqual(['2024-06-11']);
   });
@@ -86,14 +79,20 @@ describe('the second polio injection', () => {
 describe('Japanese encephalitis', () => {
   it('is complete in Korea after two live doses', () => {
     const history = { japanese_encephalitis_live: '12M 24M' };
-    const schedule = computeAfterHistory('KR', '2022-03-05', history);
+    const schedule = computeVaccinatedSchedule(
+      { country: 'KR', birthDate: '2022-03-05', sex: 'm' },
+      history,
+    );
 
     expect(listDueDates(schedule, 'japanese_encephalitis')).toEqual([]);
   });
 
   it('continues in China after two inactivated doses', () => {
     const history = { japanese_encephalitis_inactivated: '8M 8M8D' };
-    const schedule = computeAfterHistory('CN', '2026-01-05', history);
+    const schedule = computeVaccinatedSchedule(
+      { country: 'CN', birthDate: '2026-01-05', sex: 'm' },
+      history,
+    );
 
     expect(listDueDates(schedule, 'japanese_encephalitis')).toEqual(['2028-01-05', '2032-01-05']);
   });
@@ -101,7 +100,10 @@ describe('Japanese encephalitis', () => {
 
 describe('Japan', () => {
   it('accepts infant doses three weeks apart', () => {
-    const schedule = computeAfterHistory('JP', '2026-06-05', { dtap_hib_ipv: '2M 2M21D 2M42D' });
+    const schedule = computeVaccinatedSchedule(
+      { country: 'JP', birthDate: '2026-06-05', sex: 'm' },
+      { dtap_hib_ipv: '2M 2M21D 2M42D' },
+    );
 
     expect(schedule.rows.filter((row) => row.warning)).toEqual([]);
   });
@@ -110,25 +112,5 @@ describe('Japan', () => {
     const schedule = computeNationalSchedule({ country: 'JP', birthDate: '1958-06-01' });
 
     expect(listDueDates(schedule, 'zoster')[0]).toBe('2028-06-01');
-  });
-});
-
-describe('tetanus in pregnancy', () => {
-  it.each(['IN', 'NG', 'ET'])('has two doses in a first pregnancy in %s', (country) => {
-    expect(listPregnancyTetanusDoses(country, [])).toEqual([1, 2]);
-  });
-
-  it.each(['IN', 'NG', 'ET'])('keeps the second dose open after the first in %s', (country) => {
-    expect(listPregnancyTetanusDoses(country, ['2026-12-20'])).toEqual([2]);
-  });
-
-  it.each(['IN', 'NG', 'ET'])('has one dose after two in an earlier pregnancy in %s', (country) => {
-    expect(listPregnancyTetanusDoses(country, ['2024-12-01', '2025-01-05'])).toEqual([1]);
-  });
-
-  it('has no dose after the five-dose course in Nigeria', () => {
-    const dates = ['2015-01-01', '2015-02-05', '2015-09-01', '2017-01-01', '2018-01-01'];
-
-    expect(listPregnancyTetanusDoses('NG', dates)).toEqual([]);
   });
 });

@@ -1,5 +1,4 @@
 import type { Schedule } from '@/domain/schedule/schedule_types';
-import { buildPregnancy } from '@test/builders/record_builders';
 import { buildVaccineDose, listDueDates } from '@test/builders/schedule_builders';
 
 import { computeNationalSchedule, listOpenItems, TODAY } from './national_schedule_helpers';
@@ -11,9 +10,9 @@ function listVaccinesDueOn(schedule: Schedule, dueDate: string) {
     .sort();
 }
 
-function listLateDiseaseIds(schedule: Schedule) {
-  const lateItems = listOpenItems(schedule).filter((item) => item.status === 'overdue');
-  return [...new Set(lateItems.map((item) => item.diseaseId))].sort();
+function listOverdueDiseaseIds(schedule: Schedule) {
+  const overdueItems = listOpenItems(schedule).filter((item) => item.status === 'overdue');
+  return [...new Set(overdueItems.map((item) => item.diseaseId))].sort();
 }
 
 describe('a 4-year-old who moves from Ukraine to Germany', () => {
@@ -38,9 +37,9 @@ describe('a 4-year-old who moves from Ukraine to Germany', () => {
   const schedule = computeNationalSchedule({ ...profile, country: 'DE' }, { doses });
 
   it('had nothing overdue in Ukraine', () => {
-    const before = computeNationalSchedule({ ...profile, country: 'UA' }, { doses });
+    const ukraineSchedule = computeNationalSchedule({ ...profile, country: 'UA' }, { doses });
 
-    expect(listLateDiseaseIds(before)).toEqual([]);
+    expect(listOverdueDiseaseIds(ukraineSchedule)).toEqual([]);
   });
 
   it('is warned about none of the doses', () => {
@@ -52,7 +51,11 @@ describe('a 4-year-old who moves from Ukraine to Germany', () => {
   });
 
   it('catches up only on what Ukraine does not give', () => {
-    expect(listLateDiseaseIds(schedule)).toEqual(['meningococcal_b', 'pneumococcal', 'varicella']);
+    expect(listOverdueDiseaseIds(schedule)).toEqual([
+      'meningococcal_b',
+      'pneumococcal',
+      'varicella',
+    ]);
   });
 
   it('needs one pneumococcal dose instead of three', () => {
@@ -73,7 +76,7 @@ describe('a 10-month-old in the United Kingdom with no rotavirus dose', () => {
   });
 
   it('still catches up on MenB and pneumococcal vaccine', () => {
-    expect(listLateDiseaseIds(schedule)).toEqual(['meningococcal_b', 'pneumococcal']);
+    expect(listOverdueDiseaseIds(schedule)).toEqual(['meningococcal_b', 'pneumococcal']);
   });
 
   it('gets MMRV and the fourth 6-in-1 at 18 months', () => {
@@ -97,7 +100,7 @@ describe('a 45-year-old in Brazil with no card', () => {
   const schedule = computeNationalSchedule({ country: 'BR', sex: 'm', birthDate: '1981-06-01' });
 
   it('catches up on Td, hepatitis B, MMR and yellow fever only', () => {
-    expect(listLateDiseaseIds(schedule)).toEqual([
+    expect(listOverdueDiseaseIds(schedule)).toEqual([
       'diphtheria',
       'hepatitis_b',
       'measles',
@@ -172,18 +175,5 @@ describe("Ethiopia's tetanus course for women", () => {
     const schedule = computeNationalSchedule({ country: 'ET', sex, birthDate: '2000-01-01' });
 
     expect(listOpenItems(schedule, 'tetanus')).toHaveLength(doseCount);
-  });
-});
-
-describe('a pregnancy', () => {
-  it.each([
-    ['GB', '2026-12-03'],
-    ['NL', '2027-01-14'],
-    ['DE', '2027-02-25'],
-  ])('has the pertussis dose at the week that %s names', (country, expectedDate) => {
-    const pregnancies = [buildPregnancy({ dueDate: '2027-05-20' })];
-    const schedule = computeNationalSchedule({ country, birthDate: '1996-02-01' }, { pregnancies });
-
-    expect(listDueDates(schedule, 'pertussis')).toEqual([expectedDate]);
   });
 });

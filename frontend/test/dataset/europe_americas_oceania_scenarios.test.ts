@@ -1,28 +1,16 @@
 import { bundledDataset } from '@/dataset/bundled_dataset';
-import { addDuration } from '@/domain/dates/duration';
 import { listPastVaccines } from '@/domain/schedule/past_vaccines';
 import { describeSeries } from '@/domain/schedule/series_description';
 import { createSkipFields } from '@/domain/schedule/skips';
 import { buildProfile, buildProfileRecords, buildSkip } from '@test/builders/record_builders';
+import { listDueDates, listVaccineDiseaseIds } from '@test/builders/schedule_builders';
+
 import {
-  buildVaccineDose,
-  listDueDates,
-  listVaccineDiseaseIds,
-} from '@test/builders/schedule_builders';
-
-import { computeNationalSchedule, listOpenItems, TODAY } from './national_schedule_helpers';
-
-/** `history` maps a vaccine id without `generic_` to the ages of its doses, such as `2M 4M`. */
-function computeVaccinatedSchedule(profile, history: Record<string, string>) {
-  const doses = Object.entries(history).flatMap(([vaccine, ages]) =>
-    ages
-      .split(' ')
-      .map((age) =>
-        buildVaccineDose(`generic_${vaccine}`, addDuration(profile.birthDate, `P${age}`)),
-      ),
-  );
-  return computeNationalSchedule(profile, { doses });
-}
+  computeNationalSchedule,
+  computeVaccinatedSchedule,
+  listOpenItems,
+  TODAY,
+} from './national_schedule_helpers';
 
 describe('HPV', () => {
   const germanGirl = { country: 'DE', sex: 'f', birthDate: '2012-03-05' } as const;

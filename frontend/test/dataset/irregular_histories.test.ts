@@ -49,6 +49,15 @@ describe('a late combination', () => {
     },
   );
 
+  it.each(['ID', 'IN'])(
+    'is never plain tetanus toxoid for an unvaccinated adult in %s',
+    (country) => {
+      const { rows } = computeNationalSchedule({ country, sex: 'm', birthDate: '1986-06-02' });
+
+      expect(rows.map(({ vaccineId }) => vaccineId)).not.toContain('generic_tt');
+    },
+  );
+
   it('has no Hib warning when the primary doses run past the first birthday', () => {
     const doses = buildVaccineDoses(HEXAVALENT_ID, ['2026-10-10', '2026-11-07', '2026-12-05']);
 
@@ -129,6 +138,12 @@ describe('polio after the parallel oral and injected series have ended', () => {
       '2027-02-07',
       '2027-08-07',
     ]);
+  });
+
+  it('is already planned for a child who starts just before they end', () => {
+    const schedule = computeNationalSchedule({ country: 'BJ', birthDate: '2022-01-21' });
+
+    expect(listDueDates(schedule, 'polio').slice(-2)).toEqual(['2027-02-07', '2027-08-07']);
   });
 
   it('is two injections after one oral dose', () => {

@@ -43,3 +43,5 @@ export const INFLUENZA_SERIES = buildSeries(
   [{ recommendedAge: 'P6M', repeatsEachSeason: true }],
   { season: { start: '10-01', end: '03-31' } },
 );
+
+export const ADULT_PROFILE = { birthDate: '1980-01-01' };

@@ -6,7 +6,7 @@ import { toLocalDate, toLocalInstant } from '@/domain/dates/local_time';
 import { SKIP_REASONS } from '@/domain/records/record_schemas';
 import { computeSchedule } from '@/domain/schedule/compute_schedule';
 import { diffCountryChange } from '@/domain/schedule/country_change';
-import { isOpenStatus } from '@/domain/schedule/item_status';
+import { getItemStatus, isOpenStatus } from '@/domain/schedule/item_status';
 import {
   buildScheduleRecords,
   buildTargetSkip,
@@ -59,7 +59,8 @@ const profileRecords = fc.oneof(fc.nat(900), fc.nat(30_000)).chain((ageInDays) =
     .map(buildScheduleRecords);
 });
 
-const compute = (records, today = TODAY) => computeSchedule(records, bundledDataset, today);
+const computeBundledSchedule = (records, today = TODAY) =>
+  computeSchedule(records, bundledDataset, today);
 
 it('gives the same schedule in any order of entry', () => {
   const shuffle = (list) => fc.shuffledSubarray([...list], { minLength: list.length });
@@ -72,7 +73,9 @@ it('gives the same schedule in any order of entry', () => {
 
   fc.assert(
     fc.property(shuffledPairs, ([records, shuffled]) => {
-      expect(compute({ ...records, ...shuffled })).toEqual(compute(records));
+      expect(computeBundledSchedule({ ...records, ...shuffled })).toEqual(
+        computeBundledSchedule(records),
+      );
     }),
     OPTIONS,
   );
@@ -90,7 +93,7 @@ it('gives the same schedule at any hour of a day in any time zone', () => {
     fc.property(profileRecords, timeZones, fc.nat(23), (records, timeZone, hour) => {
       const today = toLocalDate(toLocalInstant(TODAY, hour, 8, timeZone), timeZone);
 
-      expect(compute(records, today)).toEqual(compute(records));
+      expect(computeBundledSchedule(records, today)).toEqual(computeBundledSchedule(records));
     }),
     OPTIONS,
   );
@@ -99,7 +102,7 @@ it('gives the same schedule at any hour of a day in any time zone', () => {
 it('restores the schedule after a country change and back', () => {
   fc.assert(
     fc.property(profileRecords, countries, (records, country) => {
-      const expected = compute(records);
+      const expected = computeBundledSchedule(records);
       diffCountryChange(records, bundledDataset, TODAY, country);
       const movedRecords = { ...records, profile: { ...records.profile, country } };
 
@@ -119,7 +122,7 @@ it('restores the schedule after a country change and back', () => {
 it('evaluates every logged dose', () => {
   fc.assert(
     fc.property(profileRecords, (records) => {
-      expect(compute(records).doseEvaluations.size).toBe(records.doses.length);
+      expect(computeBundledSchedule(records).doseEvaluations.size).toBe(records.doses.length);
     }),
     OPTIONS,
   );
@@ -128,7 +131,7 @@ it('evaluates every logged dose', () => {
 it('gives every row its own key', () => {
   fc.assert(
     fc.property(profileRecords, (records) => {
-      const keys = compute(records).rows.map(({ key }) => key);
+      const keys = computeBundledSchedule(records).rows.map(({ key }) => key);
 
       expect(keys).toEqual([...new Set(keys)]);
     }),
@@ -139,13 +142,13 @@ it('gives every row its own key', () => {
 it('never makes a dose due before its earliest date or after its last', () => {
   fc.assert(
     fc.property(profileRecords, (records) => {
-      const misplacedItems = compute(records).items.filter(
+      const outOfRangeItems = computeBundledSchedule(records).items.filter(
         ({ status, dueDate, earliestDate, lastAllowedDate }) =>
           isOpenStatus(status) &&
           (dueDate < earliestDate || dueDate > (lastAllowedDate ?? dueDate)),
       );
 
-      expect(misplacedItems).toEqual([]);
+      expect(outOfRangeItems).toEqual([]);
     }),
     OPTIONS,
   );
@@ -154,9 +157,24 @@ it('never makes a dose due before its earliest date or after its last', () => {
 it('keeps every projected dose upcoming', () => {
   fc.assert(
     fc.property(profileRecords, (records) => {
-      const items = compute(records).items.filter(({ isProjected }) => isProjected);
+      const items = computeBundledSchedule(records).items.filter(({ isProjected }) => isProjected);
 
       expect(items.filter(({ status }) => status !== 'upcoming')).toEqual([]);
+    }),
+    OPTIONS,
+  );
+});
+
+it('derives the status of every open item from its dueDate and windowEnd', () => {
+  fc.assert(
+    fc.property(profileRecords, (records) => {
+      const items = computeBundledSchedule(records).items.filter(({ status }) =>
+        isOpenStatus(status),
+      );
+
+      expect(items.map(({ status }) => status)).toEqual(
+        items.map((item) => getItemStatus(item, TODAY)),
+      );
     }),
     OPTIONS,
   );

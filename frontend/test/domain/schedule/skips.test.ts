@@ -11,6 +11,7 @@ import {
 } from '@test/builders/schedule_builders';
 
 import {
+  ADULT_PROFILE,
   ADULT_TETANUS_SERIES,
   HEPATITIS_B_SERIES,
   INFLUENZA_SERIES,
@@ -25,7 +26,6 @@ const dataset = buildRulesDataset([
   MMR_SERIES,
   INFLUENZA_SERIES,
 ]);
-const ADULT = { birthDate: '1980-01-01' };
 
 function buildSkips(diseaseId: string, doseNumbers: number[], reason, date: string) {
   return doseNumbers.map((doseNumber) =>
@@ -74,12 +74,15 @@ describe('a declined dose', () => {
   it('years late does not make the following dose overdue at once', () => {
     const lateSkips = buildSkips('tetanus', [1], 'declined', '2027-01-10');
 
-    const schedule = buildSchedule(dataset, '2027-01-10', { profile: ADULT, skips: lateSkips });
+    const schedule = buildSchedule(dataset, '2027-01-10', {
+      profile: ADULT_PROFILE,
+      skips: lateSkips,
+    });
 
     expect(listDueDates(schedule, 'tetanus')[0]).toBe('2027-02-07');
   });
 
-  it('gives way to a dose that is given after all', () => {
+  it('is replaced by a dose that is given after all', () => {
     const doses = [buildVaccineDose('generic_mmr', '2027-07-05')];
 
     const items = listItems(buildSchedule(dataset, '2027-07-05', { skips, doses }), 'measles');
@@ -134,7 +137,10 @@ describe('a dose given on an unknown date', () => {
 
   it('is completed and reported, without a date', () => {
     expect(
-      listItems(buildSchedule(dataset, '2027-01-10', { profile: ADULT, skips }), 'tetanus')[0],
+      listItems(
+        buildSchedule(dataset, '2027-01-10', { profile: ADULT_PROFILE, skips }),
+        'tetanus',
+      )[0],
     ).toMatchObject({
       status: 'completed',
       isReported: true,
@@ -144,18 +150,21 @@ describe('a dose given on an unknown date', () => {
 
   it('counts as given at the recommended age', () => {
     expect(
-      listDueDates(buildSchedule(dataset, '2027-01-10', { profile: ADULT, skips }), 'tetanus'),
+      listDueDates(
+        buildSchedule(dataset, '2027-01-10', { profile: ADULT_PROFILE, skips }),
+        'tetanus',
+      ),
     ).toEqual(['1999-01-01']);
   });
 
   it('as a booster for life, counts for its latest occurrence', () => {
     const boosterSkip = skipNextItem('tetanus', 'given_date_unknown', '2027-01-10', {
-      profile: ADULT,
+      profile: ADULT_PROFILE,
       skips,
     });
 
     const schedule = buildSchedule(dataset, '2027-01-10', {
-      profile: ADULT,
+      profile: ADULT_PROFILE,
       skips: [...skips, boosterSkip],
     });
 
@@ -165,7 +174,10 @@ describe('a dose given on an unknown date', () => {
   it('in childhood never stands for a booster for life', () => {
     const manySkips = buildSkips('tetanus', [1, 2, 3, 4, 5, 6], 'given_date_unknown', '2027-01-10');
 
-    const schedule = buildSchedule(dataset, '2027-01-10', { profile: ADULT, skips: manySkips });
+    const schedule = buildSchedule(dataset, '2027-01-10', {
+      profile: ADULT_PROFILE,
+      skips: manySkips,
+    });
 
     expect(listDueDates(schedule, 'tetanus')).toEqual(['1999-01-01']);
   });
@@ -175,7 +187,7 @@ describe('a dose given on an unknown date', () => {
 
     expect(
       listDueDates(
-        buildSchedule(dataset, '2027-01-10', { profile: ADULT, skips, doses }),
+        buildSchedule(dataset, '2027-01-10', { profile: ADULT_PROFILE, skips, doses }),
         'tetanus',
       ),
     ).toEqual(['2030-06-01']);

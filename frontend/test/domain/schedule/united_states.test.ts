@@ -186,3 +186,18 @@ it.each([
     );
   },
 );
+
+it.each([
+  ['a first DTaP dose 4 days before 12 months', 'generic_dtap', '2026-01-14'],
+  ['a first Hib dose 4 days before 15 months', 'generic_hib', '2025-10-14'],
+])('gives no age warning for %s', (_name, vaccineId, birthDate) => {
+  const dose = buildVaccineDose(vaccineId, TODAY);
+
+  const { doseEvaluations } = buildUsSchedule(birthDate, { doses: [dose] });
+
+  expect(doseEvaluations.get(dose.id).warning).toBeNull();
+});
+
+it('plans the Tdap dose at 11 years for 6 months after the last late Td dose', () => {
+  expect(listDueDates(buildUsSchedule('2017-01-20'), 'pertussis')[1]).toBe('2028-02-07');
+});

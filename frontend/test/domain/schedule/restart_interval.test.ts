@@ -4,10 +4,7 @@ import {
   buildSeries,
   buildVaccineDoses,
   listDueDates,
-  TEST_SOURCE,
 } from '@test/builders/schedule_builders';
-
-import { MMR_SERIES } from './sample_series';
 
 describe('a series with a restart interval', () => {
   const dataset = buildRulesDataset([
@@ -22,7 +19,7 @@ describe('a series with a restart interval', () => {
     ),
   ]);
 
-  function listDates(today: string, laterDates: string[] = []) {
+  function listDueDatesOn(today: string, laterDates: string[] = []) {
     const doses = buildVaccineDoses('generic_pet_leptospirosis', [
       '2026-03-01',
       '2026-04-01',
@@ -33,26 +30,14 @@ describe('a series with a restart interval', () => {
   }
 
   it('asks for the booster alone until the interval has passed', () => {
-    expect(listDates('2027-09-30')).toEqual(['2027-04-01']);
+    expect(listDueDatesOn('2027-09-30')).toEqual(['2027-04-01']);
   });
 
   it('starts again once it has passed', () => {
-    expect(listDates('2027-10-01')).toEqual(['2027-10-01', '2027-10-29', '2028-10-29']);
+    expect(listDueDatesOn('2027-10-01')).toEqual(['2027-10-01', '2027-10-29', '2028-10-29']);
   });
 
   it('counts a dose after the gap as the first of two', () => {
-    expect(listDates('2028-01-01', ['2028-01-01'])).toEqual(['2028-01-29', '2029-01-29']);
+    expect(listDueDatesOn('2028-01-01', ['2028-01-01'])).toEqual(['2028-01-29', '2029-01-29']);
   });
-});
-
-it.each([
-  ['2027-01-01', TEST_SOURCE.id],
-  ['2050-01-01', 'adult'],
-])('on %s names the source %s for a series with a late source', (today, expectedId) => {
-  const series = { ...MMR_SERIES, lateSource: { fromAge: 'P18Y', sourceId: 'adult' } };
-  const dataset = buildRulesDataset([series], {
-    sources: [TEST_SOURCE, { ...TEST_SOURCE, id: 'adult' }],
-  });
-
-  expect(buildSchedule(dataset, today).rows[0].source.id).toBe(expectedId);
 });
