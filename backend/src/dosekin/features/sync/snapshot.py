@@ -1,25 +1,15 @@
 """Loads what a batch of changes depends on, with a fixed number of prebuilt statements."""
 
+import operator
 from collections import Counter, defaultdict
 from collections.abc import Collection, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from functools import reduce
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import (
-    Executable,
-    Row,
-    Table,
-    Uuid,
-    any_,
-    bindparam,
-    cast,
-    func,
-    select,
-    true,
-    union_all,
-)
+from sqlalchemy import Executable, Row, Table, Uuid, any_, bindparam, cast, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dosekin.core.json_parameters import bind_json, encode_json
@@ -61,17 +51,17 @@ def build_lookup(table: Table) -> Executable:
 
 
 def build_record_count() -> Executable:
-    """Count the live records of each profile."""
+    """Count each profile's live records. A subquery per id avoids a scan of the whole family."""
+    ids = SELECT_IDS.subquery()
     tables = (definition.table for definition in RECORD_DEFINITIONS.values())
-    live_records = union_all(
-        *(
-            select(table.c.profile_id).where(table.c.family_id == FAMILY_ID, ~table.c.deleted)
-            for table in tables
-            if "profile_id" in table.c
-        )
-    ).subquery()
-    profile_id = live_records.c.profile_id
-    return select(profile_id, func.count()).where(profile_id == ANY_ID).group_by(profile_id)
+    counts = (
+        select(func.count())
+        .where(table.c.family_id == FAMILY_ID, table.c.profile_id == ids.c.id, ~table.c.deleted)
+        .scalar_subquery()
+        for table in tables
+        if "profile_id" in table.c
+    )
+    return select(ids.c.id, reduce(operator.add, counts))
 
 
 SELECT_RECORDS_BY_TYPE = {
