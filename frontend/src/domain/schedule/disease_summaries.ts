@@ -30,7 +30,11 @@ function getDiseaseStatus(
 
 function findNextItem(items: readonly ScheduleItem[]): ScheduleItem | null {
   const openItems = items.filter(({ status }) => isOpenStatus(status));
-  const [earliest] = openItems.sort((first, second) => compareDates(first.dueDate, second.dueDate));
+  const [earliest] = openItems.sort(
+    (first, second) =>
+      Number(first.isProjected) - Number(second.isProjected) ||
+      compareDates(first.dueDate, second.dueDate),
+  );
   return openItems.find(({ status }) => status === 'overdue') ?? earliest ?? null;
 }
 

@@ -47,8 +47,10 @@ function canJoinBooster(earlier: PlannedDose, later: PlannedDose): boolean {
   );
 }
 
-/** Postpones each booster that can be given in the same shot as a slightly later one. */
-function joinBoosters(projections: TrackProjection[]): TrackProjection[] {
+/** Finds each booster that can wait for the shot of a slightly later one. */
+export function findBoosterPostponements(
+  projections: readonly TrackProjection[],
+): Map<PlannedDose, Postponement> {
   const boosters = listOpenDoses(projections, isRoutineBooster);
   const postponements = new Map<PlannedDose, Postponement>();
   const joinPair = (earlier: PlannedDose, later: PlannedDose): void => {
@@ -63,9 +65,7 @@ function joinBoosters(projections: TrackProjection[]): TrackProjection[] {
       joinPair(booster, other);
     }
   }
-  return postponements.size > 0
-    ? joinBoosters(postponeDoses(projections, postponements))
-    : projections;
+  return postponements;
 }
 
 function isLiveDose({ progress, vaccineId }: PlannedDose): boolean {
@@ -82,7 +82,7 @@ function hasLiveConflict({ plannedDay, progress }: PlannedDose, visitDay: DayNum
 }
 
 /** Postpones each live dose that would follow another one too closely, the earliest first. */
-function spaceLiveDoses(projections: TrackProjection[]): TrackProjection[] {
+export function spaceLiveDoses(projections: TrackProjection[]): TrackProjection[] {
   const liveDoses = listOpenDoses(projections, isLiveDose);
   const days = [...new Set(liveDoses.map(({ plannedDay }) => plannedDay))].sort(
     (first, second) => first - second,
@@ -101,8 +101,4 @@ function spaceLiveDoses(projections: TrackProjection[]): TrackProjection[] {
   const conflictingDoses = liveDoses.filter((dose) => hasLiveConflict(dose, visitDay));
   const postponements = new Map(conflictingDoses.map((dose) => [dose, postponement]));
   return spaceLiveDoses(postponeDoses(projections, postponements));
-}
-
-export function spaceDoses(projections: TrackProjection[]): TrackProjection[] {
-  return spaceLiveDoses(joinBoosters(projections));
 }

@@ -1,7 +1,8 @@
 import type { DayNumber } from '@/domain/dates/calendar_date';
 
-import { spaceDoses } from './dose_spacing';
+import { findBoosterPostponements, spaceLiveDoses } from './dose_spacing';
 import type { PlannedDose, TrackProjection } from './engine_types';
+import { postponeDoses } from './reproject';
 import {
   applySurplusDiseases,
   applyVaccineInterval,
@@ -35,18 +36,26 @@ function applyShot(
 }
 
 /**
- * Spaces the open doses and selects the vaccines of each visit. A visit after `appliedUntilDay` that
- * affects the later doses of other tracks is applied to them, and planning starts again.
+ * Goes through the visits in date order and selects their vaccines. Planning starts again after
+ * each visit that changes later doses: one whose boosters are postponed, or one after
+ * `appliedUntilDay` whose shots affect other tracks.
  */
 export function planVisits(
   context: VaccineContext,
   unspacedProjections: TrackProjection[],
   appliedUntilDay: DayNumber = -Infinity,
 ): TrackProjection[] {
-  const projections = spaceDoses(unspacedProjections);
+  const projections = spaceLiveDoses(unspacedProjections);
+  const boosterPostponements = [...findBoosterPostponements(projections)];
   const intervalTracks = listIntervalTracks(projections);
   const vaccineIds = new Map<PlannedDose, string | null>();
   for (const visit of listVisits(projections)) {
+    const postponements = boosterPostponements.filter(([dose]) => dose.plannedDay === visit.day);
+    if (postponements.length > 0) {
+      const postponed = postponeDoses(projections, new Map(postponements));
+      return planVisits(context, postponed, appliedUntilDay);
+    }
+
     let updated = projections;
     for (const shot of selectVaccines(context, visit.shots)) {
       for (const dose of shot.doses) {
