@@ -15,7 +15,8 @@ interface ParseOptions {
   patientName: string | null;
 }
 
-type UnresolvedReason = 'several_patients' | 'unknown_vaccine' | 'text_too_long' | DateProblem;
+type UnresolvedReason =
+  'several_patients' | 'unknown_vaccine' | 'unknown_status' | 'text_too_long' | DateProblem;
 
 interface UnresolvedRow {
   patient?: string;
@@ -70,6 +71,7 @@ function describeUnresolvedRow({ row, dateProblem, hasOverlongText }: ReviewedRo
   const reasons: UnresolvedReason[] = [];
   if (!hasVaccine(row)) reasons.push('unknown_vaccine');
   if (dateProblem) reasons.push(dateProblem);
+  if (row.unknownStatus) reasons.push('unknown_status');
   if (hasOverlongText) reasons.push('text_too_long');
   return { vaccine: row.vaccineText, date: row.dateText, reasons };
 }

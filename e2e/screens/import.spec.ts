@@ -19,6 +19,7 @@ const FAMILY_CSV = [
   'Mia,2019-03-13,Priorx,2020-03-20,A69CE,',
   'Mia,2019-03-13,BCG,2019-03-16,,',
   'Mia,2019-03-13,Flu,2021-10-20,,Refused',
+  'Mia,2019-03-13,Varivax,2021-11-02,,On hold',
   'Sam,2022-01-15,BCG,2022-01-20,,',
 ].join('\n');
 
@@ -124,6 +125,8 @@ test('import of a spreadsheet', async ({ app, captureScreen }) => {
   await captureScreen('import_digital_questions');
   await app.press('Priorx');
   await captureScreen('import_digital_unknown_vaccine');
+  await app.press('Varivax');
+  await captureScreen('import_digital_unknown_status');
 });
 
 test('import of a card in two QR codes', async ({ app, captureScreen }) => {

@@ -1,7 +1,7 @@
 import { assignColumnRoles, type CsvColumn, groupColumnsByDose } from './csv_columns';
 import { getHeaderRole, type ColumnRole } from './csv_headers';
 import { readCsvTable, type CellClassifier, type CsvRow } from './csv_table';
-import { isNotGivenStatus } from './not_given_status';
+import { isNotGivenStatus, isUnknownStatus } from './dose_status';
 import { expandSerialDate } from './serial_date';
 import type { SourcePatient, SourceRecord } from './source_record';
 
@@ -62,6 +62,7 @@ function readRecord(
   columns: readonly CsvColumn[],
   patient: SourcePatient,
 ): SourceRecord {
+  const statuses = getCells(row, columns, 'status');
   return {
     patient,
     vaccineTexts: getCells(row, columns, 'vaccine'),
@@ -73,7 +74,8 @@ function readRecord(
     lot: getCells(row, columns, 'lot')[0] ?? '',
     clinic: getCells(row, columns, 'clinic').join(', '),
     notes: getCells(row, columns, 'notes').join('\n'),
-    wasGiven: !getCells(row, columns, 'status').some(isNotGivenStatus),
+    wasGiven: !statuses.some(isNotGivenStatus),
+    unknownStatus: statuses.find(isUnknownStatus) ?? null,
   };
 }
 

@@ -5,7 +5,7 @@ import type { CodeSystem } from '@/domain/catalogue/catalogue_model';
 
 import { DISEASE_SYSTEM_URI, FHIR_SYSTEM_URIS, VACCINE_SYSTEM_URI } from './fhir_systems';
 import { ImportError } from './import_error';
-import { isNotGivenStatus } from './not_given_status';
+import { isNotGivenStatus } from './dose_status';
 import type { SourcePatient, SourceRecord } from './source_record';
 
 // A missing or malformed element reads as empty, so that its row is reviewed instead of dropped.
@@ -147,6 +147,7 @@ function readImmunization(
     clinic: immunization.location?.display || (immunization.performer[0]?.actor?.display ?? ''),
     notes: immunization.note.map((note) => note.text).join('\n'),
     wasGiven: !isNotGivenStatus(immunization.status) && !immunization.isSubpotent,
+    unknownStatus: null,
   };
 }
 

@@ -22,6 +22,8 @@ const draftRowSchema = v.object({
   lot: v.string(),
   clinic: v.string(),
   notes: v.string(),
+  /** The file's status text, until the user confirms that it means the dose was given. */
+  unknownStatus: optionalText,
   /** The page that was in view when the row was last edited. */
   attachmentId: optionalText,
 });
@@ -57,6 +59,7 @@ export function createDraftRow(fields: Partial<DraftRow> & Pick<DraftRow, 'id'>)
     lot: '',
     clinic: '',
     notes: '',
+    unknownStatus: null,
     attachmentId: null,
     ...fields,
   };
@@ -103,6 +106,11 @@ export function setRowVaccine(
     const hasSameName = unknownName !== '' && !hasVaccine(row) && row.vaccineText === unknownName;
     return row.id === rowId || hasSameName ? { ...row, ...vaccine } : row;
   });
+}
+
+/** Marks every row with the unknown `status` as given. */
+export function confirmStatus(rows: readonly DraftRow[], status: string): DraftRow[] {
+  return rows.map((row) => (row.unknownStatus === status ? { ...row, unknownStatus: null } : row));
 }
 
 /** Replaces a page with its edited copy, or removes it if `replacement` is null. */

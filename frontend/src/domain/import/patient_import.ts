@@ -85,9 +85,18 @@ function createCachedIdentifier(context: MatchContext): (record: SourceRecord) =
 }
 
 function createRow(record: SourceRecord, vaccine: RowVaccine, id: string): DraftRow {
-  const { dateText, lot, clinic, notes } = record;
+  const { dateText, lot, clinic, notes, unknownStatus } = record;
   const doseNumber = isDoseNumber(record.doseNumber) ? record.doseNumber : null;
-  return createDraftRow({ id, ...vaccine, dateText, doseNumber, lot, clinic, notes });
+  return createDraftRow({
+    id,
+    ...vaccine,
+    dateText,
+    doseNumber,
+    lot,
+    clinic,
+    notes,
+    unknownStatus,
+  });
 }
 
 function isDoseNumber(value: number | null): boolean {

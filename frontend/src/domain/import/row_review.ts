@@ -61,7 +61,7 @@ function reviewRow(
     ? (validateDoseDate(date, context.birthDate, context.today)?.code ?? null)
     : getReadingProblem(row.dateText, dateReadings);
   const hasOverlongText = isTextOverlong(row);
-  const isComplete = hasVaccine(row) && !dateProblem && !hasOverlongText;
+  const isComplete = hasVaccine(row) && !dateProblem && !hasOverlongText && !row.unknownStatus;
   const isProposed = row.scheduledDate !== null && dateProblem === 'missing_date';
   const openStatus = isProposed ? 'proposed' : 'incomplete';
   const status = isComplete ? 'ready' : openStatus;

@@ -22,4 +22,6 @@ export interface SourceRecord {
   notes: string;
   /** False if the file marks the vaccination as not done, entered in error or subpotent. */
   wasGiven: boolean;
+  /** A spreadsheet's status that the app cannot read as given or not given. */
+  unknownStatus: string | null;
 }

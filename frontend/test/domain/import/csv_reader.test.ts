@@ -141,6 +141,18 @@ describe('CSV import', () => {
     ]);
   });
 
+  it.each(['Completed', 'Valid', 'geimpft', '✓', '+', ''])('accepts the status "%s"', (status) => {
+    expect(reviewContent(`Vaccine,Date,Status\nBCG,2019-03-16,${status}`)).toMatchObject([
+      { status: 'ready' },
+    ]);
+  });
+
+  it.each(['Contraindicated', '?'])('asks about the unknown status "%s"', (status) => {
+    expect(reviewContent(`Vaccine,Date,Status\nBCG,2019-03-16,${status}`)).toMatchObject([
+      { status: 'incomplete', row: { unknownStatus: status } },
+    ]);
+  });
+
   it.each(['Date of birth: 2019-03-14', 'Born,2019-03-14'])('reads the title row "%s"', (title) => {
     const [patient] = importContent(`${title}\nVaccine,Date\nBCG,2019-03-16`);
 

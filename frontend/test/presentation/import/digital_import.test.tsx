@@ -57,6 +57,17 @@ describe('Import file or QR code', () => {
     expect(services.records.listAll().dose).toMatchObject([{ vaccineId: 'generic_dt_ipv' }]);
   });
 
+  it('applies the answer about an unknown status to every row with that status', async () => {
+    const { user } = await chooseFile(
+      'Vaccine,Date,Status\nBCG,2019-03-16,Eseguita\nMMR,2020-03-20,Eseguita',
+    );
+    await pressButton(user, /^BCG, Was it given/);
+
+    await pressButton(user, 'It was given');
+
+    expect(await screen.findByRole('button', { name: 'Save 2 doses' })).toBeOnTheScreen();
+  });
+
   it('says that the signature is not verified', async () => {
     await chooseFile(buildHealthCardFile());
 

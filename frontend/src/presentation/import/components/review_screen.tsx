@@ -6,6 +6,7 @@ import type { Dose } from '@/domain/records/record_types';
 
 import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
+import { Divider } from '../../components/card';
 import { ConfirmDialog } from '../../components/confirm_dialog';
 import type { HeaderProps } from '../../components/header';
 import { Screen } from '../../components/screen';
@@ -58,6 +59,7 @@ export function ReviewScreen(props: ReviewScreenProps): ReactElement {
           footer={review.activeRowId === null && listFooter}
         />
       </View>
+      <Divider />
       {isConfirming && (
         <ConfirmDialog
           icon="playlist-edit"

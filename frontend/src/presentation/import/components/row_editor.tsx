@@ -17,6 +17,7 @@ import { createStylesHook, useTheme } from '../../theme/theme';
 import type { ImportReview } from '../hooks/use_import_review';
 import { RowDateInput } from './row_date_input';
 import { RowDetailFields } from './row_detail_fields';
+import { RowStatusQuestion } from './row_status_question';
 import { RowVaccineInput } from './row_vaccine_input';
 
 interface RowEditorProps {
@@ -61,6 +62,7 @@ export function RowEditor({ review, reviewedRow }: RowEditorProps): ReactElement
 
   return (
     <Card style={styles.card}>
+      {row.unknownStatus && <RowStatusQuestion review={review} status={row.unknownStatus} />}
       <RowVaccineInput review={review} row={row} onSubmit={() => dateInput.current?.focus()} />
       <RowDateInput
         review={review}

@@ -46,6 +46,8 @@ export function RowSummary({
       tone: 'due',
       icon: 'help-circle-outline',
     });
+  if (row.unknownStatus)
+    badges.push({ label: t('import.review.wasGiven'), tone: 'due', icon: 'help-circle-outline' });
   if (hasOverlongText) badges.push({ label: t('import.review.tooLong'), tone: 'due' });
   if (status === 'duplicate') badges.push({ label: t('import.review.duplicate'), tone: 'neutral' });
   if (dose?.intervalWarning)
