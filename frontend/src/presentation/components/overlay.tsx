@@ -1,6 +1,8 @@
+import { NavigationContext } from '@react-navigation/native';
 import {
   type ReactElement,
   type ReactNode,
+  useContext,
   useEffect,
   useEffectEvent,
   useLayoutEffect,
@@ -39,8 +41,15 @@ function useBackButton(onPress: () => void): void {
   }, []);
 }
 
+/** A tapped reminder can open another page, which the overlay would otherwise cover. */
+function usePageBlur(onBlur: () => void): void {
+  const navigation = useContext(NavigationContext);
+  const handleBlur = useEffectEvent(onBlur);
+  useEffect(() => navigation?.addListener('blur', () => handleBlur()), [navigation]);
+}
+
 /**
- * Dims the app behind `children`. A tap outside them or Android's back button calls `onClose`.
+ * Dims the app behind `children`. `onClose` follows an outside tap, the back button or a page change.
  * Paper's Modal cannot hold full-height content: on iOS it splits the content's style between two
  * views, so that `flex` misses the inner one and `pointerEvents` the outer one.
  */
@@ -50,6 +59,7 @@ export function Overlay({ position, onClose, children }: OverlayProps): ReactEle
   const { top } = useSafeAreaInsets();
   const { isCovered } = useOverlayRegistration();
   useBackButton(onClose);
+  usePageBlur(onClose);
   // KeyboardAvoidingView ignores a keyboard that is already open. A layout effect runs before the
   // portal mounts `children`, so their `autoFocus` still applies.
   useLayoutEffect(() => Keyboard.dismiss(), []);

@@ -57,6 +57,14 @@ describe('an overlay', () => {
     expect(screen.queryByRole('heading', SHEET_TITLE)).toBeNull();
   });
 
+  it('closes when another page opens', async () => {
+    await openLanguageSheet();
+
+    await openPage('ProfileForm');
+
+    expect(screen.queryByRole('heading', SHEET_TITLE)).toBeNull();
+  });
+
   it('dismisses the keyboard, which would cover it', async () => {
     const dismiss = jest.spyOn(Keyboard, 'dismiss');
 
