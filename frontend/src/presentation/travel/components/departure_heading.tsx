@@ -32,13 +32,16 @@ export function DepartureHeading({ departure, onChange }: DepartureHeadingProps)
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
-  const dateStyle = useIsCompactWindow() ? 'medium' : 'full';
+  const isCompact = useIsCompactWindow();
+  const dateStyle = isCompact ? 'medium' : 'full';
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const countdown = describeCountdown(departure, today, t);
   const dateText = departure ? formatter.formatDate(departure, dateStyle) : t('common.chooseDate');
   const content = (
     <>
-      <Text variant="title">{countdown}</Text>
+      <Text variant={isCompact ? 'section' : 'title'} weight="semibold">
+        {countdown}
+      </Text>
       <Row gap="xs">
         <Text variant="secondary" color={onChange ? 'link' : 'secondary'} style={styles.date}>
           {dateText}
