@@ -47,6 +47,12 @@ describe('an interval', () => {
     expect(listDueDates(schedule, 'hpv')).toEqual([TODAY, '2027-03-10', '2027-07-10']);
   });
 
+  it('counts from dose 1 for the third hepatitis B dose in HU', () => {
+    const schedule = computeNationalSchedule({ country: 'HU', birthDate: '2015-01-10' });
+
+    expect(listDueDates(schedule, 'hepatitis_b')).toEqual([TODAY, '2027-02-10', '2027-07-10']);
+  });
+
   it.each([
     ['BM', '26Y'],
     ['DZ', '26Y'],
