@@ -32,4 +32,8 @@ const nativeProject = {
   moduleNameMapper,
 };
 
-module.exports = { projects: [nodeProject, nativeProject], testTimeout: 60_000 };
+module.exports = {
+  projects: [nodeProject, nativeProject],
+  testTimeout: 60_000,
+  maxWorkers: '100%',
+};
