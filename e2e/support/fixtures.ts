@@ -1,7 +1,7 @@
 import path from 'node:path';
 
-import AxeBuilder from '@axe-core/playwright';
 import { test as baseTest, expect } from '@playwright/test';
+import axe from 'axe-core';
 
 import { AppDriver } from './app_driver';
 import { PageActivity } from './page_activity';
@@ -9,11 +9,9 @@ import { PageActivity } from './page_activity';
 const SCREENSHOT_DIRECTORY = path.join(__dirname, '../../screenshots');
 
 async function listSeriousViolations(page) {
-  // The app has no frames, so the scan needs no second page, which the default mode opens each time.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
+  // The library's source is large, so each page load receives it once.
+  if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate("axe.run({ resultTypes: ['violations'] })");
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
