@@ -70,7 +70,7 @@ export function buildTargetSkip(target: SkipTarget, reason: SkipReason, date: st
   return { ...fields, updatedAt: `${date}T12:00:00.000Z`, deleted: false };
 }
 
-export interface ScheduleSetup extends Partial<Omit<ProfileRecords, 'profile'>> {
+interface ScheduleSetup extends Partial<Omit<ProfileRecords, 'profile'>> {
   /** The default profile is a girl born on 2026-01-01. */
   profile?: Partial<Profile>;
 }

@@ -6,7 +6,7 @@ import { joinDetails, joinList } from '@/i18n/text_lists';
 
 import { describeDosePosition, listWarningBadges } from '../schedule/row_description';
 
-export type NamedDose = Pick<ScheduleRow, 'vaccineId' | 'diseaseIds'>;
+type NamedDose = Pick<ScheduleRow, 'vaccineId' | 'diseaseIds'>;
 
 /** "6-in-1, Rotavirus, MenB", or "6-in-1, Rotavirus and 3 more" beyond `maxCount` names. */
 export function formatDoseNames(
