@@ -93,6 +93,7 @@ const knownStarts: [country: string, birthDate: string, pastVisitCount: number][
   ['PW', '2026-12-10', 0],
   ['BZ', '2021-07-12', 1],
   ['FR', '2020-05-17', 0],
+  ['XS', '2020-07-30', 0],
   ['GB', '2024-06-04', 2],
   ['HR', '2015-02-09', 2],
 ];

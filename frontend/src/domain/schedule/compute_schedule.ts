@@ -9,7 +9,7 @@ import { summarizeDiseases } from './disease_summaries';
 import { findRepeatedDose, listDoseEvaluations } from './dose_evaluations';
 import { attributeDoses } from './engine/attribute_doses';
 import type { TrackProjection } from './engine/engine_types';
-import { projectTrack } from './engine/project';
+import { projectTracks } from './engine/project_tracks';
 import { reconcileTracks } from './engine/reconcile_tracks';
 import { createSubject } from './engine/subject';
 import { listRuleTracks, listTravelTracks } from './engine/tracks';
@@ -57,8 +57,8 @@ function applyRules(
     ...listRuleTracks(subject, records, rules),
     ...listTravelTracks(subject, records, travelSeries),
   ];
-  const exemptedTracks = tracks.map((track) =>
-    applyExemptions(projectTrack(track), records, rules),
+  const exemptedTracks = projectTracks(tracks).map((projection) =>
+    applyExemptions(projection, records, rules),
   );
   const projections = reconcileTracks(
     input,

@@ -92,7 +92,12 @@ function createItem(context: ItemContext, dose: SeriesDose): ScheduleItem {
   const { track, series } = progress;
   const { diseaseId } = track;
   const occurrence = getSkipOccurrence(track, rule);
-  const skipTarget = { diseaseId, doseNumber: getSkipDoseNumber(progress, rule), occurrence };
+  const doseNumber = getNextDoseNumber(progress, rule);
+  const skipTarget = {
+    diseaseId,
+    doseNumber: getSkipDoseNumber(progress, rule, doseNumber),
+    occurrence,
+  };
   const requirement = findRequirement(context, track, day);
   const dueDate = toCalendarDate(dates.dueDay);
   const windowEndDay = getWindowEndDay(dose);
@@ -101,7 +106,7 @@ function createItem(context: ItemContext, dose: SeriesDose): ScheduleItem {
     key: `${diseaseId}:${occurrence ?? 'main'}:${skipTarget.doseNumber}`,
     diseaseId,
     vaccineId: dose.vaccineId,
-    doseNumber: getNextDoseNumber(progress, rule),
+    doseNumber,
     doseCount: null,
     isBooster: isBoosterRule(rule),
     isSeasonal: series.season !== undefined,

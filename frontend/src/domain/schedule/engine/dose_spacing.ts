@@ -40,10 +40,10 @@ function canJoinBooster(earlier: PlannedDose, later: PlannedDose): boolean {
   }
   const { track } = earlier.progress;
   return (
+    !earlier.isCovered &&
     track.diseaseId !== later.progress.track.diseaseId &&
     !!track.subject.findVaccine(later.vaccineId)?.diseaseIds.includes(track.diseaseId) &&
-    Math.min(earlier.forecast.dueDay, earlier.plannedDay) >
-      later.plannedDay - getBoosterWaitDays(later)
+    earlier.forecast.dueDay > later.plannedDay - getBoosterWaitDays(later)
   );
 }
 

@@ -108,12 +108,16 @@ export function getNextDoseNumber(progress: SeriesProgress, rule: ScheduleRule):
 }
 
 /** The `doseNumber` of a skip record for the dose that follows `progress`. */
-export function getSkipDoseNumber(progress: SeriesProgress, rule: ScheduleRule): number {
+export function getSkipDoseNumber(
+  progress: SeriesProgress,
+  rule: ScheduleRule,
+  doseNumber = getNextDoseNumber(progress, rule),
+): number {
   if (isBirthDoseRule(rule)) return 0;
   const firstRule = getRule(progress, 0);
   const hasCountedBirthDose =
     isBirthDoseRule(firstRule) &&
     !firstRule.isDoseZero &&
     progress.history.find(({ outcome }) => outcome === 'valid')?.ruleIndex === 0;
-  return getNextDoseNumber(progress, rule) - (hasCountedBirthDose ? 1 : 0);
+  return doseNumber - (hasCountedBirthDose ? 1 : 0);
 }
