@@ -15,14 +15,14 @@ import type {
 
 const NEW_DOSE_ID = 'new';
 
-export interface DoseDraft extends Pick<Dose, 'vaccineId' | 'diseaseIds' | 'dateGiven'> {
+interface DoseDraft extends Pick<Dose, 'vaccineId' | 'diseaseIds' | 'dateGiven'> {
   /** The id of the stored dose that the draft replaces. */
   id?: string;
   /** The number that the user entered, if it is to be saved in place of the pre-filled one. */
   doseNumber?: number;
 }
 
-export interface DoseCheck extends DoseEvaluation {
+interface DoseCheck extends DoseEvaluation {
   /** The number to pre-fill. */
   doseNumber: number;
   /** The draft's position in the series of each disease that has one. */

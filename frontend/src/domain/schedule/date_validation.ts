@@ -1,11 +1,11 @@
 import { type CalendarDate, isCalendarDate } from '@/domain/dates/calendar_date';
 import type { Dose } from '@/domain/records/record_types';
 
-export interface DoseDateError {
+interface DoseDateError {
   code: 'invalid_date' | 'before_birth' | 'in_future';
 }
 
-export type BirthDateError =
+type BirthDateError =
   | { code: 'invalid_date' | 'in_future' }
   /** `dateGiven` is the date of the earliest dose. */
   | { code: 'after_dose'; dateGiven: CalendarDate };

@@ -10,7 +10,7 @@ import type { InformationItem } from './schedule_types';
 
 type Immunity = NonNullable<CountrySchedule['immunities']>[number];
 
-export interface ExemptedTrack {
+interface ExemptedTrack {
   projection: TrackProjection;
   /** Replaces the open doses if the vaccine may still apply. */
   information?: Omit<InformationItem, 'key'>;

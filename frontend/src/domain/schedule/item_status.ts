@@ -13,7 +13,7 @@ interface DueWindow {
   windowEnd: CalendarDate | null;
 }
 
-export type OpenStatus = Extract<ItemStatus, 'overdue' | 'due' | 'upcoming'>;
+type OpenStatus = Extract<ItemStatus, 'overdue' | 'due' | 'upcoming'>;
 
 export function isOpenStatus(status: ItemStatus): status is OpenStatus {
   return status !== 'completed' && status !== 'skipped';

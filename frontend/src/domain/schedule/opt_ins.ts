@@ -3,7 +3,7 @@ import { groupBy } from '@/domain/utils/group_by';
 
 import { isForResidence, type Residence, selectRules } from './rule_selection';
 
-export interface OptIn {
+interface OptIn {
   /** The value to store in the profile's `conditions`. */
   condition: string;
   diseaseIds: string[];

@@ -5,7 +5,7 @@ import type { Audience, CountrySchedule, Source } from './rule_model';
 
 export type Residence = Pick<Profile, 'kind' | 'species' | 'country'>;
 
-export interface SelectedRules {
+interface SelectedRules {
   rules: CountrySchedule;
   /** True if the country has no national schedule. */
   isFallback: boolean;

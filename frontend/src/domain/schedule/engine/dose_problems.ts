@@ -19,7 +19,7 @@ import {
 /** The minimum between two doses where no rule gives a shorter one. */
 export const DEFAULT_MIN_INTERVAL_DAYS = 28;
 
-export interface Finding {
+interface Finding {
   problem: DoseProblem;
   /** True within the grace period. */
   isCounted: boolean;

@@ -48,7 +48,7 @@ export function findWiderVaccine(
   return vaccine && vaccine.diseaseIds.length > diseaseCount ? vaccine : undefined;
 }
 
-export function listShotDiseaseIds({ doses }: Shot): string[] {
+function listShotDiseaseIds({ doses }: Shot): string[] {
   return doses.map(({ progress }) => progress.track.diseaseId);
 }
 

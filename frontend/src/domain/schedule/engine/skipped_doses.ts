@@ -10,7 +10,7 @@ import { assumeDose, getSkipDoseNumber } from './series_progress';
 
 export const TRAVEL_OCCURRENCE_PREFIX = 'trip:';
 
-export interface SkippedDose {
+interface SkippedDose {
   skip: Skip;
   forecast: DoseForecast;
   /** The day from which the following dose counts. */
