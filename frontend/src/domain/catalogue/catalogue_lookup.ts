@@ -16,9 +16,11 @@ export function getCodeKey(system: CodeSystem, code: string): string {
   return `${system}:${canonicalCode}`;
 }
 
-const getVaccinesById = memoizeByObject(
-  (catalogue: Catalogue) => new Map(catalogue.vaccines.map((vaccine) => [vaccine.id, vaccine])),
-);
+const getVaccinesById = memoizeByObject((catalogue: Catalogue) => {
+  const vaccinesById = new Map<string, Vaccine>();
+  catalogue.vaccines.forEach((vaccine) => vaccinesById.set(vaccine.id, vaccine));
+  return vaccinesById;
+});
 
 const getDiseaseIndexes = memoizeByObject(
   (catalogue: Catalogue) => new Map(catalogue.diseases.map(({ id }, index) => [id, index])),

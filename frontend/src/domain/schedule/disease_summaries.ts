@@ -3,6 +3,7 @@ import { compareDates, toCalendarDate } from '@/domain/dates/calendar_date';
 import { groupBy } from '@/domain/utils/group_by';
 
 import type { HistoryDose } from './engine/engine_types';
+import { groupDosesByDisease } from './engine/subject';
 import { findCohortImmunity, isImmunityConfirmed } from './exemptions';
 import { isOpenStatus } from './item_status';
 import type { ItemContext } from './schedule_items';
@@ -44,21 +45,22 @@ export function summarizeDiseases(
   doses: readonly HistoryDose[],
   completeDiseaseIds: ReadonlySet<string>,
 ): DiseaseSummary[] {
+  const dosesByDisease = groupDosesByDisease(doses);
   const itemsByDisease = groupBy(items, ({ diseaseId }) => diseaseId);
   const diseaseIds = new Set([
     ...itemsByDisease.keys(),
-    ...doses.flatMap((dose) => dose.diseaseIds),
+    ...dosesByDisease.keys(),
     ...(context.rules.immunities ?? [])
       .flatMap((immunity) => immunity.diseaseIds)
       .filter((diseaseId) => isImmune(context, diseaseId)),
   ]);
   return sortDiseaseIds(context.catalogue, [...diseaseIds]).map((diseaseId) => {
     const diseaseItems = itemsByDisease.get(diseaseId) ?? [];
-    const diseaseDoses = doses.filter((dose) => dose.diseaseIds.includes(diseaseId));
+    const diseaseDoses = dosesByDisease.get(diseaseId) ?? [];
     const lastDose = diseaseDoses.at(-1);
     const summary = {
       diseaseId,
-      doseIds: diseaseDoses.flatMap(({ id }) => id ?? []),
+      doseIds: diseaseDoses.map(({ id }) => id).filter((id) => id !== null),
       reportedDoseCount: diseaseItems.filter(({ isReported }) => isReported).length,
       lastDoseDate: lastDose ? toCalendarDate(lastDose.day) : null,
       nextItem: findNextItem(diseaseItems),
@@ -67,6 +69,6 @@ export function summarizeDiseases(
     const status = isImmune(context, diseaseId)
       ? 'immune'
       : getDiseaseStatus(summary, completeDiseaseIds.has(diseaseId));
-    return { ...summary, status };
+    return Object.assign(summary, { status });
   });
 }

@@ -37,10 +37,10 @@ function getSeverity({ isCounted, needsRepeat }: DoseWarning): number {
 /** Returns the most serious warning, for all the diseases that share it. */
 export function mergeWarnings(warnings: readonly (DoseWarning | null)[]): DoseWarning | null {
   const presentWarnings = warnings.filter((warning) => warning !== null);
-  const [worst] = [...presentWarnings].sort(
-    (first, second) => getSeverity(second) - getSeverity(first),
+  if (presentWarnings.length === 0) return null;
+  const worst = presentWarnings.reduce((current, warning) =>
+    getSeverity(warning) > getSeverity(current) ? warning : current,
   );
-  if (!worst) return null;
   const diseaseIds = presentWarnings
     .filter((warning) => warning.code === worst.code && getSeverity(warning) === getSeverity(worst))
     .flatMap((warning) => warning.diseaseIds);

@@ -8,7 +8,7 @@ import {
 } from '@/domain/dates/calendar_date';
 import { addDuration } from '@/domain/dates/duration';
 import type { Dose, ProfileRecords } from '@/domain/records/record_types';
-import { memoizeByValue } from '@/domain/utils/memoize';
+import { memoizeByObject, memoizeByValue } from '@/domain/utils/memoize';
 
 import { isInjectedLiveVaccine } from '../live_vaccines';
 import type { CountrySchedule } from '../rule_model';
@@ -99,3 +99,16 @@ export function createSubject(
     needsLiveSpacing: (vaccineId) => vaccineId !== null && isSpacedVaccine(vaccineId),
   };
 }
+
+/** Each group keeps the order of `doses`. */
+export const groupDosesByDisease = memoizeByObject((doses: readonly HistoryDose[]) => {
+  const dosesByDisease = new Map<string, HistoryDose[]>();
+  for (const dose of doses) {
+    for (const diseaseId of dose.diseaseIds) {
+      const diseaseDoses = dosesByDisease.get(diseaseId);
+      if (diseaseDoses) diseaseDoses.push(dose);
+      else dosesByDisease.set(diseaseId, [dose]);
+    }
+  }
+  return dosesByDisease;
+});

@@ -11,6 +11,7 @@ import type { Subject, Track, TrackKind, TrackSeries } from './engine_types';
 import { addOptionalDuration, isDoseOfSeries } from './rule_limits';
 import { findOpenSeasonYear, getSeasonCountingDay } from './seasons';
 import { isReportedSkip, TRAVEL_OCCURRENCE_PREFIX } from './skipped_doses';
+import { groupDosesByDisease } from './subject';
 
 const ADULT_DOSE_AGE = 'P15Y';
 
@@ -41,7 +42,7 @@ function createTracks(
       subject,
       originDay: subject.birthDay,
       endDay: Infinity,
-      doses: subject.doses.filter(({ diseaseIds }) => diseaseIds.includes(diseaseId)),
+      doses: groupDosesByDisease(subject.doses).get(diseaseId) ?? [],
       skips: records.skips
         .filter((skip) => skip.diseaseId === diseaseId)
         .sort((first, second) => first.doseNumber - second.doseNumber),
