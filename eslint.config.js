@@ -35,7 +35,10 @@ module.exports = defineConfig([
   {
     files: ['{frontend,dataset,benchmark,scripts}/**/*.{ts,tsx}'],
     ignores: ['**/test/**'],
-    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'max-lines-per-function': ['error', { max: 60, skipBlankLines: true, skipComments: true }],
+    },
   },
   {
     files: ['frontend/src/**'],
