@@ -1,5 +1,5 @@
 import { createId } from '@/domain/records/record_ids';
-import { buildProfile } from '@test/builders/record_builders';
+import { buildDose, buildProfile } from '@test/builders/record_builders';
 
 import { apiUrl, server } from './server_under_test';
 
@@ -70,4 +70,8 @@ export async function createFamilyWithProfile() {
 
 export function buildErrorResponse(status: number, code: string) {
   return { status, body: { code } };
+}
+
+export function buildDoseChanges(length: number) {
+  return Array.from({ length }, () => buildChange('dose', buildDose()));
 }

@@ -1,4 +1,3 @@
-import { LIMITS } from '@/domain/records/limits';
 import { createId } from '@/domain/records/record_ids';
 import {
   buildAppointment,
@@ -15,7 +14,7 @@ import {
 
 import {
   buildChange,
-  buildErrorResponse,
+  buildDoseChanges,
   createFamily,
   createFamilyWithProfile,
 } from './contract_client';
@@ -25,10 +24,6 @@ const LATER = '2026-02-01T00:00:00.000Z';
 const LATEST = '2026-03-01T00:00:00.000Z';
 const FUTURE = '2099-01-01T00:00:00.000Z';
 const profile = buildProfile();
-
-function buildDoseChanges(length: number) {
-  return Array.from({ length }, () => buildChange('dose', buildDose()));
-}
 
 describe('pulling', () => {
   it('returns every record type as it was pushed, children before parents too', async () => {
@@ -228,85 +223,5 @@ describe('last write wins', () => {
     const { current } = await family.push('family', fields);
 
     expect(current.record).toMatchObject({ name: 'New', ownerId: family.owner.id });
-  });
-});
-
-describe('refusals', () => {
-  it('rejects an invalid change alone', async () => {
-    const family = await createFamilyWithProfile();
-    const invalidDose = buildDose({ notes: 'x'.repeat(LIMITS.noteLength + 1) });
-
-    const { body } = await family.sync([
-      buildChange('dose', invalidDose),
-      buildChange('dose', buildDose()),
-    ]);
-
-    expect(body.results).toMatchObject([
-      { status: 'rejected', code: 'invalid_record', field: 'notes', current: null },
-      { status: 'applied' },
-    ]);
-  });
-
-  it('rejects an unknown type', async () => {
-    const family = await createFamily();
-
-    const result = await family.push('allergy', { id: createId(), updatedAt: LATER });
-
-    expect(result).toMatchObject({ status: 'rejected', code: 'invalid_record' });
-  });
-
-  it("rejects a dose of another family's profile", async () => {
-    await createFamilyWithProfile();
-
-    const result = await (await createFamily()).push('dose', buildDose());
-
-    expect(result).toMatchObject({
-      status: 'rejected',
-      code: 'parent_missing',
-      field: 'profileId',
-    });
-  });
-
-  it('rejects the profile after the last allowed one', async () => {
-    const family = await createFamily();
-    const profiles = Array.from({ length: LIMITS.profilesPerFamily + 1 }, () =>
-      buildProfile({ id: buildId() }),
-    );
-
-    const { body } = await family.sync(profiles.map((record) => buildChange('profile', record)));
-
-    expect(body.results.slice(-2)).toMatchObject([
-      { status: 'applied' },
-      { code: 'profile_limit_reached' },
-    ]);
-  });
-
-  it("answers a viewer's push with 403 and the server's record", async () => {
-    const family = await createFamilyWithProfile();
-    const change = buildChange('profile', { ...profile, name: 'New', updatedAt: LATER });
-
-    const response = await family.sync([change], null, await family.addMember('viewer'));
-
-    expect(response).toMatchObject({
-      status: 403,
-      body: {
-        code: 'role_forbidden',
-        results: [{ status: 'rejected', current: { record: profile } }],
-      },
-    });
-  });
-
-  it('refuses a request with too many changes', async () => {
-    const family = await createFamily();
-
-    const response = await family.sync(buildDoseChanges(LIMITS.changesPerSyncRequest + 1));
-
-    expect(response).toMatchObject(buildErrorResponse(413, 'too_many_changes'));
-  });
-
-  it('refuses a malformed cursor', async () => {
-    const response = await (await createFamily()).sync([], 'malformed');
-
-    expect(response).toMatchObject(buildErrorResponse(422, 'invalid_request'));
   });
 });
