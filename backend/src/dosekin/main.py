@@ -22,8 +22,10 @@ from dosekin.features.health.routes import router as health_router
 from dosekin.features.invites.routes import router as invites_router
 from dosekin.features.live.hub import LiveHub
 from dosekin.features.live.routes import router as live_router
+from dosekin.features.rules.routes import maintainer_router as rules_maintainer_router
 from dosekin.features.rules.routes import router as rules_router
 from dosekin.features.sync.routes import router as sync_router
+from dosekin.features.voices.routes import maintainer_router as voices_maintainer_router
 from dosekin.features.voices.routes import router as voices_router
 from dosekin.jobs.scheduler import create_scheduler
 
@@ -36,7 +38,9 @@ ROUTERS = (
     families_router,
     invites_router,
     rules_router,
+    rules_maintainer_router,
     voices_router,
+    voices_maintainer_router,
     health_router,
 )
 MULTIPART_OVERHEAD_BYTES = 4096

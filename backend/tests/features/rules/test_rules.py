@@ -80,3 +80,11 @@ def test_limits_an_upload_to_twenty_megabytes(api, extra_bytes, status):
     content = json.dumps(build_document("1")).encode().ljust(20 * 1024 * 1024 + extra_bytes)
 
     assert upload_file(api, content).status_code == status
+
+
+def test_checks_the_token_before_reading_an_upload(api):
+    oversized_file = ("r.json", bytes(21 * 1024 * 1024))
+
+    response = api.http.post("/rules", files={"file": oversized_file})
+
+    assert get_error(response) == (401, "maintainer_token_invalid")

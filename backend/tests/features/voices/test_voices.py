@@ -52,3 +52,9 @@ def test_invalid_entry_keeps_the_published_list(api, fields):
 
     assert get_error(response) == (422, "invalid_request")
     assert api.http.get("/voices").json() == [build_entry("published")]
+
+
+def test_checks_the_token_before_parsing_the_body(api):
+    response = api.http.put("/voices", content="{", headers={"Content-Type": "application/json"})
+
+    assert get_error(response) == (401, "maintainer_token_invalid")

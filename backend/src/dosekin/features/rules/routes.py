@@ -1,16 +1,17 @@
 import gzip
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query, Request, Response, UploadFile
+from fastapi import APIRouter, Query, Request, Response, UploadFile
 from fastapi.concurrency import run_in_threadpool
 
 from dosekin.core.dependencies import TransactionDep
 from dosekin.core.errors import ErrorCode, describe_errors
-from dosekin.core.maintainer import require_maintainer
+from dosekin.core.maintainer import create_maintainer_router
 from dosekin.features.rules import service
 from dosekin.features.rules.schemas import VERSION_PATTERN, PublishedRules, RulesDocument
 
 router = APIRouter(tags=["rules"])
+maintainer_router = create_maintainer_router("rules")
 
 
 @router.get(
@@ -34,10 +35,9 @@ async def get_rules(
     return Response(plain_document, media_type="application/json")
 
 
-@router.post(
+@maintainer_router.post(
     "/rules",
     status_code=201,
-    dependencies=[Depends(require_maintainer)],
     responses=describe_errors(
         ErrorCode.MAINTAINER_TOKEN_INVALID,
         ErrorCode.RULES_INVALID,

@@ -1,15 +1,16 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Body, Depends
+from fastapi import APIRouter, Body
 from sqlalchemy import delete, select, text
 
 from dosekin.core.dependencies import TransactionDep
 from dosekin.core.errors import ErrorCode, describe_errors
-from dosekin.core.maintainer import require_maintainer
+from dosekin.core.maintainer import create_maintainer_router
 from dosekin.features.voices.models import VoiceRow
 from dosekin.features.voices.schemas import VoiceEntry, VoiceList
 
 router = APIRouter(tags=["voices"])
+maintainer_router = create_maintainer_router("voices")
 
 
 @router.get("/voices", responses=describe_errors())
@@ -18,10 +19,9 @@ async def list_voices(db: TransactionDep) -> list[VoiceEntry]:
     return [VoiceEntry.model_validate(row) for row in rows]
 
 
-@router.put(
+@maintainer_router.put(
     "/voices",
     status_code=204,
-    dependencies=[Depends(require_maintainer)],
     responses=describe_errors(ErrorCode.MAINTAINER_TOKEN_INVALID),
 )
 async def publish_voices(entries: Annotated[VoiceList, Body()], db: TransactionDep) -> None:
