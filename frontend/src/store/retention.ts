@@ -21,16 +21,17 @@ interface RetentionDependencies {
 /** A photo is stored before the draft that refers to it, so a new one never counts as unused. */
 const PHOTO_GRACE_PERIOD_MS = HOUR_MS;
 
-/** The server's version of a dose counts too: it returns if the server refuses a pending delete. */
+/**
+ * Every stored version of a dose counts. The server's version returns if a change is refused, and
+ * another member's later edit revives a deleted dose until the server erases it.
+ */
 const getDosePhotoIds = memoizeByObject((partition: Partition) => {
   const versions = [...partition.values()].flatMap(({ serverRecord, change }) => [
     serverRecord,
     change?.record,
   ]);
   return new Set(
-    versions.map((record) =>
-      record && 'attachmentId' in record && !record.deleted ? record.attachmentId : null,
-    ),
+    versions.map((record) => (record && 'attachmentId' in record ? record.attachmentId : null)),
   );
 });
 
@@ -58,6 +59,10 @@ export class Retention {
    */
   async eraseExpiredProfiles(familyId: string): Promise<void> {
     const { replicas, serverClock } = this.dependencies;
+    if (replicas.findReplica(familyId)?.metadata.hasMorePages) {
+      // An erasure resets the cursor, so each failure would restart the interrupted pull.
+      return;
+    }
     const expiredProfiles = (replicas.findView(familyId)?.deletedProfiles ?? []).filter(
       (deletedProfile) =>
         hasExpired(deletedProfile, serverClock.now()) &&

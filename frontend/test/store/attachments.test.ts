@@ -1,11 +1,12 @@
-import { HOUR_MS } from '@/domain/dates/time_units';
+import { DAY_MS, HOUR_MS } from '@/domain/dates/time_units';
 import { definePaperDraft } from '@/store/paper_draft';
 import { buildDose, DEFAULT_PROFILE_ID } from '@test/builders/record_builders';
-import { getUserId } from '@test/support/device_state';
+import { getUserId, listDoses } from '@test/support/device_state';
 import {
   advanceClocks,
   createSharedFamily,
   createSignedInDevice,
+  reconnect,
   syncDevices,
   type TestDevice,
 } from '@test/support/test_device';
@@ -56,28 +57,35 @@ describe('a photo', () => {
     return { owner, member, photo, firstDoseId: doses[0]?.id ?? '' };
   }
 
-  it('is deleted with the last dose that refers to it', async () => {
-    const { member, firstDoseId } = await createFamilyWithPhoto(1);
+  /** Deletes the dose and runs the server's erasure 30 days later. */
+  async function eraseDose(device: TestDevice, doseId: string): Promise<void> {
+    await device.services.records.delete('dose', doseId);
+    await device.services.sync.waitUntilIdle();
+    advanceClocks([device], 30 * DAY_MS);
+    device.server.runRetentionJob();
+  }
 
-    await member.services.records.delete('dose', firstDoseId);
-    await member.services.sync.waitUntilIdle();
+  it('is deleted when the server erases its last dose', async () => {
+    const { owner, member, firstDoseId } = await createFamilyWithPhoto(1);
+
+    await eraseDose(owner, firstDoseId);
+    await syncDevices(member);
 
     expect(countPhotoFiles(member)).toBe(0);
   });
 
-  it('is deleted when another member deletes its last dose', async () => {
-    const { owner, member, firstDoseId } = await createFamilyWithPhoto(1);
+  it('is deleted if no dose ever referred to it', async () => {
+    const { member } = await createFamilyWithPhoto(0);
 
-    await owner.services.records.delete('dose', firstDoseId);
-    await syncDevices(owner, member);
+    await syncDevices(member);
 
     expect(countPhotoFiles(member)).toBe(0);
   });
 
   it('stays while another dose refers to it', async () => {
-    const { member, firstDoseId } = await createFamilyWithPhoto(2);
+    const { owner, member, firstDoseId } = await createFamilyWithPhoto(2);
 
-    await member.services.records.delete('dose', firstDoseId);
+    await eraseDose(owner, firstDoseId);
     await syncDevices(member);
 
     expect(countPhotoFiles(member)).toBe(1);
@@ -93,6 +101,21 @@ describe('a photo', () => {
     member.setOnline(true);
     await syncDevices(member);
 
+    expect(countPhotoFiles(member)).toBe(1);
+  });
+
+  it("stays when another member's later offline edit revives its dose", async () => {
+    const { owner, member, firstDoseId } = await createFamilyWithPhoto(1);
+    owner.setOnline(false);
+    await member.services.records.delete('dose', firstDoseId);
+    await syncDevices(member);
+    advanceClocks([owner, member], HOUR_MS);
+    await owner.services.records.save({ dose: [{ ...listDoses(owner)[0]!, lot: 'A1' }] });
+
+    await reconnect(owner);
+    await syncDevices(member);
+
+    expect(listDoses(member)).toHaveLength(1);
     expect(countPhotoFiles(member)).toBe(1);
   });
 

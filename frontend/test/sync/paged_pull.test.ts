@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@/domain/dates/time_units';
+import { createId } from '@/domain/records/record_ids';
 import { buildDose, buildProfile } from '@test/builders/record_builders';
 import { createFakeServiceAdapters } from '@test/fakes/adapters/fake_service_adapters';
 import { InMemoryServer } from '@test/fakes/server/in_memory_server';
@@ -6,6 +7,7 @@ import { listDoses } from '@test/support/device_state';
 import { dropResponse, interceptNextRequest, type Interceptor } from '@test/support/request_faults';
 import {
   addMemberDevice,
+  advanceClocks,
   createSignedInDevice,
   syncDevices,
   type TestDevice,
@@ -87,6 +89,22 @@ describe('a pull of several pages', () => {
     await member.services.sync.syncNow();
 
     await member.restart();
+
+    expect(listDoses(member)).toHaveLength(doses.length);
+  });
+
+  it('completes on an unreliable network although a deleted profile has expired', async () => {
+    const { owner, member } = await createOutdatedMember();
+    const otherProfile = buildProfile({ id: createId(), deleted: true });
+    await owner.services.records.save({ profile: [otherProfile] });
+    await owner.services.records.save({ dose: doses });
+    await owner.services.sync.waitUntilIdle();
+    advanceClocks([owner, member], 30 * DAY_MS);
+
+    for (let attemptCount = 0; attemptCount < doses.length; attemptCount += 1) {
+      interceptPage(member, 1, dropResponse);
+      await member.services.sync.syncNow();
+    }
 
     expect(listDoses(member)).toHaveLength(doses.length);
   });
