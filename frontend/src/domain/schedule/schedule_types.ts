@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@/domain/dates/calendar_date';
+import type { CalendarDate, DayNumber } from '@/domain/dates/calendar_date';
 import type { Duration } from '@/domain/dates/duration';
 import type { Skip } from '@/domain/records/record_types';
 
@@ -197,9 +197,16 @@ export interface Schedule {
   source: Source | null;
 }
 
+/** `doseCount` further doses by `lastDay` keep a traveller on time. */
+export interface TripDeadline {
+  doseCount: number;
+  lastDay: DayNumber;
+}
+
 /** A series for a trip. Those of one disease and `tripId` are alternatives. */
 export interface TravelSeries {
   tripId: string;
   series: Series;
   source: Source;
+  deadlines?: readonly TripDeadline[];
 }

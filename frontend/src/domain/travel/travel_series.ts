@@ -2,8 +2,9 @@ import type { Dataset } from '@/domain/dataset/dataset';
 import { type CalendarDate, type DayNumber, toDayNumber } from '@/domain/dates/calendar_date';
 import { toLocalDate } from '@/domain/dates/local_time';
 import type { ProfileRecords, TravelPlan } from '@/domain/records/record_types';
+import { addOptionalDuration } from '@/domain/schedule/engine/rule_limits';
 import type { ScheduleRule } from '@/domain/schedule/rule_model';
-import type { TravelSeries } from '@/domain/schedule/schedule_types';
+import type { TravelSeries, TripDeadline } from '@/domain/schedule/schedule_types';
 
 import { assessTraveller } from './assess_traveller';
 import { getPlan } from './dose_plan';
@@ -39,14 +40,30 @@ function addDeadline(rule: ScheduleRule, item: TravelItem, context: PlanContext)
   const lastStartDay = getLastStartDay(item);
   if (lastStartDay === Infinity) return rule;
 
+  // A rule can count a dose at a lower age than its regimen offers one.
+  const firstDay = Math.max(
+    addOptionalDuration(birthDay, item.regimen?.minAge, birthDay),
+    addOptionalDuration(birthDay, rule.minAge, birthDay),
+  );
   const continuesSeries = rule.minInterval !== undefined && !rule.isBooster;
   const dueDay = continuesSeries ? creationDay : getDueDay(item, context);
   const windowEndDay = lastStartDay >= creationDay ? lastStartDay : departureDay;
   return {
     ...rule,
+    minAge: `P${firstDay - birthDay}D`,
     recommendedAge: `P${dueDay - birthDay}D`,
     pastDueAge: `P${windowEndDay + 1 - birthDay}D`,
   };
+}
+
+/** The national schedule makes the trip's doses needless if it meets one of these. */
+function listDeadlines({ timing, leadDays }: TravelItem, departureDay: DayNumber): TripDeadline[] {
+  if (timing.status !== 'can_complete') return [];
+  const { lastStartDate, remainingDoseCount } = timing.plan;
+  const firstDeadline = { doseCount: 1, lastDay: toDayNumber(lastStartDate) };
+  return remainingDoseCount > 1
+    ? [firstDeadline, { doseCount: remainingDoseCount, lastDay: departureDay - leadDays }]
+    : [firstDeadline];
 }
 
 /** Returns no rules if the trip adds nothing to the schedule for `item`. */
@@ -93,7 +110,8 @@ function listPlanSeries(
     // The engine finds a source by id, and each vaccine of a trip has its own.
     const source = { ...(item.reasons[0]?.source ?? scheduleSource), id: `${plan.id}/${item.key}` };
     const series = { diseaseIds, vaccineId, rules, sourceId: source.id };
-    return rules.length > 0 ? [{ tripId: plan.id, series, source }] : [];
+    const deadlines = listDeadlines(item, context.departureDay);
+    return rules.length > 0 ? [{ tripId: plan.id, series, source, deadlines }] : [];
   });
 }
 

@@ -2,12 +2,14 @@ import type { DayNumber } from '@/domain/dates/calendar_date';
 import { addDurationToDay, estimateDayCount } from '@/domain/dates/duration';
 
 import { LIVE_VACCINE_SPACING_DAYS } from '../live_vaccines';
+import type { DueReason } from '../schedule_types';
 import { DEFAULT_MIN_INTERVAL_DAYS } from './dose_problems';
 import type { PlannedDose, TrackProjection } from './engine_types';
-import { postponeDoses, type Postponement } from './reproject';
+import { postponeDoses, type Postponement, replaceDose } from './reproject';
 
 /** From this age a booster waits for up to the whole `minInterval` of the booster that it joins. */
 const FULL_WAIT_AGE = 'P7Y';
+const LIVE_REASON: DueReason = { code: 'live_vaccine' };
 
 function listOpenDoses(
   projections: readonly TrackProjection[],
@@ -72,33 +74,54 @@ function isLiveDose({ progress, vaccineId }: PlannedDose): boolean {
   return progress.track.subject.needsLiveSpacing(vaccineId);
 }
 
-/** A trip's dose keeps its date, because the trip sets its deadline. */
-function hasLiveConflict({ plannedDay, progress }: PlannedDose, visitDay: DayNumber): boolean {
-  return (
-    plannedDay > visitDay &&
-    plannedDay < visitDay + LIVE_VACCINE_SPACING_DAYS &&
-    progress.track.kind !== 'travel'
+/** True for a trip's dose that can still meet its deadline, and therefore cannot wait 28 days. */
+function hasOpenDeadline({ progress, forecast, plannedDay }: PlannedDose): boolean {
+  return progress.track.kind === 'travel' && plannedDay < (forecast.pastDueDay ?? Infinity);
+}
+
+/**
+ * Separates `laterDoses` from the live `visitDoses` of `visitDay`, by 28 days. A trip's dose shares
+ * a day with them instead: theirs if it is allowed by then, and otherwise its own.
+ */
+function resolveLiveConflict(
+  projections: TrackProjection[],
+  visitDay: DayNumber,
+  visitDoses: readonly PlannedDose[],
+  laterDoses: readonly PlannedDose[],
+): TrackProjection[] {
+  const moveLiveDoses = (doses: readonly PlannedDose[], day: DayNumber): TrackProjection[] =>
+    postponeDoses(projections, new Map(doses.map((dose) => [dose, { day, reason: LIVE_REASON }])));
+  const tripDose = laterDoses.find(
+    (dose) =>
+      hasOpenDeadline(dose) &&
+      !visitDoses.some(({ progress }) => progress.track === dose.progress.track),
+  );
+  if (!tripDose) return moveLiveDoses(laterDoses, visitDay + LIVE_VACCINE_SPACING_DAYS);
+  if (tripDose.forecast.earliestDay > visitDay)
+    return moveLiveDoses(visitDoses, tripDose.plannedDay);
+
+  const forecast = { ...tripDose.forecast, dueDay: visitDay, dueReason: LIVE_REASON };
+  return projections.map((projection) =>
+    projection.plannedDoses.includes(tripDose)
+      ? replaceDose(projection, tripDose, { ...tripDose, forecast, plannedDay: visitDay })
+      : projection,
   );
 }
 
-/** Postpones each live dose that would follow another one too closely, the earliest first. */
+/** Moves each live dose that would follow another one too closely, the earliest first. */
 export function spaceLiveDoses(projections: TrackProjection[]): TrackProjection[] {
   const liveDoses = listOpenDoses(projections, isLiveDose);
   const days = [...new Set(liveDoses.map(({ plannedDay }) => plannedDay))].sort(
     (first, second) => first - second,
   );
   const visitDay = days.find(
-    (day, index) =>
-      (days[index + 1] ?? Infinity) < day + LIVE_VACCINE_SPACING_DAYS &&
-      liveDoses.some((dose) => hasLiveConflict(dose, day)),
+    (day, index) => (days[index + 1] ?? Infinity) < day + LIVE_VACCINE_SPACING_DAYS,
   );
   if (visitDay === undefined) return projections;
 
-  const postponement: Postponement = {
-    day: visitDay + LIVE_VACCINE_SPACING_DAYS,
-    reason: { code: 'live_vaccine' },
-  };
-  const conflictingDoses = liveDoses.filter((dose) => hasLiveConflict(dose, visitDay));
-  const postponements = new Map(conflictingDoses.map((dose) => [dose, postponement]));
-  return spaceLiveDoses(postponeDoses(projections, postponements));
+  const visitDoses = liveDoses.filter(({ plannedDay }) => plannedDay === visitDay);
+  const laterDoses = liveDoses.filter(
+    ({ plannedDay }) => plannedDay > visitDay && plannedDay < visitDay + LIVE_VACCINE_SPACING_DAYS,
+  );
+  return spaceLiveDoses(resolveLiveConflict(projections, visitDay, visitDoses, laterDoses));
 }

@@ -3,12 +3,13 @@ import type { DayNumber } from '@/domain/dates/calendar_date';
 import type { Skip } from '@/domain/records/record_types';
 
 import type { ScheduleRule, Series, Source } from '../rule_model';
-import type { DoseOutcome, DoseProblem, DueReason } from '../schedule_types';
+import type { DoseOutcome, DoseProblem, DueReason, TripDeadline } from '../schedule_types';
 
 /** A series built from a certificate has no source, and no vaccine id if the vaccine is custom. */
 export type TrackSeries = Omit<Series, 'vaccineId' | 'sourceId'> & {
   vaccineId: string | null;
   sourceId: string | null;
+  deadlines?: readonly TripDeadline[];
 };
 
 export interface LiveGroup {

@@ -2,6 +2,7 @@ import type { DayNumber } from '@/domain/dates/calendar_date';
 import { addDurationToDay } from '@/domain/dates/duration';
 import { groupBy } from '@/domain/utils/group_by';
 
+import type { TripDeadline } from '../schedule_types';
 import type { HistoryDose, PlannedDose, Track, TrackProjection } from './engine_types';
 import { evaluateDoses } from './evaluate_doses';
 import { planVisits } from './plan_visits';
@@ -21,14 +22,34 @@ function getOpenDay(projection: TrackProjection): DayNumber {
   return findOpenDose(projection)?.plannedDay ?? Infinity;
 }
 
-/** A trip adds no dose that another track, or an earlier trip, asks for as early. */
+function meetsDeadline({ plannedDoses }: TrackProjection, deadline: TripDeadline): boolean {
+  const timelyDoses = plannedDoses.filter(
+    ({ skip, plannedDay }) => !skip && plannedDay <= deadline.lastDay,
+  );
+  return timelyDoses.length >= deadline.doseCount;
+}
+
+/**
+ * A trip adds no dose that the national schedule gives in time, or that another trip asks for as
+ * early. Its doses from the next national one on are planned once that one is logged.
+ */
 function removeCoveredTravelDoses(
   projection: TrackProjection,
   sameDiseaseProjections: readonly TrackProjection[],
 ): TrackProjection {
   const earliestDay = Math.min(...sameDiseaseProjections.map(getOpenDay));
   const earliest = sameDiseaseProjections.find((other) => getOpenDay(other) === earliestDay);
-  return earliest === projection ? projection : withoutOpenDoses(projection);
+  const national = sameDiseaseProjections.filter(({ track }) => track.kind !== 'travel');
+  const isCovered = projection.progress?.series.deadlines?.some((deadline) =>
+    national.some((other) => meetsDeadline(other, deadline)),
+  );
+  if (earliest !== projection || isCovered) return withoutOpenDoses(projection);
+
+  const nationalDay = Math.min(...national.map(getOpenDay));
+  const plannedDoses = projection.plannedDoses.filter(
+    ({ skip, plannedDay }) => skip || plannedDay < nationalDay,
+  );
+  return { ...projection, plannedDoses };
 }
 
 /** While a pregnancy series has an open dose, it stands for the routine doses of those months. */

@@ -171,8 +171,8 @@ export function listTravelTracks(
   records: ProfileRecords,
   travelSeries: readonly TravelSeries[],
 ): Track[] {
-  const entries = travelSeries.flatMap(({ tripId, series, source }) =>
-    listEntries({ ...series, sourceId: source.id }, TRAVEL_OCCURRENCE_PREFIX + tripId),
+  const entries = travelSeries.flatMap(({ tripId, series, source, deadlines }) =>
+    listEntries({ ...series, sourceId: source.id, deadlines }, TRAVEL_OCCURRENCE_PREFIX + tripId),
   );
   const sources = travelSeries.map(({ source }) => source);
   return createTracks('travel', entries, sources, { subject, records });
