@@ -9,7 +9,6 @@ const FINAL_DOSE_AGE = 'P24W';
 const BIRTH_DOSE_MAX_AGE = 'P4W';
 /** The common three-dose schedule, with its last dose at 6 months, needs no fourth. */
 const COMPLETE_SERIES_SKIP: ConditionalSkip = {
-  context: 'forecast',
   conditions: [
     { type: 'count', min: DOSE_COUNT },
     { type: 'count', min: 1, fromAge: FINAL_DOSE_AGE },
@@ -32,13 +31,16 @@ export function buildHepatitisBSeries(course: Course): Series[] {
   const series = buildRoutineSeries(laterCourse);
   const isAccelerated = isShorter(laterCourse.doses[DOSE_COUNT - 1]?.age ?? BIRTH, FINAL_DOSE_AGE);
   const rules = series.rules.map((rule, index): ScheduleRule => {
+    // A dose still counts for an omitted last rule. An omitted earlier rule leaves it to the next.
+    const context = index === series.rules.length - 1 ? 'forecast' : undefined;
+    const completeSeriesSkip: ConditionalSkip = { context, ...COMPLETE_SERIES_SKIP };
     if (index >= DOSE_COUNT) {
-      const conditionalSkips = isAccelerated ? [COMPLETE_SERIES_SKIP] : undefined;
+      const conditionalSkips = isAccelerated ? [completeSeriesSkip] : undefined;
       return { ...rule, conditionalSkips, skipFromAge: SPARE_DOSE_MAX_AGE };
     }
     if (birthDose && index === 0) return { ...rule, minAge: BIRTH_DOSE_MAX_AGE };
     const isFourthDose = birthDose && index === DOSE_COUNT - 1;
-    const conditionalSkips = [COMPLETE_SERIES_SKIP, OUTGROWN_FOURTH_DOSE_SKIP];
+    const conditionalSkips = [completeSeriesSkip, OUTGROWN_FOURTH_DOSE_SKIP];
     return isFourthDose ? { ...rule, conditionalSkips } : rule;
   });
   if (birthDose) {

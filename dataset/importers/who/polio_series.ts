@@ -8,7 +8,7 @@ import {
   type Course,
   splitBirthDose,
 } from './course_series';
-import { LATE_COURSE_INTERVALS, SCHOOL_AGE } from './disease_limits';
+import { LATE_COURSE_INTERVALS } from './disease_limits';
 import { buildTimingFields } from './dose_rules';
 import { countYears, getLongest, isShorter } from './durations';
 import { INJECTED_POLIO_KEY, SECOND_INJECTED_POLIO_KEY } from './introductions';
@@ -62,11 +62,11 @@ function buildTrack(course: Course): Series {
 /** Gives the late polio doses in the same shots as the late tetanus doses. */
 function combineWithTetanus(
   series: Series,
-  { firstId, laterId }: LateVaccines,
+  { fromAge, firstId, laterId }: LateVaccines,
   boosterRules: ScheduleRule[],
 ): Series {
   if (!series.isCatchUp) {
-    return { ...series, lateVaccine: { fromAge: SCHOOL_AGE, vaccineId: firstId } };
+    return { ...series, lateVaccine: { fromAge, vaccineId: firstId } };
   }
   const [firstRule, ...laterRules] = series.rules;
   return {
@@ -79,10 +79,15 @@ function combineWithTetanus(
 function buildSequentialSeries(course: Course, programme: Programme): Series[] {
   const lifetimeCourse = addAdultBoosters(course, programme);
   const routine = markPrimaryBooster(addRecurrence(buildTrack(lifetimeCourse), lifetimeCourse));
-  const alternatives = addLateSeries(course, routine);
   const vaccines = selectLateVaccines(programme);
-  if (!vaccines.hasPolio) return alternatives;
+  if (!vaccines.hasPolio) return addLateSeries(course, routine);
 
+  const { fromAge } = vaccines;
+  const lateStarts = course.limits.lateStarts?.map((lateStart) => ({ ...lateStart, fromAge }));
+  const alternatives = addLateSeries(
+    { ...course, limits: { ...course.limits, lateStarts } },
+    routine,
+  );
   const adultEntries = selectEntries(programme.entries, 'adults', 'tetanus');
   const sharesBoosters =
     !isShorter(routine.maxAge ?? MAX_AGE, MAX_AGE) &&

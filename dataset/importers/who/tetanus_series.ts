@@ -47,17 +47,17 @@ function buildLateSeries(routine: Series, vaccines: LateVaccines, rules: Schedul
     sourceId: RECOMMENDATIONS_SOURCE.id,
     lateSource: routine.lateSource?.sourceId === MODEL_SOURCE.id ? routine.lateSource : undefined,
     vaccineId: vaccines.laterId,
-    minStartAge: SCHOOL_AGE,
+    minStartAge: vaccines.fromAge,
     maxAge: routine.maxAge,
     isCatchUp: true,
-    rules: [{ recommendedAge: SCHOOL_AGE, vaccineId: vaccines.firstId }, ...rules],
+    rules: [{ recommendedAge: vaccines.fromAge, vaccineId: vaccines.firstId }, ...rules],
   };
 }
 
 function buildLifetimeSeries(course: LifetimeCourse, vaccines: LateVaccines): Series {
   const series = addRecurrence(buildRoutineSeries(course), course);
-  const lateVaccine = { fromAge: SCHOOL_AGE, vaccineId: vaccines.firstId };
-  return { ...series, lateVaccine, maxStartAge: SCHOOL_AGE };
+  const lateVaccine = { fromAge: vaccines.fromAge, vaccineId: vaccines.firstId };
+  return { ...series, lateVaccine, maxStartAge: vaccines.fromAge };
 }
 
 /** The doses from 15 years on that bring a childhood series up to `LIFETIME_DOSE_COUNT`. */

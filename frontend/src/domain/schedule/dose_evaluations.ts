@@ -1,4 +1,4 @@
-import type { DoseAttributions } from './engine/attribute_doses';
+import type { AttributedDose, DoseAttributions } from './engine/attribute_doses';
 import type { EvaluatedDose, HistoryDose, TrackProjection } from './engine/engine_types';
 import { findOpenDose } from './engine/reconcile_tracks';
 import { getNextDoseNumber, getRule } from './engine/series_progress';
@@ -17,13 +17,13 @@ export function findRepeatedDose(
 }
 
 export function createWarning(
-  evaluated: EvaluatedDose,
+  { evaluated, problem }: AttributedDose,
   diseaseId: string,
   repeatedDoses: ReadonlySet<EvaluatedDose>,
 ): DoseWarning | null {
-  if (!evaluated.problem) return null;
+  if (!problem) return null;
   return {
-    ...evaluated.problem,
+    ...problem,
     diseaseIds: [diseaseId],
     isCounted: evaluated.outcome === 'valid',
     needsRepeat: repeatedDoses.has(evaluated),
@@ -69,7 +69,7 @@ export function listDoseEvaluations(
         diseaseId,
         outcome: evaluated.outcome,
         doseNumber: evaluated.outcome === 'extra' ? Math.max(position, doseNumber) : position,
-        warning: createWarning(evaluated, diseaseId, repeatedDoses),
+        warning: createWarning(attributed, diseaseId, repeatedDoses),
       };
     }
     if (last?.dose.day !== dose.day)

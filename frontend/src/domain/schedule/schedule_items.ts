@@ -151,7 +151,7 @@ function createGivenItem(context: ItemContext, attributed: AttributedDose): Sche
     key: `${item.diseaseId}:dose:${dose.id}`,
     doseId: dose.id,
     dateGiven: toCalendarDate(day),
-    warning: createWarning(evaluated, item.diseaseId, context.repeatedDoses),
+    warning: createWarning(attributed, item.diseaseId, context.repeatedDoses),
   });
 }
 

@@ -50,7 +50,7 @@ describe("a combination that counts for another disease's next dose", () => {
 });
 
 describe('a combination that is too soon for one of its diseases', () => {
-  function listRowsAfterHepatitisDose(dateGiven: string, recommendedAge: string) {
+  function listRowsAfterDose(vaccineId: string, dateGiven: string, recommendedAge: string) {
     const dataset = buildRulesDataset([
       buildDiseaseSeries(['diphtheria', 'tetanus', 'pertussis', 'polio'], 'generic_dtap_hepb_ipv', [
         { recommendedAge },
@@ -58,22 +58,28 @@ describe('a combination that is too soon for one of its diseases', () => {
       buildSeries('generic_hepb', [{}, { minInterval: 'P4W' }]),
       buildSeries('generic_dtap', [{ recommendedAge: 'P4Y' }], { track: 'booster' }),
     ]);
-    const doses = [buildVaccineDose('generic_hepb', dateGiven)];
+    const doses = [buildVaccineDose(vaccineId, dateGiven)];
     return listOpenRows(buildSchedule(dataset, dateGiven, { doses }));
   }
 
   it('waits for the minimum interval', () => {
-    expect(listRowsAfterHepatitisDose('2026-12-20', 'P12M')[0]).toBe(
+    expect(listRowsAfterDose('generic_hepb', '2026-12-20', 'P12M')[0]).toBe(
       'generic_dtap_hepb_ipv 2027-01-17',
     );
   });
 
   it('is split instead in early infancy', () => {
-    expect(listRowsAfterHepatitisDose('2026-02-01', 'P6W').slice(0, 3)).toEqual([
+    expect(listRowsAfterDose('generic_hib_hepb', '2026-02-01', 'P6W').slice(0, 3)).toEqual([
       'generic_dtap 2026-02-12',
       'generic_ipv 2026-02-12',
       'generic_hepb 2026-03-01',
     ]);
+  });
+
+  it('keeps its date and vaccine in early infancy after a single-disease vaccine', () => {
+    expect(listRowsAfterDose('generic_hepb', '2026-02-01', 'P6W')[0]).toBe(
+      'generic_dtap_hepb_ipv 2026-02-12',
+    );
   });
 });
 
@@ -86,6 +92,18 @@ it('gives no disease twice at a visit with two overlapping combinations', () => 
   expect(listOpenRows(buildSchedule(dataset, '2026-01-01'))).toEqual([
     'generic_tdap 2026-01-01',
     'generic_ipv 2026-01-01',
+  ]);
+});
+
+it('keeps a combination whole when it covers the other doses of its visit', () => {
+  const dataset = buildRulesDataset([
+    buildDiseaseSeries(['pertussis'], 'generic_tdap_ipv', [{}]),
+    buildSeries('generic_td_ipv', [{}]),
+    buildDiseaseSeries(['pertussis'], 'generic_tdap', [{ recommendedAge: 'P30Y' }]),
+  ]);
+
+  expect(listOpenRows(buildSchedule(dataset, '2026-01-01'))).toEqual([
+    'generic_tdap_ipv 2026-01-01',
   ]);
 });
 

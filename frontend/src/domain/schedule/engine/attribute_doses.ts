@@ -1,7 +1,8 @@
 import type { DayNumber } from '@/domain/dates/calendar_date';
 import { addDurationToDay } from '@/domain/dates/duration';
 
-import { isEarlyBooster } from './dose_problems';
+import type { DoseProblem } from '../schedule_types';
+import { isToleratedEarlyComponent } from './dose_problems';
 import type { EvaluatedDose, HistoryDose, SeriesProgress, Track } from './engine_types';
 import { findRoutineSeries } from './evaluate_doses';
 import { addOptionalDuration, isBoosterRule } from './rule_limits';
@@ -13,6 +14,8 @@ export interface AttributedDose {
   evaluated: EvaluatedDose;
   /** The series as it stood before the dose, in the dose's own season. */
   progress: SeriesProgress;
+  /** The evaluation's problem, unless the dose's other diseases make it no cause for a warning. */
+  problem: DoseProblem | null;
 }
 
 /** By dose, then by disease id. */
@@ -27,7 +30,7 @@ export function hasTrackBegun(track: Track, day: DayNumber): boolean {
 }
 
 /** True for a dose over a year before the track begins: it belongs to another schedule. */
-function isUnrelatedDose(track: Track, { dose, outcome }: EvaluatedDose): boolean {
+export function isUnrelatedDose(track: Track, { dose, outcome }: EvaluatedDose): boolean {
   return outcome !== 'valid' && !hasTrackBegun(track, addDurationToDay(dose.day, 'P1Y'));
 }
 
@@ -55,18 +58,21 @@ function isPrimaryDose({ evaluated, progress }: AttributedDose): boolean {
 
 /**
  * A combination that is needed for one disease is not too soon for another that needs no dose. As a
- * primary dose it is not too soon for another disease's booster either.
+ * primary dose it is not too soon for a tolerated early component either.
  */
 function removeIncidentalWarnings(byDisease: Map<string, AttributedDose>): void {
   if (byDisease.size === 1) return;
-  for (const [diseaseId, { evaluated, progress }] of byDisease) {
-    if (evaluated.outcome === 'valid' || evaluated.problem?.code !== 'too_soon') continue;
-    const others = [...byDisease.values()];
+  for (const [diseaseId, attributed] of byDisease) {
+    const { evaluated, progress } = attributed;
+    if (evaluated.problem?.code !== 'too_soon') continue;
+    const others = [...byDisease.values()].filter((other) => other !== attributed);
     const isIncidental =
       evaluated.outcome === 'extra'
         ? others.some((other) => other.evaluated.outcome === 'valid')
-        : isEarlyBooster(progress, evaluated) && others.some(isPrimaryDose);
-    if (isIncidental) byDisease.delete(diseaseId);
+        : isToleratedEarlyComponent(progress, evaluated) && others.some(isPrimaryDose);
+    if (!isIncidental) continue;
+    if (evaluated.outcome === 'valid') attributed.problem = null;
+    else byDisease.delete(diseaseId);
   }
 }
 
@@ -96,6 +102,7 @@ export function attributeDoses(selectedSeries: readonly SeriesProgress[]): DoseA
       byDisease.set(track.diseaseId, {
         evaluated,
         progress: getProgressBefore(progress, historyIndex),
+        problem: evaluated.problem,
       });
     });
   }

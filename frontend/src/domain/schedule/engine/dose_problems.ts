@@ -123,16 +123,21 @@ export function checkExtraDoseInterval(
     : null;
 }
 
-/** True for a dose that is too soon for a booster, but meets the minimum between primary doses. */
-export function isEarlyBooster(
-  { series }: SeriesProgress,
+/**
+ * True if a combination's primary dose can disregard that this component is too soon: a booster that
+ * meets the minimum between primary doses, or any dose after a single-disease vaccine, such as a late
+ * hepatitis B birth dose. `progress` is the series before the dose.
+ */
+export function isToleratedEarlyComponent(
+  progress: SeriesProgress,
   { ruleIndex, problem }: EvaluatedDose,
 ): boolean {
-  return (
-    problem?.code === 'too_soon' &&
-    problem.dayCount >= DEFAULT_MIN_INTERVAL_DAYS &&
-    !!series.rules[ruleIndex]?.isBooster
-  );
+  if (problem?.code !== 'too_soon') return false;
+  const { series, track } = progress;
+  if (series.rules[ruleIndex]?.isBooster && problem.dayCount >= DEFAULT_MIN_INTERVAL_DAYS)
+    return true;
+  const previousVaccineId = findPreviousDose(progress)?.dose.vaccineId ?? null;
+  return track.subject.findVaccine(previousVaccineId)?.diseaseIds.length === 1;
 }
 
 export function checkLiveSpacing(progress: SeriesProgress, dose: HistoryDose): Finding | null {

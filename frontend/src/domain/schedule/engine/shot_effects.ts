@@ -1,7 +1,9 @@
+import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import { addDurationToDay } from '@/domain/dates/duration';
 
 import { isNoRecordDay } from '../item_status';
-import { isEarlyBooster } from './dose_problems';
+import { isUnrelatedDose } from './attribute_doses';
+import { isToleratedEarlyComponent } from './dose_problems';
 import type {
   DoseForecast,
   EvaluatedDose,
@@ -13,7 +15,7 @@ import type {
 import { evaluateDose } from './evaluate_doses';
 import { computeDoseDates } from './forecast';
 import { postponeDoses, type Postponement, replaceDose, reprojectFromProgress } from './reproject';
-import { findPreviousDose, isBoosterRule, isDoseOfSeries } from './rule_limits';
+import { isBoosterRule, isDoseOfSeries } from './rule_limits';
 import { createProjectedDose, getRule } from './series_progress';
 import {
   getNarrowVaccineId,
@@ -23,7 +25,7 @@ import {
   type VaccineContext,
 } from './shots';
 
-/** A longer wait, or any wait in early infancy, costs more protection than one repeated dose. */
+/** A longer wait, or an avoidable one in early infancy, costs more protection than one repeated dose. */
 const MAX_WAIT_DAYS = 56;
 const MIN_WAIT_AGE = 'P6M';
 const MAX_BOOSTER_WAIT_DAYS = 184;
@@ -64,7 +66,8 @@ function evaluateSurplus(projection: TrackProjection, shot: Shot): SurplusEvalua
   if (!nextDose || !isDoseOfSeries(nextDose.progress.series, dose)) return [];
   const progress = evaluateDose(nextDose.progress, dose);
   const evaluated = progress.history.at(-1);
-  return evaluated ? [{ projection, nextDose, progress, evaluated }] : [];
+  if (!evaluated || isUnrelatedDose(projection.track, evaluated)) return [];
+  return [{ projection, nextDose, progress, evaluated }];
 }
 
 /** The forecast of the rule against which the shot was evaluated. */
@@ -80,41 +83,67 @@ function isBoosterShot({ doses }: Shot): boolean {
   return doses.every(({ forecast }) => isBoosterRule(forecast.rule));
 }
 
-function causesWarning(shot: Shot, { progress, evaluated }: SurplusEvaluation): boolean {
+function causesWarning(shot: Shot, { nextDose, evaluated }: SurplusEvaluation): boolean {
   if (!evaluated.problem || evaluated.outcome === 'extra') return false;
-  return (
-    evaluated.outcome === 'valid' || isBoosterShot(shot) || !isEarlyBooster(progress, evaluated)
+  return isBoosterShot(shot) || !isToleratedEarlyComponent(nextDose.progress, evaluated);
+}
+
+/** True if the track of one of the shot's doses plans that dose's vaccine again. */
+function hasLaterShot(projections: readonly TrackProjection[], { doses }: Shot): boolean {
+  return doses.some((dose) =>
+    projections
+      .find(({ plannedDoses }) => plannedDoses.includes(dose))
+      ?.plannedDoses.some(
+        ({ vaccineId, plannedDay }) => vaccineId === dose.vaccineId && plannedDay > dose.plannedDay,
+      ),
   );
 }
 
-/** Finds the day from which the shot counts, if it should wait: MenACWY after a late MenC dose. */
-function findPostponement(shot: Shot, evaluation: SurplusEvaluation): Postponement | undefined {
-  const { nextDose, evaluated } = evaluation;
-  const { day } = evaluated.dose;
-  const previous = findPreviousDose(nextDose.progress)?.dose;
-  const followsOtherVaccine = !!previous && previous.vaccineId !== shot.vaccineId;
-  const isWarned = causesWarning(shot, evaluation);
-  if (!isWarned && (evaluated.outcome === 'valid' || !followsOtherVaccine)) return undefined;
+/** True if waiting saves a separate injection: MenACWY after a late MenC dose, unless it repeats. */
+function savesInjection(
+  projections: readonly TrackProjection[],
+  shot: Shot,
+  { evaluated }: SurplusEvaluation,
+): boolean {
+  const isEarly = evaluated.outcome !== 'valid' || !!evaluated.problem;
+  return isEarly && !hasLaterShot(projections, shot);
+}
 
+/** The narrowest vaccine for the disease of each of the shot's doses. */
+function getSplitVaccineIds(
+  context: VaccineContext,
+  { vaccineId, doses }: Shot,
+): Map<PlannedDose, string | null> {
+  const getPartId = ({ progress }: PlannedDose): string | null =>
+    getNarrowVaccineId(context, vaccineId, [progress.track.diseaseId]);
+  return new Map(doses.map((dose) => [dose, getPartId(dose)]));
+}
+
+/** False if a part of the shot still covers `diseaseId`: pertussis never comes without tetanus. */
+function canOmitDisease(context: VaccineContext, shot: Shot, diseaseId: string): boolean {
+  return [...getSplitVaccineIds(context, shot).values()].every(
+    (partId) => !findVaccine(context.catalogue, partId)?.diseaseIds.includes(diseaseId),
+  );
+}
+
+/** Finds the day from which the shot counts, if it can wait until then. */
+function findPostponement(
+  context: VaccineContext,
+  shot: Shot,
+  evaluation: SurplusEvaluation,
+): Postponement | undefined {
+  const { originDay, diseaseId } = evaluation.projection.track;
+  const { day } = evaluation.evaluated.dose;
   const { earliestDay, dueReason } = getTargetForecast(evaluation);
+  const isWarned = causesWarning(shot, evaluation);
   const maxWaitDays = isWarned && isBoosterShot(shot) ? MAX_BOOSTER_WAIT_DAYS : MAX_WAIT_DAYS;
   const canWait =
     earliestDay > day &&
     earliestDay - day <= maxWaitDays &&
-    day >= addDurationToDay(nextDose.progress.track.originDay, MIN_WAIT_AGE) &&
-    shot.doses.every(({ forecast }) => earliestDay < forecast.endDay);
+    shot.doses.every(({ forecast }) => earliestDay < forecast.endDay) &&
+    (day >= addDurationToDay(originDay, MIN_WAIT_AGE) ||
+      (isWarned && !canOmitDisease(context, shot, diseaseId)));
   return canWait ? { day: earliestDay, reason: dueReason } : undefined;
-}
-
-/** Gives each of the shot's doses the narrowest vaccine for its own disease. */
-function splitShot(
-  context: VaccineContext,
-  projections: TrackProjection[],
-  { vaccineId, doses }: Shot,
-): TrackProjection[] {
-  const getPartId = ({ progress }: PlannedDose): string | null =>
-    getNarrowVaccineId(context, vaccineId, [progress.track.diseaseId]);
-  return replaceVaccines(projections, new Map(doses.map((dose) => [dose, getPartId(dose)])));
 }
 
 /** A shot that counts covers the track's next dose. Any other only restarts its interval. */
@@ -152,13 +181,17 @@ export function applySurplusDiseases(
   if (evaluations.length === 0) return projections;
 
   const [postponement] = evaluations
-    .flatMap((evaluation) => findPostponement(shot, evaluation) ?? [])
+    .filter(
+      (evaluation) =>
+        causesWarning(shot, evaluation) || savesInjection(projections, shot, evaluation),
+    )
+    .flatMap((evaluation) => findPostponement(context, shot, evaluation) ?? [])
     .sort((first, second) => second.day - first.day);
   if (postponement) {
     return postponeDoses(projections, new Map(shot.doses.map((dose) => [dose, postponement])));
   }
   if (evaluations.some((evaluation) => causesWarning(shot, evaluation))) {
-    return splitShot(context, projections, shot);
+    return replaceVaccines(projections, getSplitVaccineIds(context, shot));
   }
   return projections.map((projection) => {
     const evaluation = evaluations.find((candidate) => candidate.projection === projection);

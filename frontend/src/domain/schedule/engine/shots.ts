@@ -19,8 +19,10 @@ const STANDALONE_VACCINE_IDS = [
 
 /** Td has replaced it, so it is given only where a rule names it. */
 const PLAIN_TETANUS_VACCINE_ID = 'generic_tt';
-/** Either continues a series that the other started. */
 const PERTUSSIS_VALENCES = ['pertussis_acellular', 'pertussis_whole_cell'];
+const DTAP_VACCINE_ID = 'generic_dtap';
+/** Also the id prefix of every whole-cell combination, not all of which list that valence. */
+const DTWP_VACCINE_ID = 'generic_dtwp';
 
 export interface VaccineContext {
   rules: CountrySchedule;
@@ -60,17 +62,24 @@ function listAvailableVaccineIds({ series }: CountrySchedule, diseaseId: string)
       lateVaccine?.vaccineId ?? vaccineId,
       ...rules.flatMap((rule) => rule.vaccineId ?? []),
     ]);
+  // An acellular combination narrows to DTaP where a whole-cell one narrows to DTwP.
+  if (scheduledIds.includes(DTWP_VACCINE_ID)) scheduledIds.push(DTAP_VACCINE_ID);
   return [...new Set([...scheduledIds, ...STANDALONE_VACCINE_IDS])].filter(
     (vaccineId) => vaccineId !== PLAIN_TETANUS_VACCINE_ID,
   );
 }
 
-/** The diphtheria strength must match, so that a 6-in-1 never narrows to Tdap, nor Tdap-IPV to DTaP. */
+/**
+ * The diphtheria strength must match, so that a 6-in-1 never narrows to Tdap, nor Tdap-IPV to DTaP.
+ * Acellular pertussis can replace the more reactogenic whole-cell vaccine, but not the reverse.
+ */
 function isPartOf(part: Vaccine, combination: Vaccine): boolean {
   const isReduced = ({ valences }: Vaccine): boolean => valences.includes('diphtheria_reduced');
+  const isWholeCell = ({ id }: Vaccine): boolean => id.startsWith(DTWP_VACCINE_ID);
   return (
     part.diseaseIds.every((diseaseId) => combination.diseaseIds.includes(diseaseId)) &&
     (!part.diseaseIds.includes('pertussis') || isReduced(part) === isReduced(combination)) &&
+    (!isWholeCell(part) || isWholeCell(combination)) &&
     part.valences.every(
       (valence) => combination.valences.includes(valence) || PERTUSSIS_VALENCES.includes(valence),
     )
@@ -120,45 +129,44 @@ export function listSurplusDiseaseIds(catalogue: Catalogue, shot: Shot): string[
   return combination.diseaseIds.filter((diseaseId) => !diseaseIds.includes(diseaseId));
 }
 
-/** Moves to `shot` the doses against its surplus diseases whose series accepts its vaccine. */
-function transferDoses(
-  context: VaccineContext,
-  shots: Shot[],
-  shot: Shot,
-  vaccine: Vaccine,
-): Shot[] {
-  const surplusIds = listSurplusDiseaseIds(context.catalogue, shot);
-  const isTransferable = ({ progress }: PlannedDose): boolean =>
-    surplusIds.includes(progress.track.diseaseId) && isDoseOfSeries(progress.series, vaccine);
-  if (!shots.some(({ doses }) => doses.some(isTransferable))) return shots;
+/** True if the shot covers surplus diseases even with the narrowest available vaccine. */
+function hasUnavoidableSurplus(context: VaccineContext, shot: Shot): boolean {
+  const vaccineId = getNarrowVaccineId(context, shot.vaccineId, listShotDiseaseIds(shot));
+  return !!findWiderVaccine(context.catalogue, vaccineId, shot.doses.length);
+}
 
+/** Moves to the shot of `vaccine` every dose that it covers and whose series accepts it. */
+function transferDoses(shots: readonly Shot[], vaccine: Vaccine): Shot[] {
+  const isTransferable = ({ progress }: PlannedDose): boolean =>
+    vaccine.diseaseIds.includes(progress.track.diseaseId) &&
+    isDoseOfSeries(progress.series, vaccine);
   const mergedShots: Shot[] = [];
   for (const { vaccineId, doses } of shots) {
     for (const dose of doses) {
       addToShots(mergedShots, isTransferable(dose) ? vaccine.id : vaccineId, dose);
     }
   }
-  return narrowShots(context, mergedShots);
+  return mergedShots;
 }
 
 /**
- * Gives each shot the narrowest vaccine for its doses. A combination that still has surplus
- * diseases takes the visit's other doses against them, the widest first.
+ * A combination that cannot narrow to its own doses takes the visit's other doses that it covers,
+ * the widest first. Each shot then gets the narrowest vaccine for its doses.
  */
 export function selectVaccines(context: VaccineContext, scheduledShots: Shot[]): Shot[] {
-  const findCombination = ({ vaccineId, doses }: Shot): Vaccine | undefined =>
-    findWiderVaccine(context.catalogue, vaccineId, doses.length);
-  if (!scheduledShots.some(findCombination)) return scheduledShots;
-
-  let shots = narrowShots(context, scheduledShots);
-  const combinations = shots
-    .flatMap((shot) => findCombination(shot) ?? [])
+  const combinations = scheduledShots
+    .flatMap(
+      ({ vaccineId, doses }) => findWiderVaccine(context.catalogue, vaccineId, doses.length) ?? [],
+    )
     .sort((first, second) => second.diseaseIds.length - first.diseaseIds.length);
+  if (combinations.length === 0) return scheduledShots;
+
+  let shots = scheduledShots;
   for (const combination of combinations) {
     const shot = shots.find(({ vaccineId }) => vaccineId === combination.id);
-    if (shot) shots = transferDoses(context, shots, shot, combination);
+    if (shot && hasUnavoidableSurplus(context, shot)) shots = transferDoses(shots, combination);
   }
-  return shots;
+  return narrowShots(context, shots);
 }
 
 /** Groups the open doses by day, in ascending order, and by the vaccine that their rule names. */
