@@ -177,6 +177,27 @@ describe('polio after the parallel oral and injected series have ended', () => {
   });
 });
 
+it('counts a dose after two reported ones as the third, not for a late-start series', () => {
+  const skips = [1, 2].map((doseNumber) =>
+    buildTargetSkip(
+      { diseaseId: 'hib', doseNumber, occurrence: null },
+      'given_date_unknown',
+      TODAY,
+    ),
+  );
+  const dose = buildVaccineDose('generic_hib', TODAY);
+
+  const { doseEvaluations } = computeNationalSchedule(
+    { country: 'US', birthDate: '2026-03-18' },
+    { doses: [dose], skips },
+  );
+
+  expect(doseEvaluations.get(dose.id)).toMatchObject({
+    diseases: [{ doseNumber: 3 }],
+    warning: null,
+  });
+});
+
 describe('"had all childhood vaccines"', () => {
   it.each([
     ['f', '1999-01-01', 2],

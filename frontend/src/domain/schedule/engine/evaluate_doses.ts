@@ -160,9 +160,11 @@ export function findRoutineSeries({ series }: Track): TrackSeries | undefined {
 /** Step 1: evaluates the track's doses, in date order, against one series. */
 export function evaluateDoses(track: Track, series: TrackSeries): SeriesProgress {
   // A reported dose counts as given on time, so it cannot start a late-start series.
-  const isRoutine = track.skips.length > 0 && series === findRoutineSeries(track);
+  const acceptsReportedDoses = (progress: SeriesProgress): boolean =>
+    track.skips.length > 0 &&
+    (series === findRoutineSeries(track) || listValidDoses(progress).length > 0);
   const addReportedDoses = (progress: SeriesProgress, nextDose?: HistoryDose): SeriesProgress =>
-    isRoutine || progress.history.length > 0 ? applyReportedDoses(progress, nextDose) : progress;
+    acceptsReportedDoses(progress) ? applyReportedDoses(progress, nextDose) : progress;
 
   let progress: SeriesProgress = { track, series, ruleIndex: 0, history: [] };
   for (const dose of track.doses) {
