@@ -76,3 +76,15 @@ describe('a trip and the national schedule', () => {
     expect(listTripDueDates('measles', trip)).toEqual(['2027-02-18']);
   });
 });
+
+it("has no warning for a trip's dose that counts for the national series by the grace period", () => {
+  const doses = buildDoses('generic_mmr', '2026-12-13', TODAY);
+  const records = buildTraveller({ profile: { birthDate: '2025-12-13', country: 'US' }, doses });
+  const createdAt = '2026-12-01T12:00:00.000Z';
+  const plan = buildTravelPlan({ countries: ['FR'], departure: '2027-03-20', createdAt });
+  const series = listTravelSeries(records, [plan], bundledDataset, TODAY);
+
+  const { doseEvaluations } = computeSchedule(records, bundledDataset, TODAY, series);
+
+  expect([...doseEvaluations.values()].map(({ warning }) => warning)).toEqual([null, null]);
+});

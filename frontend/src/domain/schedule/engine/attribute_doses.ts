@@ -76,15 +76,19 @@ function removeIncidentalWarnings(byDisease: Map<string, AttributedDose>): void 
   }
 }
 
-/** A combination that counts for a trip is an extra dose where it precedes the routine age. */
-function removeTravelAgeWarnings(byDisease: Map<string, AttributedDose>): void {
-  if (byDisease.size === 1) return;
-  for (const [diseaseId, { evaluated }] of byDisease) {
-    if (evaluated.outcome !== 'invalid' || evaluated.problem?.code !== 'too_young') continue;
-    const countsForTrip = [...byDisease.values()].some(
-      (other) => other.progress.track.kind === 'travel' && other.evaluated.outcome === 'valid',
-    );
-    if (countsForTrip) byDisease.delete(diseaseId);
+/** A dose that counts for a trip is not too young for the routine series, where it may be extra. */
+function removeTravelAgeWarnings(
+  attributions: DoseAttributions,
+  { history }: SeriesProgress,
+): void {
+  for (const { dose, outcome, problem } of history) {
+    const byDisease = attributions.get(dose);
+    if (outcome !== 'valid' || !byDisease) continue;
+    for (const [diseaseId, attributed] of byDisease) {
+      if (attributed.problem?.code !== 'too_young') continue;
+      if (attributed.evaluated.outcome === 'invalid') byDisease.delete(diseaseId);
+      else if (!problem) attributed.problem = null;
+    }
   }
 }
 
@@ -107,6 +111,8 @@ export function attributeDoses(selectedSeries: readonly SeriesProgress[]): DoseA
     });
   }
   attributions.forEach(removeIncidentalWarnings);
-  attributions.forEach(removeTravelAgeWarnings);
+  for (const progress of selectedSeries) {
+    if (progress.track.kind === 'travel') removeTravelAgeWarnings(attributions, progress);
+  }
   return attributions;
 }
