@@ -35,13 +35,19 @@ def test_limits_a_body_that_declares_no_length(api):
     assert get_error(response) == (413, "request_too_large")
 
 
-def test_reports_an_unexpected_exception_without_its_message(api, owner, monkeypatch):
+@pytest.fixture
+def failed_response(owner, monkeypatch):
     def raise_error(*_arguments):
         raise RuntimeError("private")
 
     monkeypatch.setattr("dosekin.features.sync.service.read_page", raise_error)
+    return owner.send_sync()
 
-    response = owner.send_sync()
 
-    assert get_error(response) == (500, "internal_error")
-    assert "private" not in response.text
+def test_reports_an_unexpected_exception_without_its_message(failed_response):
+    assert get_error(failed_response) == (500, "internal_error")
+    assert "private" not in failed_response.text
+
+
+def test_announces_that_an_unexpected_exception_closes_the_connection(failed_response):
+    assert failed_response.headers["Connection"] == "close"

@@ -34,7 +34,9 @@ def convert_to_api_error(error: Exception) -> ApiError:
     if isinstance(error, DATABASE_OUTAGE_ERRORS):
         logger.warning("Database request failed: %s", type(error.__cause__ or error).__name__)
         return ApiError(ErrorCode.DATABASE_UNAVAILABLE, "The database is unavailable.")
-    return ApiError(ErrorCode.INTERNAL_ERROR, "The server failed to handle the request.")
+    # Uvicorn closes the connection after an unexpected exception, so the client must not reuse it.
+    headers = {"Connection": "close"}
+    return ApiError(ErrorCode.INTERNAL_ERROR, "The server failed to handle the request.", headers)
 
 
 async def handle_error(_request: Request, error: Exception) -> Response:
