@@ -3,14 +3,13 @@ import type { Catalogue } from '@/domain/catalogue/catalogue_model';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
 import { LIMITS } from '@/domain/records/limits';
 import type { Dose } from '@/domain/records/record_types';
-import { validateDoseDate } from '@/domain/schedule/date_validation';
+import { type EventDateError, validateEventDate } from '@/domain/schedule/date_validation';
 
 import type { DateReading } from './date_readings';
 import { hasVaccine, isBlankRow, type DraftRow, type ImportDraft } from './import_draft';
 import { readWrittenDate } from './written_date';
 
-export type DateProblem =
-  'missing_date' | 'invalid_date' | 'ambiguous_date' | 'before_birth' | 'in_future';
+export type DateProblem = 'missing_date' | 'ambiguous_date' | EventDateError['code'];
 
 /** `proposed`: from the schedule and without a date. `incomplete`: needs the user's answer. */
 export type RowStatus = 'ready' | 'duplicate' | 'proposed' | 'incomplete';
@@ -30,6 +29,7 @@ export interface ReviewContext {
   catalogue: Catalogue;
   today: CalendarDate;
   birthDate: CalendarDate;
+  diedOn?: CalendarDate | null;
   recordedDoses: readonly Dose[];
 }
 
@@ -54,11 +54,11 @@ export function needsInput({ row, status }: ReviewedRow): boolean {
 function reviewRow(
   row: DraftRow,
   dateReadings: readonly DateReading[],
-  context: ReviewContext,
+  { birthDate, diedOn = null, today }: ReviewContext,
 ): ReviewedRow {
   const date = dateReadings.length === 1 ? (dateReadings[0]?.date ?? null) : null;
   const dateProblem = date
-    ? (validateDoseDate(date, context.birthDate, context.today)?.code ?? null)
+    ? (validateEventDate(date, { birthDate, diedOn }, today)?.code ?? null)
     : getReadingProblem(row.dateText, dateReadings);
   const hasOverlongText = isTextOverlong(row);
   const isComplete = hasVaccine(row) && !dateProblem && !hasOverlongText && !row.unknownStatus;

@@ -31,7 +31,7 @@ interface DateFieldProps extends FieldProps, Pick<DatePickerProps, 'minimum' | '
   mode?: DatePickerProps['mode'];
   /** `YYYY-MM-DD`, or `HH:mm` in time mode. */
   value: string | null;
-  /** Where the picker opens while `value` is null; today or 09:00 by default. */
+  /** Where the picker opens while `value` is null; by default today, at most `maximum`, or 09:00. */
   suggestedValue?: string;
   placeholder?: string;
   hasWarning?: boolean;
@@ -45,6 +45,7 @@ export function DateField(props: DateFieldProps): ReactElement {
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   const isDate = mode === 'date';
+  const defaultDate = maximum && maximum < today ? maximum : today;
   return (
     <>
       <SelectField
@@ -60,7 +61,7 @@ export function DateField(props: DateFieldProps): ReactElement {
         <DateDialog
           mode={mode}
           title={field.label}
-          value={value || suggestedValue || (isDate ? today : '09:00')}
+          value={value || suggestedValue || (isDate ? defaultDate : '09:00')}
           minimum={minimum}
           maximum={maximum}
           onCancel={() => setIsOpen(false)}

@@ -4,12 +4,13 @@ import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import type { Catalogue } from '@/domain/catalogue/catalogue_model';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
 import { LIMITS } from '@/domain/records/limits';
-import type { Dose } from '@/domain/records/record_types';
-import { validateDoseDate } from '@/domain/schedule/date_validation';
+import type { Dose, Profile } from '@/domain/records/record_types';
+import { type DateError, validateEventDate } from '@/domain/schedule/date_validation';
 import type { ScheduleRow } from '@/domain/schedule/schedule_types';
 import type { Formatter } from '@/i18n/formatter';
 
 import { toVaccineChoice, type VaccineChoice } from '../catalogue/vaccine_choice';
+import { createDateSchema } from '../forms/date_rules';
 import { createTextSchema, trimToNull } from '../forms/text_rules';
 
 export interface DoseFormValues {
@@ -41,20 +42,21 @@ export function getStoredDoseValues(dose: Dose): DoseFormValues {
 }
 
 interface DosePrefill {
+  profile: Profile;
   row?: ScheduleRow;
   vaccineId?: string;
 }
 
 export function getNewDoseValues(
-  { row, vaccineId }: DosePrefill,
+  { profile, row, vaccineId }: DosePrefill,
   catalogue: Catalogue,
   today: CalendarDate,
 ): DoseFormValues {
   const vaccine = findVaccine(catalogue, vaccineId ?? row?.vaccineId ?? null);
   return {
     vaccine: vaccine ? toVaccineChoice(vaccine) : null,
-    // A reported dose lies in the past, so today would be a wrong default.
-    dateGiven: row?.isReported ? '' : today,
+    // A reported dose and a deceased pet's dose lie in the past, so today would be a wrong default.
+    dateGiven: row?.isReported || validateEventDate(today, profile, today) ? '' : today,
     doseNumber: null,
     earlierDoseDiseaseIds: [],
     validUntil: null,
@@ -76,32 +78,14 @@ export function convertDoseDetails(
   };
 }
 
-/** Returns the message for an impossible `dateGiven`, which names the dates. */
-function describeDoseDateError(
-  formatter: Formatter,
-  dates: { dateGiven: CalendarDate; birthDate: CalendarDate; today: CalendarDate },
-): string | undefined {
-  const code = validateDoseDate(dates.dateGiven, dates.birthDate, dates.today)?.code;
-  if (code === undefined) return undefined;
-  if (code === 'invalid_date') return formatter.t('dose.form.dateErrors.invalid_date');
-  return formatter.t(`dose.form.dateErrors.${code}`, {
-    dateGiven: formatter.formatDate(dates.dateGiven),
-    birthDate: formatter.formatDate(dates.birthDate),
-  });
-}
-
 export function createDoseSchema(
   formatter: Formatter,
-  birthDate: CalendarDate,
-  today: CalendarDate,
+  validateDateGiven: (dateGiven: CalendarDate) => DateError | null,
 ): yup.AnyObjectSchema {
   const { t } = formatter;
   return yup.object({
     vaccine: yup.mixed().required(t('dose.form.vaccineRequired')),
-    dateGiven: yup.string().test((dateGiven = '', { createError }) => {
-      const message = describeDoseDateError(formatter, { dateGiven, birthDate, today });
-      return message === undefined || createError({ message });
-    }),
+    dateGiven: createDateSchema(formatter, validateDateGiven),
     validUntil: yup
       .string()
       .nullable()

@@ -4,10 +4,12 @@ import type { Clock } from '@/adapters/clock';
 import { addDays, type CalendarDate } from '@/domain/dates/calendar_date';
 import { combineDateAndTime, toLocalDate, toLocalTime } from '@/domain/dates/local_time';
 import { LIMITS } from '@/domain/records/limits';
-import type { Dose, Reaction, Severity } from '@/domain/records/record_types';
+import type { Dose, Profile, Reaction, Severity } from '@/domain/records/record_types';
+import { validateNotAfterDeath, validateOnsetDate } from '@/domain/schedule/date_validation';
 import { convertToLatinDigits } from '@/domain/utils/latin_digits';
 import type { Formatter } from '@/i18n/formatter';
 
+import { describeDateError } from '../forms/date_rules';
 import { createTextSchema, trimToNull } from '../forms/text_rules';
 
 /** A reaction that is logged more days than this after its dose defaults to the dose's date. */
@@ -24,6 +26,7 @@ export interface ReactionFormValues {
 }
 
 export function getReactionValues(
+  profile: Profile,
   dose: Dose,
   reaction: Reaction | undefined,
   clock: Clock,
@@ -31,7 +34,9 @@ export function getReactionValues(
   const timeZone = clock.getTimeZone();
   const onset = reaction ? Date.parse(reaction.onset) : clock.now();
   const onsetDate = toLocalDate(onset, timeZone);
-  const isBackdated = !reaction && onsetDate > addDays(dose.dateGiven, RECENT_DOSE_DAY_COUNT);
+  const isRecentDose = onsetDate <= addDays(dose.dateGiven, RECENT_DOSE_DAY_COUNT);
+  const isAfterDeath = validateNotAfterDeath(onsetDate, profile.diedOn) !== null;
+  const isBackdated = !reaction && (!isRecentDose || isAfterDeath);
   return {
     onsetDate: isBackdated ? dose.dateGiven : onsetDate,
     onsetTime: isBackdated ? '12:00' : toLocalTime(onset, timeZone),
@@ -63,25 +68,29 @@ export function convertReactionValues(
 
 export function createReactionSchema(
   formatter: Formatter,
+  profile: Profile,
   dose: Dose,
   clock: Clock,
 ): yup.AnyObjectSchema {
   const { t } = formatter;
-  const dateGiven = formatter.formatDate(dose.dateGiven);
-  const isPast = (date: CalendarDate, time: string): boolean =>
-    combineDateAndTime(date, time, clock.getTimeZone()) <= clock.now();
+
+  function describeOnsetError(date: CalendarDate, time: string): string | null {
+    const timeZone = clock.getTimeZone();
+    if (combineDateAndTime(date, time, timeZone) > clock.now()) {
+      return t('dose.reaction.onsetInFuture');
+    }
+    const error = validateOnsetDate(date, dose, profile, toLocalDate(clock.now(), timeZone));
+    return error && describeDateError(formatter, error);
+  }
+
   return yup.object({
     onsetDate: yup
       .string()
       .required()
-      .test(
-        'after-dose',
-        t('dose.reaction.onsetBeforeDose', { dateGiven }),
-        (date) => date >= dose.dateGiven,
-      )
-      .test('past', t('dose.reaction.onsetInFuture'), (date, { parent }) =>
-        isPast(date, parent.onsetTime),
-      ),
+      .test((date, { parent, createError }) => {
+        const message = describeOnsetError(date, parent.onsetTime);
+        return message === null || createError({ message });
+      }),
     symptoms: yup
       .array()
       .test(

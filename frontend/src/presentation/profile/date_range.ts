@@ -1,13 +1,7 @@
 import * as yup from 'yup';
 
-import type { CalendarDate } from '@/domain/dates/calendar_date';
+import type { DateRange } from '@/domain/schedule/date_validation';
 import type { Formatter } from '@/i18n/formatter';
-
-/** Both bounds are inclusive. */
-interface DateRange {
-  minimum: CalendarDate;
-  maximum: CalendarDate;
-}
 
 export function describeDateRange(formatter: Formatter, range: DateRange): string {
   return formatter.t('profile.dateRange', {

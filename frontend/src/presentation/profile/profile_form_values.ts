@@ -90,18 +90,19 @@ function describeBirthDateError(
   today: CalendarDate,
 ): string | undefined {
   const { t } = formatter;
-  const error = validateBirthDate(birthDate, records?.doses ?? [], today);
+  const error = validateBirthDate(birthDate, records?.doses ?? [], today, records?.profile.diedOn);
   if (error?.code === 'after_dose') {
     return t('profile.form.birthDateErrors.after_dose', {
       birthDate: formatter.formatDate(birthDate),
       dateGiven: formatter.formatDate(error.dateGiven),
     });
   }
-  if (error) return t(`profile.form.birthDateErrors.${error.code}`);
-  const diedOn = records?.profile.diedOn;
-  return diedOn && birthDate > diedOn
-    ? t('profile.form.birthDateErrors.after_death', { date: formatter.formatDate(diedOn) })
-    : undefined;
+  if (error?.code === 'after_death') {
+    return t('profile.form.birthDateErrors.after_death', {
+      date: formatter.formatDate(error.diedOn),
+    });
+  }
+  return error ? t(`profile.form.birthDateErrors.${error.code}`) : undefined;
 }
 
 /** `records` is undefined for a new profile. */

@@ -1,9 +1,11 @@
-import type { TFunction } from 'i18next';
 import * as yup from 'yup';
 
 import type { CalendarDate } from '@/domain/dates/calendar_date';
 import { LIMITS } from '@/domain/records/limits';
+import { type Lifespan, validateNotAfterDeath } from '@/domain/schedule/date_validation';
+import type { Formatter } from '@/i18n/formatter';
 
+import { createDateSchema } from '../forms/date_rules';
 import { createTextSchema } from '../forms/text_rules';
 import type { Visit } from './hooks/use_visit';
 
@@ -24,10 +26,14 @@ export function getAppointmentValues({ appointment, suggestedRows }: Visit): App
   };
 }
 
-export function createAppointmentSchema(t: TFunction, today: CalendarDate): yup.AnyObjectSchema {
+export function createAppointmentSchema(
+  formatter: Formatter,
+  { diedOn }: Lifespan,
+  today: CalendarDate,
+): yup.AnyObjectSchema {
+  const { t } = formatter;
   return yup.object({
-    date: yup
-      .string()
+    date: createDateSchema(formatter, (date) => validateNotAfterDeath(date, diedOn))
       .required(t('reminders.appointment.dateRequired'))
       .test('not-past', t('reminders.appointment.dateInPast'), (date) => !date || date >= today),
     time: yup.string().required(t('reminders.appointment.timeRequired')),

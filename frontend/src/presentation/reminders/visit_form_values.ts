@@ -2,6 +2,7 @@ import * as yup from 'yup';
 
 import type { CalendarDate } from '@/domain/dates/calendar_date';
 import { LIMITS } from '@/domain/records/limits';
+import { type Lifespan, validateEventDate } from '@/domain/schedule/date_validation';
 import type { Formatter } from '@/i18n/formatter';
 
 import { createDoseSchema } from '../dose/dose_form_values';
@@ -28,11 +29,11 @@ export function getVisitValues(visit: Visit, today: CalendarDate): VisitFormValu
 
 export function createVisitSchema(
   formatter: Formatter,
-  birthDate: CalendarDate,
+  lifespan: Lifespan,
   today: CalendarDate,
 ): yup.AnyObjectSchema {
   const { t } = formatter;
-  return createDoseSchema(formatter, birthDate, today)
+  return createDoseSchema(formatter, (dateGiven) => validateEventDate(dateGiven, lifespan, today))
     .pick(['dateGiven', 'clinic'])
     .shape({
       rowKeys: yup.array().min(1, t('reminders.appointment.doseRequired')),

@@ -1,8 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
 import { useAdapters } from '@/adapters/adapters_context';
+import type { CalendarDate } from '@/domain/dates/calendar_date';
 import { createId } from '@/domain/records/record_ids';
 import type { Dose, ProfileRecords } from '@/domain/records/record_types';
+import {
+  type DateError,
+  validateDoseDateChange,
+  validateEventDate,
+} from '@/domain/schedule/date_validation';
 import { useFormatter } from '@/i18n/formatter_context';
 import { useToday } from '@/store/hooks/schedule_hooks';
 import { useUserId } from '@/store/hooks/session_hooks';
@@ -29,17 +35,23 @@ export function DoseForm(props: DoseFormProps): ReactElement {
   const { title, records, initialValues, storedDose } = props;
   const { profile } = records;
   const formatter = useFormatter();
-  const { haptics } = useAdapters();
+  const { clock, haptics } = useAdapters();
   const services = useServices();
   const userId = useUserId();
   const today = useToday();
   const [doseId] = useState(() => storedDose?.id ?? createId());
   const form = usePageForm({
     initialValues,
-    validationSchema: createDoseSchema(formatter, profile.birthDate, today),
+    validationSchema: createDoseSchema(formatter, validateDateGiven),
     onSave: saveDose,
   });
   const assessment = useDoseAssessment(records, form.values, doseId);
+
+  function validateDateGiven(dateGiven: CalendarDate): DateError | null {
+    const error = validateEventDate(dateGiven, profile, today);
+    if (error || !storedDose) return error;
+    return validateDoseDateChange(dateGiven, storedDose, records.reactions, clock.getTimeZone());
+  }
 
   async function saveDose(values: DoseFormValues): Promise<void> {
     if (!values.vaccine) return;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LIMITS } from '@/domain/records/limits';
 import type { Profile } from '@/domain/records/record_types';
+import { getEventDateRange } from '@/domain/schedule/date_validation';
 import { toggleValue } from '@/domain/utils/toggle_value';
 import { useToday } from '@/store/hooks/schedule_hooks';
 
@@ -30,17 +31,16 @@ interface DoseTimingFieldsProps {
 export function DoseTimingFields(props: DoseTimingFieldsProps): ReactElement {
   const { form, profile, assessment } = props;
   const { t } = useTranslation();
-  const today = useToday();
+  const range = getEventDateRange(profile, useToday());
   const { dateGiven } = form.values;
   return (
     <>
       <FieldPair isSecondShort>
         <DateField
+          {...range}
           label={t('dose.fields.dateGiven')}
           value={dateGiven}
           error={dateGiven ? form.errors.dateGiven : getFieldError(form, 'dateGiven')}
-          minimum={profile.birthDate}
-          maximum={today}
           hasWarning={assessment.warning !== null}
           onChange={(date) => void form.setFieldValue('dateGiven', date)}
         />

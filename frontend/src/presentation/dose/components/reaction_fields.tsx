@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { SEVERITIES } from '@/domain/records/record_schemas';
 import type { Dose, Profile } from '@/domain/records/record_types';
 import { needsUrgentCare, SYMPTOMS_BY_KIND } from '@/domain/records/symptoms';
+import { getEventDateRange } from '@/domain/schedule/date_validation';
 import { toggleValue } from '@/domain/utils/toggle_value';
 import { useToday } from '@/store/hooks/schedule_hooks';
 
@@ -77,9 +78,9 @@ export function ReactionFields(props: ReactionFieldsProps): ReactElement {
   );
 }
 
-function OnsetFields({ form, dose }: ReactionFieldsProps): ReactElement {
+function OnsetFields({ form, profile, dose }: ReactionFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const today = useToday();
+  const { maximum } = getEventDateRange(profile, useToday());
   return (
     <FieldPair isSecondShort>
       <DateField
@@ -87,7 +88,7 @@ function OnsetFields({ form, dose }: ReactionFieldsProps): ReactElement {
         value={form.values.onsetDate}
         error={form.errors.onsetDate}
         minimum={dose.dateGiven}
-        maximum={today}
+        maximum={maximum}
         onChange={(date) => void form.setFieldValue('onsetDate', date)}
       />
       <DateField

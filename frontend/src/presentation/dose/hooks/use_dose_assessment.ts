@@ -8,7 +8,7 @@ import {
   listMissingEarlierDoses,
   type MissingDoses,
 } from '@/domain/schedule/check_dose';
-import { validateDoseDate } from '@/domain/schedule/date_validation';
+import { validateEventDate } from '@/domain/schedule/date_validation';
 import type { DoseWarning, TravelSeries } from '@/domain/schedule/schedule_types';
 import { createSkipFields, type SkipFields } from '@/domain/schedule/skips';
 import { useDataset, useToday, useTravelSeries } from '@/store/hooks/schedule_hooks';
@@ -51,7 +51,7 @@ function assessDose(
   { vaccine, dateGiven, doseNumber, earlierDoseDiseaseIds }: AssessedValues,
 ): DoseAssessment {
   const { profile } = records;
-  if (!vaccine || validateDoseDate(dateGiven, profile.birthDate, today)) {
+  if (!vaccine || validateEventDate(dateGiven, profile, today)) {
     return {
       doseNumber: doseNumber ?? 1,
       minimumDoseNumber: 1,

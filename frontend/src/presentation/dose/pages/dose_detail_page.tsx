@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { validateEventDate } from '@/domain/schedule/date_validation';
+import { useFormatter } from '@/i18n/formatter_context';
 import { useCanEdit } from '@/store/hooks/family_hooks';
 import { useProfileRecords } from '@/store/hooks/record_hooks';
-import { useProfileSchedule } from '@/store/hooks/schedule_hooks';
+import { useProfileSchedule, useToday } from '@/store/hooks/schedule_hooks';
 import { useServices } from '@/store/services_context';
 
 import { Banner } from '../../components/banner';
@@ -15,6 +16,7 @@ import { NotFoundScreen } from '../../components/not_found_screen';
 import { ProfileHeading } from '../../components/profile_heading';
 import { Screen } from '../../components/screen';
 import { useToast } from '../../components/toast';
+import { describeDateError } from '../../forms/date_rules';
 import { useCatalogueNames } from '../../hooks/use_catalogue_names';
 import { AttachmentViewer } from '../../import/components/attachment_viewer';
 import type { PageProps } from '../../navigation/route_types';
@@ -24,7 +26,9 @@ import { ReactionsSection } from '../components/reactions_section';
 
 export function DoseDetailPage({ navigation, route }: PageProps<'DoseDetail'>): ReactElement {
   const { profileId, doseId } = route.params;
-  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const today = useToday();
   const services = useServices();
   const names = useCatalogueNames();
   const showToast = useToast();
@@ -44,6 +48,8 @@ export function DoseDetailPage({ navigation, route }: PageProps<'DoseDetail'>): 
   }
 
   const { vaccineId } = dose;
+  // A restore, or another member's concurrent edit of the profile, can leave an impossible date.
+  const dateError = validateEventDate(dose.dateGiven, records.profile, today);
   const editAction = {
     label: t('dose.form.editTitle'),
     icon: 'pencil-outline',
@@ -62,6 +68,7 @@ export function DoseDetailPage({ navigation, route }: PageProps<'DoseDetail'>): 
           }
         />
       </CardList>
+      {dateError && <Banner variant="error" message={describeDateError(formatter, dateError)} />}
       {warning && <Banner variant="warning" message={describeDoseWarning(t, warning)} />}
       <DoseFacts profile={records.profile} dose={dose} />
       {dose.attachmentId && <AttachmentViewer attachmentId={dose.attachmentId} />}

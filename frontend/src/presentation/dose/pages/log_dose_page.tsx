@@ -25,7 +25,11 @@ export function LogDosePage({ route }: PageProps<'LogDose'>): ReactElement {
   }
   const initialValues = storedDose
     ? getStoredDoseValues(storedDose)
-    : getNewDoseValues({ row: findRow(schedule, rowKey), vaccineId }, catalogue, today);
+    : getNewDoseValues(
+        { profile: records.profile, row: findRow(schedule, rowKey), vaccineId },
+        catalogue,
+        today,
+      );
   return (
     <DoseForm
       title={title}

@@ -52,8 +52,8 @@ function ReactionForm({ title, profile, dose, reaction }: ReactionFormProps): Re
   const { getDoseName } = useCatalogueNames();
   const [id] = useState(() => reaction?.id ?? createId());
   const form = usePageForm({
-    initialValues: getReactionValues(dose, reaction, clock),
-    validationSchema: createReactionSchema(formatter, dose, clock),
+    initialValues: getReactionValues(profile, dose, reaction, clock),
+    validationSchema: createReactionSchema(formatter, profile, dose, clock),
     async onSave(values, { closePage }) {
       const fields = convertReactionValues(values, clock.getTimeZone());
       await services.records.save({

@@ -27,7 +27,7 @@ interface RowDateEchoProps {
 /** The typed date in words with the age on that day, or else its problem. */
 export function RowDateEcho({ review, reviewedRow, isTyping }: RowDateEchoProps): ReactElement {
   const { date, dateProblem } = reviewedRow;
-  const { birthDate } = review.records.profile;
+  const { birthDate, diedOn } = review.records.profile;
   const formatter = useFormatter();
   const { t } = formatter;
   const example = DATE_EXAMPLES[review.draft.dateOrder ?? 'ymd'];
@@ -52,6 +52,7 @@ export function RowDateEcho({ review, reviewedRow, isTyping }: RowDateEchoProps)
         example,
         date: date ? formatter.formatDate(date) : '',
         birthDate: formatter.formatDate(birthDate),
+        diedOn: diedOn ? formatter.formatDate(diedOn) : '',
       })}
     </Text>
   );

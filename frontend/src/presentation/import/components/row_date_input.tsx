@@ -5,6 +5,7 @@ import { StyleSheet, type TextInput } from 'react-native';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
 import { hasVaccine, setRowDate } from '@/domain/import/import_draft';
 import type { ReviewedRow } from '@/domain/import/row_review';
+import { getEventDateRange, type Lifespan } from '@/domain/schedule/date_validation';
 import { useToday } from '@/store/hooks/schedule_hooks';
 
 import { IconButton } from '../../components/button';
@@ -62,7 +63,7 @@ export function RowDateInput(props: RowDateInputProps): ReactElement {
             trailing={
               <DatePickerButton
                 initialDate={(!dateProblem && date) || row.scheduledDate}
-                birthDate={review.records.profile.birthDate}
+                lifespan={review.records.profile}
                 onPick={setDateText}
               />
             }
@@ -78,15 +79,15 @@ export function RowDateInput(props: RowDateInputProps): ReactElement {
 }
 
 interface DatePickerButtonProps {
-  /** Where the picker opens; null for today. */
+  /** Where the picker opens; null for the latest valid date. */
   initialDate: CalendarDate | null;
-  birthDate: CalendarDate;
+  lifespan: Lifespan;
   onPick: (date: CalendarDate) => void;
 }
 
-function DatePickerButton({ initialDate, birthDate, onPick }: DatePickerButtonProps): ReactElement {
+function DatePickerButton({ initialDate, lifespan, onPick }: DatePickerButtonProps): ReactElement {
   const { t } = useTranslation();
-  const today = useToday();
+  const range = getEventDateRange(lifespan, useToday());
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -98,11 +99,10 @@ function DatePickerButton({ initialDate, birthDate, onPick }: DatePickerButtonPr
       />
       {isOpen && (
         <DateDialog
+          {...range}
           mode="date"
           title={t('import.editor.date')}
-          value={initialDate ?? today}
-          minimum={birthDate}
-          maximum={today}
+          value={initialDate ?? range.maximum}
           onCancel={() => setIsOpen(false)}
           onConfirm={(date) => {
             setIsOpen(false);

@@ -58,6 +58,7 @@ export function useImportReview(options: ImportReviewOptions): ImportReview {
       catalogue: dataset.getCatalogue(),
       today,
       birthDate: records.profile.birthDate,
+      diedOn: records.profile.diedOn,
       recordedDoses: records.doses,
     });
     const context = { records, dataset, today, source, userId };

@@ -2,7 +2,9 @@ import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAdapters } from '@/adapters/adapters_context';
 import type { ProfileRecords } from '@/domain/records/record_types';
+import { getDeathDateRange } from '@/domain/schedule/date_validation';
 import { useFormatter } from '@/i18n/formatter_context';
 import { useToday } from '@/store/hooks/schedule_hooks';
 
@@ -19,18 +21,13 @@ interface DeathSheetProps {
   onClose: () => void;
 }
 
-export function DeathSheet({
-  records: { profile, doses },
-  onClose,
-}: DeathSheetProps): ReactElement {
+export function DeathSheet({ records, onClose }: DeathSheetProps): ReactElement {
+  const { profile } = records;
+  const { clock } = useAdapters();
   const { t } = useTranslation();
   const today = useToday();
   const { updateProfile, isSaving } = useProfileUpdate(profile);
-  const lastDoseDate = doses
-    .map(({ dateGiven }) => dateGiven)
-    .sort()
-    .at(-1);
-  const range = { minimum: lastDoseDate ?? profile.birthDate, maximum: today };
+  const range = getDeathDateRange(records, today, clock.getTimeZone());
   const form = useFormik({
     initialValues: { date: today },
     validationSchema: createDateRangeSchema(useFormatter(), range),

@@ -114,7 +114,7 @@ export function PastVaccineChecklist(props: ChecklistProps): ReactElement {
               <PastVaccineRow
                 key={vaccine.key}
                 vaccine={vaccine}
-                birthDate={profile.birthDate}
+                lifespan={profile}
                 isLaterAddition={laterAdditions.includes(vaccine)}
                 dateGiven={selection.get(vaccine.key)}
                 onChange={(dateGiven) => changeVaccine(vaccine.key, dateGiven)}

@@ -2,7 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CalendarDate } from '@/domain/dates/calendar_date';
-import { validateDoseDate } from '@/domain/schedule/date_validation';
+import {
+  getEventDateRange,
+  type Lifespan,
+  validateEventDate,
+} from '@/domain/schedule/date_validation';
 import type { PastVaccine } from '@/domain/schedule/past_vaccines';
 import { useFormatter } from '@/i18n/formatter_context';
 import { joinDetails } from '@/i18n/text_lists';
@@ -25,23 +29,23 @@ interface DateGivenButtonProps {
   value: CalendarDate | null;
   /** Where the picker opens while `value` is null. */
   suggestedValue: CalendarDate;
-  birthDate: CalendarDate;
+  lifespan: Lifespan;
   onChange: (dateGiven: CalendarDate | null) => void;
 }
 
 /** Adds, changes or removes the optional date of a checked vaccine. */
 function DateGivenButton(props: DateGivenButtonProps): ReactElement {
-  const { title, value, suggestedValue, birthDate, onChange } = props;
+  const { title, value, suggestedValue, lifespan, onChange } = props;
   const formatter = useFormatter();
   const { t } = formatter;
   const today = useToday();
   const showToast = useToast();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const range = { minimum: birthDate, maximum: today };
+  const range = getEventDateRange(lifespan, today);
 
   function confirmDate(date: CalendarDate): void {
     setIsPickerOpen(false);
-    if (validateDoseDate(date, birthDate, today)) {
+    if (validateEventDate(date, lifespan, today)) {
       showToast(describeDateRange(formatter, range), 'error');
     } else {
       onChange(date);
@@ -80,7 +84,7 @@ function DateGivenButton(props: DateGivenButtonProps): ReactElement {
 
 interface PastVaccineRowProps {
   vaccine: PastVaccine;
-  birthDate: CalendarDate;
+  lifespan: Lifespan;
   isLaterAddition: boolean;
   /** Undefined while the row is not checked, and null while it has no date. */
   dateGiven: CalendarDate | null | undefined;
@@ -88,7 +92,7 @@ interface PastVaccineRowProps {
 }
 
 export function PastVaccineRow(props: PastVaccineRowProps): ReactElement {
-  const { vaccine, birthDate, isLaterAddition, dateGiven, onChange } = props;
+  const { vaccine, lifespan, isLaterAddition, dateGiven, onChange } = props;
   const { t } = useTranslation();
   const title = useCoverageTitle()(vaccine);
   const position = describeDosePosition(t, vaccine);
@@ -114,7 +118,7 @@ export function PastVaccineRow(props: PastVaccineRowProps): ReactElement {
           title={title}
           value={dateGiven}
           suggestedValue={vaccine.dueDate}
-          birthDate={birthDate}
+          lifespan={lifespan}
           onChange={onChange}
         />
       )}

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import type { ProfileRecords } from '@/domain/records/record_types';
+import { type DateError, validateEventDate } from '@/domain/schedule/date_validation';
 import { listPastVaccines, type PastVaccine } from '@/domain/schedule/past_vaccines';
 import type { Schedule } from '@/domain/schedule/schedule_types';
 import { useDataset, useToday } from '@/store/hooks/schedule_hooks';
@@ -18,6 +19,8 @@ interface PastVaccineSelectionState {
   selection: PastVaccineSelection;
   setSelection: (selection: PastVaccineSelection) => void;
   checkedCount: number;
+  /** Set if a sync changed the profile's dates after a checked vaccine's date was picked. */
+  dateError: DateError | undefined;
   /** Saves the checked vaccines and marks the history as reviewed. */
   saveSelection: () => Promise<void>;
 }
@@ -42,6 +45,9 @@ export function usePastVaccineSelection(
   const checkedVaccines = vaccines.filter(
     ({ key, isRecorded }) => selection.has(key) && !isRecorded,
   );
+  const [dateError] = checkedVaccines
+    .flatMap(({ key }) => selection.get(key) ?? [])
+    .flatMap((dateGiven) => validateEventDate(dateGiven, records.profile, today) ?? []);
   return {
     country,
     setCountry,
@@ -49,6 +55,7 @@ export function usePastVaccineSelection(
     selection,
     setSelection: (nextSelection) => setSelections({ ...selections, [country]: nextSelection }),
     checkedCount: checkedVaccines.length,
+    dateError,
     async saveSelection() {
       const context = { records, dataset, today, userId, formatDiseaseList };
       await services.records.save(createPastVaccineBatch(context, checkedVaccines, selection));

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters/adapters_context';
 import type { ProfileRecords } from '@/domain/records/record_types';
 import type { Schedule } from '@/domain/schedule/schedule_types';
+import { useFormatter } from '@/i18n/formatter_context';
 
 import { Button } from '../../components/button';
 import { CardList } from '../../components/card';
@@ -12,6 +13,8 @@ import { CountryField } from '../../components/country_picker';
 import { ListRow } from '../../components/list_row';
 import { ProfileGuard } from '../../components/profile_guard';
 import { Screen } from '../../components/screen';
+import { useToast } from '../../components/toast';
+import { describeDateError } from '../../forms/date_rules';
 import { useActionRunner } from '../../hooks/use_action_runner';
 import { useDiscardGuard } from '../../hooks/use_discard_guard';
 import type { PageProps } from '../../navigation/route_types';
@@ -25,7 +28,9 @@ interface PastVaccinesFormProps {
 
 function PastVaccinesForm({ records, schedule }: PastVaccinesFormProps): ReactElement {
   const { profile } = records;
-  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const showToast = useToast();
   const navigation = useNavigation();
   const { haptics } = useAdapters();
   const { runAction, isRunning } = useActionRunner();
@@ -34,6 +39,10 @@ function PastVaccinesForm({ records, schedule }: PastVaccinesFormProps): ReactEl
   const { discardDialog, closePage } = useDiscardGuard(count > 0);
 
   async function saveVaccines(): Promise<void> {
+    if (checklist.dateError) {
+      showToast(describeDateError(formatter, checklist.dateError), 'error');
+      return;
+    }
     await checklist.saveSelection();
     if (count > 0) haptics.play('success');
     closePage(count > 0 ? t('schedule.updated') : undefined);

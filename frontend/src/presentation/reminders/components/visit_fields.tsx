@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { CheckedDose } from '@/domain/schedule/check_dose';
+import { getEventDateRange } from '@/domain/schedule/date_validation';
 import type { ScheduleRow } from '@/domain/schedule/schedule_types';
 import { useToday } from '@/store/hooks/schedule_hooks';
 
@@ -52,11 +53,10 @@ export function VisitFields({ form, visit, findDose }: VisitFieldsProps): ReactE
   return (
     <>
       <DateField
+        {...getEventDateRange(visit.records.profile, useToday())}
         label={t('dose.fields.dateGiven')}
         value={form.values.dateGiven}
         error={form.errors.dateGiven}
-        minimum={visit.records.profile.birthDate}
-        maximum={useToday()}
         onChange={(date) => void form.setFieldValue('dateGiven', date)}
       />
       <TextField

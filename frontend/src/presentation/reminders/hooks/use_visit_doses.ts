@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import { createId } from '@/domain/records/record_ids';
 import { type CheckedDose, checkNewDoses, createDraftDose } from '@/domain/schedule/check_dose';
-import { validateDoseDate } from '@/domain/schedule/date_validation';
+import { validateEventDate } from '@/domain/schedule/date_validation';
 import type { ScheduleRow } from '@/domain/schedule/schedule_types';
 import { useDataset, useToday, useTravelSeries } from '@/store/hooks/schedule_hooks';
 
@@ -22,7 +22,7 @@ export function useVisitDoses(
   const [doseIdsByRow] = useState(() => new Map(rows.map((row) => [row, createId()])));
 
   const checkedDoses = useMemo(() => {
-    if (validateDoseDate(dateGiven, records.profile.birthDate, today)) return [];
+    if (validateEventDate(dateGiven, records.profile, today)) return [];
     const drafts = [...doseIdsByRow].flatMap(([row, id]) => {
       const vaccine = findVaccine(dataset.getCatalogue(), row.vaccineId);
       if (!vaccine || !rowKeys.includes(row.key)) return [];

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createId } from '@/domain/records/record_ids';
 import { listBookedDiseaseIds } from '@/domain/reminders/appointments';
+import { useFormatter } from '@/i18n/formatter_context';
 import { useToday } from '@/store/hooks/schedule_hooks';
 import { useServices } from '@/store/services_context';
 
@@ -20,12 +21,13 @@ import { useVisit, type Visit } from '../hooks/use_visit';
 
 function AppointmentForm({ visit }: { visit: Visit }): ReactElement {
   const { records, rows, appointment } = visit;
-  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { t } = formatter;
   const services = useServices();
   const [id] = useState(() => appointment?.id ?? createId());
   const form = usePageForm({
     initialValues: getAppointmentValues(visit),
-    validationSchema: createAppointmentSchema(t, useToday()),
+    validationSchema: createAppointmentSchema(formatter, records.profile, useToday()),
     onSave: async ({ date, time, clinic, rowKeys }, { closePage }) => {
       const diseaseIds = listBookedDiseaseIds(rows.filter(({ key }) => rowKeys.includes(key)));
       const profileId = records.profile.id;

@@ -28,7 +28,7 @@ function VisitForm({ visit }: { visit: Visit }): ReactElement {
   const today = useToday();
   const form = usePageForm({
     initialValues: getVisitValues(visit, today),
-    validationSchema: createVisitSchema(formatter, records.profile.birthDate, today),
+    validationSchema: createVisitSchema(formatter, records.profile, today),
     onSave: saveVisit,
   });
   const findDose = useVisitDoses(visit, form.values);
