@@ -69,8 +69,9 @@ export function findAppointment(
 /** Lists the appointments that still have an open dose. */
 export function listBookings(records: ProfileRecords, rows: readonly ScheduleRow[]): Booking[] {
   const bookings = new Map<Appointment, Booking>();
-  for (const row of rows) {
-    const appointment = findAppointment(records, rows, row);
+  const bookableRows = rows.filter(isBookable);
+  for (const row of bookableRows) {
+    const appointment = findAppointment(records, bookableRows, row);
     if (!appointment) continue;
     const booking = bookings.get(appointment);
     if (booking) booking.rows.push(row);

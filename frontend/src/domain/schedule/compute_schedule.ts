@@ -1,9 +1,9 @@
 import { sortDiseaseIds } from '@/domain/catalogue/catalogue_lookup';
-import type { Catalogue } from '@/domain/catalogue/catalogue_model';
 import type { Dataset } from '@/domain/dataset/dataset';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
 import type { ProfileRecords } from '@/domain/records/record_types';
 import { groupBy } from '@/domain/utils/group_by';
+import { memoizeResult } from '@/domain/utils/memoize';
 
 import { summarizeDiseases } from './disease_summaries';
 import { findRepeatedDose, listDoseEvaluations } from './dose_evaluations';
@@ -16,18 +16,10 @@ import { listRuleTracks, listTravelTracks } from './engine/tracks';
 import { applyExemptions } from './exemptions';
 import { listInformation, listQuestions } from './information';
 import { createRows } from './row_vaccines';
-import type { CountrySchedule } from './rule_model';
 import { selectRules } from './rule_selection';
 import { createTrackItems, type ItemContext } from './schedule_items';
 import { countRows } from './schedule_rows';
 import type { Schedule, ScheduleItem, TravelSeries } from './schedule_types';
-
-interface ScheduleInput {
-  records: ProfileRecords;
-  rules: CountrySchedule;
-  catalogue: Catalogue;
-  today: CalendarDate;
-}
 
 function createItems(
   context: ItemContext,
@@ -47,45 +39,6 @@ function listCompleteDiseaseIds(projections: readonly TrackProjection[]): Set<st
   return new Set(completeProjections.map(({ track }) => track.diseaseId));
 }
 
-function applyRules(
-  input: ScheduleInput,
-  travelSeries: readonly TravelSeries[],
-): Omit<Schedule, 'isFallback'> {
-  const { records, rules, catalogue, today } = input;
-  const subject = createSubject(records, rules, catalogue, today);
-  const tracks = [
-    ...listRuleTracks(subject, records, rules),
-    ...listTravelTracks(subject, records, travelSeries),
-  ];
-  const exemptedTracks = projectTracks(tracks).map((projection) =>
-    applyExemptions(projection, records, rules),
-  );
-  const projections = reconcileTracks(
-    input,
-    exemptedTracks.map(({ projection }) => projection),
-  );
-
-  const attributions = attributeDoses(projections.flatMap(({ progress }) => progress ?? []));
-  const repeatedDoses = new Set(
-    projections.flatMap((projection) => findRepeatedDose(projection, attributions) ?? []),
-  );
-  const context = { ...input, attributions, repeatedDoses };
-  const items = createItems(context, projections);
-  const rows = createRows(input, items);
-  const trackInformation = exemptedTracks.flatMap(({ information }) => information ?? []);
-  const information = listInformation(rules, records.profile, today, { items, trackInformation });
-  return {
-    items,
-    rows,
-    counts: countRows(rows, catalogue, today),
-    information,
-    diseases: summarizeDiseases(context, items, subject.doses, listCompleteDiseaseIds(projections)),
-    doseEvaluations: listDoseEvaluations(subject.doses, attributions, repeatedDoses),
-    questions: listQuestions(rules, records.profile, information),
-    source: rules.sources[0] ?? null,
-  };
-}
-
 /** Computes a profile's schedule for life, as it stands on `today`. */
 export function computeSchedule(
   records: ProfileRecords,
@@ -95,5 +48,49 @@ export function computeSchedule(
 ): Schedule {
   const { rules, isFallback } = selectRules(dataset, records.profile);
   const catalogue = dataset.getCatalogue();
-  return { ...applyRules({ records, rules, catalogue, today }, travelSeries), isFallback };
+  const subject = createSubject(records, rules, catalogue, today);
+  const tracks = [
+    ...listRuleTracks(subject, records, rules),
+    ...listTravelTracks(subject, records, travelSeries),
+  ];
+  const exemptedTracks = projectTracks(tracks).map((projection) =>
+    applyExemptions(projection, records, rules),
+  );
+  const projections = reconcileTracks(
+    { rules, catalogue },
+    exemptedTracks.map(({ projection }) => projection),
+  );
+
+  const attributions = attributeDoses(projections.flatMap(({ progress }) => progress ?? []));
+  const repeatedDoses = new Set(
+    projections.flatMap((projection) => findRepeatedDose(projection, attributions) ?? []),
+  );
+  const context = { records, rules, catalogue, today, attributions, repeatedDoses };
+  const items = createItems(context, projections);
+  const rows = createRows(context, items);
+  const trackInformation = exemptedTracks.flatMap(({ information }) => information ?? []);
+  const information = listInformation(rules, records.profile, today, { items, trackInformation });
+  const completeIds = listCompleteDiseaseIds(projections);
+  // Home and the reminders read neither of these two, so they are computed on first use.
+  const getDiseases = memoizeResult(() =>
+    summarizeDiseases(context, items, subject.doses, completeIds),
+  );
+  const getEvaluations = memoizeResult(() =>
+    listDoseEvaluations(subject.doses, attributions, repeatedDoses),
+  );
+  return {
+    items,
+    rows,
+    counts: countRows(rows, catalogue, today),
+    information,
+    get diseases() {
+      return getDiseases();
+    },
+    get doseEvaluations() {
+      return getEvaluations();
+    },
+    questions: listQuestions(rules, records.profile, information),
+    source: rules.sources[0] ?? null,
+    isFallback,
+  };
 }

@@ -23,6 +23,12 @@ export function memoizeByObject<Key extends object, Value>(
   return memoize(compute, new WeakMap<Key, Value>());
 }
 
+/** Calls `compute` on the first call only. */
+export function memoizeResult<Value extends object>(compute: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= compute());
+}
+
 /** Caches every result of `compute` for as long as the returned function is referenced. */
 export function memoizeByValue<Key extends string | number | undefined, Value>(
   compute: (key: Key) => Value,

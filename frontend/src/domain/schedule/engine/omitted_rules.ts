@@ -32,6 +32,9 @@ function countDoses(progress: SeriesProgress, condition: CountCondition, day: Da
     addOptionalDuration(track.originDay, condition.fromAge, -Infinity),
     fromDate ? toSeasonDay(progress, fromDate) : -Infinity,
   );
+  // Most conditions count one season's doses, and most doses precede that season.
+  if (fromDay > Math.max(day, history.at(-1)?.dose.day ?? day)) return 0;
+
   const untilDay = Math.min(
     addOptionalDuration(track.originDay, condition.untilAge, Infinity),
     untilDate ? toSeasonDay(progress, untilDate) : Infinity,
@@ -45,7 +48,7 @@ function countDoses(progress: SeriesProgress, condition: CountCondition, day: Da
   if (!includesInvalid || !cvxCodes) return ownDoses.length;
   // A list can name vaccines against other diseases, such as Td in the pertussis series.
   const otherDoses = track.subject.doses.filter(
-    (dose) => dose.day <= day && isMatch(dose) && !dose.diseaseIds.includes(track.diseaseId),
+    (dose) => dose.day <= day && !dose.diseaseIds.includes(track.diseaseId) && isMatch(dose),
   );
   return ownDoses.length + otherDoses.length;
 }

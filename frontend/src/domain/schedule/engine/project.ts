@@ -9,11 +9,11 @@ import type {
   Track,
   TrackProjection,
 } from './engine_types';
-import { assumeProjectedDose, evaluateDose, evaluateDoses } from './evaluate_doses';
+import { assumeProjectedDose, evaluateDose } from './evaluate_doses';
 import { forecastNextDose } from './forecast';
 import { getVaccineId, isBirthDoseRule, isRecurringRule } from './rule_limits';
 import { findOpenSeasonYear, getSeasonEndDay } from './seasons';
-import { selectSeries } from './select_series';
+import { evaluateAlternatives, selectSeries } from './select_series';
 import { assumeDose, createProjectedDose, getRule, listValidDoses } from './series_progress';
 import { findSkippedDose } from './skipped_doses';
 
@@ -119,10 +119,6 @@ export function projectSeries(
 
   const isCatchUp = track.seasonYear === null && (!!progress.series.isCatchUp || isShortened);
   return { track, progress: selected, plannedDoses, isCatchUp, isAgedOut };
-}
-
-export function evaluateAlternatives(track: Track): SeriesProgress[] {
-  return track.series.map((series) => evaluateDoses(track, series));
 }
 
 function projectSeason(track: Track): TrackProjection {

@@ -1,9 +1,11 @@
 import type { DayNumber } from '@/domain/dates/calendar_date';
 
-import type { SeriesProgress } from './engine_types';
+import type { SeriesProgress, Track } from './engine_types';
+import { evaluateDoses } from './evaluate_doses';
 import { forecastNextDose } from './forecast';
 import { addOptionalDuration, isWithinAges } from './rule_limits';
 import { listValidDoses } from './series_progress';
+import { isReportedSkip } from './skipped_doses';
 
 interface Candidate {
   progress: SeriesProgress;
@@ -18,6 +20,11 @@ function canStartOn({ track, series }: SeriesProgress, day: DayNumber): boolean 
 
 function findStartDay({ history }: SeriesProgress): DayNumber | undefined {
   return history.find(({ outcome }) => outcome === 'valid')?.dose.day;
+}
+
+function isStarted(progress: SeriesProgress): boolean {
+  const startDay = findStartDay(progress);
+  return startDay !== undefined && canStartOn(progress, startDay);
 }
 
 function toCandidate(progress: SeriesProgress, day: DayNumber): Candidate {
@@ -39,14 +46,34 @@ function compareCandidates(first: Candidate, second: Candidate): number {
   );
 }
 
+/** True if every dose counts and none remains, so that `compareCandidates` prefers no other series. */
+function isExactMatch(progress: SeriesProgress): boolean {
+  const { track, series, ruleIndex } = progress;
+  return (
+    ruleIndex === series.rules.length &&
+    !series.restartInterval &&
+    !track.skips.some(isReportedSkip) &&
+    listValidDoses(progress).length === track.doses.length &&
+    isStarted(progress)
+  );
+}
+
+/** Evaluates the doses against each of the track's series, up to the first exact match. */
+export function evaluateAlternatives(track: Track): SeriesProgress[] {
+  const alternatives: SeriesProgress[] = [];
+  for (const series of track.series) {
+    const progress = evaluateDoses(track, series);
+    alternatives.push(progress);
+    if (isExactMatch(progress)) break;
+  }
+  return alternatives;
+}
+
 function selectStartedSeries(
   alternatives: readonly SeriesProgress[],
   day: DayNumber,
 ): SeriesProgress | undefined {
-  const started = alternatives.filter((progress) => {
-    const startDay = findStartDay(progress);
-    return startDay !== undefined && canStartOn(progress, startDay);
-  });
+  const started = alternatives.filter(isStarted);
   if (started.length <= 1 && !started[0]?.series.isEvaluationOnly) return started[0];
 
   const candidates = started

@@ -1,6 +1,6 @@
 import type { DayNumber } from '@/domain/dates/calendar_date';
 import { addDurationToDay } from '@/domain/dates/duration';
-import type { Pregnancy, ProfileRecords } from '@/domain/records/record_types';
+import type { Pregnancy, ProfileRecords, Skip } from '@/domain/records/record_types';
 import { groupBy } from '@/domain/utils/group_by';
 
 import { getPregnancyDays } from '../pregnancy';
@@ -21,6 +21,12 @@ interface TrackEntry {
   series: TrackSeries;
 }
 
+/** Each group is in the order of its dose numbers. */
+function groupSkipsByDisease(skips: readonly Skip[]): Map<string, Skip[]> {
+  const sortedSkips = [...skips].sort((first, second) => first.doseNumber - second.doseNumber);
+  return groupBy(sortedSkips, ({ diseaseId }) => diseaseId);
+}
+
 function createTracks(
   kind: TrackKind,
   entries: readonly TrackEntry[],
@@ -28,6 +34,8 @@ function createTracks(
   { subject, records }: { subject: Subject; records: ProfileRecords },
 ): Track[] {
   const groups = groupBy(entries, ({ diseaseId, occurrence }) => `${diseaseId}/${occurrence}`);
+  const dosesByDisease = groupDosesByDisease(subject.doses);
+  const skipsByDisease = groupSkipsByDisease(records.skips);
   return [...groups.values()].map((group): Track => {
     const [{ diseaseId, occurrence }] = group;
     const allSeries = group.map(({ series }) => series);
@@ -42,10 +50,8 @@ function createTracks(
       subject,
       originDay: subject.birthDay,
       endDay: Infinity,
-      doses: groupDosesByDisease(subject.doses).get(diseaseId) ?? [],
-      skips: records.skips
-        .filter((skip) => skip.diseaseId === diseaseId)
-        .sort((first, second) => first.doseNumber - second.doseNumber),
+      doses: dosesByDisease.get(diseaseId) ?? [],
+      skips: skipsByDisease.get(diseaseId) ?? [],
       seasonYear: season ? findOpenSeasonYear(season, subject.today) : null,
     };
   });
