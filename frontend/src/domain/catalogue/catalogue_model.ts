@@ -14,7 +14,7 @@ const VACCINE_SOURCES = ['nuva', 'cdc', 'regulator', 'label', 'model-labelled'] 
 
 const strings = v.array(v.string());
 
-const vaccineSchema = v.object({
+export const vaccineSchema = v.object({
   /** Stable across dataset versions, because stored doses refer to it. */
   id: v.string(),
   kind: v.picklist(VACCINE_KINDS),
@@ -49,7 +49,7 @@ const vaccineSchema = v.object({
   source: v.picklist(VACCINE_SOURCES),
 });
 
-const diseaseSchema = v.object({
+export const diseaseSchema = v.object({
   id: v.string(),
   /** English name; screens show the translation. */
   name: v.string(),
@@ -62,14 +62,13 @@ const diseaseSchema = v.object({
   hasLastingImmunity: v.boolean(),
 });
 
-export const catalogueSchema = v.object({
+export interface Catalogue {
   /** Generic entries, then products by name, then formulations. */
-  vaccines: v.array(vaccineSchema),
+  vaccines: Vaccine[];
   /** In display order. */
-  diseases: v.array(diseaseSchema),
-});
+  diseases: Disease[];
+}
 
-export type Catalogue = v.InferOutput<typeof catalogueSchema>;
 export type Vaccine = v.InferOutput<typeof vaccineSchema>;
 export type Disease = v.InferOutput<typeof diseaseSchema>;
 export type VaccineTarget = (typeof VACCINE_TARGETS)[number];

@@ -1,7 +1,9 @@
 import type { Catalogue } from '@/domain/catalogue/catalogue_model';
 import type { CountryList } from '@/domain/catalogue/country_model';
+import { type PackedCatalogue, unpackCatalogue } from '@/domain/catalogue/packed_catalogue';
 import type { CountrySchedule, PetSchedules } from '@/domain/schedule/rule_model';
 import type { TravelRules } from '@/domain/travel/travel_model';
+import { memoizeResult } from '@/domain/utils/memoize';
 
 /** One version of the rules and the catalogue. Each getter returns the same object on every call. */
 export interface Dataset {
@@ -39,7 +41,7 @@ export function createDataset(
 
   return {
     rulesVersion,
-    getCatalogue: () => getPart('catalogue'),
+    getCatalogue: memoizeResult(() => unpackCatalogue(readPart('catalogue') as PackedCatalogue)),
     getCountryList: () => getPart('countries'),
     getCountrySchedule,
     getInternationalSchedule: () => getPart('schedules/international'),

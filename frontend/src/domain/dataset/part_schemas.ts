@@ -1,13 +1,13 @@
 import type { GenericSchema } from 'valibot';
 
-import { catalogueSchema } from '@/domain/catalogue/catalogue_model';
 import { countryListSchema } from '@/domain/catalogue/country_model';
+import { packedCatalogueSchema } from '@/domain/catalogue/packed_catalogue';
 import { countryScheduleSchema, petSchedulesSchema } from '@/domain/schedule/rule_model';
 import { travelRulesSchema } from '@/domain/travel/travel_model';
 
 /** The parts that every dataset has. National schedules come in addition. */
 export const REQUIRED_PART_SCHEMAS: Record<string, GenericSchema> = {
-  catalogue: catalogueSchema,
+  catalogue: packedCatalogueSchema,
   countries: countryListSchema,
   pets: petSchedulesSchema,
   travel: travelRulesSchema,
