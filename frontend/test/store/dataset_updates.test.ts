@@ -1,3 +1,4 @@
+import packedCatalogue from '@/dataset/bundled/catalogue.json';
 import { bundledDataset } from '@/dataset/bundled_dataset';
 import { DAY_MS } from '@/domain/dates/time_units';
 import { storeDataset } from '@/store/dataset/dataset_files';
@@ -33,6 +34,19 @@ it('keeps a download across a restart', async () => {
   expect(getRulesVersion(device)).toBe(NEWER_VERSION);
 });
 
+it.each(['getCatalogue', 'getCountryList'] as const)(
+  'returns the published content, in every script, from %s of a download',
+  async (method) => {
+    const device = await createDevice();
+
+    await publishAndUpdate(device);
+
+    const { dataset } = device.services.dataset.store.getState();
+    expect(dataset).not.toBe(bundledDataset);
+    expect(dataset[method]()).toEqual(bundledDataset[method]());
+  },
+);
+
 it('recomputes the schedules with a download', async () => {
   const device = await createSignedInDevice({ records: { profile: [buildProfile()] } });
   const getSchedule = () =>
@@ -57,6 +71,12 @@ it('checks once a day, after a sync', async () => {
 
 it.each([
   ['an invalid part', buildRulesDocument(NEWER_VERSION, { 'schedules/DE': { series: 'invalid' } })],
+  [
+    'a vaccine without its shared fields',
+    buildRulesDocument(NEWER_VERSION, {
+      catalogue: { ...packedCatalogue, sharedFields: [] },
+    }),
+  ],
   ['a missing part', buildRulesDocument(NEWER_VERSION, { catalogue: undefined })],
   ['a newer format', { ...buildRulesDocument(NEWER_VERSION), formatVersion: 2 as 1 }],
 ])('keeps the current version for %s', async (_description, document) => {
@@ -77,10 +97,15 @@ it('keeps the previous download when the next cannot be stored', async () => {
   expect(getRulesVersion(device)).toBe(NEWER_VERSION);
 });
 
-it('keeps the previous download when the next was cut off', async () => {
+it.each<[string, (text: string) => number]>([
+  ['in its header', () => 20],
+  ['after its header', (text) => text.indexOf('\n') + 1],
+  ['in its last part', (text) => text.length - 2],
+])('keeps the previous download when the next was cut off %s', async (_description, getLength) => {
   const device = await createDevice();
   await publishAndUpdate(device);
-  await device.adapters.files.writeText('datasets/2999.2', '{"formatVersion":1,"val');
+  const text = (await device.adapters.files.readText(`datasets/${NEWER_VERSION}`))!;
+  await device.adapters.files.writeText('datasets/2999.2', text.slice(0, getLength(text)));
 
   await device.restart();
 

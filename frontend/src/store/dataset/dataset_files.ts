@@ -10,22 +10,32 @@ type FileAdapters = Pick<ServiceAdapters, 'buildConfig' | 'files'>;
 
 const DIRECTORY = 'datasets';
 
-const storedDatasetSchema = v.object({
+/** A file is this header and then the parts, each a line of JSON that is parsed on first use. */
+const headerSchema = v.object({
   /** The app version whose schemas the parts passed. Another version downloads them again. */
   validatedBy: v.string(),
-  /** JSON text by part name, so that a start parses only the parts in use. */
-  partTexts: v.record(v.string(), v.string()),
+  /** In the order of the lines. */
+  partNames: v.array(v.string()),
 });
 
+/** An ASCII file loads without decoding, into a string of one byte per character instead of two. */
+function escapeNonAscii(json: string): string {
+  return json.replace(
+    /[\u0080-\uffff]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 async function readDataset(adapters: FileAdapters, rulesVersion: string): Promise<Dataset | null> {
-  const text = await adapters.files.readText(`${DIRECTORY}/${rulesVersion}`);
-  const stored = text === null ? undefined : parseVersioned(text, storedDatasetSchema);
-  if (stored?.validatedBy !== adapters.buildConfig.version) {
-    return null;
-  }
+  const text = (await adapters.files.readText(`${DIRECTORY}/${rulesVersion}`)) ?? '';
+  // Every line ends with a newline, so this drops the line in which a write was interrupted.
+  const [headerLine = '', ...partLines] = text.split('\n').slice(0, -1);
+  const header = parseVersioned(headerLine, headerSchema);
+  if (header?.validatedBy !== adapters.buildConfig.version) return null;
+  if (partLines.length !== header.partNames.length) return null;
   return createDataset(rulesVersion, (partName) => {
-    const partText = stored.partTexts[partName];
-    return partText === undefined ? undefined : JSON.parse(partText);
+    const partLine = partLines[header.partNames.indexOf(partName)];
+    return partLine === undefined ? undefined : JSON.parse(partLine);
   });
 }
 
@@ -49,9 +59,9 @@ export async function loadNewestDataset(
 
 /** Each version has its own file, so an interrupted write leaves the version in use intact. */
 export function storeDataset(adapters: FileAdapters, document: RulesDocument): Promise<void> {
-  const partTexts = Object.fromEntries(
-    Object.entries(document.parts).map(([partName, part]) => [partName, JSON.stringify(part)]),
-  );
-  const text = serializeVersioned({ validatedBy: adapters.buildConfig.version, partTexts });
-  return adapters.files.writeText(`${DIRECTORY}/${document.rulesVersion}`, text);
+  const { rulesVersion, parts } = document;
+  const header = { validatedBy: adapters.buildConfig.version, partNames: Object.keys(parts) };
+  const partLines = Object.values(parts).map((part) => JSON.stringify(part));
+  const text = `${[serializeVersioned(header), ...partLines].join('\n')}\n`;
+  return adapters.files.writeText(`${DIRECTORY}/${rulesVersion}`, escapeNonAscii(text));
 }
