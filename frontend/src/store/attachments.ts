@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import type { ServiceAdapters } from '@/adapters/adapters';
+import { deduplicateLinks, type PhotoLink, photoLinkSchema } from '@/domain/records/photo_links';
 import { createId } from '@/domain/records/record_ids';
 
 import type { DeviceValue, DeviceValues } from './device_values';
@@ -22,6 +23,10 @@ export const ATTACHMENTS: DeviceValue<Attachment[]> = {
   defaultValue: [],
 };
 
+export function definePhotoLinks(profileId: string): DeviceValue<PhotoLink[]> {
+  return { name: 'photoLinks', profileId, schema: v.array(photoLinkSchema), defaultValue: [] };
+}
+
 /** Photos of paper records. They stay on this device. */
 export class Attachments {
   constructor(
@@ -32,6 +37,22 @@ export class Attachments {
 
   list(): Attachment[] {
     return this.deviceValues.get(ATTACHMENTS);
+  }
+
+  has(attachmentId: string): boolean {
+    return this.list().some(({ id }) => id === attachmentId);
+  }
+
+  listLinks(profileId: string): PhotoLink[] {
+    return this.deviceValues.get(definePhotoLinks(profileId));
+  }
+
+  async addLinks(profileId: string, links: readonly PhotoLink[]): Promise<void> {
+    if (links.length > 0) {
+      await this.deviceValues.update(definePhotoLinks(profileId), (storedLinks) =>
+        deduplicateLinks([...links, ...storedLinks]),
+      );
+    }
   }
 
   /** Copies the temporary image at `sourceUri` into the private directory. */

@@ -1,8 +1,15 @@
 import { ServiceError } from '@/api/service_error';
 import type { Catalogue } from '@/domain/catalogue/catalogue_model';
-import { mergeDoses } from '@/domain/records/duplicate_doses';
-import type { Family, RecordType } from '@/domain/records/record_types';
+import {
+  type DoseMerge,
+  findDuplicateDoses,
+  mergeDoses,
+  type MergeOptions,
+} from '@/domain/records/duplicate_doses';
+import { createPhotoLink, listPhotoIds } from '@/domain/records/photo_links';
+import type { Dose, Family, RecordType } from '@/domain/records/record_types';
 
+import type { Attachments } from './attachments';
 import { stageBatch, type RecordBatch, type SaveOptions } from './replica/local_changes';
 import { PartitionEditor } from './replica/partition_editor';
 import { groupRecords, listEntries, type RecordsByType, type Replica } from './replica/replica';
@@ -12,6 +19,7 @@ export type { RecordBatch, RecordDraft } from './replica/local_changes';
 export type { RecordsByType } from './replica/replica';
 
 interface RecordsDependencies {
+  attachments: Attachments;
   replicas: Replicas;
   serverClock: { now(): number };
   getCatalogue(): Catalogue;
@@ -76,12 +84,21 @@ export class Records {
     });
   }
 
-  mergeDoses(doseIds: readonly string[]): Promise<void> {
-    return this.stage((replica) => {
-      const records = groupAllRecords(replica);
-      const doses = records.dose.filter((dose) => !dose.deleted && doseIds.includes(dose.id));
-      return mergeDoses(doses, records.reaction, this.dependencies.getCatalogue());
-    });
+  async mergeDoses(
+    doseIds: readonly string[],
+    describeValue?: MergeOptions['describeValue'],
+  ): Promise<void> {
+    const { attachments, getCatalogue } = this.dependencies;
+    const options = { describeValue, isLocalPhoto: (id: string) => attachments.has(id) };
+    const selectDoses = (records: RecordsByType): Dose[] =>
+      records.dose.filter((dose) => !dose.deleted && doseIds.includes(dose.id));
+    const createMerge = (records: RecordsByType): DoseMerge =>
+      mergeDoses(selectDoses(records), records.reaction, getCatalogue(), options);
+
+    // The links are written first, so that a crash between the two writes loses no photo.
+    const [group] = findDuplicateDoses(selectDoses(this.listAll()), getCatalogue());
+    await this.linkPhotosToSurvivor(group ?? []);
+    await this.stage((replica) => createMerge(groupAllRecords(replica)));
   }
 
   /** Returns the record to the server's version, or removes it if the server has none. */
@@ -108,6 +125,19 @@ export class Records {
       return { ...replica, partitions: editor.partitions };
     });
     requestSync(familyId);
+  }
+
+  /** The first of the duplicate `doses` is the survivor. */
+  private async linkPhotosToSurvivor(doses: readonly Dose[]): Promise<void> {
+    const { attachments } = this.dependencies;
+    const [survivor] = doses;
+    if (survivor === undefined) return;
+    const storedLinks = attachments.listLinks(survivor.profileId);
+    const links = doses
+      .flatMap((dose) => listPhotoIds(dose, storedLinks))
+      .filter((id) => attachments.has(id))
+      .map((id) => createPhotoLink(id, survivor));
+    await attachments.addLinks(survivor.profileId, links);
   }
 
   private findActiveReplica(): Replica | undefined {

@@ -1,13 +1,14 @@
 import type { Clock } from '@/adapters/clock';
 import { HOUR_MS } from '@/domain/dates/time_units';
+import { type PhotoLink, reconcilePhotoLinks } from '@/domain/records/photo_links';
 import { memoizeByObject } from '@/domain/utils/memoize';
 
-import type { Attachment, Attachments } from './attachments';
+import { type Attachment, type Attachments, definePhotoLinks } from './attachments';
 import type { DeviceValues } from './device_values';
 import { definePaperDraft } from './paper_draft';
 import { hasExpired } from './replica/family_view';
 import { eraseDeletedProfile } from './replica/profile_expiry';
-import type { Partition, Replica } from './replica/replica';
+import { groupRecords, type Partition, type Replica } from './replica/replica';
 import type { Replicas } from './replica/replicas';
 
 interface RetentionDependencies {
@@ -43,9 +44,12 @@ function isPullComplete({ metadata }: Replica): boolean {
 export class Retention {
   constructor(private readonly dependencies: RetentionDependencies) {}
 
-  /** Deletes the photos that no dose and no import draft refers to. */
+  /** Deletes the photos that no dose, no photo link and no import draft refers to. */
   async removeUnusedPhotos(familyId: string): Promise<void> {
     const { attachments } = this.dependencies;
+    for (const profileId of new Set(attachments.list().map(({ profileId }) => profileId))) {
+      await this.updatePhotoLinks(familyId, profileId);
+    }
     for (const attachment of attachments.list()) {
       if (this.isUnused(attachment, familyId)) {
         await attachments.remove(attachment.id);
@@ -83,16 +87,36 @@ export class Retention {
     );
   }
 
+  /** Undefined while the partition may lack records, or if the profile is another family's. */
+  private findCompletePartition(familyId: string, profileId: string): Partition | undefined {
+    const replica = this.dependencies.replicas.findReplica(familyId);
+    return replica && isPullComplete(replica) ? replica.partitions.get(profileId) : undefined;
+  }
+
+  private async updatePhotoLinks(familyId: string, profileId: string): Promise<void> {
+    const { attachments, deviceValues } = this.dependencies;
+    const getNextLinks = (links: PhotoLink[]): PhotoLink[] => {
+      const partition = this.findCompletePartition(familyId, profileId);
+      if (!partition) return links;
+      const localPhotoIds = new Set(attachments.list().map(({ id }) => id));
+      return reconcilePhotoLinks(links, groupRecords(partition.values()).dose, localPhotoIds);
+    };
+    const storedLinks = attachments.listLinks(profileId);
+    if (JSON.stringify(getNextLinks(storedLinks)) !== JSON.stringify(storedLinks)) {
+      await deviceValues.update(definePhotoLinks(profileId), getNextLinks);
+    }
+  }
+
   private isUnused({ id, profileId, createdAt }: Attachment, familyId: string): boolean {
-    const { clock, deviceValues, replicas } = this.dependencies;
-    const replica = replicas.findReplica(familyId);
-    const partition = replica?.partitions.get(profileId);
-    if (!replica || !partition || !isPullComplete(replica)) {
+    const { attachments, clock, deviceValues } = this.dependencies;
+    const partition = this.findCompletePartition(familyId, profileId);
+    if (!partition) {
       return false;
     }
     return (
       clock.now() - Date.parse(createdAt) >= PHOTO_GRACE_PERIOD_MS &&
       !getDosePhotoIds(partition).has(id) &&
+      !attachments.listLinks(profileId).some((link) => link.attachmentId === id) &&
       !deviceValues.get(definePaperDraft(profileId)).pages.some((page) => page.attachmentId === id)
     );
   }

@@ -1,6 +1,7 @@
 import { validate as isUuid } from 'uuid';
 import * as v from 'valibot';
 
+import { isCalendarDate } from '@/domain/dates/calendar_date';
 import {
   BYTES_PER_MEGABYTE,
   checkFileSize,
@@ -19,7 +20,13 @@ export const EXPORT_FILE_BYTE_LIMIT = 50 * BYTES_PER_MEGABYTE;
 const formatSchema = v.object({ format: v.literal(EXPORT_FORMAT) });
 const versionSchema = v.object({ version: v.number() });
 
-const photoSchema = v.object({ id: v.string(), profileId: v.string(), base64: v.string() });
+const photoSchema = v.object({
+  id: v.string(),
+  profileId: v.string(),
+  base64: v.string(),
+  /** The doses that show this photo although their `attachmentId` is not its id. */
+  linkedDoseIds: v.optional(v.array(v.string())),
+});
 
 const exportFileSchema = v.object({
   ...formatSchema.entries,
@@ -72,7 +79,8 @@ export function readExportFile(bytes: Uint8Array): ExportFile {
     throw new ImportError('newer_export');
   }
   const result = v.safeParse(exportFileSchema, json, { abortEarly: true });
-  if (!result.success || !hasValidIds(result.output) || !hasValidReferences(result.output)) {
+  const checks = [hasValidIds, hasValidReferences, hasExistingDates];
+  if (!result.success || !checks.every((check) => check(result.output))) {
     throw new ImportError('invalid_export');
   }
   return result.output;
@@ -84,6 +92,19 @@ function hasValidIds({ records, photos }: ExportFile): boolean {
   return new Set(ids).size === ids.length && [...ids, ...attachmentIds].every(isUuid);
 }
 
+/** The record schemas check only a date's form, which 30 February has too. */
+function hasExistingDates({ records }: ExportFile): boolean {
+  const dates = [
+    ...records.profile.flatMap(({ birthDate, diedOn }) => [birthDate, diedOn]),
+    ...records.dose.flatMap(({ dateGiven, validUntil }) => [dateGiven, validUntil]),
+    ...records.appointment.map(({ date }) => date),
+  ];
+  return (
+    [...new Set(dates)].every((date) => date === null || isCalendarDate(date)) &&
+    records.reaction.every(({ onset }) => !Number.isNaN(Date.parse(onset)))
+  );
+}
+
 function hasValidReferences({ records, photos }: ExportFile): boolean {
   const { profile, travelPlan, ...profileRecords } = records;
   const profileIds = new Set(profile.map(({ id }) => id));
@@ -92,8 +113,12 @@ function hasValidReferences({ records, photos }: ExportFile): boolean {
     ...[...Object.values(profileRecords).flat(), ...photos].map(({ profileId }) => profileId),
     ...travelPlan.flatMap((plan) => plan.profileIds),
   ];
+  const referencedDoseIds = [
+    ...records.reaction.map(({ doseId }) => doseId),
+    ...photos.flatMap(({ linkedDoseIds = [] }) => linkedDoseIds),
+  ];
   return (
     referencedProfileIds.every((id) => profileIds.has(id)) &&
-    records.reaction.every(({ doseId }) => doseIds.has(doseId))
+    referencedDoseIds.every((id) => doseIds.has(id))
   );
 }

@@ -1,5 +1,6 @@
 import { parse as parseUuid, v5 as deriveUuid } from 'uuid';
 
+import type { Profile } from '@/domain/records/record_types';
 import { getSkipId } from '@/domain/schedule/skips';
 import { memoizeByValue } from '@/domain/utils/memoize';
 
@@ -11,6 +12,8 @@ export interface RestoreTarget {
   userId: string | null;
   /** The ids of the family's records that are not deleted, and of the photos on this device. */
   presentIds: ReadonlySet<string>;
+  /** The deleted profiles that are not erased yet. They return in this version, not the file's. */
+  deletedProfiles?: readonly Profile[];
   /** True for the id of a profile that was erased for good, which can never be used again. */
   isErased(profileId: string): boolean;
 }
@@ -32,10 +35,15 @@ export function planRestore(file: ExportFile, target: RestoreTarget): RestorePla
     return items.filter(({ id }) => !target.presentIds.has(id));
   }
 
+  function getLatestVersion(profile: Profile): Profile {
+    const deletedProfile = target.deletedProfiles?.find(({ id }) => id === profile.id);
+    return deletedProfile ? { ...deletedProfile, deleted: false } : profile;
+  }
+
   return {
     isSameFamily: file.family.id === target.familyId,
     records: {
-      profile: selectMissing(records.profile),
+      profile: selectMissing(records.profile).map(getLatestVersion),
       dose: selectMissing(records.dose),
       skip: selectMissing(records.skip),
       reaction: selectMissing(records.reaction),
@@ -120,6 +128,11 @@ function assignIds(
         profileIds: plan.profileIds.map(getProfileId),
       })),
     },
-    photos: photos.map(moveToProfile),
+    photos: photos.map((photo) => ({
+      ...moveToProfile(photo),
+      ...(photo.linkedDoseIds && {
+        linkedDoseIds: photo.linkedDoseIds.map((id) => getProfileRecordId(id, photo.profileId)),
+      }),
+    })),
   };
 }

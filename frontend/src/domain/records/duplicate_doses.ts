@@ -8,12 +8,20 @@ export interface DoseMerge {
   reaction: Reaction[];
 }
 
+const SINGLE_VALUE_FIELDS = ['doseNumber', 'validUntil', 'lot', 'clinic'] as const;
+
+export interface MergeOptions {
+  isLocalPhoto?: (attachmentId: string) => boolean;
+  /** Returns the line of the notes that holds a conflicting `value`; by default `value` itself. */
+  describeValue?: (field: (typeof SINGLE_VALUE_FIELDS)[number], value: string) => string;
+}
+
 function sortById(doses: readonly Dose[]): Dose[] {
   return [...doses].sort((first, second) => (first.id < second.id ? -1 : 1));
 }
 
 /** Equal for doses given on one day against the same diseases. */
-function getVisitKey(dose: Dose): string {
+function getVisitKey(dose: Pick<Dose, 'diseaseIds' | 'dateGiven'>): string {
   return [dose.dateGiven, ...[...dose.diseaseIds].sort()].join();
 }
 
@@ -59,47 +67,66 @@ export function findDuplicateDoses(doses: readonly Dose[], catalogue: Catalogue)
 
 /** Cuts nothing: the store refuses a merge whose notes exceed the limit. */
 function joinNotes(first: string | null, second: string | null): string | null {
-  if (!first || !second || first.includes(second)) {
-    return first || second;
-  }
-  return `${first}\n${second}`;
+  if (!first || !second) return first || second;
+  const hasSameLines = `\n${first}\n`.includes(`\n${second}\n`);
+  return hasSameLines ? first : `${first}\n${second}`;
 }
 
-function fillMissingFields(survivor: Dose, duplicate: Dose, catalogue: Catalogue): Dose {
-  const isDuplicateMoreSpecific =
-    duplicate.vaccineId !== null &&
-    listIncludingIds(duplicate.vaccineId, catalogue).some((id) => id === survivor.vaccineId);
-  const conflictingValues = (['lot', 'clinic'] as const)
-    .filter((field) => survivor[field] !== null && survivor[field] !== duplicate[field])
-    .map((field) => duplicate[field]);
+function combineDoses(
+  doses: readonly [Dose, ...Dose[]],
+  catalogue: Catalogue,
+  { isLocalPhoto = () => false, describeValue = (_field, value) => value }: MergeOptions,
+): Dose {
+  function listValues<Field extends keyof Dose>(field: Field): NonNullable<Dose[Field]>[] {
+    return doses.map((dose) => dose[field]).filter((value) => value !== null);
+  }
+  const [survivor] = doses;
+  const details = {
+    doseNumber: Math.min(...listValues('doseNumber')),
+    // The earlier expiry date cannot make a booster late.
+    validUntil: listValues('validUntil').sort()[0] ?? null,
+    lot: listValues('lot')[0] ?? null,
+    clinic: listValues('clinic')[0] ?? null,
+  };
+  const otherValues = SINGLE_VALUE_FIELDS.flatMap((field) =>
+    listValues(field)
+      .filter((value) => value !== details[field])
+      .map((value) => describeValue(field, String(value))),
+  );
+  const photoIds = listValues('attachmentId');
   return {
     ...survivor,
-    vaccineId: isDuplicateMoreSpecific ? duplicate.vaccineId : survivor.vaccineId,
-    validUntil: survivor.validUntil ?? duplicate.validUntil,
-    lot: survivor.lot ?? duplicate.lot,
-    clinic: survivor.clinic ?? duplicate.clinic,
-    attachmentId: survivor.attachmentId ?? duplicate.attachmentId,
-    notes: [duplicate.notes, ...conflictingValues].reduce(joinNotes, survivor.notes),
+    ...details,
+    vaccineId: listValues('vaccineId').reduce(
+      (keptId, id) =>
+        listIncludingIds(id, catalogue).some((other) => other === keptId) ? id : keptId,
+      survivor.vaccineId,
+    ),
+    // This device links its own photos, so the synced reference is kept for another device's.
+    attachmentId: photoIds.find((id) => !isLocalPhoto(id)) ?? photoIds[0] ?? null,
+    notes: [...listValues('notes'), ...otherValues].reduce(joinNotes, null),
   };
 }
 
 /**
- * Returns the records to save. The dose with the lowest id survives, so that every device makes
- * the same choice; it receives the others' reactions and the details that it lacks. A different lot
- * number or clinic moves to its notes.
+ * Returns the records to save, the survivor first. The dose with the lowest id survives, so that
+ * every device makes the same choice; it receives the others' reactions and details. Of conflicting
+ * values it keeps one and appends the others to its notes. An edit can arrive after the merge was
+ * offered, so only the first group of `doses` that are still duplicates is merged.
  */
 export function mergeDoses(
   doses: readonly Dose[],
   reactions: readonly Reaction[],
   catalogue: Catalogue,
+  options: MergeOptions = {},
 ): DoseMerge {
-  const [survivor, ...duplicates] = sortById(doses);
-  if (survivor === undefined || duplicates.length === 0) {
+  const [survivor, ...duplicates] = findDuplicateDoses(doses, catalogue)[0] ?? [];
+  if (survivor === undefined) {
     return { dose: [], reaction: [] };
   }
   return {
     dose: [
-      duplicates.reduce((merged, dose) => fillMissingFields(merged, dose, catalogue), survivor),
+      combineDoses([survivor, ...duplicates], catalogue, options),
       ...duplicates.map((dose) => ({ ...dose, deleted: true })),
     ],
     reaction: reactions
@@ -107,6 +134,18 @@ export function mergeDoses(
       .filter((reaction) => duplicates.some((dose) => dose.id === reaction.doseId))
       .map((reaction) => ({ ...reaction, doseId: survivor.id })),
   };
+}
+
+/** Returns the live dose of `doses` that records the same shot as `deletedDose`, if there is one. */
+export function findSurvivingDose(
+  deletedDose: Pick<Dose, 'vaccineId' | 'diseaseIds' | 'dateGiven'>,
+  doses: readonly Dose[],
+): Dose | undefined {
+  const visitKey = getVisitKey(deletedDose);
+  const candidates = sortById(
+    doses.filter((dose) => !dose.deleted && getVisitKey(dose) === visitKey),
+  );
+  return candidates.find((dose) => dose.vaccineId === deletedDose.vaccineId) ?? candidates[0];
 }
 
 /**
@@ -123,12 +162,7 @@ export function moveOrphanedReactions(
     if (reaction.deleted || deletedDose === undefined) {
       return [];
     }
-    const visitKey = getVisitKey(deletedDose);
-    const candidates = sortById(
-      doses.filter((dose) => !dose.deleted && getVisitKey(dose) === visitKey),
-    );
-    const survivor =
-      candidates.find((dose) => dose.vaccineId === deletedDose.vaccineId) ?? candidates[0];
+    const survivor = findSurvivingDose(deletedDose, doses);
     return survivor ? [{ ...reaction, doseId: survivor.id }] : [];
   });
 }

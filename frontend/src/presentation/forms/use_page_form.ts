@@ -6,6 +6,8 @@ import { type DiscardGuard, useDiscardGuard } from '../hooks/use_discard_guard';
 
 interface PageFormOptions<Values> {
   initialValues: Values;
+  /** The edited record's current values, which a sync can change while the form is open. */
+  storedValues?: Values;
   validationSchema: AnyObjectSchema;
   /** Stores valid `values` and leaves the page through `guard`. A rejection is shown in a toast. */
   onSave: (values: Values, guard: DiscardGuard) => Promise<void>;
@@ -13,15 +15,32 @@ interface PageFormOptions<Values> {
 
 export type PageForm<Values> = FormikProps<Values> & DiscardGuard & { isSaving: boolean };
 
+/** Returns `storedValues` with the fields in which `values` differ from `initialValues`. */
+function applyEdits<Values extends FormikValues>(
+  storedValues: Values,
+  initialValues: Values,
+  values: Values,
+): Values {
+  const editedEntries = Object.entries(values).filter(
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialValues[name]),
+  );
+  return { ...storedValues, ...Object.fromEntries(editedEntries) };
+}
+
 /** The state of a `FormScreen`: a Formik form that saves once at a time and guards its edits. */
 export function usePageForm<Values extends FormikValues>(
   options: PageFormOptions<Values>,
 ): PageForm<Values> {
-  const { onSave, ...formikConfig } = options;
+  const { storedValues, onSave, ...formikConfig } = options;
   const { runAction, isRunning } = useActionRunner();
   const form = useFormik({
     ...formikConfig,
-    onSubmit: (values): Promise<void> => runAction(() => onSave(values, guard)),
+    onSubmit: (values): Promise<void> => {
+      const savedValues = storedValues
+        ? applyEdits(storedValues, form.initialValues, values)
+        : values;
+      return runAction(() => onSave(savedValues, guard));
+    },
   });
   const guard = useDiscardGuard(form.dirty);
   return { ...form, ...guard, isSaving: isRunning };

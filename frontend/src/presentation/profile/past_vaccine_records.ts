@@ -4,9 +4,9 @@ import type { CalendarDate } from '@/domain/dates/calendar_date';
 import { BLANK_DOSE_DETAILS } from '@/domain/records/blank_records';
 import { createId } from '@/domain/records/record_ids';
 import type { Dose, ProfileRecords } from '@/domain/records/record_types';
+import { createReportedSkips } from '@/domain/records/reported_skips';
 import { checkNewDoses } from '@/domain/schedule/check_dose';
 import type { PastVaccine } from '@/domain/schedule/past_vaccines';
-import { createSkipFields } from '@/domain/schedule/skips';
 import type { RecordBatch } from '@/store/records';
 
 /** The date given of each checked vaccine by its key, or null if the date is unknown. */
@@ -69,15 +69,15 @@ export function createPastVaccineBatch(
     return dateGiven ? createDose(context, vaccine, dateGiven) : [];
   });
   const checkedDoses = checkNewDoses(records, dataset, today, doses);
+  const undatedTargets = vaccines
+    .filter(({ key }) => selection.get(key) === null)
+    .flatMap(({ targets }) => targets);
   return {
     profile: [{ ...profile, isHistoryReviewed: true }],
     dose: doses.map((dose, index) => ({
       ...dose,
       intervalWarning: Boolean(checkedDoses[index]?.warning),
     })),
-    skip: vaccines
-      .filter(({ key }) => selection.get(key) === null)
-      .flatMap(({ targets }) => targets)
-      .map((target) => createSkipFields(profile.id, target, 'given_date_unknown')),
+    skip: createReportedSkips(records, undatedTargets),
   };
 }

@@ -22,6 +22,12 @@ function replaceRecords(records: object) {
   return JSON.stringify({ ...exportFixture, records: { ...exportFixture.records, ...records } });
 }
 
+function replaceField(type: keyof typeof exportFixture.records, field: object) {
+  return replaceRecords({
+    [type]: exportFixture.records[type].map((record) => ({ ...record, ...field })),
+  });
+}
+
 describe('readExportFile', () => {
   it('opens a file of version 1', () => {
     const { records, photos } = readExportFile(strToU8(fixtureText));
@@ -43,6 +49,9 @@ describe('readExportFile', () => {
     ['a malformed record', replaceRecords({ dose: [{}] }), 'invalid_export'],
     ['doses without their profile', replaceRecords({ profile: [] }), 'invalid_export'],
     ['a reaction without its dose', replaceRecords({ dose: [] }), 'invalid_export'],
+    ['a dose on 30 February', replaceField('dose', { dateGiven: '2026-02-30' }), 'invalid_export'],
+    ['a death on 30 February', replaceField('profile', { diedOn: '2026-02-30' }), 'invalid_export'],
+    ['an onset that is no instant', replaceField('reaction', { onset: 'noon' }), 'invalid_export'],
   ])('names the cause for %s', (_, text, expectedCode) => {
     expect(getRefusalCode(() => readExportFile(strToU8(text)))).toBe(expectedCode);
   });

@@ -73,6 +73,45 @@ describe('mergeDoses', () => {
     expect(mergeDoses(doses, [], catalogue).dose[0]).toMatchObject({ lot: 'A1', notes: 'B2' });
   });
 
+  it("keeps a note that is a substring of the survivor's", () => {
+    const doses = [
+      { ...firstDose, notes: 'No fever' },
+      { ...secondDose, notes: 'fever' },
+    ];
+
+    expect(mergeDoses(doses, [], catalogue).dose[0].notes).toBe('No fever\nfever');
+  });
+
+  it('keeps an identical note once', () => {
+    const doses = [firstDose, secondDose].map((dose) => ({ ...dose, notes: 'Left arm\nCried' }));
+
+    expect(mergeDoses(doses, [], catalogue).dose[0].notes).toBe('Left arm\nCried');
+  });
+
+  it('keeps the earlier expiry date, and the later one in the notes', () => {
+    const doses = [
+      { ...firstDose, validUntil: '2029-01-01' },
+      { ...secondDose, validUntil: '2027-01-01' },
+    ];
+
+    expect(mergeDoses(doses, [], catalogue).dose[0]).toMatchObject({
+      validUntil: '2027-01-01',
+      notes: '2029-01-01',
+    });
+  });
+
+  it('keeps the lower dose number, and the higher one in the notes', () => {
+    const doses = [{ ...firstDose, doseNumber: 2 }, secondDose];
+
+    expect(mergeDoses(doses, [], catalogue).dose[0]).toMatchObject({ doseNumber: 1, notes: '2' });
+  });
+
+  it('leaves doses that are no longer duplicates', () => {
+    const editedDose = { ...secondDose, dateGiven: '2026-02-01' };
+
+    expect(mergeDoses([firstDose, editedDose], [], catalogue).dose).toEqual([]);
+  });
+
   it("moves the deleted dose's reactions to the survivor", () => {
     const reaction = buildReaction({ doseId: secondDose.id });
 

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { createSkipFields } from '@/domain/schedule/skips';
 import { buildPetProfile, buildReaction, buildTravelPlan } from '@test/builders/record_builders';
 import { BABY } from '@test/builders/sample_profiles';
 import { getFirstProfile } from '@test/support/device_state';
@@ -83,6 +84,24 @@ describe('Log dose', () => {
     ]);
   });
 
+  it('keeps the note of a skipped dose that the user confirms as given', async () => {
+    const target = { diseaseId: 'rotavirus', doseNumber: 2, occurrence: null };
+    const skip = createSkipFields(BABY.id, target, 'medical_advice', 'Had a fever');
+    const { user, services } = await renderPage('LogDose', {
+      records: { skip: [skip] },
+      params: ROTAVIRUS,
+    });
+
+    await pressButton(user, 'Increase: Dose number');
+    await pressButton(user, 'Increase: Dose number');
+    await pressChoice(user, 'checkbox', /^Rotavirus/);
+    await pressButton(user, 'Save dose');
+
+    expect(getFirstProfile({ services }).skips).toContainEqual(
+      expect.objectContaining({ id: skip.id, notes: 'Had a fever' }),
+    );
+  });
+
   it('infers no earlier dose from the dose number alone', async () => {
     const { user, services } = await renderPage('LogDose', { params: ROTAVIRUS });
 
@@ -137,6 +156,16 @@ describe('Dose detail', () => {
     expect(await screen.findByText('A21CD')).toBeOnTheScreen();
   });
 
+  it('keeps a field that a sync changed while the dose was being edited', async () => {
+    const { user, services } = await renderDosePage('LogDose');
+    await user.paste(screen.getByLabelText('Notes'), 'Left thigh');
+    await act(() => services.records.save({ dose: [{ ...DOSE, lot: 'A1' }] }));
+
+    await pressButton(user, 'Save dose');
+
+    expect(getFirstProfile({ services }).doses).toMatchObject([{ lot: 'A1', notes: 'Left thigh' }]);
+  });
+
   it('deletes a dose with its reactions', async () => {
     const reaction = buildReaction({ doseId: DOSE.id });
     const { user, services } = await renderDosePage('DoseDetail', { reaction: [reaction] });
@@ -179,6 +208,22 @@ describe('Reaction form', () => {
     await user.press(screen.getByRole(role, { name }));
 
     expect(screen.getByText('Get care now')).toBeOnTheScreen();
+  });
+
+  it('keeps a field that a sync changed while the reaction was being edited', async () => {
+    const reaction = buildReaction({ doseId: DOSE.id, onset: '2026-12-07T12:00:00.000Z' });
+    const { user, services } = await renderPage('ReactionForm', {
+      records: { dose: [DOSE], reaction: [reaction] },
+      params: { doseId: DOSE.id, reactionId: reaction.id },
+    });
+    await user.paste(screen.getByLabelText(/^Other symptoms/), 'Hiccups');
+    await act(() => services.records.save({ reaction: [{ ...reaction, severity: 'severe' }] }));
+
+    await pressButton(user, 'Save reaction');
+
+    expect(getFirstProfile({ services }).reactions).toMatchObject([
+      { severity: 'severe', notes: 'Hiccups' },
+    ]);
   });
 
   it('rejects an onset before the dose', async () => {

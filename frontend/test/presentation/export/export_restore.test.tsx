@@ -1,7 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildDose, buildId, buildProfile, buildReaction } from '@test/builders/record_builders';
+import {
+  buildDose,
+  buildId,
+  buildPetProfile,
+  buildProfile,
+  buildReaction,
+} from '@test/builders/record_builders';
 import exportFixture from '@test/fixtures/export_version_1.json';
+import { getFirstProfile } from '@test/support/device_state';
 import { openPage, renderMemberApp, renderSignedInApp } from '@test/support/render_app';
 import { pressButton, pressChoice } from '@test/support/user_actions';
 
@@ -93,6 +100,56 @@ describe('Export and restore', () => {
     await chooseExport(app, text);
 
     expect(await screen.findByText('Everything in this file is already here.')).toBeOnTheScreen();
+  });
+
+  it("does not undo a deleted profile's edit made after the export", async () => {
+    const app = await openExportPage(RECORDS);
+    const { records } = app.services;
+    const text = await exportFile(app);
+    await act(() => records.save({ profile: [buildProfile({ hasWeakenedImmunity: true })] }));
+    await act(() => records.delete('profile', dose.profileId));
+
+    await restoreFile(app, text);
+
+    expect(getFirstProfile(app).profile.hasWeakenedImmunity).toBe(true);
+  });
+
+  it('round-trips both photos of a merged dose through another family', async () => {
+    const app = await openExportPage({ profile: [buildProfile()] });
+    const { attachments, families, records } = app.services;
+    await act(async () => {
+      const photos = [{ id: buildId() }, { id: buildId() }];
+      for (const { id } of photos) {
+        await attachments.addFromBase64({ id, profileId: dose.profileId, base64: 'AAAA' });
+      }
+      const duplicates = photos.map(({ id }) => buildDose({ attachmentId: id }));
+      await records.save({ dose: duplicates });
+      await records.mergeDoses(duplicates.map(({ id }) => id));
+    });
+    await pressChoice(app.user, 'switch', /^Include photos/);
+    const text = await exportFile(app);
+    await act(() => families.create({ id: buildId(), name: 'Rao family', country: 'IN' }));
+
+    await restoreFile(app, text);
+
+    const [{ id: doseId, profileId }] = getFirstProfile(app).doses;
+    await openPage('DoseDetail', { profileId, doseId });
+    expect(await screen.findAllByRole('button', { name: /^Open the photo/ })).toHaveLength(2);
+  });
+
+  it("names a dose after a pet's death and still restores it", async () => {
+    const lateDose = buildDose({ dateGiven: '2026-12-02' });
+    const app = await openExportPage({ profile: [buildPetProfile()], dose: [lateDose] });
+    const { records } = app.services;
+    const text = await exportFile(app);
+    await act(() => records.delete('dose', lateDose.id));
+    await act(() => records.save({ profile: [buildPetProfile({ diedOn: '2026-12-01' })] }));
+
+    await chooseExport(app, text);
+
+    expect(await screen.findByText(/2 Dec 2026 is after the date of death/)).toBeOnTheScreen();
+    await pressButton(app.user, 'Restore');
+    expect(getFirstProfile(app).doses).toMatchObject([{ id: lateDose.id }]);
   });
 
   it('names the cause for a truncated file and restores nothing', async () => {

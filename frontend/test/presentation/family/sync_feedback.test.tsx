@@ -180,6 +180,16 @@ describe('duplicate doses', () => {
     });
   });
 
+  it('labels a conflicting detail in the notes', async () => {
+    const dose = doses.map((duplicate, index) => ({ ...duplicate, lot: `A${index + 1}` }));
+    const { owner } = await createRenderableFamily({ records: { dose } });
+
+    await pressButton(await renderApp(owner), 'Merge');
+
+    await screen.findByText('Doses merged');
+    expect(listDoses(owner)).toMatchObject([{ lot: 'A1', notes: 'Lot number: A2' }]);
+  });
+
   it("merges all of a profile's duplicates at once", async () => {
     const laterDoses = [1, 2].map(() => buildBcgDose({ dateGiven: '2026-12-01' }));
     const owner = await createOwnerDevice({ dose: [...doses, ...laterDoses] });

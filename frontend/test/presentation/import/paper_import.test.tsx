@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { definePaperDraft } from '@/store/paper_draft';
 import {
   buildDose,
   buildId,
@@ -238,6 +239,51 @@ describe('Import paper record', () => {
     await pressButton(app.user, 'Open the photo');
 
     expect(await screen.findByRole('button', { name: 'Pinch to zoom' })).toBeOnTheScreen();
+  });
+
+  it('shows a page that was in view for no row', async () => {
+    const app = await enterRowWithPhoto();
+    await pressButton(app.user, 'Add a page');
+    await takePhoto(app.user);
+    const [{ id: doseId }] = await saveDoses(app, 'Save 1 dose');
+
+    await openPage('DoseDetail', { profileId: DEFAULT_PROFILE_ID, doseId });
+
+    expect(await screen.findAllByRole('button', { name: /^Open the photo/ })).toHaveLength(2);
+  });
+
+  it('shows the photo with a dose that was already recorded', async () => {
+    const { user, services } = await enterRowWithPhoto();
+    const bcg = { vaccineId: 'generic_bcg', diseaseIds: ['tuberculosis'] };
+    const dose = buildDose({ ...bcg, dateGiven: '2025-03-16' });
+    await act(() => services.records.save({ dose: [dose] }));
+    await user.press(screen.getAllByRole('button', { name: 'Done' }).at(-1));
+
+    await openPage('DoseDetail', { profileId: DEFAULT_PROFILE_ID, doseId: dose.id });
+
+    expect(await screen.findByRole('button', { name: 'Open the photo' })).toBeOnTheScreen();
+  });
+
+  it("keeps the stored draft's photo when the draft with its edited copy cannot be written", async () => {
+    const { user, services } = await openPaperImport();
+    await pressButton(user, 'Take a photo');
+    await screen.findByRole('slider', { name: 'Top left corner' });
+    await pressButton(user, 'Rotate');
+    const { deviceValues, attachments } = services;
+    const update = deviceValues.update.bind(deviceValues);
+    const draftValue = definePaperDraft(DEFAULT_PROFILE_ID);
+    jest
+      .spyOn(deviceValues, 'update')
+      .mockImplementation((definition, getNextValue) =>
+        definition.name === draftValue.name
+          ? Promise.reject(new Error('The storage is full'))
+          : update(definition, getNextValue),
+      );
+
+    await pressButton(user, 'Done');
+
+    const [{ attachmentId }] = deviceValues.get(draftValue).pages;
+    expect(attachments.list().map(({ id }) => id)).toContain(attachmentId);
   });
 
   it('says so when the photo is on another device', async () => {

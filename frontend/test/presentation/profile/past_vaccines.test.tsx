@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProfile } from '@test/builders/record_builders';
+import { createSkipFields } from '@/domain/schedule/skips';
+import { buildProfile, DEFAULT_PROFILE_ID } from '@test/builders/record_builders';
 import { getFirstProfile } from '@test/support/device_state';
 import { pickCountry, pickDate, pressButton, pressChoice } from '@test/support/user_actions';
 
-import { renderProfile } from './profile_actions';
+import { chooseMenuEntry, renderProfile } from './profile_actions';
 
 const ADULT = buildProfile({ country: 'GB', birthDate: '1992-10-01' });
 
@@ -90,4 +91,42 @@ it('rejects a date before birth', async () => {
   await pickDate(user, 'Add date (optional)', '2026-11-01');
 
   expect(screen.getByText('Choose a date from 1 Dec 2026 to 11 Jan 2027')).toBeOnTheScreen();
+});
+
+describe('a stored skip', () => {
+  function buildFirstDoseSkip(diseaseId, reason) {
+    const target = { diseaseId, doseNumber: 1, occurrence: null };
+    return createSkipFields(DEFAULT_PROFILE_ID, target, reason, 'Dr Rao');
+  }
+
+  async function openChecklist(profile, skip) {
+    const app = await renderProfile({ ...profile, isHistoryReviewed: true }, { skip: [skip] });
+    await chooseMenuEntry(app.user, 'Add past vaccines');
+    return app;
+  }
+
+  it.each([
+    ['medical_advice', 'tuberculosis', BABY],
+    ['had_disease', 'measles', ADULT],
+  ])('with reason %s is unchanged when all are checked', async (reason, diseaseId, profile) => {
+    const skip = buildFirstDoseSkip(diseaseId, reason);
+    const { user, services } = await openChecklist(profile, skip);
+
+    await pressChoice(user, 'checkbox', /^Had all/);
+    await saveChecklist(user);
+
+    expect(getFirstProfile({ services }).skips).toContainEqual(expect.objectContaining(skip));
+  });
+
+  it('keeps its note when its vaccine is checked', async () => {
+    const skip = buildFirstDoseSkip('tuberculosis', 'medical_advice');
+    const { user, services } = await openChecklist(BABY, skip);
+
+    await pressChoice(user, 'checkbox', /^BCG/);
+    await saveChecklist(user);
+
+    expect(getFirstProfile({ services }).skips).toMatchObject([
+      { reason: 'given_date_unknown', notes: 'Dr Rao' },
+    ]);
+  });
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildDose, buildPetProfile, buildProfile } from '@test/builders/record_builders';
 import { getFirstProfile } from '@test/support/device_state';
@@ -163,6 +163,17 @@ describe('deleting a profile', () => {
 
     expect(await screen.findByText('Add your first person or pet')).toBeOnTheScreen();
   });
+});
+
+it('keeps a field that a sync changed while the profile was being edited', async () => {
+  const { user, services } = await renderProfile(buildProfile());
+  await chooseMenuEntry(user, 'Edit profile');
+  await pressChoice(user, 'radio', 'Male');
+  await act(() => services.records.save({ profile: [buildProfile({ name: 'Ash' })] }));
+
+  await pressButton(user, 'Save');
+
+  expect(getFirstProfile({ services }).profile).toMatchObject({ name: 'Ash', sex: 'm' });
 });
 
 describe('changing the country', () => {

@@ -42,6 +42,7 @@ export function DoseForm(props: DoseFormProps): ReactElement {
   const [doseId] = useState(() => storedDose?.id ?? createId());
   const form = usePageForm({
     initialValues,
+    storedValues: storedDose && initialValues,
     validationSchema: createDoseSchema(formatter, validateDateGiven),
     onSave: saveDose,
   });
@@ -66,7 +67,7 @@ export function DoseForm(props: DoseFormProps): ReactElement {
       ...convertDoseDetails(values),
       id: doseId,
       profileId: profile.id,
-      doseNumber: assessment.doseNumber,
+      doseNumber: values.doseNumber ?? assessment.doseNumber,
       intervalWarning: assessment.warning !== null,
     };
     await services.records.save({ dose: [dose], skip: assessment.earlierDoseSkips });

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import type { Dataset } from '@/domain/dataset/dataset';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
 import type { ProfileRecords } from '@/domain/records/record_types';
+import { createReportedSkips } from '@/domain/records/reported_skips';
 import {
   checkDose,
   listMissingEarlierDoses,
@@ -10,7 +11,7 @@ import {
 } from '@/domain/schedule/check_dose';
 import { validateEventDate } from '@/domain/schedule/date_validation';
 import type { DoseWarning, TravelSeries } from '@/domain/schedule/schedule_types';
-import { createSkipFields, type SkipFields } from '@/domain/schedule/skips';
+import type { SkipFields } from '@/domain/schedule/skips';
 import { useDataset, useToday, useTravelSeries } from '@/store/hooks/schedule_hooks';
 
 import type { DoseFormValues } from '../dose_form_values';
@@ -63,10 +64,10 @@ function assessDose(
   const draft = { ...vaccine, id: doseId, dateGiven };
   const check = checkDose(records, dataset, today, draft, travelSeries);
   const missingDoses = listMissingEarlierDoses(check, doseNumber ?? check.doseNumber);
-  const earlierDoseSkips = missingDoses
+  const confirmedTargets = missingDoses
     .filter(({ diseaseId }) => earlierDoseDiseaseIds.includes(diseaseId))
-    .flatMap(({ targets }) => targets)
-    .map((target) => createSkipFields(profile.id, target, 'given_date_unknown'));
+    .flatMap(({ targets }) => targets);
+  const earlierDoseSkips = createReportedSkips(records, confirmedTargets);
   const numberedDraft = { ...draft, doseNumber: doseNumber ?? undefined };
   const { warning } =
     earlierDoseSkips.length > 0

@@ -18,10 +18,10 @@ import { Screen } from '../../components/screen';
 import { useToast } from '../../components/toast';
 import { describeDateError } from '../../forms/date_rules';
 import { useCatalogueNames } from '../../hooks/use_catalogue_names';
-import { AttachmentViewer } from '../../import/components/attachment_viewer';
 import type { PageProps } from '../../navigation/route_types';
 import { describeDoseWarning } from '../../schedule/row_explanation';
 import { DoseFacts } from '../components/dose_facts';
+import { DosePhotos } from '../components/dose_photos';
 import { ReactionsSection } from '../components/reactions_section';
 
 export function DoseDetailPage({ navigation, route }: PageProps<'DoseDetail'>): ReactElement {
@@ -71,7 +71,7 @@ export function DoseDetailPage({ navigation, route }: PageProps<'DoseDetail'>): 
       {dateError && <Banner variant="error" message={describeDateError(formatter, dateError)} />}
       {warning && <Banner variant="warning" message={describeDoseWarning(t, warning)} />}
       <DoseFacts profile={records.profile} dose={dose} />
-      {dose.attachmentId && <AttachmentViewer attachmentId={dose.attachmentId} />}
+      <DosePhotos dose={dose} />
       <ReactionsSection records={records} dose={dose} />
       {canEdit && (
         <DeleteRecordButton

@@ -51,8 +51,10 @@ function ReactionForm({ title, profile, dose, reaction }: ReactionFormProps): Re
   const services = useServices();
   const { getDoseName } = useCatalogueNames();
   const [id] = useState(() => reaction?.id ?? createId());
+  const initialValues = getReactionValues(profile, dose, reaction, clock);
   const form = usePageForm({
-    initialValues: getReactionValues(profile, dose, reaction, clock),
+    initialValues,
+    storedValues: reaction && initialValues,
     validationSchema: createReactionSchema(formatter, profile, dose, clock),
     async onSave(values, { closePage }) {
       const fields = convertReactionValues(values, clock.getTimeZone());

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { DateConflict } from '@/domain/export/date_conflicts';
 import {
   EXPORT_FILE_BYTE_LIMIT,
   readExportFile,
@@ -17,20 +18,27 @@ import { useToast } from '../../components/toast';
 import { useFileReader } from '../../import/hooks/use_file_reader';
 import { useRestore } from '../hooks/use_restore';
 import { BackupCard } from './backup_card';
+import { DateConflictsBanner } from './date_conflicts_banner';
 import { RestoreCounts } from './restore_counts';
+
+interface PendingRestore {
+  file: ExportFile;
+  plan: RestorePlan;
+  conflicts: DateConflict[];
+}
 
 export function RestoreSection({ family }: { family: FamilySummary }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const showToast = useToast();
-  const { planAgainstFamily, restoreFile } = useRestore(family.id);
-  const [pending, setPending] = useState<{ file: ExportFile; plan: RestorePlan } | null>(null);
+  const { planAgainstFamily, listConflicts, restoreFile } = useRestore(family.id);
+  const [pending, setPending] = useState<PendingRestore | null>(null);
 
   const { chooseFile, isReading, refusal } = useFileReader(EXPORT_FILE_BYTE_LIMIT, (bytes) => {
     const file = readExportFile(bytes);
     const plan = planAgainstFamily(file);
     if (countRecords(plan.records) + plan.photos.length > 0) {
-      setPending({ file, plan });
+      setPending({ file, plan, conflicts: listConflicts(plan) });
     } else {
       showToast(t('export.backup.nothingMissing'), 'info');
     }
@@ -69,6 +77,7 @@ export function RestoreSection({ family }: { family: FamilySummary }): ReactElem
           onClose={() => setPending(null)}
         >
           <RestoreCounts plan={pending.plan} />
+          <DateConflictsBanner conflicts={pending.conflicts} />
         </ActionDialog>
       )}
     </BackupCard>

@@ -10,7 +10,8 @@ import {
 } from '@/domain/export/export_file';
 import { collectExportedRecords } from '@/domain/export/exported_records';
 import { BYTES_PER_MEGABYTE } from '@/domain/import/file_text';
-import type { Attachment } from '@/store/attachments';
+import type { Dose } from '@/domain/records/record_types';
+import type { Attachment, Attachments } from '@/store/attachments';
 import { useProfiles, useTravelPlans } from '@/store/hooks/record_hooks';
 import { useToday } from '@/store/hooks/schedule_hooks';
 import type { FamilySummary } from '@/store/replica/replica_schemas';
@@ -27,16 +28,37 @@ interface FamilyExport {
   isSharing: boolean;
 }
 
+interface UsedAttachment extends Attachment {
+  linkedDoseIds: string[];
+}
+
+/** Lists the photos on this device that one of `doses` shows. */
+function listUsedAttachments(attachments: Attachments, doses: readonly Dose[]): UsedAttachment[] {
+  const dosesById = new Map(doses.map((dose) => [dose.id, dose]));
+  const referencedIds = new Set(doses.map(({ attachmentId }) => attachmentId));
+  return attachments.list().flatMap((attachment) => {
+    const linkedDoseIds = attachments
+      .listLinks(attachment.profileId)
+      .filter(({ attachmentId }) => attachmentId === attachment.id)
+      .flatMap((link) => dosesById.get(link.dose.id) ?? [])
+      .filter(({ attachmentId }) => attachmentId !== attachment.id)
+      .map(({ id }) => id);
+    const isUsed = referencedIds.has(attachment.id) || linkedDoseIds.length > 0;
+    return isUsed ? { ...attachment, linkedDoseIds } : [];
+  });
+}
+
 /** Stops reading once the photos alone exceed the limit. */
 async function readPhotos(
-  attachments: readonly Attachment[],
+  attachments: readonly UsedAttachment[],
   files: PrivateFiles,
 ): Promise<ExportedPhoto[]> {
   const photos: ExportedPhoto[] = [];
   let byteCount = 0;
-  for (const { id, profileId, localPath } of attachments) {
+  for (const { id, profileId, localPath, linkedDoseIds } of attachments) {
     const base64 = await files.readBase64(localPath);
-    if (base64 !== null) photos.push({ id, profileId, base64 });
+    const links = linkedDoseIds.length > 0 ? { linkedDoseIds } : {};
+    if (base64 !== null) photos.push({ id, profileId, base64, ...links });
     byteCount += base64?.length ?? 0;
     if (byteCount > EXPORT_FILE_BYTE_LIMIT) break;
   }
@@ -52,8 +74,7 @@ export function useFamilyExport(family: FamilySummary): FamilyExport {
   const { runAction, isRunning } = useActionRunner();
   const today = useToday();
   const records = collectExportedRecords(useProfiles(), useTravelPlans());
-  const usedIds = new Set(records.dose.map(({ attachmentId }) => attachmentId));
-  const usedAttachments = attachments.list().filter(({ id }) => usedIds.has(id));
+  const usedAttachments = listUsedAttachments(attachments, records.dose);
 
   async function shareExport(includesPhotos: boolean): Promise<void> {
     const photos = includesPhotos ? await readPhotos(usedAttachments, files) : [];

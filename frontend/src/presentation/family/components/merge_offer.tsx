@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
+import type { MergeOptions } from '@/domain/records/duplicate_doses';
 import type { Dose, Profile } from '@/domain/records/record_types';
 import { useFormatter } from '@/i18n/formatter_context';
 import { joinList } from '@/i18n/text_lists';
@@ -37,7 +37,8 @@ export const MergeOffer = memo(function MergeOffer({
 }: {
   profile: Profile;
 }): ReactElement | null {
-  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { t } = formatter;
   const services = useServices();
   const showToast = useToast();
   const canEdit = useCanEdit();
@@ -50,9 +51,15 @@ export const MergeOffer = memo(function MergeOffer({
   const [firstGroup] = groups;
   if (!canEdit || !firstGroup) return null;
 
+  const describeValue: MergeOptions['describeValue'] = (field, value) =>
+    t('family.duplicates.otherValue', {
+      label: t(`dose.fields.${field}`),
+      value: field === 'validUntil' ? formatter.formatDate(value) : value,
+    });
+
   async function mergeGroups(mergedGroups: readonly Dose[][]): Promise<void> {
     for (const doses of mergedGroups) {
-      await services.records.mergeDoses(listIds(doses));
+      await services.records.mergeDoses(listIds(doses), describeValue);
     }
     showToast(t('family.duplicates.merged'));
   }

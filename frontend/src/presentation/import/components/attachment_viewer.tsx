@@ -10,8 +10,14 @@ import { createStylesHook } from '../../theme/theme';
 import { useAttachmentUri } from '../hooks/use_attachment_uri';
 import { ZoomablePhoto } from './zoomable_photo';
 
+interface AttachmentViewerProps {
+  attachmentId: string;
+  /** The accessibility label of the preview. */
+  label: string;
+}
+
 /** A preview of a dose's photo that opens full screen, or a note that another device has it. */
-export function AttachmentViewer({ attachmentId }: { attachmentId: string }): ReactElement {
+export function AttachmentViewer({ attachmentId, label }: AttachmentViewerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const uri = useAttachmentUri(attachmentId);
@@ -21,11 +27,7 @@ export function AttachmentViewer({ attachmentId }: { attachmentId: string }): Re
   }
   return (
     <>
-      <Touchable
-        label={t('import.photo.open')}
-        onPress={() => setIsOpen(true)}
-        style={styles.preview}
-      >
+      <Touchable label={label} onPress={() => setIsOpen(true)} style={styles.preview}>
         {uri !== undefined && (
           <Image aria-hidden source={{ uri }} resizeMode="contain" style={styles.photo} />
         )}

@@ -26,7 +26,8 @@ export interface PaperPages {
   replaceCurrentPage: (photo: Photo | null) => Promise<void>;
 }
 
-export function usePaperPages(profileId: string, { draft, updateDraft }: PaperDraft): PaperPages {
+export function usePaperPages(profileId: string, paperDraft: PaperDraft): PaperPages {
+  const { draft, updateDraft, removeUnusedPhoto } = paperDraft;
   const { t } = useTranslation();
   const showToast = useToast();
   const { photoPicker } = useAdapters();
@@ -66,7 +67,7 @@ export function usePaperPages(profileId: string, { draft, updateDraft }: PaperDr
     const page = photo && (await storePage(photo));
     setIsCropping(false);
     updateDraft((current) => replacePage(current, currentPage.attachmentId, page));
-    await attachments.remove(currentPage.attachmentId);
+    await removeUnusedPhoto(currentPage.attachmentId);
   }
 
   return {

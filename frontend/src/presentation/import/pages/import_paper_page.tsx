@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ProfileRecords } from '@/domain/records/record_types';
+import type { Dose, ProfileRecords } from '@/domain/records/record_types';
 
 import type { PageProps } from '../../navigation/route_types';
 import { DraftFooter } from '../components/draft_footer';
@@ -28,7 +28,7 @@ interface PaperImportProps extends Pick<PageProps<'ImportPaper'>, 'navigation'> 
 function PaperImport({ records, navigation }: PaperImportProps): ReactElement {
   const { profile } = records;
   const paperDraft = usePaperDraft(profile);
-  const { draft, updateDraft, eraseDraft } = paperDraft;
+  const { draft, updateDraft, linkUnusedPages, eraseDraft } = paperDraft;
   const pages = usePaperPages(profile.id, paperDraft);
   const attachmentId = pages.currentPage?.attachmentId;
   const review = useImportReview({
@@ -41,6 +41,15 @@ function PaperImport({ records, navigation }: PaperImportProps): ReactElement {
 
   function importDigital(): void {
     navigation.replace('ImportDigital', { profileId: profile.id });
+  }
+
+  async function finishImport(savedDoses: readonly Dose[]): Promise<void> {
+    const duplicatedDoses = records.doses.filter(({ dateGiven }) =>
+      review.reviewedRows.some(({ status, date }) => status === 'duplicate' && date === dateGiven),
+    );
+    await linkUnusedPages([...savedDoses, ...duplicatedDoses]);
+    navigation.goBack();
+    await eraseDraft();
   }
 
   if (draft.rows.length === 0 && draft.pages.length === 0) {
@@ -57,13 +66,8 @@ function PaperImport({ records, navigation }: PaperImportProps): ReactElement {
     <PaperReview
       review={review}
       pages={pages}
-      listFooter={
-        <DraftFooter onImportDigital={importDigital} onDiscard={() => eraseDraft(records.doses)} />
-      }
-      onSaved={async (doses) => {
-        navigation.goBack();
-        await eraseDraft([...records.doses, ...doses]);
-      }}
+      listFooter={<DraftFooter onImportDigital={importDigital} onDiscard={eraseDraft} />}
+      onSaved={finishImport}
     />
   );
 }

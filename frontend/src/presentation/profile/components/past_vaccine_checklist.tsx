@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { isAdultOn } from '@/domain/dates/age';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
-import type { Profile } from '@/domain/records/record_types';
+import type { Profile, ProfileRecords } from '@/domain/records/record_types';
+import { findSkip } from '@/domain/records/reported_skips';
 import type { PastVaccine } from '@/domain/schedule/past_vaccines';
 import { groupBy } from '@/domain/utils/group_by';
 import { useFormatter } from '@/i18n/formatter_context';
@@ -19,7 +20,7 @@ import type { PastVaccineSelection } from '../past_vaccine_records';
 import { PastVaccineRow } from './past_vaccine_row';
 
 interface ChecklistProps {
-  profile: Profile;
+  records: ProfileRecords;
   vaccines: readonly PastVaccine[];
   selection: PastVaccineSelection;
   onChange: (selection: PastVaccineSelection) => void;
@@ -41,13 +42,15 @@ function listLaterAdditions(
   });
 }
 
-/** Checks or clears every vaccine that the birth cohort was offered. Entered dates are kept. */
+/** Checks or clears each vaccine that the cohort was offered, unless skipped. Entered dates are kept. */
 function SelectAllRow(props: ChecklistProps): ReactElement | null {
-  const { profile, vaccines, selection, onChange } = props;
+  const { records, vaccines, selection, onChange } = props;
+  const { profile } = records;
   const { t } = useTranslation();
   const isAdult = isAdultOn(profile.birthDate, useToday());
   const offeredKeys = vaccines
     .filter(({ wasOffered, isRecorded }) => wasOffered && !isRecorded)
+    .filter(({ targets }) => !targets.every((target) => findSkip(records, target)))
     .map(({ key }) => key);
   if (offeredKeys.length === 0) return null;
 
@@ -77,7 +80,8 @@ function SelectAllRow(props: ChecklistProps): ReactElement | null {
 }
 
 export function PastVaccineChecklist(props: ChecklistProps): ReactElement {
-  const { profile, vaccines, selection, onChange } = props;
+  const { records, vaccines, selection, onChange } = props;
+  const { profile } = records;
   const formatter = useFormatter();
   const { t } = formatter;
   const [isExpanded, setIsExpanded] = useState(false);

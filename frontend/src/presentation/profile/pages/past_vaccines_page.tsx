@@ -76,7 +76,7 @@ function PastVaccinesForm({ records, schedule }: PastVaccinesFormProps): ReactEl
         />
       )}
       <PastVaccineChecklist
-        profile={profile}
+        records={records}
         vaccines={checklist.vaccines}
         selection={checklist.selection}
         onChange={checklist.setSelection}

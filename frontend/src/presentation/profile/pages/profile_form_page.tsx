@@ -46,6 +46,7 @@ function ProfileForm({ records, initialValues }: ProfileFormProps): ReactElement
   const profile = records?.profile;
   const form = usePageForm({
     initialValues,
+    storedValues: profile && initialValues,
     validationSchema: createProfileSchema(formatter, records, today),
     onSave: (values) => saveProfile(normalizeValues(values)),
   });

@@ -1,0 +1,160 @@
+import { DAY_MS, HOUR_MS } from '@/domain/dates/time_units';
+import { listPhotoIds } from '@/domain/records/photo_links';
+import { buildDose, buildId, DEFAULT_PROFILE_ID } from '@test/builders/record_builders';
+import { listDoses } from '@test/support/device_state';
+import {
+  addMemberDevice,
+  advanceClocks,
+  createSharedFamily,
+  reconnect,
+  syncDevices,
+  type TestDevice,
+} from '@test/support/test_device';
+
+const SURVIVOR_ID = buildId(11);
+const DUPLICATE_ID = buildId(12);
+
+async function addDoseWithPhoto({ services }: TestDevice, id: string): Promise<void> {
+  const photo = await services.attachments.add(DEFAULT_PROFILE_ID, 'file:///cache/card.jpg');
+  await services.records.save({ dose: [buildDose({ id, attachmentId: photo.id })] });
+  await services.sync.waitUntilIdle();
+}
+
+function mergeDuplicates({ services }: TestDevice): Promise<void> {
+  return services.records.mergeDoses([SURVIVOR_ID, DUPLICATE_ID]);
+}
+
+async function editSurvivor(device: TestDevice, changes: object): Promise<void> {
+  const survivor = listDoses(device).find(({ id }) => id === SURVIVOR_ID)!;
+  await device.services.records.save({ dose: [{ ...survivor, ...changes }] });
+}
+
+/** Syncs `device`, then runs the server's erasure of tombstones 30 days later. */
+async function eraseTombstones(device: TestDevice, otherDevices: TestDevice[]): Promise<void> {
+  await syncDevices(device);
+  advanceClocks([device, ...otherDevices], 31 * DAY_MS);
+  device.server.runRetentionJob();
+}
+
+/** The number of photos on `device` that one of its live doses shows. */
+function countReachablePhotos(device: TestDevice): number {
+  const { attachments } = device.services;
+  const links = attachments.listLinks(DEFAULT_PROFILE_ID);
+  const shownIds = listDoses(device).flatMap((dose) => listPhotoIds(dose, links));
+  return attachments.list().filter(({ id }) => shownIds.includes(id)).length;
+}
+
+describe('two photos on the merging device', () => {
+  async function createDuplicates() {
+    const { owner } = await createSharedFamily();
+    await addDoseWithPhoto(owner, SURVIVOR_ID);
+    await addDoseWithPhoto(owner, DUPLICATE_ID);
+    return owner;
+  }
+
+  it('are reachable at once, without a sync', async () => {
+    const owner = await createDuplicates();
+    owner.services.sync.disable();
+
+    await mergeDuplicates(owner);
+
+    expect(countReachablePhotos(owner)).toBe(2);
+  });
+
+  it('are reachable after the server erases the merged-away dose', async () => {
+    const owner = await createDuplicates();
+    await mergeDuplicates(owner);
+
+    await eraseTombstones(owner, []);
+    await syncDevices(owner);
+
+    expect(countReachablePhotos(owner)).toBe(2);
+  });
+
+  it('are deleted when the server erases the survivor', async () => {
+    const owner = await createDuplicates();
+    await mergeDuplicates(owner);
+    await owner.services.records.delete('dose', SURVIVOR_ID);
+
+    await eraseTombstones(owner, []);
+    await syncDevices(owner);
+
+    expect(owner.adapters.files.contents.size).toBe(0);
+  });
+});
+
+describe("two members' photos", () => {
+  async function createDuplicates() {
+    const { owner, member } = await createSharedFamily();
+    await addDoseWithPhoto(member, DUPLICATE_ID);
+    member.setOnline(false);
+    await addDoseWithPhoto(owner, SURVIVOR_ID);
+    return { owner, member };
+  }
+
+  it("are reachable after a merge and a change of the survivor's date", async () => {
+    const { owner, member } = await createDuplicates();
+    await mergeDuplicates(owner);
+    await editSurvivor(owner, { dateGiven: '2026-02-01' });
+
+    await eraseTombstones(owner, [member]);
+    await reconnect(member);
+    await syncDevices(owner, member);
+
+    expect([owner, member].map(countReachablePhotos)).toEqual([1, 1]);
+  });
+
+  it("are reachable on a device that missed a third member's merge for 30 days", async () => {
+    const { owner, member } = await createDuplicates();
+    const thirdMember = await addMemberDevice(owner, { email: 'nani@example.com' });
+    await mergeDuplicates(thirdMember);
+
+    await eraseTombstones(thirdMember, [owner, member]);
+    await reconnect(member);
+    await syncDevices(owner, member);
+
+    expect([owner, member].map(countReachablePhotos)).toEqual([1, 1]);
+  });
+
+  it('are reachable after a concurrent edit overwrites the merged survivor', async () => {
+    const { owner, member } = await createDuplicates();
+    await reconnect(member);
+    member.setOnline(false);
+    await mergeDuplicates(owner);
+    await syncDevices(owner);
+    advanceClocks([owner, member], HOUR_MS);
+    await editSurvivor(member, { lot: 'A1' });
+
+    await reconnect(member);
+    await syncDevices(owner, member);
+
+    expect([owner, member].map(countReachablePhotos)).toEqual([1, 1]);
+  });
+});
+
+it("keeps one member's two photos when another merges and changes the survivor's date", async () => {
+  const { owner, member } = await createSharedFamily();
+  await addDoseWithPhoto(member, SURVIVOR_ID);
+  await addDoseWithPhoto(member, DUPLICATE_ID);
+  member.setOnline(false);
+  await syncDevices(owner);
+  await mergeDuplicates(owner);
+  await editSurvivor(owner, { dateGiven: '2026-02-01' });
+
+  await syncDevices(owner);
+  await reconnect(member);
+
+  expect(countReachablePhotos(member)).toBe(2);
+});
+
+it("does not show a deleted dose's photo with a dose that is logged afterwards", async () => {
+  const { owner } = await createSharedFamily();
+  await addDoseWithPhoto(owner, DUPLICATE_ID);
+  await owner.services.records.delete('dose', DUPLICATE_ID);
+  await syncDevices(owner);
+
+  await owner.services.records.save({ dose: [buildDose({ id: SURVIVOR_ID })] });
+  await syncDevices(owner);
+
+  expect(countReachablePhotos(owner)).toBe(0);
+});
