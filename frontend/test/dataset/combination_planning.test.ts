@@ -83,6 +83,45 @@ it('postpones an infant dose that no narrower vaccine can give without a warning
   );
 });
 
+describe('a combination that is due on the day of a narrower vaccine', () => {
+  const CHILDHOOD_DATES = ['2015-12-01', '2016-02-01', '2016-04-01', '2017-01-01', '2020-01-01'];
+
+  it('waits 4 weeks after DT in a primary series', () => {
+    const doses = [buildVaccineDose('generic_dt', TODAY)];
+
+    expect(listOpenShots('IT', '2026-10-21', doses, ['pertussis'])[0]).toBe(
+      `2027-02-07 ${HEXAVALENT_ID}`,
+    );
+  });
+
+  it('waits a day after a single-disease vaccine', () => {
+    const doses = [buildVaccineDose('generic_hepb', TODAY)];
+
+    expect(listOpenShots('GB', '2026-11-15', doses, ['pertussis'])[0]).toBe(
+      `2027-01-11 ${HEXAVALENT_ID}`,
+    );
+  });
+
+  it('does not wait after an oral vaccine', () => {
+    const doses = [buildVaccineDose('generic_opv', TODAY)];
+
+    expect(listOpenShots('GB', '2026-11-15', doses, ['pertussis'])[0]).toBe(
+      `${TODAY} ${HEXAVALENT_ID}`,
+    );
+  });
+
+  it('does not wait where the rules need no interval, as for Tdap after Td in CDSi', () => {
+    const doses = [
+      ...buildVaccineDoses('generic_dtap', CHILDHOOD_DATES),
+      buildVaccineDose('generic_td', TODAY),
+    ];
+
+    expect(listOpenShots('US', '2015-10-01', doses, ['pertussis'])).toEqual([
+      `${TODAY} generic_tdap`,
+    ]);
+  });
+});
+
 describe('a late booster', () => {
   const diseaseIds = ['tetanus', 'pertussis', 'polio'];
 

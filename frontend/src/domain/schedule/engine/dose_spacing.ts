@@ -79,6 +79,10 @@ function hasOpenDeadline({ progress, forecast, plannedDay }: PlannedDose): boole
   return progress.track.kind === 'travel' && plannedDay < (forecast.pastDueDay ?? Infinity);
 }
 
+function canMeetDeadlineOn({ progress, forecast }: PlannedDose, day: DayNumber): boolean {
+  return progress.track.kind === 'travel' && day < (forecast.pastDueDay ?? -Infinity);
+}
+
 /**
  * Separates `laterDoses` from the live `visitDoses` of `visitDay`, by 28 days. A trip's dose shares
  * a day with them instead: theirs if it is allowed by then, and otherwise its own.
@@ -96,7 +100,12 @@ function resolveLiveConflict(
       hasOpenDeadline(dose) &&
       !visitDoses.some(({ progress }) => progress.track === dose.progress.track),
   );
-  if (!tripDose) return moveLiveDoses(laterDoses, visitDay + LIVE_VACCINE_SPACING_DAYS);
+  if (!tripDose) {
+    const laterDay = Math.min(...laterDoses.map(({ plannedDay }) => plannedDay));
+    return visitDoses.every((dose) => canMeetDeadlineOn(dose, laterDay))
+      ? moveLiveDoses(visitDoses, laterDay)
+      : moveLiveDoses(laterDoses, visitDay + LIVE_VACCINE_SPACING_DAYS);
+  }
   if (tripDose.forecast.earliestDay > visitDay)
     return moveLiveDoses(visitDoses, tripDose.plannedDay);
 

@@ -5,6 +5,7 @@ import type { PlannedDose, TrackProjection } from './engine_types';
 import { postponeDoses } from './reproject';
 import {
   applySurplusDiseases,
+  applyTravelShot,
   applyVaccineInterval,
   type IntervalTrack,
   listIntervalTracks,
@@ -24,7 +25,9 @@ function applyShot(
   intervalTracks: readonly IntervalTrack[],
   shot: Shot,
 ): TrackProjection[] {
-  if (shot.doses[0].progress.track.kind !== 'routine') return projections;
+  const { kind } = shot.doses[0].progress.track;
+  if (kind === 'travel') return applyTravelShot(projections, shot);
+  if (kind === 'pregnancy') return projections;
   let result = applySurplusDiseases(context, projections, shot);
   for (const intervalTrack of intervalTracks) {
     const { projection } = intervalTrack;

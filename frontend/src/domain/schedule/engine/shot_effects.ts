@@ -1,7 +1,9 @@
 import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
+import type { DayNumber } from '@/domain/dates/calendar_date';
 import { addDurationToDay } from '@/domain/dates/duration';
 
 import { isNoRecordDay } from '../item_status';
+import type { DueReason } from '../schedule_types';
 import { isUnrelatedDose } from './attribute_doses';
 import { isToleratedEarlyComponent } from './dose_problems';
 import type {
@@ -15,7 +17,7 @@ import type {
 import { evaluateDose } from './evaluate_doses';
 import { computeDoseDates } from './forecast';
 import { postponeDoses, type Postponement, replaceDose, reprojectFromProgress } from './reproject';
-import { isBoosterRule, isDoseOfSeries } from './rule_limits';
+import { hasCvxCode, isBoosterRule, isDoseOfSeries } from './rule_limits';
 import { createProjectedDose, getRule } from './series_progress';
 import {
   getNarrowVaccineId,
@@ -29,6 +31,7 @@ import {
 const MAX_WAIT_DAYS = 56;
 const MIN_WAIT_AGE = 'P6M';
 const MAX_BOOSTER_WAIT_DAYS = 184;
+const NEXT_DAY_REASON: DueReason = { code: 'minimum_interval', duration: 'P1D' };
 
 /** A shot's evaluation in a track that plans no dose for its visit. */
 interface SurplusEvaluation {
@@ -126,6 +129,10 @@ function canOmitDisease(context: VaccineContext, shot: Shot, diseaseId: string):
   );
 }
 
+function isAllowedOn({ doses }: Shot, day: DayNumber): boolean {
+  return doses.every(({ forecast }) => day < forecast.endDay);
+}
+
 /** Finds the day from which the shot counts, if it can wait until then. */
 function findPostponement(
   context: VaccineContext,
@@ -140,7 +147,7 @@ function findPostponement(
   const canWait =
     earliestDay > day &&
     earliestDay - day <= maxWaitDays &&
-    shot.doses.every(({ forecast }) => earliestDay < forecast.endDay) &&
+    isAllowedOn(shot, earliestDay) &&
     (day >= addDurationToDay(originDay, MIN_WAIT_AGE) ||
       (isWarned && !canOmitDisease(context, shot, diseaseId)));
   return canWait ? { day: earliestDay, reason: dueReason } : undefined;
@@ -164,6 +171,35 @@ function applyEvaluation(shot: Shot, evaluation: SurplusEvaluation): TrackProjec
   });
 }
 
+/** True if a rule of the shot sets its own interval from `dose`: none for Tdap after Td. */
+function hasIntervalFromDose({ doses }: Shot, dose: HistoryDose): boolean {
+  return doses.some(({ forecast }) =>
+    forecast.rule.intervals?.some(({ fromCvxCodes = [] }) => hasCvxCode(dose, fromCvxCodes)),
+  );
+}
+
+/** True if the shot would repeat an injection against one of `surplusIds` on the day it was given. */
+function repeatsLoggedDose(shot: Shot, surplusIds: readonly string[]): boolean {
+  const [{ progress, plannedDay }] = shot.doses;
+  const { doses } = progress.track.subject;
+  if (doses.at(-1)?.day !== plannedDay || hasNoRecord(shot)) return false;
+  return doses.some(
+    (dose) =>
+      dose.day === plannedDay &&
+      !dose.isOral &&
+      dose.diseaseIds.some((diseaseId) => surplusIds.includes(diseaseId)) &&
+      !hasIntervalFromDose(shot, dose),
+  );
+}
+
+function postponeShot(
+  projections: readonly TrackProjection[],
+  { doses }: Shot,
+  postponement: Postponement,
+): TrackProjection[] {
+  return postponeDoses(projections, new Map(doses.map((dose) => [dose, postponement])));
+}
+
 /**
  * Applies a combination to the tracks of its surplus diseases, as logging it would. One that would
  * carry a warning is postponed or split instead. Returns `projections` if no track is affected.
@@ -175,6 +211,11 @@ export function applySurplusDiseases(
 ): TrackProjection[] {
   const surplusIds = listSurplusDiseaseIds(context.catalogue, shot);
   if (surplusIds.length === 0) return projections;
+  const nextDay = shot.doses[0].plannedDay + 1;
+  if (repeatsLoggedDose(shot, surplusIds) && isAllowedOn(shot, nextDay)) {
+    // The visit on `nextDay` is planned in turn, and can postpone the shot further.
+    return postponeShot(projections, shot, { day: nextDay, reason: NEXT_DAY_REASON });
+  }
   const evaluations = projections
     .filter(({ track }) => surplusIds.includes(track.diseaseId))
     .flatMap((projection) => evaluateSurplus(projection, shot));
@@ -187,15 +228,29 @@ export function applySurplusDiseases(
     )
     .flatMap((evaluation) => findPostponement(context, shot, evaluation) ?? [])
     .sort((first, second) => second.day - first.day);
-  if (postponement) {
-    return postponeDoses(projections, new Map(shot.doses.map((dose) => [dose, postponement])));
-  }
+  if (postponement) return postponeShot(projections, shot, postponement);
   if (evaluations.some((evaluation) => causesWarning(shot, evaluation))) {
     return replaceVaccines(projections, getSplitVaccineIds(context, shot));
   }
   return projections.map((projection) => {
     const evaluation = evaluations.find((candidate) => candidate.projection === projection);
     return evaluation ? applyEvaluation(shot, evaluation) : projection;
+  });
+}
+
+/** Projects the routine doses after a trip's shot again, as logging it would. */
+export function applyTravelShot(projections: TrackProjection[], shot: Shot): TrackProjection[] {
+  const [{ progress, plannedDay }] = shot.doses;
+  const diseaseIds = progress.track.subject.findVaccine(shot.vaccineId)?.diseaseIds ?? [];
+  const evaluations = projections
+    .filter(({ track }) => diseaseIds.includes(track.diseaseId))
+    .flatMap((projection) => evaluateSurplus(projection, shot));
+  if (evaluations.length === 0) return projections;
+  return projections.map((projection) => {
+    const evaluation = evaluations.find((candidate) => candidate.projection === projection);
+    return evaluation
+      ? reprojectFromProgress(projection, evaluation.nextDose, evaluation.progress, plannedDay)
+      : projection;
   });
 }
 
