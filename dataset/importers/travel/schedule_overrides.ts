@@ -101,7 +101,11 @@ export const SCHEDULE_OPTIONS: Record<string, RegimenOptions | null> = {
     countedIntervals: ['P4W', 'P8W'],
     corrections: { min_age: 'P0D' },
   },
-  'hepatitis_b|recombinant|UK|accelerated|P0D': { vaccineId: 'generic_hepb' },
+  'hepatitis_b|recombinant|UK|accelerated|P0D': {
+    vaccineId: 'generic_hepb',
+    // WHO's minimum, so that a dose fits between two routine doses 8 weeks apart.
+    corrections: { intervals: 'P4W;P4W' },
+  },
   'hepatitis_b|recombinant|Thai Travel Clinic|accelerated|': {
     vaccineId: 'generic_hepb',
     corrections: { min_age: 'P18Y' },

@@ -1,7 +1,8 @@
 import { addDays, type CalendarDate } from '@/domain/dates/calendar_date';
 import type { Appointment, ProfileRecords } from '@/domain/records/record_types';
-import { isOpenStatus } from '@/domain/schedule/item_status';
+import { getItemStatus, isOpenStatus } from '@/domain/schedule/item_status';
 import type { ScheduleRow } from '@/domain/schedule/schedule_types';
+import type { TripWindow } from '@/domain/travel/travel_types';
 import { groupBy } from '@/domain/utils/group_by';
 
 import { findAppointment } from './appointments';
@@ -21,6 +22,8 @@ export interface ProfilePlanInput extends PlanSettings {
   familyId: string;
   records: ProfileRecords;
   rows: readonly ScheduleRow[];
+  /** The windows of the `rows` that are already due and that a trip needs. */
+  tripWindows: ReadonlyMap<ScheduleRow, TripWindow>;
   /** The `firstDates` of the previous plan. */
   firstDates: FirstReminderDates;
 }
@@ -74,12 +77,21 @@ function listStoredDates(row: ScheduleRow, input: ProfilePlanInput): (CalendarDa
   return row.items.map(({ key }) => input.firstDates[key]);
 }
 
-/** Doses seen on different days share the reminder that is still pending. */
+/**
+ * Doses seen on different days share the reminder that is still pending. It comes earlier if a
+ * trip's deadline would otherwise be nearer than the lead time.
+ */
 function getAlreadyDueDate(dueRows: ScheduleRow[], input: ProfilePlanInput): CalendarDate {
   const pendingDates = dueRows
     .flatMap((row) => listStoredDates(row, input))
     .filter((date) => date !== undefined && date >= input.startDate);
-  return getEarliestDate(addDays(input.today, ALREADY_DUE_DELAY_DAYS), pendingDates);
+  const tripDates = dueRows
+    .filter(({ category, status }) => category === 'travel' && status === 'due')
+    .filter((row) => listStoredDates(row, input).includes(undefined))
+    .map(({ overdueDate }) => addDays(overdueDate, -1 - input.leadDays))
+    .map((date) => (date > input.startDate ? date : input.startDate));
+  const delayedDate = addDays(input.today, ALREADY_DUE_DELAY_DAYS);
+  return getEarliestDate(delayedDate, [...pendingDates, ...tripDates]);
 }
 
 /** A lead time that has passed unseen moves to the next morning, or to `alreadyDueDate`. */
@@ -94,10 +106,35 @@ function getFirstDate(
   return getEarliestDate(latestDate, listStoredDates(row, input));
 }
 
-function isScheduledOn({ lastAllowedDate, items }: ScheduleRow, date: CalendarDate): boolean {
+/** `row` as a trip's own dose, which is reminded of by the dates of `window`. */
+function createTripRow(row: ScheduleRow, window: TripWindow, today: CalendarDate): ScheduleRow {
+  const { key, dueDate, overdueDate } = window;
+  const windowEnd = addDays(overdueDate, -1);
+  return {
+    ...row,
+    dueDate,
+    windowEnd,
+    overdueDate,
+    status: getItemStatus({ dueDate, windowEnd }, today),
+    category: 'travel',
+    dueReason: { code: 'travel' },
+    isNoRecord: false,
+    items: row.items.map((item) => ({ ...item, key })),
+  };
+}
+
+/** A dose that is still listed on `today` has outlasted any earlier `supersededDate`. */
+function isScheduledOn(
+  { lastAllowedDate, items }: ScheduleRow,
+  date: CalendarDate,
+  today: CalendarDate,
+): boolean {
   return (
     (lastAllowedDate === null || date <= lastAllowedDate) &&
-    items.some(({ supersededDate }) => supersededDate === null || date < supersededDate)
+    items.some(
+      ({ supersededDate }) =>
+        supersededDate === null || supersededDate <= today || date < supersededDate,
+    )
   );
 }
 
@@ -107,12 +144,16 @@ function turnsOverdue(row: ScheduleRow): boolean {
   return row.askDoctorReason === null && !endsWithSeason;
 }
 
-function listDoseEntries(row: ScheduleRow, firstDate: CalendarDate): DatedEntry[] {
+function listDoseEntries(
+  row: ScheduleRow,
+  firstDate: CalendarDate,
+  today: CalendarDate,
+): DatedEntry[] {
   const entries = [createEntry(firstDate, getFirstKind(row, firstDate), row)];
   if (turnsOverdue(row) && row.overdueDate !== firstDate) {
     entries.push(createEntry(row.overdueDate, 'overdue', row));
   }
-  return entries.filter(({ fireDate }) => isScheduledOn(row, fireDate));
+  return entries.filter(({ fireDate }) => isScheduledOn(row, fireDate, today));
 }
 
 /** An appointment replaces the dose's reminders until its question has been asked. */
@@ -152,8 +193,18 @@ function mergeEntries(datedEntries: DatedEntry[], input: ProfilePlanInput): Remi
 export function planProfileReminders(input: ProfilePlanInput): ProfilePlan {
   const nextRows = input.rows.filter((row) => isOpenStatus(row.status) && !row.isProjected);
   const dueRows = nextRows.filter(({ status }) => status !== 'upcoming');
-  const alreadyDueDate = getAlreadyDueDate(dueRows, input);
+  const tripRows = new Map(
+    [...input.tripWindows].map(([row, window]) => [row, createTripRow(row, window, input.today)]),
+  );
+  const dueTripRows = [...tripRows.values()].filter(({ status }) => status !== 'upcoming');
+  const alreadyDueDate = getAlreadyDueDate([...dueRows, ...dueTripRows], input);
   const firstDates: FirstReminderDates = {};
+  const planDose = (row: ScheduleRow): DatedEntry[] => {
+    const firstDate = getFirstDate(row, alreadyDueDate, input);
+    for (const { key } of row.items) firstDates[key] = firstDate;
+    return listDoseEntries(row, firstDate, input.today);
+  };
+
   const entries: DatedEntry[] = [];
   for (const row of nextRows) {
     const appointmentEntries = listAppointmentEntries(row, input);
@@ -161,9 +212,12 @@ export function planProfileReminders(input: ProfilePlanInput): ProfilePlan {
     // A booked dose stores no date, so it counts as newly seen if the appointment is missed.
     if (appointmentEntries.length > 0) continue;
 
-    const firstDate = getFirstDate(row, alreadyDueDate, input);
-    for (const { key } of row.items) firstDates[key] = firstDate;
-    entries.push(...listDoseEntries(row, firstDate));
+    const tripRow = tripRows.get(row);
+    const tripEntries = tripRow ? planDose(tripRow) : [];
+    const ownEntries = planDose(row).filter(
+      ({ fireDate }) => !tripEntries.some((entry) => entry.fireDate === fireDate),
+    );
+    entries.push(...tripEntries, ...ownEntries);
   }
   entries.push(...listProjectedEntries(dueRows, input));
   return { reminders: mergeEntries(entries, input), firstDates };

@@ -4,7 +4,7 @@ import type { Schedule } from '@/domain/schedule/schedule_types';
 import { hasHadDisease } from '@/domain/schedule/skips';
 import { groupBy } from '@/domain/utils/group_by';
 
-import { outlineCourse, selectCourse } from './course_selection';
+import { planCourse } from './course_selection';
 import { spaceLiveVaccines } from './live_spacing';
 import { assessRoutineStatus, computeRoutineSchedule } from './routine_gaps';
 import { countReportedDoses, getDiseaseIds, type TravelContext } from './travel_context';
@@ -77,7 +77,7 @@ function assessGoal(
   if (!youngestRegimen) return undefined;
   if (isImmune(goal, regimens, context)) return createItem(goal, youngestRegimen, IMMUNE, context);
 
-  const selected = selectCourse(regimens, context);
+  const selected = planCourse(regimens, context);
   const isOverridden = selected?.course.regimen.overridesNationalSchedule;
   const routineStatus =
     goal.purpose === 'routine' && nationalSchedule && !isOverridden
@@ -95,7 +95,7 @@ function assessGoal(
       scheduleSource: regimen.source,
       givenDoseCount: doseDays.length,
       reliesOnReportedDose: doseDays.at(-1) === null,
-      outline: outlineCourse(selected, context),
+      outline: selected.outline,
     };
   }
   // A vaccine that the age rules out is mentioned only if most travellers need it.

@@ -1,4 +1,3 @@
-import { toCalendarDate } from '@/domain/dates/calendar_date';
 import { addDuration } from '@/domain/dates/duration';
 import type { Species } from '@/domain/records/record_types';
 import type { ScheduleRule } from '@/domain/schedule/rule_model';
@@ -63,9 +62,9 @@ function outlineDoses(
   const firstRule: ScheduleRule = { minAge: limits.min_vaccination_age };
   const secondRule: ScheduleRule = { minInterval: limits.second_dose_interval };
   return {
-    givenRules: listUnconditionalRules(DISEASE_IDS, context),
+    listGivenRules: (diseaseId) => listUnconditionalRules(diseaseId, context),
     remainingRules: lastDose ? [secondRule] : [firstRule, secondRule].slice(0, doseCount),
-    lastDoseDate: lastDose ? toCalendarDate(lastDose.day) : null,
+    doseDays: course.doses.map(({ day }) => day),
   };
 }
 

@@ -1,16 +1,23 @@
-import { toCalendarDate, toDayNumber } from '@/domain/dates/calendar_date';
+import { isAdultOn } from '@/domain/dates/age';
+import { toDayNumber } from '@/domain/dates/calendar_date';
 import type { ScheduleRule } from '@/domain/schedule/rule_model';
 
 import { getCourseTiming, isCourseApplicable } from './course_timing';
+import { listDoseDays } from './dose_days';
 import { getPlan } from './dose_plan';
 import { type Course, evaluateCourse, getNextRule } from './regimen_course';
+import { listCombinationDays } from './routine_gaps';
 import { countReportedDoses, getDiseaseIds, type TravelContext } from './travel_context';
 import type { Regimen } from './travel_model';
 import type { SeriesOutline, Timing } from './travel_types';
 
-export interface TimedCourse {
+interface TimedCourse {
   course: Course;
   timing: Timing;
+}
+
+interface PlannedCourse extends TimedCourse {
+  outline: SeriesOutline;
 }
 
 /** From most to least preferred. `waiting` has all its doses and lacks only the days to protection. */
@@ -31,21 +38,32 @@ function getDateRank({ timing }: TimedCourse): number {
   return timing.validUntil ? -toDayNumber(timing.validUntil) : Number.MIN_SAFE_INTEGER;
 }
 
+/** The number of doses that the trip needs before the first routine combination, if there is one. */
+function countSeparateDoses({ course, timing }: TimedCourse, context: TravelContext): number {
+  const [combinationDay] = context.combinationDays;
+  const plan = getPlan(timing);
+  if (combinationDay === undefined || !plan?.remainingDoseCount) return 0;
+  const startDate = timing.status === 'can_complete' ? plan.lastStartDate : plan.earliestDate;
+  const days = listDoseDays(course, toDayNumber(startDate), context);
+  return days.filter((day) => day < combinationDay && day <= context.departureDay).length;
+}
+
 function compareDoseCounts(first: TimedCourse, second: TimedCourse): number {
   return second.course.doseDays.length - first.course.doseDays.length;
 }
 
-function compareCourses(first: TimedCourse, second: TimedCourse): number {
+function compareCourses(first: TimedCourse, second: TimedCourse, context: TravelContext): number {
   return (
     getOutcomeRank(first) - getOutcomeRank(second) ||
     getRemainingDoseCount(first) - getRemainingDoseCount(second) ||
     getDateRank(first) - getDateRank(second) ||
+    countSeparateDoses(first, context) - countSeparateDoses(second, context) ||
     compareDoseCounts(first, second)
   );
 }
 
 /** Returns undefined if the traveller's age rules out all of `regimens`. */
-export function selectCourse(
+function selectCourse(
   regimens: readonly Regimen[],
   context: TravelContext,
 ): TimedCourse | undefined {
@@ -53,7 +71,7 @@ export function selectCourse(
     .map((regimen) => evaluateCourse(regimen, context))
     .filter((course) => isCourseApplicable(course, context))
     .map((course) => ({ course, timing: getCourseTiming(course, context) }))
-    .sort(compareCourses);
+    .sort((first, second) => compareCourses(first, second, context));
   const [bestCourse] = courses;
   const isAfterDeparture = context.subject.today > context.departureDay;
   // After departure speed no longer matters, so the regimen that the doses follow continues.
@@ -68,32 +86,60 @@ function toSingleRule(rule: ScheduleRule | undefined): ScheduleRule {
 }
 
 /** One rule without limits for each dose on record, so that the engine counts them all. */
-export function listUnconditionalRules(
-  diseaseIds: string[],
-  context: TravelContext,
-): ScheduleRule[] {
+export function listUnconditionalRules(diseaseId: string, context: TravelContext): ScheduleRule[] {
   const doseDays = context.subject.doses
-    .filter((dose) => dose.diseaseIds.includes(diseaseIds[0] ?? ''))
+    .filter((dose) => dose.diseaseIds.includes(diseaseId))
     .map(({ day }) => day);
-  const doseCount = new Set(doseDays).size + countReportedDoses(context.records, diseaseIds);
+  const doseCount = new Set(doseDays).size + countReportedDoses(context.records, [diseaseId]);
   return Array.from({ length: doseCount }, () => ({}));
 }
 
-export function outlineCourse(
-  { course, timing }: TimedCourse,
-  context: TravelContext,
-): SeriesOutline {
+function outlineCourse({ course, timing }: TimedCourse, context: TravelContext): SeriesOutline {
   const { regimen, doseDays, ignoresDoses } = course;
   const primaryRules = regimen.rules.slice(doseDays.length).filter(({ isBooster }) => !isBooster);
   const needsBooster = primaryRules.length === 0 && !!getPlan(timing)?.remainingDoseCount;
-  const lastDoseDay = doseDays.at(-1) ?? null;
   return {
-    givenRules: ignoresDoses
-      ? listUnconditionalRules(getDiseaseIds(context.dataset, regimen.diseaseKey), context)
-      : doseDays.map((_, index) => toSingleRule(getNextRule(regimen, index))),
+    listGivenRules: (diseaseId) =>
+      ignoresDoses
+        ? listUnconditionalRules(diseaseId, context)
+        : doseDays.map((_, index) => toSingleRule(getNextRule(regimen, index))),
     remainingRules: needsBooster
       ? [toSingleRule(getNextRule(regimen, doseDays.length))]
       : primaryRules,
-    lastDoseDate: lastDoseDay === null ? null : toCalendarDate(lastDoseDay),
+    doseDays: doseDays.filter((day) => day !== null),
   };
+}
+
+/**
+ * Selects and outlines a course. A child's course counts on the routine combinations that cover it,
+ * and its outline ends before the first of them.
+ */
+export function planCourse(
+  regimens: readonly Regimen[],
+  context: TravelContext,
+): PlannedCourse | undefined {
+  const selected = selectCourse(regimens, context);
+  if (!selected) return undefined;
+  const { records, dataset, subject, today } = context;
+  const { purpose, diseaseKey } = selected.course.regimen;
+  const outline = outlineCourse(selected, context);
+  const canUseCombinations =
+    purpose !== 'routine' &&
+    outline.remainingRules.length > 0 &&
+    !isAdultOn(records.profile.birthDate, today);
+  const combinationDays = canUseCombinations
+    ? listCombinationDays(getDiseaseIds(dataset, diseaseKey), context)
+    : [];
+  if (combinationDays.length === 0) return { ...selected, outline };
+
+  const combinedContext = { ...context, combinationDays };
+  const combined = selectCourse(regimens, combinedContext) ?? selected;
+  // The dates from a combination that is already due move every day, so they set no deadline.
+  if (combinationDays[0] === subject.today && combined.timing.status === selected.timing.status) {
+    return { ...selected, outline: { ...outline, remainingRules: [] } };
+  }
+  const combinedOutline = outlineCourse(combined, context);
+  const doseCount = countSeparateDoses(combined, combinedContext);
+  const remainingRules = combinedOutline.remainingRules.slice(0, doseCount);
+  return { ...combined, outline: { ...combinedOutline, remainingRules } };
 }

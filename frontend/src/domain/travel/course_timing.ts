@@ -1,18 +1,14 @@
 import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import type { DayNumber } from '@/domain/dates/calendar_date';
-import { addDurationToDay, type Duration } from '@/domain/dates/duration';
+import { addDurationToDay } from '@/domain/dates/duration';
 import { addOptionalDuration } from '@/domain/schedule/engine/rule_limits';
 import { getAskDoctorReason, LIVE_VACCINE_SPACING_DAYS } from '@/domain/schedule/live_vaccines';
-import type { ScheduleRule } from '@/domain/schedule/rule_model';
 
+import { getInterval, listDoseDays, listLaterRules } from './dose_days';
 import { createCoveredTiming, createPlannedTiming, findLastStartDay } from './dose_plan';
 import { type Course, getLapseDay, getNextRule } from './regimen_course';
 import type { TravelContext } from './travel_context';
 import type { Timing } from './travel_types';
-
-function getInterval(rule?: ScheduleRule): Duration {
-  return rule?.recommendedInterval ?? rule?.minInterval ?? 'P0D';
-}
 
 function getAgeLimitDay({ regimen }: Course, { subject }: TravelContext): DayNumber {
   return addOptionalDuration(subject.birthDay, regimen.ageLimit, Infinity);
@@ -101,31 +97,33 @@ function getLastAllowedDay(course: Course, context: TravelContext): DayNumber {
     : Infinity;
 }
 
+/** The last day for the next dose from which the course ends in time. */
+function getLastStartDay(course: Course, context: TravelContext): DayNumber {
+  const endDay = context.departureDay - course.regimen.leadDays;
+  let startDay = findLastStartDay(endDay, listLaterRules(course).map(getInterval));
+  if (context.combinationDays.length === 0) return startDay;
+
+  const listDays = (): DayNumber[] => listDoseDays(course, startDay, context);
+  while (startDay >= context.subject.birthDay && Math.max(...listDays()) > endDay) startDay -= 1;
+  return Math.min(Math.max(startDay, Math.min(...listDays())), endDay);
+}
+
 function planRemainingDoses(course: Course, context: TravelContext): Timing {
-  const { regimen, doseDays } = course;
+  const { regimen } = course;
   const { subject, departureDay, dataset, records, today } = context;
-  const laterRules = regimen.rules.slice(doseDays.length + 1, regimen.dosesBeforeTravel);
-  const earliestDay = getEarliestDay(course, context);
-  const finalDoseDay = laterRules.reduce(
-    (day, rule) =>
-      Math.max(
-        addDurationToDay(day, getInterval(rule)),
-        addOptionalDuration(subject.birthDay, rule.minAge, -Infinity),
-      ),
-    earliestDay,
-  );
+  const days = listDoseDays(course, getEarliestDay(course, context), context);
   const lastStartDay = Math.min(
-    findLastStartDay(departureDay - regimen.leadDays, laterRules.map(getInterval)),
+    getLastStartDay(course, context),
     getLastAllowedDay(course, context),
   );
   const timing = createPlannedTiming(
     {
-      remainingDoseCount: laterRules.length + 1,
-      earliestDay,
+      remainingDoseCount: days.length,
+      earliestDay: Math.min(...days),
       lastStartDay: isBlockedByTodaysDose(lastStartDay, course, context)
         ? subject.today
         : lastStartDay,
-      readyDay: finalDoseDay + regimen.leadDays,
+      readyDay: Math.max(...days) + regimen.leadDays,
     },
     departureDay,
   );

@@ -1,4 +1,10 @@
-import { compareDates, countDaysBetween, toDayNumber } from '@/domain/dates/calendar_date';
+import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
+import {
+  compareDates,
+  countDaysBetween,
+  type DayNumber,
+  toDayNumber,
+} from '@/domain/dates/calendar_date';
 import { computeSchedule } from '@/domain/schedule/compute_schedule';
 import { isOpenStatus } from '@/domain/schedule/item_status';
 import type { CountrySchedule } from '@/domain/schedule/rule_model';
@@ -26,6 +32,23 @@ export function computeRoutineSchedule(diseaseIds: string[], context: TravelCont
   });
   const getCountrySchedule = (): CountrySchedule => ({ ...rules, series });
   return computeSchedule(records, { ...dataset, getCountrySchedule }, today);
+}
+
+/** The days of the open national doses that cover `diseaseIds` and others too, in ascending order. */
+export function listCombinationDays(diseaseIds: string[], context: TravelContext): DayNumber[] {
+  const { records, dataset, subject } = context;
+  const listCombinedIds = (vaccineId: string | null): string[] => {
+    const coveredIds = findVaccine(dataset.getCatalogue(), vaccineId)?.diseaseIds ?? [];
+    const isCombination =
+      coveredIds.length > diseaseIds.length && diseaseIds.every((id) => coveredIds.includes(id));
+    return isCombination ? coveredIds : [];
+  };
+  const { rules } = selectRules(dataset, records.profile);
+  const combinedIds = rules.series.flatMap(({ vaccineId }) => listCombinedIds(vaccineId));
+  if (combinedIds.length === 0) return [];
+  return computeRoutineSchedule(combinedIds, context)
+    .rows.filter((row) => isOpenStatus(row.status) && listCombinedIds(row.vaccineId).length > 0)
+    .map(({ dueDate }) => Math.max(toDayNumber(dueDate), subject.today));
 }
 
 /** The doses due by departure and, for a child who is behind, the rest of the backlog. */

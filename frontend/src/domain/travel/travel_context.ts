@@ -15,6 +15,8 @@ export interface TravelContext {
   trip: Trip;
   today: CalendarDate;
   departureDay: DayNumber;
+  /** The planned days of the routine combinations that cover the vaccine under assessment. */
+  combinationDays: readonly DayNumber[];
 }
 
 export function createTravelContext(
@@ -25,7 +27,8 @@ export function createTravelContext(
 ): TravelContext {
   const { rules } = selectRules(dataset, records.profile);
   const subject = createSubject(records, rules, dataset.getCatalogue(), today);
-  return { records, dataset, subject, trip, today, departureDay: toDayNumber(trip.departure) };
+  const departureDay = toDayNumber(trip.departure);
+  return { records, dataset, subject, trip, today, departureDay, combinationDays: [] };
 }
 
 export function getDiseaseIds(dataset: Dataset, diseaseKey: string): string[] {

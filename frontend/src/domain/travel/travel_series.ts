@@ -1,20 +1,31 @@
+import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import type { Dataset } from '@/domain/dataset/dataset';
-import { type CalendarDate, type DayNumber, toDayNumber } from '@/domain/dates/calendar_date';
+import { isAdultOn } from '@/domain/dates/age';
+import {
+  type CalendarDate,
+  type DayNumber,
+  toCalendarDate,
+  toDayNumber,
+} from '@/domain/dates/calendar_date';
 import { toLocalDate } from '@/domain/dates/local_time';
 import type { ProfileRecords, TravelPlan } from '@/domain/records/record_types';
 import { addOptionalDuration } from '@/domain/schedule/engine/rule_limits';
+import { isOpenStatus } from '@/domain/schedule/item_status';
 import type { ScheduleRule } from '@/domain/schedule/rule_model';
-import type { TravelSeries, TripDeadline } from '@/domain/schedule/schedule_types';
+import { selectRules } from '@/domain/schedule/rule_selection';
+import type { ScheduleRow, TravelSeries, TripDeadline } from '@/domain/schedule/schedule_types';
 
 import { assessTraveller } from './assess_traveller';
 import { getPlan } from './dose_plan';
-import type { SeriesOutline, TravelItem } from './travel_types';
+import type { SeriesOutline, TravelItem, TripWindow } from './travel_types';
 
 /** A first dose or booster is due this long before the last day to start. */
 const DUE_WINDOW_DAYS = 28;
 
 interface PlanContext {
   items: TravelItem[];
+  /** The diseases of the national schedule; empty for an adult. */
+  childhoodDiseaseIds: string[];
   birthDay: DayNumber;
   creationDay: DayNumber;
   departureDay: DayNumber;
@@ -34,11 +45,16 @@ function getDueDay(item: TravelItem, { items, creationDay }: PlanContext): DayNu
   return Math.max(lastStartDay - DUE_WINDOW_DAYS, creationDay);
 }
 
+/** The day after the last day to start, or after departure if the trip was saved too late for it. */
+function getOverdueDay(item: TravelItem, { creationDay, departureDay }: PlanContext): DayNumber {
+  const lastStartDay = getLastStartDay(item);
+  return (lastStartDay >= creationDay ? lastStartDay : departureDay) + 1;
+}
+
 /** Rules have no absolute dates, so a date becomes the age in days on that date. */
 function addDeadline(rule: ScheduleRule, item: TravelItem, context: PlanContext): ScheduleRule {
-  const { birthDay, creationDay, departureDay } = context;
-  const lastStartDay = getLastStartDay(item);
-  if (lastStartDay === Infinity) return rule;
+  const { birthDay, creationDay } = context;
+  if (getLastStartDay(item) === Infinity) return rule;
 
   // A rule can count a dose at a lower age than its regimen offers one.
   const firstDay = Math.max(
@@ -47,12 +63,11 @@ function addDeadline(rule: ScheduleRule, item: TravelItem, context: PlanContext)
   );
   const continuesSeries = rule.minInterval !== undefined && !rule.isBooster;
   const dueDay = continuesSeries ? creationDay : getDueDay(item, context);
-  const windowEndDay = lastStartDay >= creationDay ? lastStartDay : departureDay;
   return {
     ...rule,
     minAge: `P${firstDay - birthDay}D`,
     recommendedAge: `P${dueDay - birthDay}D`,
-    pastDueAge: `P${windowEndDay + 1 - birthDay}D`,
+    pastDueAge: `P${getOverdueDay(item, context) - birthDay}D`,
   };
 }
 
@@ -66,19 +81,27 @@ function listDeadlines({ timing, leadDays }: TravelItem, departureDay: DayNumber
     : [firstDeadline];
 }
 
-/** Returns no rules if the trip adds nothing to the schedule for `item`. */
-function listRules(item: TravelItem, outline: SeriesOutline, context: PlanContext): ScheduleRule[] {
-  const { givenRules, remainingRules, lastDoseDate } = outline;
+/** Undefined if the trip adds no series to the schedule for `item`. */
+function listOpenRules(
+  item: TravelItem,
+  { remainingRules, doseDays }: SeriesOutline,
+  context: PlanContext,
+): ScheduleRule[] | undefined {
   const [nextRule, ...laterRules] = remainingRules;
-  const isStarted = lastDoseDate !== null && toDayNumber(lastDoseDate) >= context.creationDay;
-  if (!item.isSelected && !isStarted) return [];
+  const startDay = doseDays.find((day) => day >= context.creationDay);
+  const isStarted = startDay !== undefined;
+  // A child's routine dose does not opt in to a vaccine that depends on the trip.
+  const isRoutine = item.diseaseIds.some((id) => context.childhoodDiseaseIds.includes(id));
+  if (!item.isSelected && (!isStarted || isRoutine)) return undefined;
 
   if (nextRule && context.today <= context.departureDay) {
-    return [...givenRules, addDeadline(nextRule, item, context), ...laterRules];
+    return [addDeadline(nextRule, item, context), ...laterRules];
   }
   const primaryRules = remainingRules.filter(({ isBooster }) => !isBooster);
   const isPartlyComplete = item.timing.status === 'covered' && primaryRules.length > 0;
-  return isStarted || isPartlyComplete ? [...givenRules, ...primaryRules] : [];
+  if (isPartlyComplete) return primaryRules;
+  if (!isStarted) return undefined;
+  return startDay <= context.departureDay ? primaryRules : [];
 }
 
 /** A pet has one rabies item for each destination. The earliest deadline stands for them all. */
@@ -89,29 +112,40 @@ function isFirstOfDisease(item: TravelItem, items: TravelItem[]): boolean {
   return item === firstItem;
 }
 
-function listPlanSeries(
+function createPlanContext(
   records: ProfileRecords,
   plan: TravelPlan,
   dataset: Dataset,
   today: CalendarDate,
-): TravelSeries[] {
-  const items = assessTraveller(records, plan, dataset, today);
-  const context: PlanContext = {
-    items,
+): PlanContext {
+  const { series } = selectRules(dataset, records.profile).rules;
+  const isChild = records.profile.kind === 'human' && !isAdultOn(records.profile.birthDate, today);
+  return {
+    items: assessTraveller(records, plan, dataset, today),
+    childhoodDiseaseIds: isChild ? series.flatMap(({ diseaseIds }) => diseaseIds) : [],
     birthDay: toDayNumber(records.profile.birthDate),
     creationDay: toDayNumber(toLocalDate(Date.parse(plan.createdAt))),
     departureDay: toDayNumber(plan.departure),
     today: toDayNumber(today),
   };
+}
+
+function listPlanSeries(plan: TravelPlan, context: PlanContext): TravelSeries[] {
+  const { items } = context;
   return items.flatMap((item) => {
     const { outline, scheduleSource, diseaseIds, vaccineId } = item;
     if (!outline || !scheduleSource || !isFirstOfDisease(item, items)) return [];
-    const rules = listRules(item, outline, context);
+    const openRules = listOpenRules(item, outline, context);
+    if (!openRules) return [];
     // The engine finds a source by id, and each vaccine of a trip has its own.
     const source = { ...(item.reasons[0]?.source ?? scheduleSource), id: `${plan.id}/${item.key}` };
-    const series = { diseaseIds, vaccineId, rules, sourceId: source.id };
     const deadlines = listDeadlines(item, context.departureDay);
-    return rules.length > 0 ? [{ tripId: plan.id, series, source, deadlines }] : [];
+    // The diseases of one vaccine can differ in their histories: MenACWY after MenA.
+    return diseaseIds.flatMap((diseaseId) => {
+      const rules = [...outline.listGivenRules(diseaseId), ...openRules];
+      const series = { diseaseIds: [diseaseId], vaccineId, rules, sourceId: source.id };
+      return rules.length > 0 ? [{ tripId: plan.id, series, source, deadlines }] : [];
+    });
   });
 }
 
@@ -127,5 +161,40 @@ export function listTravelSeries(
 ): TravelSeries[] {
   return plans
     .filter(({ profileIds }) => profileIds.includes(records.profile.id))
-    .flatMap((plan) => listPlanSeries(records, plan, dataset, today));
+    .flatMap((plan) => listPlanSeries(plan, createPlanContext(records, plan, dataset, today)));
+}
+
+/**
+ * Finds, for each dose that a coming trip needs, the national row that gives it and is already due.
+ * A row that serves several doses or trips gets the window that ends first.
+ */
+export function findTripWindows(
+  records: ProfileRecords,
+  rows: readonly ScheduleRow[],
+  plans: readonly TravelPlan[],
+  dataset: Dataset,
+  today: CalendarDate,
+): Map<ScheduleRow, TripWindow> {
+  const findNextRow = ({ diseaseIds: [diseaseId = ''] }: TravelItem): ScheduleRow | undefined =>
+    rows.find(({ status, vaccineId, diseaseIds }) => {
+      const coveredIds = findVaccine(dataset.getCatalogue(), vaccineId)?.diseaseIds ?? diseaseIds;
+      return isOpenStatus(status) && coveredIds.includes(diseaseId);
+    });
+
+  const windows = new Map<ScheduleRow, TripWindow>();
+  for (const plan of plans) {
+    if (plan.departure < today || !plan.profileIds.includes(records.profile.id)) continue;
+    const context = createPlanContext(records, plan, dataset, today);
+    for (const item of context.items) {
+      const row = item.isSelected && getLastStartDay(item) < Infinity && findNextRow(item);
+      if (!row || row.category === 'travel' || row.status === 'upcoming') continue;
+      const overdueDate = toCalendarDate(getOverdueDay(item, context));
+      const earlierWindow = windows.get(row);
+      if (earlierWindow && earlierWindow.overdueDate <= overdueDate) continue;
+      const dueDay = Math.max(getDueDay(item, context), toDayNumber(row.dueDate));
+      const key = `${row.key}/${plan.id}/${plan.departure}`;
+      windows.set(row, { key, dueDate: toCalendarDate(dueDay), overdueDate });
+    }
+  }
+  return windows;
 }

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@/domain/dates/calendar_date';
+import type { CalendarDate, DayNumber } from '@/domain/dates/calendar_date';
 import type { Duration } from '@/domain/dates/duration';
 import type { TravelPlan } from '@/domain/records/record_types';
 import type { ScheduleRule, Source } from '@/domain/schedule/rule_model';
@@ -54,10 +54,11 @@ export type Timing =
 
 /** The doses of a disease in the form that the schedule engine needs. */
 export interface SeriesOutline {
-  /** One rule for each dose on record that the engine will count. */
-  givenRules: ScheduleRule[];
+  /** One rule for each dose on record against `diseaseId` that the engine will count. */
+  listGivenRules(diseaseId: string): ScheduleRule[];
   remainingRules: ScheduleRule[];
-  lastDoseDate: CalendarDate | null;
+  /** The days of the dated doses that count. */
+  doseDays: DayNumber[];
 }
 
 interface PetEntry {
@@ -98,4 +99,12 @@ export interface TravelItem {
   /** The other injected live vaccines, which are given on the same day or 28 days apart. */
   spacedDiseaseKeys: string[];
   petEntry: PetEntry | null;
+}
+
+/** When a trip needs a dose that the national schedule lists under its own, earlier dates. */
+export interface TripWindow {
+  /** Identifies the dose, the trip and its departure date. */
+  key: string;
+  dueDate: CalendarDate;
+  overdueDate: CalendarDate;
 }

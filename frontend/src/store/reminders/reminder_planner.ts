@@ -6,7 +6,9 @@ import {
   type ProfilePlan,
 } from '@/domain/reminders/plan_profile';
 import type { FirstReminderDates, Reminder } from '@/domain/reminders/reminder_types';
+import { findTripWindows } from '@/domain/travel/travel_series';
 
+import type { FamilyView } from '../replica/family_view';
 import type { ProfileSchedule } from '../schedules';
 import type { Services } from '../services';
 import { defineFirstDates, defineIsMuted } from './reminder_values';
@@ -21,7 +23,10 @@ export class ReminderPlanner {
   private readonly unsavedDates = new Map<string, FirstReminderDates>();
 
   constructor(
-    private readonly services: Pick<Services, 'deviceValues' | 'replicas' | 'schedules'>,
+    private readonly services: Pick<
+      Services,
+      'dataset' | 'deviceValues' | 'replicas' | 'schedules'
+    >,
   ) {}
 
   listReminders(settings: PlanSettings): Reminder[] {
@@ -30,7 +35,7 @@ export class ReminderPlanner {
       schedules
         .getFamilySchedules(view)
         .filter(({ records }) => !deviceValues.get(defineIsMuted(records.profile.id)))
-        .flatMap((profileSchedule) => this.getPlan(view.summary.id, profileSchedule, settings)),
+        .flatMap((profileSchedule) => this.getPlan(view, profileSchedule, settings)),
     );
   }
 
@@ -47,7 +52,7 @@ export class ReminderPlanner {
   }
 
   private getPlan(
-    familyId: string,
+    view: FamilyView,
     profileSchedule: ProfileSchedule,
     settings: PlanSettings,
   ): Reminder[] {
@@ -60,7 +65,11 @@ export class ReminderPlanner {
       this.unsavedDates.get(profileId) ??
       this.services.deviceValues.get(defineFirstDates(profileId));
     const { rows } = schedule;
-    const plan = planProfileReminders({ ...settings, familyId, records, rows, firstDates });
+    const { dataset } = this.services.dataset.store.getState();
+    const tripWindows = findTripWindows(records, rows, view.travelPlans, dataset, settings.today);
+    const familyId = view.summary.id;
+    const input = { ...settings, familyId, records, rows, tripWindows, firstDates };
+    const plan = planProfileReminders(input);
     if (!shallow(firstDates, plan.firstDates)) this.unsavedDates.set(profileId, plan.firstDates);
     this.cache.set(profileSchedule, { ...plan, settings });
     return plan.reminders;

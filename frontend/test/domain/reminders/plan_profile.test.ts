@@ -210,7 +210,12 @@ describe.each(['US', 'GB', 'DE', 'IN', 'AU', 'BR'])(
         const records = buildScheduleRecords({ profile: { country, birthDate } });
         const { rows } = computeSchedule(records, bundledDataset, today);
         const input = { leadDays: 7, today, startDate: today, familyId: 'family', firstDates: {} };
-        const { reminders } = planProfileReminders({ ...input, records, rows });
+        const { reminders } = planProfileReminders({
+          ...input,
+          records,
+          rows,
+          tripWindows: new Map(),
+        });
 
         const mismatches = reminders.flatMap(({ date, entries }) => {
           const { items } = computeSchedule(records, bundledDataset, date);

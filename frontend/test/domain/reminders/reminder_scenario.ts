@@ -27,7 +27,14 @@ export function buildPlan(today, options = {}) {
   const { leadDays = 7, startDate = today, firstDates = {}, ...setup } = options;
   const { records, rows } = buildScenario(today, setup);
   const settings = { leadDays, today, startDate };
-  return planProfileReminders({ ...settings, familyId: 'family', records, rows, firstDates });
+  return planProfileReminders({
+    ...settings,
+    familyId: 'family',
+    records,
+    rows,
+    tripWindows: new Map(),
+    firstDates,
+  });
 }
 
 /** Returns `<date> <kind> <kind>…` for each reminder, in date order. */
