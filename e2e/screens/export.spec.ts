@@ -32,6 +32,7 @@ test('restoring a dose with two photos and an impossible date', async ({ app, ca
   const { t } = app;
   const pet = { ...DOG, diedOn: addDays(TODAY, -2) };
   const dose = buildNamedDose(pet, 'Nobivac Rabies', addDays(TODAY, -1));
+  await app.openFamily();
   const base64 = (await app.page.screenshot()).toString('base64');
   const photos = [buildId(), buildId()].map((id) => ({
     id,
@@ -43,7 +44,6 @@ test('restoring a dose with two photos and an impossible date', async ({ app, ca
     [buildProfileRecords({ profile: pet, doses: [dose] })],
     [],
   );
-  await app.openFamily();
   await app.openTab('settings');
   await app.press(t('export.backup.title'));
   const text = JSON.stringify({ ...exportFixture, records, photos });
