@@ -122,6 +122,20 @@ describe('a combination that is due on the day of a narrower vaccine', () => {
   });
 });
 
+it.each(['2026-12-31', TODAY])(
+  'has no warning for Tdap that follows a Td booster of %s',
+  (date) => {
+    const dates = ['2015-12-01', '2016-02-01', '2016-04-01', '2017-01-01', '2020-01-01'];
+    const doses = [
+      ...buildVaccineDoses('generic_dtap', dates),
+      buildVaccineDose('generic_td', date, { doseNumber: 6 }),
+      buildVaccineDose('generic_tdap', TODAY, { doseNumber: 7 }),
+    ];
+
+    expect(listWarnings('US', '2015-10-01', doses)).toEqual([]);
+  },
+);
+
 describe('a late booster', () => {
   const diseaseIds = ['tetanus', 'pertussis', 'polio'];
 

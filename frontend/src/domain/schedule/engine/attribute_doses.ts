@@ -7,7 +7,10 @@ import type { EvaluatedDose, HistoryDose, SeriesProgress, Track } from './engine
 import { findRoutineSeries } from './evaluate_doses';
 import { addOptionalDuration, isBoosterRule } from './rule_limits';
 import { findDoseSeasonYear } from './seasons';
-import { getRule } from './series_progress';
+import { getRule, listValidDoses } from './series_progress';
+
+const PERTUSSIS_COMPONENT_IDS = ['diphtheria', 'tetanus'];
+const PRIMARY_DOSE_COUNT = 3;
 
 /** A dose's evaluation in the one track that speaks for a disease. */
 export interface AttributedDose {
@@ -57,6 +60,24 @@ function isPrimaryDose({ evaluated, progress }: AttributedDose): boolean {
 }
 
 /**
+ * Pertussis comes only with diphtheria and tetanus, which DT or Td can put ahead of it. Once their
+ * primary doses are given, a dose that is on time for pertussis is not too early for them.
+ */
+function isNeededForPertussis(
+  byDisease: Map<string, AttributedDose>,
+  { evaluated, progress }: AttributedDose,
+): boolean {
+  const pertussis = byDisease.get('pertussis')?.evaluated;
+  return (
+    pertussis?.outcome === 'valid' &&
+    !pertussis.problem &&
+    evaluated.problem?.code !== 'vaccine_not_allowed' &&
+    PERTUSSIS_COMPONENT_IDS.includes(progress.track.diseaseId) &&
+    listValidDoses(progress).length >= PRIMARY_DOSE_COUNT
+  );
+}
+
+/**
  * A combination that is needed for one disease is not too soon for another that needs no dose. As a
  * primary dose it is not too soon for a tolerated early component either.
  */
@@ -64,7 +85,15 @@ function removeIncidentalWarnings(byDisease: Map<string, AttributedDose>): void 
   if (byDisease.size === 1) return;
   for (const [diseaseId, attributed] of byDisease) {
     const { evaluated, progress } = attributed;
-    if (evaluated.problem?.code !== 'too_soon') continue;
+    if (!evaluated.problem) continue;
+    if (isNeededForPertussis(byDisease, attributed)) {
+      const keepsEvaluation =
+        evaluated.outcome === 'valid' || evaluated.problem.code === 'same_day';
+      if (keepsEvaluation) attributed.problem = null;
+      else byDisease.delete(diseaseId);
+      continue;
+    }
+    if (evaluated.problem.code !== 'too_soon') continue;
     const others = [...byDisease.values()].filter((other) => other !== attributed);
     const isIncidental =
       evaluated.outcome === 'extra'
