@@ -3,6 +3,7 @@ import type { AnyObjectSchema } from 'yup';
 
 import { useActionRunner } from '../hooks/use_action_runner';
 import { type DiscardGuard, useDiscardGuard } from '../hooks/use_discard_guard';
+import { applyEdits } from './apply_edits';
 
 interface PageFormOptions<Values> {
   initialValues: Values;
@@ -14,18 +15,6 @@ interface PageFormOptions<Values> {
 }
 
 export type PageForm<Values> = FormikProps<Values> & DiscardGuard & { isSaving: boolean };
-
-/** Returns `storedValues` with the fields in which `values` differ from `initialValues`. */
-function applyEdits<Values extends FormikValues>(
-  storedValues: Values,
-  initialValues: Values,
-  values: Values,
-): Values {
-  const editedEntries = Object.entries(values).filter(
-    ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialValues[name]),
-  );
-  return { ...storedValues, ...Object.fromEntries(editedEntries) };
-}
 
 /** The state of a `FormScreen`: a Formik form that saves once at a time and guards its edits. */
 export function usePageForm<Values extends FormikValues>(

@@ -78,6 +78,20 @@ describe('booking', () => {
     ]);
   });
 
+  it('keeps a field that a sync changed while the appointment was being edited', async () => {
+    const booking = buildBooking('2027-01-14');
+    const { user, services } = await openRowAction(/^Booked for.*Riverside/, booking);
+    await pickDate(user, /^Date/, '2027-01-20');
+    const appointment = [{ ...booking.appointment[0]!, clinic: 'Hillside' }];
+    await act(() => services.records.save({ appointment }));
+
+    await pressButton(user, 'Save appointment');
+
+    expect(getFirstProfile({ services }).appointments).toMatchObject([
+      { date: '2027-01-20', clinic: 'Hillside' },
+    ]);
+  });
+
   it('deletes an appointment after a confirmation', async () => {
     const { user, services } = await openRowAction(
       /^Booked for.*Riverside/,

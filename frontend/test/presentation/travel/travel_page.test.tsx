@@ -195,6 +195,18 @@ describe('a saved trip', () => {
     expect(screen.getByText('Leaving in 20 days')).toBeOnTheScreen();
   });
 
+  it('keeps a field that a sync changed while the trip was being edited', async () => {
+    const { user, services } = await openSavedTrip({ countries: ['KE'] });
+    await pickCountry(user, 'Add country', 'Uganda');
+    await moveDeparture(services, '2027-01-20');
+
+    await pressButton(user, /^Save/);
+
+    expect(services.replicas.getActiveView().travelPlans).toMatchObject([
+      { countries: ['KE', 'UG'], departure: '2027-01-20' },
+    ]);
+  });
+
   it('has no edit controls for a viewer', async () => {
     const records = buildRecords();
     await renderMemberApp('viewer', records);

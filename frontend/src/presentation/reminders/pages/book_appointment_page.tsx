@@ -25,8 +25,11 @@ function AppointmentForm({ visit }: { visit: Visit }): ReactElement {
   const { t } = formatter;
   const services = useServices();
   const [id] = useState(() => appointment?.id ?? createId());
+  const storedAppointment = records.appointments.find((stored) => stored.id === id);
   const form = usePageForm({
     initialValues: getAppointmentValues(visit),
+    storedValues:
+      storedAppointment && getAppointmentValues({ ...visit, appointment: storedAppointment }),
     validationSchema: createAppointmentSchema(formatter, records.profile, useToday()),
     onSave: async ({ date, time, clinic, rowKeys }, { closePage }) => {
       const diseaseIds = listBookedDiseaseIds(rows.filter(({ key }) => rowKeys.includes(key)));

@@ -7,6 +7,8 @@ import { LIMITS } from '@/domain/records/limits';
 import type { TravelPlan } from '@/domain/records/record_types';
 import { useToday } from '@/store/hooks/schedule_hooks';
 
+import { applyEdits } from '../../forms/apply_edits';
+
 /** `departure` is empty until a date is chosen. */
 export type TripValues = Pick<TravelPlan, 'profileIds' | 'countries' | 'departure' | 'conditions'>;
 
@@ -43,7 +45,8 @@ export function useTripForm({ initialValues, isReadOnly, onSubmit }: TripFormOpt
           (date) => !date || date >= today || date === initialValues.departure,
         ),
     }),
-    onSubmit,
+    onSubmit: (values): Promise<void> =>
+      onSubmit(applyEdits(initialValues, form.initialValues, values)),
   });
   if (form.dirty !== hasEdits) setHasEdits(form.dirty);
   return form;
