@@ -6,7 +6,7 @@ import type { Dataset } from '@/domain/dataset/dataset';
 import { isCalendarDate } from '@/domain/dates/calendar_date';
 import { PROFILE_KINDS, SEXES, SPECIES } from '@/domain/records/record_schemas';
 import { computeSchedule } from '@/domain/schedule/compute_schedule';
-import { validateBirthDate, validateDoseDate } from '@/domain/schedule/date_validation';
+import { validateBirthDate, validateEventDate } from '@/domain/schedule/date_validation';
 import type { ScheduleItem } from '@/domain/schedule/schedule_types';
 
 import { createCommandRecords, type DoseFacts } from './command_records';
@@ -49,7 +49,7 @@ function resolveDoses(request: PreviewRequest, dataset: Dataset): DoseFacts[] {
     ? { recipient: { kind, species } }
     : { target: 'veterinary' };
   return request.doses.map(({ vaccine: name, dateGiven, doseNumber }) => {
-    const dateError = validateDoseDate(dateGiven, birthDate, today);
+    const dateError = validateEventDate(dateGiven, { birthDate, diedOn: null }, today);
     if (dateError?.code === 'before_birth') {
       throw new Error(`dateGiven ${dateGiven} is before birthDate ${birthDate}`);
     }

@@ -56,15 +56,6 @@ export function validateEventDate(
   return validateNotAfterDeath(date, diedOn) ?? (date > today ? { code: 'in_future', date } : null);
 }
 
-/** `validateEventDate` for the dataset commands, whose subject has no date of death. */
-export function validateDoseDate(
-  dateGiven: CalendarDate,
-  birthDate: CalendarDate,
-  today: CalendarDate,
-): EventDateError | null {
-  return validateEventDate(dateGiven, { birthDate, diedOn: null }, today);
-}
-
 export function validateOnsetDate(
   onsetDate: CalendarDate,
   { dateGiven }: Pick<Dose, 'dateGiven'>,

@@ -1,5 +1,5 @@
 import { checkDose, listMissingEarlierDoses } from '@/domain/schedule/check_dose';
-import { validateBirthDate, validateDoseDate } from '@/domain/schedule/date_validation';
+import { validateBirthDate, validateEventDate } from '@/domain/schedule/date_validation';
 import {
   buildRulesDataset,
   buildSchedule,
@@ -96,7 +96,9 @@ it.each([
   ['2026-01-01', undefined],
   [TODAY, undefined],
 ])('a dose dated %s has the error %s', (dateGiven, code) => {
-  expect(validateDoseDate(dateGiven, '2026-01-01', TODAY)?.code).toBe(code);
+  const lifespan = { birthDate: '2026-01-01', diedOn: null };
+
+  expect(validateEventDate(dateGiven, lifespan, TODAY)?.code).toBe(code);
 });
 
 it('rejects a birth date after a dose, naming the earliest dose', () => {
