@@ -1,6 +1,10 @@
 import type { Dose } from '@/domain/records/record_types';
 import { isOpenStatus } from '@/domain/schedule/item_status';
-import { buildVaccineDose, buildVaccineDoses } from '@test/builders/schedule_builders';
+import {
+  buildTargetSkip,
+  buildVaccineDose,
+  buildVaccineDoses,
+} from '@test/builders/schedule_builders';
 
 import { computeNationalSchedule, TODAY } from './national_schedule_helpers';
 
@@ -135,6 +139,24 @@ it.each(['2026-12-31', TODAY])(
     expect(listWarnings('US', '2015-10-01', doses)).toEqual([]);
   },
 );
+
+it('warns of an early DTaP dose when tetanus is ahead without a logged DT or Td dose', () => {
+  const skips = [1, 2, 3].map((doseNumber) =>
+    buildTargetSkip(
+      { diseaseId: 'tetanus', doseNumber, occurrence: null },
+      'given_date_unknown',
+      TODAY,
+    ),
+  );
+  const doses = [buildVaccineDose('generic_dtap', '2026-09-01', { doseNumber: 4 })];
+
+  const { rows } = computeNationalSchedule(
+    { country: 'US', birthDate: '2026-01-01' },
+    { doses, skips },
+  );
+
+  expect(rows.flatMap(({ warning }) => warning?.code ?? [])).toEqual(['too_young']);
+});
 
 describe('a late booster', () => {
   const diseaseIds = ['tetanus', 'pertussis', 'polio'];

@@ -73,7 +73,8 @@ function isNeededForPertussis(
     !pertussis.problem &&
     evaluated.problem?.code !== 'vaccine_not_allowed' &&
     PERTUSSIS_COMPONENT_IDS.includes(progress.track.diseaseId) &&
-    listValidDoses(progress).length >= PRIMARY_DOSE_COUNT
+    listValidDoses(progress).length >= PRIMARY_DOSE_COUNT &&
+    progress.history.some(({ dose }) => dose.id !== null && !dose.diseaseIds.includes('pertussis'))
   );
 }
 
