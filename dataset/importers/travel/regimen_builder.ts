@@ -135,6 +135,7 @@ export function buildRegimens(
     isLifelong: row.protection_duration === 'lifetime' || undefined,
     immuneIfBornBefore: options.immuneIfBornBefore,
     overridesNationalSchedule: options.overridesNationalSchedule,
+    acceptsNationalIntervals: options.acceptsNationalIntervals,
     note: options.note,
     source: {
       id: 'travel',

@@ -34,6 +34,7 @@ export interface RegimenOptions extends Partial<
     | 'note'
     | 'immuneIfBornBefore'
     | 'overridesNationalSchedule'
+    | 'acceptsNationalIntervals'
   >
 > {
   vaccineId: string;

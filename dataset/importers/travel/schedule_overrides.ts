@@ -56,6 +56,8 @@ const POLIO_PRIMARY = {
 export const SCHEDULE_OPTIONS: Record<string, RegimenOptions | null> = {
   'yellow_fever|live 17D|CDC|standard|P9M': {
     vaccineId: 'generic_yellow_fever',
+    // CDSi's absolute minimum age.
+    countedFromAge: 'P6M',
     note: 'precaution_from_age_60',
   },
 
@@ -80,9 +82,16 @@ export const SCHEDULE_OPTIONS: Record<string, RegimenOptions | null> = {
   },
   'typhoid|Vi polysaccharide|UK|standard|P2Y': null,
 
-  'japanese_encephalitis|Ixiaro|CDC|standard|P2M': INACTIVATED_JE,
+  'japanese_encephalitis|Ixiaro|CDC|standard|P2M': {
+    ...INACTIVATED_JE,
+    acceptsNationalIntervals: true,
+  },
   'japanese_encephalitis|Ixiaro|CDC|accelerated|P18Y': INACTIVATED_JE,
-  'japanese_encephalitis|Imojev|product label|standard|P9M': LIVE_JE,
+  'japanese_encephalitis|Imojev|product label|standard|P9M': {
+    ...LIVE_JE,
+    // WHO's minimum for the live attenuated vaccine.
+    countedFromAge: 'P8M',
+  },
   'japanese_encephalitis|Imojev|product label|standard|P18Y': LIVE_JE,
 
   'rabies|cell culture|CDC|standard|P0D': RABIES,
@@ -108,6 +117,8 @@ export const SCHEDULE_OPTIONS: Record<string, RegimenOptions | null> = {
   },
   'hepatitis_b|recombinant|Thai Travel Clinic|accelerated|': {
     vaccineId: 'generic_hepb',
+    // A routine dose shortly before the 18th birthday counts. No dose is planned before `min_age`.
+    countedFromAge: 'P17Y',
     corrections: { min_age: 'P18Y' },
   },
   'hepatitis_b|Heplisav-B|CDC|standard|P18Y': {

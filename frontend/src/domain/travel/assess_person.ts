@@ -1,4 +1,3 @@
-import { isAdultOn } from '@/domain/dates/age';
 import { estimateDayCount } from '@/domain/dates/duration';
 import type { Schedule } from '@/domain/schedule/schedule_types';
 import { hasHadDisease } from '@/domain/schedule/skips';
@@ -6,8 +5,14 @@ import { groupBy } from '@/domain/utils/group_by';
 
 import { planCourse } from './course_selection';
 import { spaceLiveVaccines } from './live_spacing';
+import { listNationalVariants } from './national_variants';
 import { assessRoutineStatus, computeRoutineSchedule } from './routine_gaps';
-import { countReportedDoses, getDiseaseIds, type TravelContext } from './travel_context';
+import {
+  countReportedDoses,
+  getDiseaseIds,
+  isChildTraveller,
+  type TravelContext,
+} from './travel_context';
 import type { Regimen } from './travel_model';
 import type { Timing, TravelGoal, TravelItem } from './travel_types';
 import { compareLevels, isTripCondition, listTripGoals } from './trip_goals';
@@ -77,7 +82,8 @@ function assessGoal(
   if (!youngestRegimen) return undefined;
   if (isImmune(goal, regimens, context)) return createItem(goal, youngestRegimen, IMMUNE, context);
 
-  const selected = planCourse(regimens, context);
+  const variants = regimens.flatMap((regimen) => listNationalVariants(regimen, context));
+  const selected = planCourse([...variants, ...regimens], context);
   const isOverridden = selected?.course.regimen.overridesNationalSchedule;
   const routineStatus =
     goal.purpose === 'routine' && nationalSchedule && !isOverridden
@@ -105,16 +111,31 @@ function assessGoal(
     : undefined;
 }
 
+/**
+ * Gives `item` the doses and the deadline of a selected item that must start earlier, such as a
+ * primary series of which a certificate needs only the first dose.
+ */
+function applyEarlierDeadline(item: TravelItem, other: TravelItem): TravelItem {
+  const { timing } = item;
+  const { isSelected, outline, timing: otherTiming } = other;
+  if (timing.status !== 'can_complete' || otherTiming.status !== 'can_complete') return item;
+  const { lastStartDate } = otherTiming.plan;
+  return isSelected && outline && lastStartDate < timing.plan.lastStartDate
+    ? { ...item, outline, timing: { ...timing, plan: { ...timing.plan, lastStartDate } } }
+    : item;
+}
+
 /** Of one disease's items, the most important that is not met, with the reasons of them all. */
 function mergeItems(items: [TravelItem, ...TravelItem[]]): TravelItem {
   const item = items.find(({ timing }) => timing.status !== 'covered') ?? items[0];
-  const otherReasons = items.filter((other) => other !== item).flatMap(({ reasons }) => reasons);
-  return { ...item, reasons: [...item.reasons, ...otherReasons] };
+  const otherItems = items.filter((other) => other !== item);
+  const reasons = [item, ...otherItems].flatMap((each) => each.reasons);
+  return { ...otherItems.reduce(applyEarlierDeadline, item), reasons };
 }
 
 export function assessPerson(context: TravelContext): TravelItem[] {
-  const { records, trip, dataset, today } = context;
-  const isChild = !isAdultOn(records.profile.birthDate, today);
+  const { records, trip, dataset } = context;
+  const isChild = isChildTraveller(records, trip);
   const goals = listTripGoals(records.profile, trip, dataset.getTravelRules());
   const routineIds = goals
     .filter(({ purpose }) => purpose === 'routine')

@@ -1,5 +1,5 @@
-import { isAdultOn } from '@/domain/dates/age';
-import { toDayNumber } from '@/domain/dates/calendar_date';
+import { type CalendarDate, toDayNumber } from '@/domain/dates/calendar_date';
+import { addOptionalDuration } from '@/domain/schedule/engine/rule_limits';
 import type { ScheduleRule } from '@/domain/schedule/rule_model';
 
 import { getCourseTiming, isCourseApplicable } from './course_timing';
@@ -7,7 +7,12 @@ import { listDoseDays } from './dose_days';
 import { getPlan } from './dose_plan';
 import { type Course, evaluateCourse, getNextRule } from './regimen_course';
 import { listCombinationDays } from './routine_gaps';
-import { countReportedDoses, getDiseaseIds, type TravelContext } from './travel_context';
+import {
+  countReportedDoses,
+  getDiseaseIds,
+  isChildTraveller,
+  type TravelContext,
+} from './travel_context';
 import type { Regimen } from './travel_model';
 import type { SeriesOutline, Timing } from './travel_types';
 
@@ -62,6 +67,39 @@ function compareCourses(first: TimedCourse, second: TimedCourse, context: Travel
   );
 }
 
+/** True if `course` would start its vaccine anew while `other` waits for an interval to pass. */
+function restartsTooSoon(
+  { course }: TimedCourse,
+  other: TimedCourse,
+  today: CalendarDate,
+): boolean {
+  return (
+    course.doseDays.length === 0 &&
+    other.course.doseDays.length > 0 &&
+    other.course.regimen.vaccineId === course.regimen.vaccineId &&
+    (getPlan(other.timing)?.earliestDate ?? today) > today
+  );
+}
+
+/** True if `other` counts a dose that is under the minimum age of `course` or does not count for it. */
+function rejectsDoseOf(
+  { course }: TimedCourse,
+  other: TimedCourse,
+  { subject }: TravelContext,
+): boolean {
+  const minAgeDay = addOptionalDuration(
+    subject.birthDay,
+    course.regimen.rules[0]?.minAge,
+    -Infinity,
+  );
+  return (
+    other.course !== course &&
+    other.course.doseDays.some(
+      (day) => day !== null && (day < minAgeDay || !course.doseDays.includes(day)),
+    )
+  );
+}
+
 /** Returns undefined if the traveller's age rules out all of `regimens`. */
 function selectCourse(
   regimens: readonly Regimen[],
@@ -71,13 +109,19 @@ function selectCourse(
     .map((regimen) => evaluateCourse(regimen, context))
     .filter((course) => isCourseApplicable(course, context))
     .map((course) => ({ course, timing: getCourseTiming(course, context) }))
+    .filter((each, _, all) => !all.some((other) => restartsTooSoon(each, other, context.today)))
     .sort((first, second) => compareCourses(first, second, context));
   const [bestCourse] = courses;
   const isAfterDeparture = context.subject.today > context.departureDay;
   // After departure speed no longer matters, so the regimen that the doses follow continues.
-  return isAfterDeparture && bestCourse?.timing.status !== 'covered'
-    ? courses.sort(compareDoseCounts)[0]
-    : bestCourse;
+  const selected =
+    isAfterDeparture && bestCourse?.timing.status !== 'covered'
+      ? courses.sort(compareDoseCounts)[0]
+      : bestCourse;
+  // The selected regimen must not put a warning on a dose that followed another one.
+  return selected && courses.some((other) => rejectsDoseOf(selected, other, context))
+    ? { ...selected, course: { ...selected.course, ignoresDoses: true } }
+    : selected;
 }
 
 /** Drops the recurrence of a booster: a trip asks for one dose, not for one every few years. */
@@ -120,13 +164,11 @@ export function planCourse(
 ): PlannedCourse | undefined {
   const selected = selectCourse(regimens, context);
   if (!selected) return undefined;
-  const { records, dataset, subject, today } = context;
+  const { records, dataset, subject, trip } = context;
   const { purpose, diseaseKey } = selected.course.regimen;
   const outline = outlineCourse(selected, context);
   const canUseCombinations =
-    purpose !== 'routine' &&
-    outline.remainingRules.length > 0 &&
-    !isAdultOn(records.profile.birthDate, today);
+    purpose !== 'routine' && outline.remainingRules.length > 0 && isChildTraveller(records, trip);
   const combinationDays = canUseCombinations
     ? listCombinationDays(getDiseaseIds(dataset, diseaseKey), context)
     : [];

@@ -7,7 +7,7 @@ import { getAskDoctorReason, LIVE_VACCINE_SPACING_DAYS } from '@/domain/schedule
 import { getInterval, listDoseDays, listLaterRules } from './dose_days';
 import { createCoveredTiming, createPlannedTiming, findLastStartDay } from './dose_plan';
 import { type Course, getLapseDay, getNextRule } from './regimen_course';
-import type { TravelContext } from './travel_context';
+import { getDiseaseIds, type TravelContext } from './travel_context';
 import type { Timing } from './travel_types';
 
 function getAgeLimitDay({ regimen }: Course, { subject }: TravelContext): DayNumber {
@@ -75,14 +75,16 @@ function isBlockedByTodaysDose(
 
 function getEarliestDay(course: Course, context: TravelContext): DayNumber {
   const { regimen, doseDays } = course;
-  const { birthDay, today } = context.subject;
+  const { birthDay, today, doses } = context.subject;
   const nextRule = getNextRule(regimen, doseDays.length);
-  const lastDay = doseDays.at(-1) ?? null;
+  const [diseaseId = ''] = getDiseaseIds(context.dataset, regimen.diseaseKey);
+  // As in the schedule engine, a dose that does not count restarts the interval too.
+  const lastDose = doses.findLast(({ diseaseIds }) => diseaseIds.includes(diseaseId));
   const day = Math.max(
     today,
     addDurationToDay(birthDay, regimen.minAge),
     addOptionalDuration(birthDay, nextRule?.minAge, -Infinity),
-    lastDay === null ? -Infinity : addDurationToDay(lastDay, getInterval(nextRule)),
+    lastDose ? addDurationToDay(lastDose.day, getInterval(nextRule)) : -Infinity,
     getLiveSpacingEndDay(course, context),
   );
   return isBlockedByTodaysDose(day, course, context) ? today + LIVE_VACCINE_SPACING_DAYS : day;

@@ -1,7 +1,7 @@
 import type { DayNumber } from '@/domain/dates/calendar_date';
 import { addDurationToDay } from '@/domain/dates/duration';
 import type { ProfileRecords } from '@/domain/records/record_types';
-import type { HistoryDose } from '@/domain/schedule/engine/engine_types';
+import type { EvaluatedDose, HistoryDose } from '@/domain/schedule/engine/engine_types';
 import { evaluateDoses } from '@/domain/schedule/engine/evaluate_doses';
 import { listTravelTracks } from '@/domain/schedule/engine/tracks';
 import type { ScheduleRule } from '@/domain/schedule/rule_model';
@@ -83,6 +83,11 @@ function dropLapsedDoses(
     : currentDays;
 }
 
+/** A second dose on one day, such as injected with oral polio, starts no interval and does not count. */
+function isCountedDose({ outcome, startsInterval }: EvaluatedDose): boolean {
+  return outcome !== 'invalid' && startsInterval;
+}
+
 /** Has the schedule engine evaluate `doses`, and the reported doses in `records`. */
 function evaluateDoseDays(
   regimen: Regimen,
@@ -98,7 +103,7 @@ function evaluateDoseDays(
   const subject = { ...context.subject, doses, liveDoses };
   return listTravelTracks(subject, records, [{ tripId: '', series, source }])
     .flatMap((track) => track.series.flatMap((each) => evaluateDoses(track, each).history))
-    .filter(({ outcome }) => outcome !== 'invalid')
+    .filter(isCountedDose)
     .map(({ dose }) => (dose.id === null ? null : dose.day));
 }
 

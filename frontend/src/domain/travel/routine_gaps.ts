@@ -79,11 +79,13 @@ function planGap(
   const lastDueDate = gapItems.at(-1)?.dueDate ?? startDate;
   const dayCount = Math.max(countDaysBetween(startDate, lastDueDate), 0) + leadDays;
   const earliestDay = Math.max(subject.today, toDayNumber(nextItem.earliestDate));
+  const birthDoseEndDate = nextItem.doseNumber === 0 ? nextItem.supersededDate : null;
+  const lastAllowedDay = birthDoseEndDate ? toDayNumber(birthDoseEndDate) - 1 : Infinity;
   const timing = createPlannedTiming(
     {
       remainingDoseCount: gapItems.length,
       earliestDay,
-      lastStartDay: departureDay - dayCount,
+      lastStartDay: Math.min(departureDay - dayCount, lastAllowedDay),
       readyDay: earliestDay + dayCount,
     },
     departureDay,

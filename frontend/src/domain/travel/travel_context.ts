@@ -1,4 +1,5 @@
 import type { Dataset } from '@/domain/dataset/dataset';
+import { isAdultOn } from '@/domain/dates/age';
 import { type CalendarDate, type DayNumber, toDayNumber } from '@/domain/dates/calendar_date';
 import type { ProfileRecords } from '@/domain/records/record_types';
 import type { Subject } from '@/domain/schedule/engine/engine_types';
@@ -29,6 +30,11 @@ export function createTravelContext(
   const subject = createSubject(records, rules, dataset.getCatalogue(), today);
   const departureDay = toDayNumber(trip.departure);
   return { records, dataset, subject, trip, today, departureDay, combinationDays: [] };
+}
+
+/** The age on departure decides, so that a birthday does not change the rules midway through a plan. */
+export function isChildTraveller({ profile }: ProfileRecords, { departure }: Trip): boolean {
+  return profile.kind === 'human' && !isAdultOn(profile.birthDate, departure);
 }
 
 export function getDiseaseIds(dataset: Dataset, diseaseKey: string): string[] {

@@ -132,6 +132,8 @@ const regimenSchema = v.object({
   needsDoseDate: optionalFlag,
   /** A routine regimen that a child follows too, in place of the national schedule. */
   overridesNationalSchedule: optionalFlag,
+  /** A child's doses also count at the intervals of a national series of the same vaccine. */
+  acceptsNationalIntervals: optionalFlag,
   isLifelong: optionalFlag,
   immuneIfBornBefore: v.optional(v.string()),
   note: v.optional(v.picklist(REGIMEN_NOTES)),

@@ -1,6 +1,5 @@
 import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import type { Dataset } from '@/domain/dataset/dataset';
-import { isAdultOn } from '@/domain/dates/age';
 import {
   type CalendarDate,
   type DayNumber,
@@ -17,6 +16,7 @@ import type { ScheduleRow, TravelSeries, TripDeadline } from '@/domain/schedule/
 
 import { assessTraveller } from './assess_traveller';
 import { getPlan } from './dose_plan';
+import { isChildTraveller } from './travel_context';
 import type { SeriesOutline, TravelItem, TripWindow } from './travel_types';
 
 /** A first dose or booster is due this long before the last day to start. */
@@ -119,7 +119,7 @@ function createPlanContext(
   today: CalendarDate,
 ): PlanContext {
   const { series } = selectRules(dataset, records.profile).rules;
-  const isChild = records.profile.kind === 'human' && !isAdultOn(records.profile.birthDate, today);
+  const isChild = isChildTraveller(records, plan);
   return {
     items: assessTraveller(records, plan, dataset, today),
     childhoodDiseaseIds: isChild ? series.flatMap(({ diseaseIds }) => diseaseIds) : [],

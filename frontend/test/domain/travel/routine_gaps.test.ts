@@ -83,3 +83,29 @@ describe('routine gaps', () => {
     });
   });
 });
+
+it("ends the time for a birth dose at the national schedule's age limit", () => {
+  const profile = { birthDate: '2027-01-11', country: 'GA' };
+
+  expect(
+    findItem('polio', { countries: ['FR'], daysToDeparture: 23, profile })?.timing,
+  ).toMatchObject({ plan: { lastStartDate: '2027-01-25' } });
+});
+
+describe('an early measles dose that cannot wait for the minimum age of yellow fever', () => {
+  it('must precede it by 28 days', () => {
+    const profile = { birthDate: '2026-06-01' };
+
+    expect(
+      findItem('measles', { countries: ['GH'], daysToDeparture: 61, profile })?.timing,
+    ).toMatchObject({ status: 'can_complete', plan: { lastStartDate: '2027-02-01' } });
+  });
+
+  it('is too late without those 28 days, and protects after the shared visit', () => {
+    const profile = { birthDate: '2026-05-01' };
+
+    expect(
+      findItem('measles', { countries: ['GH'], daysToDeparture: 33, profile })?.timing,
+    ).toMatchObject({ status: 'too_late', plan: { readyDate: '2027-02-15' } });
+  });
+});

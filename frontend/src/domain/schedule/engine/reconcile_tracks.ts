@@ -7,6 +7,7 @@ import type { HistoryDose, PlannedDose, Track, TrackProjection } from './engine_
 import { evaluateDoses } from './evaluate_doses';
 import { planVisits } from './plan_visits';
 import { projectSeries } from './project';
+import { removeDosesFromNationalDay } from './reproject';
 import { createProjectedDose } from './series_progress';
 import { listVisits, type VaccineContext } from './shots';
 
@@ -30,26 +31,32 @@ function meetsDeadline({ plannedDoses }: TrackProjection, deadline: TripDeadline
 }
 
 /**
- * A trip adds no dose that the national schedule gives in time, or that another trip asks for as
- * early. Its doses from the next national one on are planned once that one is logged.
+ * A trip adds no dose that the national schedule gives in time. Its doses from the next national one
+ * on are planned once that one is logged.
  */
 function removeCoveredTravelDoses(
   projection: TrackProjection,
-  sameDiseaseProjections: readonly TrackProjection[],
+  national: readonly TrackProjection[],
 ): TrackProjection {
-  const earliestDay = Math.min(...sameDiseaseProjections.map(getOpenDay));
-  const earliest = sameDiseaseProjections.find((other) => getOpenDay(other) === earliestDay);
-  const national = sameDiseaseProjections.filter(({ track }) => track.kind !== 'travel');
   const isCovered = projection.progress?.series.deadlines?.some((deadline) =>
     national.some((other) => meetsDeadline(other, deadline)),
   );
-  if (earliest !== projection || isCovered) return withoutOpenDoses(projection);
+  return isCovered
+    ? withoutOpenDoses(projection)
+    : removeDosesFromNationalDay(projection, national);
+}
 
-  const nationalDay = Math.min(...national.map(getOpenDay));
-  const plannedDoses = projection.plannedDoses.filter(
-    ({ skip, plannedDay }) => skip || plannedDay < nationalDay,
+function getPastDueDay(projection: TrackProjection): DayNumber {
+  return findOpenDose(projection)?.forecast.pastDueDay ?? Infinity;
+}
+
+/** Of one disease's trips, only the one with the earliest dose, then deadline, keeps its open doses. */
+function keepEarliestTrip(trips: readonly TrackProjection[]): TrackProjection[] {
+  const [earliest] = [...trips].sort(
+    (first, second) =>
+      getOpenDay(first) - getOpenDay(second) || getPastDueDay(first) - getPastDueDay(second),
   );
-  return { ...projection, plannedDoses };
+  return trips.map((trip) => (trip === earliest ? trip : withoutOpenDoses(trip)));
 }
 
 /** While a pregnancy series has an open dose, it stands for the routine doses of those months. */
@@ -68,16 +75,19 @@ function removeDosesDuringPregnancy(
 /** Removes the open doses for which a parallel track of the same disease stands. */
 function removeDuplicateDoses(projections: TrackProjection[]): TrackProjection[] {
   if (projections.length === 1) return projections;
-  const remaining = projections.map((projection) =>
-    projection.track.kind === 'routine'
-      ? removeDosesDuringPregnancy(projection, projections)
-      : projection,
-  );
-  return remaining.map((projection) =>
-    projection.track.kind === 'travel'
-      ? removeCoveredTravelDoses(projection, remaining)
-      : projection,
-  );
+  const national = projections
+    .filter(({ track }) => track.kind !== 'travel')
+    .map((projection) =>
+      projection.track.kind === 'routine'
+        ? removeDosesDuringPregnancy(projection, projections)
+        : projection,
+    );
+  const trips = projections.filter(({ track }) => track.kind === 'travel');
+  if (trips.length === 0) return national;
+  return [
+    ...national,
+    ...keepEarliestTrip(trips.map((trip) => removeCoveredTravelDoses(trip, national))),
+  ];
 }
 
 /** The planned shots against the track's disease, oldest first. */

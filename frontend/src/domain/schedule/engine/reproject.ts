@@ -74,3 +74,23 @@ export function postponeDoses(
     return projection;
   });
 }
+
+/** Removes a trip's open doses from the day of its disease's first national dose after `afterDay`. */
+export function removeDosesFromNationalDay(
+  projection: TrackProjection,
+  projections: readonly TrackProjection[],
+  afterDay: DayNumber = -Infinity,
+): TrackProjection {
+  const nationalDays = projections
+    .filter(
+      ({ track }) => track.kind !== 'travel' && track.diseaseId === projection.track.diseaseId,
+    )
+    .flatMap(({ plannedDoses }) => plannedDoses)
+    .filter(({ skip, plannedDay }) => !skip && plannedDay > afterDay)
+    .map(({ plannedDay }) => plannedDay);
+  const nationalDay = Math.min(...nationalDays);
+  const plannedDoses = projection.plannedDoses.filter(
+    ({ skip, plannedDay }) => skip || plannedDay < nationalDay,
+  );
+  return { ...projection, plannedDoses };
+}

@@ -16,7 +16,13 @@ import type {
 } from './engine_types';
 import { evaluateDose } from './evaluate_doses';
 import { computeDoseDates } from './forecast';
-import { postponeDoses, type Postponement, replaceDose, reprojectFromProgress } from './reproject';
+import {
+  postponeDoses,
+  type Postponement,
+  removeDosesFromNationalDay,
+  replaceDose,
+  reprojectFromProgress,
+} from './reproject';
 import { hasCvxCode, isBoosterRule, isDoseOfSeries } from './rule_limits';
 import { createProjectedDose, getRule } from './series_progress';
 import {
@@ -238,7 +244,10 @@ export function applySurplusDiseases(
   });
 }
 
-/** Projects the routine doses after a trip's shot again, as logging it would. */
+/**
+ * Projects the routine doses after a trip's shot again, as logging it would. The trip's doses from the
+ * next of them on are planned once that one is logged.
+ */
 export function applyTravelShot(projections: TrackProjection[], shot: Shot): TrackProjection[] {
   const [{ progress, plannedDay }] = shot.doses;
   const diseaseIds = progress.track.subject.findVaccine(shot.vaccineId)?.diseaseIds ?? [];
@@ -246,12 +255,17 @@ export function applyTravelShot(projections: TrackProjection[], shot: Shot): Tra
     .filter(({ track }) => diseaseIds.includes(track.diseaseId))
     .flatMap((projection) => evaluateSurplus(projection, shot));
   if (evaluations.length === 0) return projections;
-  return projections.map((projection) => {
+  const reprojected = projections.map((projection) => {
     const evaluation = evaluations.find((candidate) => candidate.projection === projection);
     return evaluation
       ? reprojectFromProgress(projection, evaluation.nextDose, evaluation.progress, plannedDay)
       : projection;
   });
+  return reprojected.map((projection) =>
+    projection.track.kind === 'travel' && diseaseIds.includes(projection.track.diseaseId)
+      ? removeDosesFromNationalDay(projection, reprojected, plannedDay)
+      : projection,
+  );
 }
 
 /** A track with planned doses whose intervals count from the latest dose of certain vaccines. */
