@@ -1,36 +1,36 @@
-import { addDays, type CalendarDate } from '@/domain/dates/calendar_date';
-import type { Appointment, ProfileRecords } from '@/domain/records/record_types';
+import {
+  addDays,
+  type CalendarDate,
+  type DayNumber,
+  toCalendarDate,
+  toDayNumber,
+} from '@/domain/dates/calendar_date';
+import type { Appointment } from '@/domain/records/record_types';
 import { getItemStatus, isOpenStatus } from '@/domain/schedule/item_status';
-import type { ScheduleRow } from '@/domain/schedule/schedule_types';
+import { getPregnancyDays } from '@/domain/schedule/pregnancy';
+import type { ScheduleItem, ScheduleRow } from '@/domain/schedule/schedule_types';
 import type { TripWindow } from '@/domain/travel/travel_types';
 import { groupBy } from '@/domain/utils/group_by';
 
 import { findAppointment } from './appointments';
-import type { FirstReminderDates, Reminder, ReminderEntry, ReminderKind } from './reminder_types';
+import { getAlreadyDueDate, getFirstDate, listFirstDateKeys } from './first_dates';
+import { getLastListedDay } from './listing_end';
+import type {
+  FirstReminderDates,
+  ProfilePlanInput,
+  Reminder,
+  ReminderEntry,
+  ReminderKind,
+} from './reminder_types';
 
-/** The doses that are already due when first seen are reminded of this many days later. */
-const ALREADY_DUE_DELAY_DAYS = 7;
-
-export interface PlanSettings {
-  leadDays: number;
-  today: CalendarDate;
-  /** The first day whose reminder time has not passed: today or tomorrow. */
-  startDate: CalendarDate;
-}
-
-export interface ProfilePlanInput extends PlanSettings {
-  familyId: string;
-  records: ProfileRecords;
-  rows: readonly ScheduleRow[];
-  /** The windows of the `rows` that are already due and that a trip needs. */
-  tripWindows: ReadonlyMap<ScheduleRow, TripWindow>;
-  /** The `firstDates` of the previous plan. */
-  firstDates: FirstReminderDates;
-}
+/** The time that the background task has to renew an outdated plan before the user is asked. */
+const EXPIRY_DELAY_DAYS = 7;
 
 export interface ProfilePlan {
   reminders: Reminder[];
   firstDates: FirstReminderDates;
+  /** The day on which to ask the user to open the app, unless the plan is renewed before. */
+  expiryDate: CalendarDate | null;
 }
 
 interface DatedEntry {
@@ -66,46 +66,6 @@ function getFirstKind(row: ScheduleRow, fireDate: CalendarDate): ReminderKind {
   return row.category === 'travel' ? 'travel' : 'upcoming';
 }
 
-function getEarliestDate(limit: CalendarDate, dates: (CalendarDate | undefined)[]): CalendarDate {
-  return dates.reduce<CalendarDate>(
-    (earliest, date) => (date !== undefined && date < earliest ? date : earliest),
-    limit,
-  );
-}
-
-function listStoredDates(row: ScheduleRow, input: ProfilePlanInput): (CalendarDate | undefined)[] {
-  return row.items.map(({ key }) => input.firstDates[key]);
-}
-
-/**
- * Doses seen on different days share the reminder that is still pending. It comes earlier if a
- * trip's deadline would otherwise be nearer than the lead time.
- */
-function getAlreadyDueDate(dueRows: ScheduleRow[], input: ProfilePlanInput): CalendarDate {
-  const pendingDates = dueRows
-    .flatMap((row) => listStoredDates(row, input))
-    .filter((date) => date !== undefined && date >= input.startDate);
-  const tripDates = dueRows
-    .filter(({ category, status }) => category === 'travel' && status === 'due')
-    .filter((row) => listStoredDates(row, input).includes(undefined))
-    .map(({ overdueDate }) => addDays(overdueDate, -1 - input.leadDays))
-    .map((date) => (date > input.startDate ? date : input.startDate));
-  const delayedDate = addDays(input.today, ALREADY_DUE_DELAY_DAYS);
-  return getEarliestDate(delayedDate, [...pendingDates, ...tripDates]);
-}
-
-/** A lead time that has passed unseen moves to the next morning, or to `alreadyDueDate`. */
-function getFirstDate(
-  row: ScheduleRow,
-  alreadyDueDate: CalendarDate,
-  input: ProfilePlanInput,
-): CalendarDate {
-  const leadDate = addDays(row.dueDate, -input.leadDays);
-  if (leadDate >= input.startDate) return leadDate;
-  const latestDate = row.status === 'upcoming' ? input.startDate : alreadyDueDate;
-  return getEarliestDate(latestDate, listStoredDates(row, input));
-}
-
 /** `row` as a trip's own dose, which is reminded of by the dates of `window`. */
 function createTripRow(row: ScheduleRow, window: TripWindow, today: CalendarDate): ScheduleRow {
   const { key, dueDate, overdueDate } = window;
@@ -123,37 +83,17 @@ function createTripRow(row: ScheduleRow, window: TripWindow, today: CalendarDate
   };
 }
 
-/** A dose that is still listed on `today` has outlasted any earlier `supersededDate`. */
-function isScheduledOn(
-  { lastAllowedDate, items }: ScheduleRow,
-  date: CalendarDate,
-  today: CalendarDate,
-): boolean {
-  return (
-    (lastAllowedDate === null || date <= lastAllowedDate) &&
-    items.some(
-      ({ supersededDate }) =>
-        supersededDate === null || supersededDate <= today || date < supersededDate,
-    )
-  );
-}
-
-/** A seasonal dose leaves the schedule with its season, without turning overdue. */
-function turnsOverdue(row: ScheduleRow): boolean {
-  const endsWithSeason = row.isSeasonal && row.windowEnd !== null;
-  return row.askDoctorReason === null && !endsWithSeason;
-}
-
 function listDoseEntries(
   row: ScheduleRow,
   firstDate: CalendarDate,
-  today: CalendarDate,
+  input: ProfilePlanInput,
 ): DatedEntry[] {
   const entries = [createEntry(firstDate, getFirstKind(row, firstDate), row)];
-  if (turnsOverdue(row) && row.overdueDate !== firstDate) {
+  if (row.askDoctorReason === null && row.overdueDate !== firstDate) {
     entries.push(createEntry(row.overdueDate, 'overdue', row));
   }
-  return entries.filter(({ fireDate }) => isScheduledOn(row, fireDate, today));
+  const lastDay = getLastListedDay(row, input);
+  return entries.filter(({ fireDate }) => toDayNumber(fireDate) <= lastDay);
 }
 
 /** An appointment replaces the dose's reminders until its question has been asked. */
@@ -166,15 +106,57 @@ function listAppointmentEntries(row: ScheduleRow, input: ProfilePlanInput): Date
   ];
 }
 
-/** The date of a dose after one that is due moves every day, so it has no reminder yet. */
-function listProjectedEntries(dueRows: ScheduleRow[], input: ProfilePlanInput): DatedEntry[] {
-  const dueDiseaseIds = new Set(dueRows.flatMap(({ diseaseIds }) => diseaseIds));
-  return input.rows
-    .filter((row) => row.isProjected && !row.diseaseIds.some((id) => dueDiseaseIds.has(id)))
-    .map((row) => {
-      const leadDate = addDays(row.dueDate, -input.leadDays);
-      return createEntry(leadDate, getFirstKind(row, leadDate), row);
-    });
+function getTrackKey({ diseaseId, skipTarget }: ScheduleItem): string {
+  return `${diseaseId}/${skipTarget.occurrence}`;
+}
+
+/**
+ * The date of a dose after one that is due moves every day, so it has no reminder yet. Nor has a
+ * dose after one that would have left the schedule unlogged.
+ */
+function listProjectedEntries(nextRows: ScheduleRow[], input: ProfilePlanInput): DatedEntry[] {
+  const collectDiseaseIds = (isMatch: (row: ScheduleRow) => boolean): Set<string> =>
+    new Set(nextRows.filter(isMatch).flatMap(({ diseaseIds }) => diseaseIds));
+  const dueIds = collectDiseaseIds(({ status }) => status !== 'upcoming');
+  const reactionIds = collectDiseaseIds((row) => row.severeReactionDoseId !== null);
+  const lastDays = new Map<string, DayNumber>();
+  for (const row of nextRows) {
+    const lastDay = getLastListedDay(row, input);
+    for (const item of row.items) lastDays.set(getTrackKey(item), lastDay);
+  }
+
+  return input.rows.flatMap((row) => {
+    if (!row.isProjected || row.diseaseIds.some((id) => dueIds.has(id))) return [];
+    const leadDate = addDays(row.dueDate, -input.leadDays);
+    const isListed = row.items.some(
+      (item) => toDayNumber(leadDate) <= (lastDays.get(getTrackKey(item)) ?? Infinity),
+    );
+    if (!isListed) return [];
+    const datedEntry = createEntry(leadDate, getFirstKind(row, leadDate), row);
+    datedEntry.entry.hasSevereReaction = row.diseaseIds.some((id) => reactionIds.has(id));
+    return [datedEntry];
+  });
+}
+
+/**
+ * Time alone outdates a plan when a dose leaves the schedule, a pregnancy ends or an appointment
+ * stays unanswered. Only a new plan has the reminders that follow.
+ */
+function getExpiryDate(
+  nextRows: ScheduleRow[],
+  entries: DatedEntry[],
+  input: ProfilePlanInput,
+): CalendarDate | null {
+  const changeDay = Math.min(
+    ...nextRows.map((row) => getLastListedDay(row, input) + 1),
+    ...input.records.pregnancies
+      .map((pregnancy) => getPregnancyDays(pregnancy).endDay)
+      .filter((day) => day > toDayNumber(input.today)),
+    ...entries
+      .filter(({ entry }) => entry.kind === 'appointment_question')
+      .map(({ fireDate }) => toDayNumber(fireDate)),
+  );
+  return Number.isFinite(changeDay) ? toCalendarDate(changeDay + EXPIRY_DELAY_DAYS) : null;
 }
 
 function mergeEntries(datedEntries: DatedEntry[], input: ProfilePlanInput): Reminder[] {
@@ -201,8 +183,8 @@ export function planProfileReminders(input: ProfilePlanInput): ProfilePlan {
   const firstDates: FirstReminderDates = {};
   const planDose = (row: ScheduleRow): DatedEntry[] => {
     const firstDate = getFirstDate(row, alreadyDueDate, input);
-    for (const { key } of row.items) firstDates[key] = firstDate;
-    return listDoseEntries(row, firstDate, input.today);
+    for (const key of listFirstDateKeys(row)) firstDates[key] = firstDate;
+    return listDoseEntries(row, firstDate, input);
   };
 
   const entries: DatedEntry[] = [];
@@ -219,6 +201,7 @@ export function planProfileReminders(input: ProfilePlanInput): ProfilePlan {
     );
     entries.push(...tripEntries, ...ownEntries);
   }
-  entries.push(...listProjectedEntries(dueRows, input));
-  return { reminders: mergeEntries(entries, input), firstDates };
+  entries.push(...listProjectedEntries(nextRows, input));
+  const expiryDate = getExpiryDate(nextRows, entries, input);
+  return { reminders: mergeEntries(entries, input), firstDates, expiryDate };
 }

@@ -1,4 +1,7 @@
 import type { CalendarDate } from '@/domain/dates/calendar_date';
+import type { ProfileRecords, TravelPlan } from '@/domain/records/record_types';
+import type { ScheduleRow } from '@/domain/schedule/schedule_types';
+import type { TripWindow } from '@/domain/travel/travel_types';
 
 export type ReminderKind =
   | 'upcoming'
@@ -40,3 +43,23 @@ export interface Reminder {
  * has fired from one whose day had passed when the device first saw the dose.
  */
 export type FirstReminderDates = Record<string, CalendarDate>;
+
+export interface PlanSettings {
+  leadDays: number;
+  today: CalendarDate;
+  /** The first day whose reminder time has not passed: today or tomorrow. */
+  startDate: CalendarDate;
+  /** The reminders from this day up to `startDate` exceeded the system's limit and did not fire. */
+  missedFromDate: CalendarDate | null;
+}
+
+export interface ProfilePlanInput extends PlanSettings {
+  familyId: string;
+  records: ProfileRecords;
+  rows: readonly ScheduleRow[];
+  travelPlans: readonly TravelPlan[];
+  /** The windows of the `rows` that are already due and that a trip needs. */
+  tripWindows: ReadonlyMap<ScheduleRow, TripWindow>;
+  /** The `firstDates` of the previous plan. */
+  firstDates: FirstReminderDates;
+}

@@ -1,11 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import {
-  planProfileReminders,
-  type PlanSettings,
-  type ProfilePlan,
-} from '@/domain/reminders/plan_profile';
-import type { FirstReminderDates, Reminder } from '@/domain/reminders/reminder_types';
+import { planProfileReminders, type ProfilePlan } from '@/domain/reminders/plan_profile';
+import type { FirstReminderDates, PlanSettings } from '@/domain/reminders/reminder_types';
 import { findTripWindows } from '@/domain/travel/travel_series';
 
 import type { FamilyView } from '../replica/family_view';
@@ -29,17 +25,17 @@ export class ReminderPlanner {
     >,
   ) {}
 
-  listReminders(settings: PlanSettings): Reminder[] {
+  listPlans(settings: PlanSettings): ProfilePlan[] {
     const { deviceValues, replicas, schedules } = this.services;
     return replicas.getViews().flatMap((view) =>
       schedules
         .getFamilySchedules(view)
         .filter(({ records }) => !deviceValues.get(defineIsMuted(records.profile.id)))
-        .flatMap((profileSchedule) => this.getPlan(view, profileSchedule, settings)),
+        .map((profileSchedule) => this.getPlan(view, profileSchedule, settings)),
     );
   }
 
-  /** Persists the dates that `listReminders` changed. After a failure, the next call retries. */
+  /** Persists the dates that `listPlans` changed. After a failure, the next call retries. */
   async saveFirstDates(): Promise<void> {
     const { deviceValues, replicas } = this.services;
     for (const [profileId, firstDates] of this.unsavedDates) {
@@ -55,9 +51,9 @@ export class ReminderPlanner {
     view: FamilyView,
     profileSchedule: ProfileSchedule,
     settings: PlanSettings,
-  ): Reminder[] {
+  ): ProfilePlan {
     const cached = this.cache.get(profileSchedule);
-    if (cached && shallow(cached.settings, settings)) return cached.reminders;
+    if (cached && shallow(cached.settings, settings)) return cached;
 
     const { records, schedule } = profileSchedule;
     const profileId = records.profile.id;
@@ -66,12 +62,13 @@ export class ReminderPlanner {
       this.services.deviceValues.get(defineFirstDates(profileId));
     const { rows } = schedule;
     const { dataset } = this.services.dataset.store.getState();
-    const tripWindows = findTripWindows(records, rows, view.travelPlans, dataset, settings.today);
+    const { travelPlans } = view;
+    const tripWindows = findTripWindows(records, rows, travelPlans, dataset, settings.today);
     const familyId = view.summary.id;
-    const input = { ...settings, familyId, records, rows, tripWindows, firstDates };
+    const input = { ...settings, familyId, records, rows, travelPlans, tripWindows, firstDates };
     const plan = planProfileReminders(input);
     if (!shallow(firstDates, plan.firstDates)) this.unsavedDates.set(profileId, plan.firstDates);
     this.cache.set(profileSchedule, { ...plan, settings });
-    return plan.reminders;
+    return plan;
   }
 }

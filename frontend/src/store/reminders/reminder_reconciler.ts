@@ -10,6 +10,7 @@ import { SerialQueue } from '../serial_queue';
 import type { Services } from '../services';
 import { ReminderPlanner } from './reminder_planner';
 import { ReminderRenderer, type ReminderTexts } from './reminder_renderer';
+import { REFILL_DATE } from './reminder_values';
 
 type ReconcilerAdapters = Pick<
   ServiceAdapters,
@@ -18,6 +19,12 @@ type ReconcilerAdapters = Pick<
 
 /** Android can deliver a notification this long after its time, and lists it as pending meanwhile. */
 const MAX_DELIVERY_DELAY_MS = HOUR_MS;
+
+interface NotificationPlan {
+  notifications: PendingReminder[];
+  /** The day of the first reminder that does not fit into the system's limit. */
+  refillDate: CalendarDate | null;
+}
 
 /** For two notifications of one key, which already determines the profile and the date. */
 function isSameNotification(first: PendingReminder, second: PendingReminder | undefined): boolean {
@@ -89,21 +96,40 @@ export class ReminderReconciler {
     if (status === 'loading' || status === 'startup_error') return;
 
     const isEnabled = user !== null && permissionStatus === 'granted';
-    await this.applyDifference(pending, isEnabled ? this.planNotifications(pending) : []);
+    const plan = isEnabled ? this.planNotifications(pending) : null;
+    await this.applyDifference(pending, plan?.notifications ?? []);
     await this.planner.saveFirstDates();
+    if (plan) await this.saveRefillDate(plan.refillDate);
     await this.setTaskRegistered(isEnabled);
   }
 
-  private planNotifications(pending: PendingReminder[]): PendingReminder[] {
+  private planNotifications(pending: PendingReminder[]): NotificationPlan {
     this.services.today.refresh();
     const { today, timeZone } = this.services.today.store.getState();
     const now = this.adapters.clock.now();
     const startDate = getStartDate(today, now, timeZone);
     const leadDays = this.services.preferences.store.getState().reminderLeadDays;
     const delayed = pending.filter((reminder) => isAwaitingDelivery(reminder, startDate, now));
-    const reminders = this.planner.listReminders({ leadDays, today, startDate });
-    const selection = selectNearestReminders(reminders, MAX_PENDING_COUNT - delayed.length);
-    return [...delayed, ...this.getRenderer(timeZone).renderNotifications(selection)];
+    const storedDate = this.services.deviceValues.get(REFILL_DATE);
+    const missedFromDate = storedDate !== null && storedDate < startDate ? storedDate : null;
+    const plans = this.planner.listPlans({ leadDays, today, startDate, missedFromDate });
+    const nearestExpiry = plans
+      .flatMap(({ expiryDate }) => expiryDate ?? [])
+      .sort()
+      .slice(0, 1);
+    const { reminders, refillDate } = selectNearestReminders(
+      plans.flatMap((plan) => plan.reminders),
+      MAX_PENDING_COUNT - delayed.length - nearestExpiry.length,
+    );
+    const refillDates = refillDate ? [...nearestExpiry, refillDate] : nearestExpiry;
+    const rendered = this.getRenderer(timeZone).renderNotifications(reminders, refillDates);
+    return { notifications: [...delayed, ...rendered], refillDate };
+  }
+
+  private async saveRefillDate(refillDate: CalendarDate | null): Promise<void> {
+    const { deviceValues } = this.services;
+    if (deviceValues.get(REFILL_DATE) !== refillDate)
+      await deviceValues.set(REFILL_DATE, refillDate);
   }
 
   private getRenderer(timeZone: string): ReminderRenderer {

@@ -1,6 +1,5 @@
 import type { PendingReminder, ReminderItem } from '@/adapters/reminder_scheduler';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
-import type { ReminderSelection } from '@/domain/reminders/reminder_limit';
 import { getFireTime } from '@/domain/reminders/reminder_time';
 import type { Reminder } from '@/domain/reminders/reminder_types';
 import { memoizeByObject } from '@/domain/utils/memoize';
@@ -26,16 +25,19 @@ export class ReminderRenderer {
     readonly timeZone: string,
   ) {}
 
-  /** Translates only the reminders that differ from the previous call's. */
-  renderNotifications({ reminders, refillDate }: ReminderSelection): PendingReminder[] {
+  /**
+   * Translates only the reminders that differ from the previous call's. Each of `refillDates` gets
+   * a request to open the app.
+   */
+  renderNotifications(reminders: Reminder[], refillDates: CalendarDate[]): PendingReminder[] {
     this.cache = new Map(
       reminders.map((reminder) => {
         const cacheKey = getCacheKey(reminder);
         return [cacheKey, this.cache.get(cacheKey) ?? this.renderReminder(reminder)];
       }),
     );
-    const notifications = [...this.cache.values()];
-    return refillDate ? [...notifications, this.renderRefill(refillDate)] : notifications;
+    const refills = [...new Set(refillDates)].map((date) => this.renderRefill(date));
+    return [...this.cache.values(), ...refills];
   }
 
   private renderReminder(reminder: Reminder): PendingReminder {

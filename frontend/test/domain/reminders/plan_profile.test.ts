@@ -1,17 +1,33 @@
 import { bundledDataset } from '@/dataset/bundled_dataset';
 import { planProfileReminders } from '@/domain/reminders/plan_profile';
 import { computeSchedule } from '@/domain/schedule/compute_schedule';
-import { buildAppointment, buildDose, buildReaction } from '@test/builders/record_builders';
+import {
+  buildAppointment,
+  buildDose,
+  buildPregnancy,
+  buildReaction,
+} from '@test/builders/record_builders';
 import {
   buildScheduleRecords,
   buildSeries,
   buildVaccineDose,
 } from '@test/builders/schedule_builders';
 
-import { buildPlan, buildSingleDoseSeries, summarizePlan } from './reminder_scenario';
+import { buildPlan, buildSingleDoseSeries, HEPATITIS_B, summarizePlan } from './reminder_scenario';
 
 const series = [buildSingleDoseSeries('generic_hepb')];
 const twoVaccines = [...series, buildSingleDoseSeries('generic_hib')];
+
+const INFLUENZA = buildSeries(
+  'generic_influenza',
+  [{ recommendedAge: 'P6M', repeatsEachSeason: true }],
+  { season: { start: '10-01', end: '03-31' } },
+);
+const pregnantAdult = {
+  series: [buildSingleDoseSeries('generic_mmr')],
+  profile: { birthDate: '1995-01-01' },
+  pregnancies: [buildPregnancy({ dueDate: '2026-06-01' })],
+};
 
 describe('a future dose', () => {
   it.each([
@@ -61,6 +77,15 @@ describe('a future dose', () => {
     expect(summarizePlan(buildPlan('2026-04-20'))).toEqual(['2026-04-27 overdue']);
   });
 
+  it('has no reminder once the dose before it has left the schedule unlogged', () => {
+    const limitedSeries = [{ ...HEPATITIS_B, maxStartAge: 'P15W' }];
+
+    expect(summarizePlan(buildPlan('2026-01-10', { series: limitedSeries }))).toEqual([
+      '2026-02-22 upcoming',
+      '2026-04-01 overdue',
+    ]);
+  });
+
   it('has no overdue reminder after its age limit', () => {
     const limitedSeries = [buildSingleDoseSeries('generic_hepb', 'P2M', { maxAge: 'P10W' })];
 
@@ -77,6 +102,50 @@ it('a birth dose has no reminder after it has left the schedule', () => {
 
   expect(summarizePlan(buildPlan('2026-01-02', { series: birthSeries }))).toEqual([
     '2026-01-09 due',
+  ]);
+});
+
+it('a live vaccine that waited for an overdue one is reminded of on its own due date', () => {
+  const liveSeries = [
+    buildSingleDoseSeries('generic_varicella'),
+    buildSingleDoseSeries('generic_mmr', 'P9M'),
+  ];
+  const { firstDates } = buildPlan('2026-04-10', { series: liveSeries });
+  const postponedPlan = buildPlan('2026-09-30', { series: liveSeries, firstDates });
+
+  const plan = buildPlan('2026-10-01', {
+    series: liveSeries,
+    firstDates: postponedPlan.firstDates,
+  });
+
+  expect(summarizePlan(plan)).toEqual(['2026-10-01 upcoming', '2026-11-01 overdue']);
+});
+
+it('a dose that joins the combination of an overdue one has a first reminder', () => {
+  const setup = { series: [buildSingleDoseSeries('generic_mmr')] };
+  const firstDates = { 'measles:main:1': '2026-02-22', 'mumps:main:1': '2026-06-22' };
+
+  expect(summarizePlan(buildPlan('2026-06-01', { ...setup, firstDates }))).toEqual([
+    '2026-06-01 overdue',
+  ]);
+});
+
+it('a booster that replaces a missed one has its own first reminder', () => {
+  const setup = {
+    series: [
+      buildSeries('generic_hepb', [
+        { recommendedAge: 'P2M' },
+        { recommendedAge: 'P1Y', isBooster: true },
+        { recommendedAge: 'P2Y', isBooster: true },
+      ]),
+    ],
+    doses: [buildVaccineDose('generic_hepb', '2026-03-01')],
+  };
+  const { firstDates } = buildPlan('2026-12-01', setup);
+
+  expect(summarizePlan(buildPlan('2028-01-02', { ...setup, firstDates }))).toEqual([
+    '2028-01-09 due',
+    '2028-02-01 overdue',
   ]);
 });
 
@@ -111,6 +180,28 @@ describe('doses that are already due when first seen', () => {
       '2026-03-12 due',
       '2026-04-01 overdue',
     ]);
+  });
+
+  it('are not called overdue twice if they turn overdue within the week', () => {
+    const { firstDates } = buildPlan('2026-03-29', { series: staggeredSeries });
+
+    expect(summarizePlan(buildPlan('2026-03-30', { series: staggeredSeries, firstDates }))).toEqual(
+      ['2026-04-01 overdue', '2026-04-05 overdue'],
+    );
+  });
+
+  it('are reminded of the next morning if one leaves the schedule within the week', () => {
+    const limitedSeries = [buildSingleDoseSeries('generic_hepb', 'P2M', { maxAge: 'P10W' })];
+
+    const plan = buildPlan('2026-03-07', { series: limitedSeries, startDate: '2026-03-08' });
+
+    expect(summarizePlan(plan)).toEqual(['2026-03-08 due']);
+  });
+
+  it('are not called overdue after their season', () => {
+    const plan = buildPlan('2027-03-28', { series: [INFLUENZA], startDate: '2027-03-29' });
+
+    expect(summarizePlan(plan)).toEqual(['2027-03-29 due']);
   });
 
   it('get a single reminder if they read "No record"', () => {
@@ -150,6 +241,25 @@ describe('safety', () => {
     ]);
   });
 
+  it('reminds of a live vaccine again after a pregnancy', () => {
+    const { firstDates } = buildPlan('2026-01-10', pregnantAdult);
+
+    expect(summarizePlan(buildPlan('2026-06-20', { ...pregnantAdult, firstDates }))).toEqual([
+      '2026-06-27 no_record',
+    ]);
+  });
+
+  it('marks the reminder of a projected dose after a severe reaction', () => {
+    const rules = [...HEPATITIS_B.rules, { recommendedAge: 'P9M' }];
+    const dose = buildVaccineDose('generic_hepb', '2026-03-01');
+    const reactions = [buildReaction({ doseId: dose.id, severity: 'severe' })];
+    const setup = { series: [{ ...HEPATITIS_B, rules }], doses: [dose], reactions };
+
+    const entries = buildPlan('2026-03-02', setup).reminders.flatMap(({ entries }) => entries);
+
+    expect(entries.at(-1)).toMatchObject({ date: '2026-10-01', hasSevereReaction: true });
+  });
+
   it('marks the reminder of the dose after a severe reaction', () => {
     const dose = buildVaccineDose('generic_hepb', '2026-03-01');
     const reactions = [buildReaction({ doseId: dose.id, severity: 'severe' })];
@@ -158,6 +268,32 @@ describe('safety', () => {
 
     expect(reminder.entries).toMatchObject([{ kind: 'upcoming', hasSevereReaction: true }]);
   });
+});
+
+describe('the plan expires a week after', () => {
+  it('a season ends without its dose', () => {
+    expect(buildPlan('2026-11-01', { series: [INFLUENZA] }).expiryDate).toBe('2027-04-08');
+  });
+
+  it('an unlogged dose leaves the schedule by age', () => {
+    const limitedSeries = [{ ...HEPATITIS_B, maxStartAge: 'P15W' }];
+
+    expect(buildPlan('2026-01-10', { series: limitedSeries }).expiryDate).toBe('2026-04-23');
+  });
+
+  it("an appointment's question", () => {
+    const appointments = [buildAppointment({ date: '2026-03-05' })];
+
+    expect(buildPlan('2026-01-10', { series, appointments }).expiryDate).toBe('2026-03-13');
+  });
+
+  it('a pregnancy ends', () => {
+    expect(buildPlan('2026-01-10', pregnantAdult).expiryDate).toBe('2026-06-23');
+  });
+});
+
+it('the plan does not expire while its doses stay listed', () => {
+  expect(buildPlan('2026-01-10', { series }).expiryDate).toBeNull();
 });
 
 describe('a pet', () => {
@@ -214,7 +350,9 @@ describe.each(['US', 'GB', 'DE', 'IN', 'AU', 'BR'])(
           ...input,
           records,
           rows,
+          travelPlans: [],
           tripWindows: new Map(),
+          missedFromDate: null,
         });
 
         const mismatches = reminders.flatMap(({ date, entries }) => {

@@ -26,12 +26,13 @@ export function buildScenario(today, { series = [HEPATITIS_B], ...setup } = {}) 
 export function buildPlan(today, options = {}) {
   const { leadDays = 7, startDate = today, firstDates = {}, ...setup } = options;
   const { records, rows } = buildScenario(today, setup);
-  const settings = { leadDays, today, startDate };
+  const settings = { leadDays, today, startDate, missedFromDate: null };
   return planProfileReminders({
     ...settings,
     familyId: 'family',
     records,
     rows,
+    travelPlans: [],
     tripWindows: new Map(),
     firstDates,
   });

@@ -60,6 +60,22 @@ it('does not delay the first reminder past a deadline that is under a week away'
   expect(await listFireTimes(device, /Due now: .*Typhoid/)).toEqual(['2027-01-12T09:00:00.000Z']);
 });
 
+it("does not call a trip's dose overdue after departure", async () => {
+  const device = await createTravellerDevice({ ...ADULT, country: 'US' }, '2027-06-01');
+
+  expect(await listFireTimes(device, /Hepatitis A/)).toEqual(['2027-04-27T09:00:00.000Z']);
+});
+
+it('calls the dose of a series that was started for the trip overdue after departure', async () => {
+  const dose = buildVaccineDoses('generic_hepb', ['2026-11-01', '2027-01-11']);
+
+  const device = await createTravellerDevice(ADULT, '2027-06-01', { dose });
+
+  expect(await listFireTimes(device, /Overdue: .*Hepatitis B/)).toEqual([
+    '2027-06-02T09:00:00.000Z',
+  ]);
+});
+
 it('reminds of a dose that is still listed after the usual age to start its series', async () => {
   const profile = [buildProfile({ country: 'US', birthDate: '2025-08-01' })];
 

@@ -1,0 +1,49 @@
+import {
+  addDays,
+  type CalendarDate,
+  type DayNumber,
+  toDayNumber,
+} from '@/domain/dates/calendar_date';
+import { toLocalDate } from '@/domain/dates/local_time';
+import { TRAVEL_OCCURRENCE_PREFIX } from '@/domain/schedule/engine/skipped_doses';
+import type { ScheduleRow } from '@/domain/schedule/schedule_types';
+
+import type { ProfilePlanInput } from './reminder_types';
+
+/** A dose that is still listed on `today` has outlasted any earlier `supersededDate`. */
+function getSupersededDay({ items }: ScheduleRow, today: CalendarDate): DayNumber {
+  const days = items.map(({ supersededDate }) =>
+    supersededDate !== null && supersededDate > today ? toDayNumber(supersededDate) : Infinity,
+  );
+  return Math.max(...days);
+}
+
+/** The departure of the coming trip that adds `row`, unless its series continues after that day. */
+function findDeparture(row: ScheduleRow, input: ProfilePlanInput): CalendarDate | undefined {
+  const plan = input.travelPlans.find(({ id }) =>
+    row.items.every(({ skipTarget }) =>
+      skipTarget.occurrence?.startsWith(TRAVEL_OCCURRENCE_PREFIX + id),
+    ),
+  );
+  if (!plan || plan.departure < input.today) return undefined;
+
+  const creationDate = toLocalDate(Date.parse(plan.createdAt));
+  const isStarted = input.records.doses.some(
+    ({ dateGiven, diseaseIds }) =>
+      dateGiven >= creationDate && diseaseIds.some((id) => row.diseaseIds.includes(id)),
+  );
+  const isNeededBefore = row.overdueDate <= addDays(plan.departure, 1);
+  return isNeededBefore && !isStarted ? plan.departure : undefined;
+}
+
+/**
+ * The last day on which the schedule lists `row` if nothing is logged, or Infinity. A dose leaves
+ * by age, with its season or pregnancy, or at a trip's departure.
+ */
+export function getLastListedDay(row: ScheduleRow, input: ProfilePlanInput): DayNumber {
+  const seasonEnd = row.isSeasonal && row.status !== 'overdue' ? row.windowEnd : null;
+  const lastDays = [row.lastAllowedDate, seasonEnd, findDeparture(row, input)].map((date) =>
+    date ? toDayNumber(date) : Infinity,
+  );
+  return Math.min(...lastDays, getSupersededDay(row, input.today) - 1);
+}
