@@ -10,10 +10,9 @@ import type { ScheduleRow } from '@/domain/schedule/schedule_types';
 
 import type { ProfilePlanInput } from './reminder_types';
 
-/** A dose that is still listed on `today` has outlasted any earlier `supersededDate`. */
-function getSupersededDay({ items }: ScheduleRow, today: CalendarDate): DayNumber {
+function getSupersededDay({ items }: ScheduleRow): DayNumber {
   const days = items.map(({ supersededDate }) =>
-    supersededDate !== null && supersededDate > today ? toDayNumber(supersededDate) : Infinity,
+    supersededDate !== null ? toDayNumber(supersededDate) : Infinity,
   );
   return Math.max(...days);
 }
@@ -41,9 +40,8 @@ function findDeparture(row: ScheduleRow, input: ProfilePlanInput): CalendarDate 
  * by age, with its season or pregnancy, or at a trip's departure.
  */
 export function getLastListedDay(row: ScheduleRow, input: ProfilePlanInput): DayNumber {
-  const seasonEnd = row.isSeasonal && row.status !== 'overdue' ? row.windowEnd : null;
-  const lastDays = [row.lastAllowedDate, seasonEnd, findDeparture(row, input)].map((date) =>
+  const lastDays = [row.lastAllowedDate, findDeparture(row, input)].map((date) =>
     date ? toDayNumber(date) : Infinity,
   );
-  return Math.min(...lastDays, getSupersededDay(row, input.today) - 1);
+  return Math.min(...lastDays, getSupersededDay(row) - 1);
 }

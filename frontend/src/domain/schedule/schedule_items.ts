@@ -166,11 +166,19 @@ function findSevereReactionDoseId({ records }: ItemContext, track: Track): strin
 }
 
 function findSupersededDate(progress: SeriesProgress, ruleIndex: number): CalendarDate | null {
-  const maxStartAge = progress.history.length === 0 ? progress.series.maxStartAge : undefined;
-  const day = Math.min(
+  const { history, series, track } = progress;
+  const isStarted = history.some(({ skip }) => !skip || isReportedSkip(skip));
+  const seasonEndDay =
+    series.season && track.seasonYear !== null
+      ? getSeasonEndDay(series.season, track.seasonYear)
+      : Infinity;
+  const ageLimitDays = [
     getOutgrownDay(progress, ruleIndex),
-    addOptionalDuration(progress.track.originDay, maxStartAge, Infinity),
-  );
+    addOptionalDuration(track.originDay, isStarted ? undefined : series.maxStartAge, Infinity),
+  ];
+  // A dose that is still listed has outlasted any age limit in the past.
+  const futureDays = ageLimitDays.filter((limitDay) => limitDay > track.subject.today);
+  const day = Math.min(...futureDays, seasonEndDay + 1);
   return Number.isFinite(day) ? toCalendarDate(day) : null;
 }
 

@@ -104,7 +104,7 @@ export interface ScheduleItem extends ScheduleEntry {
   skipTarget: SkipTarget;
   /** The record behind a skipped or reported item. */
   skip: Skip | null;
-  /** The day from which age drops the series' next dose, or moves it to another series. */
+  /** The future day from which age or the season's end drops or replaces the series' next dose. */
   supersededDate: CalendarDate | null;
   /** The date of the visit at which an open dose is expected; today if it is due or overdue. */
   plannedDate: CalendarDate | null;

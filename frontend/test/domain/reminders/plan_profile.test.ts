@@ -6,6 +6,7 @@ import {
   buildDose,
   buildPregnancy,
   buildReaction,
+  buildSkip,
 } from '@test/builders/record_builders';
 import {
   buildScheduleRecords,
@@ -128,6 +129,24 @@ it('a dose that joins the combination of an overdue one has a first reminder', (
   expect(summarizePlan(buildPlan('2026-06-01', { ...setup, firstDates }))).toEqual([
     '2026-06-01 overdue',
   ]);
+});
+
+it('a seasonal dose that turns overdue within its season has an overdue reminder', () => {
+  const seasonalSeries = [{ ...INFLUENZA, rules: [{ recommendedAge: 'P10M', pastDueAge: 'P1Y' }] }];
+
+  expect(summarizePlan(buildPlan('2026-10-05', { series: seasonalSeries }))).toEqual([
+    '2026-10-25 upcoming',
+    '2027-01-01 overdue',
+  ]);
+});
+
+it('the dose after a declined first one has no reminder past the age to start', () => {
+  const setup = {
+    series: [{ ...HEPATITIS_B, maxStartAge: 'P15W' }],
+    skips: [buildSkip({ updatedAt: '2026-03-01T10:00:00.000Z' })],
+  };
+
+  expect(buildPlan('2026-03-02', setup).reminders).toEqual([]);
 });
 
 it('a booster that replaces a missed one has its own first reminder', () => {
