@@ -1,5 +1,4 @@
 import { type CalendarDate, toDayNumber } from '@/domain/dates/calendar_date';
-import { addOptionalDuration } from '@/domain/schedule/engine/rule_limits';
 import type { ScheduleRule } from '@/domain/schedule/rule_model';
 
 import { getCourseTiming, isCourseApplicable } from './course_timing';
@@ -81,23 +80,13 @@ function restartsTooSoon(
   );
 }
 
-/** True if `other` counts a dose that is under the minimum age of `course` or does not count for it. */
-function rejectsDoseOf(
-  { course }: TimedCourse,
-  other: TimedCourse,
-  { subject }: TravelContext,
-): boolean {
-  const minAgeDay = addOptionalDuration(
-    subject.birthDay,
-    course.regimen.rules[0]?.minAge,
-    -Infinity,
+/** True if `other` counts a dose that `course` does not, or needs no grace period where `course` does. */
+function rejectsDoseOf(course: Course, other: Course): boolean {
+  const countsOtherDose = other.doseDays.some(
+    (day) => day !== null && !course.doseDays.includes(day),
   );
-  return (
-    other.course !== course &&
-    other.course.doseDays.some(
-      (day) => day !== null && (day < minAgeDay || !course.doseDays.includes(day)),
-    )
-  );
+  const countsAllDoses = other.doseDays.length >= course.doseDays.length;
+  return countsOtherDose || (countsAllDoses && course.needsGrace && !other.needsGrace);
 }
 
 /** Returns undefined if the traveller's age rules out all of `regimens`. */
@@ -119,7 +108,7 @@ function selectCourse(
       ? courses.sort(compareDoseCounts)[0]
       : bestCourse;
   // The selected regimen must not put a warning on a dose that followed another one.
-  return selected && courses.some((other) => rejectsDoseOf(selected, other, context))
+  return selected && courses.some(({ course }) => rejectsDoseOf(selected.course, course))
     ? { ...selected, course: { ...selected.course, ignoresDoses: true } }
     : selected;
 }
@@ -164,7 +153,7 @@ export function planCourse(
 ): PlannedCourse | undefined {
   const selected = selectCourse(regimens, context);
   if (!selected) return undefined;
-  const { records, dataset, subject, trip } = context;
+  const { records, dataset, subject, trip, today } = context;
   const { purpose, diseaseKey } = selected.course.regimen;
   const outline = outlineCourse(selected, context);
   const canUseCombinations =
@@ -176,8 +165,11 @@ export function planCourse(
 
   const combinedContext = { ...context, combinationDays };
   const combined = selectCourse(regimens, combinedContext) ?? selected;
-  // The dates from a combination that is already due move every day, so they set no deadline.
-  if (combinationDays[0] === subject.today && combined.timing.status === selected.timing.status) {
+  // The combinations after one that is already due can move every day, and the deadline with them.
+  const hasMovingDeadline =
+    combinationDays[0] === subject.today &&
+    (getPlan(combined.timing)?.lastStartDate ?? today) <= today;
+  if (hasMovingDeadline && combined.timing.status === selected.timing.status) {
     return { ...selected, outline: { ...outline, remainingRules: [] } };
   }
   const combinedOutline = outlineCourse(combined, context);

@@ -1,6 +1,7 @@
 import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import type { DayNumber } from '@/domain/dates/calendar_date';
 import { addDurationToDay } from '@/domain/dates/duration';
+import { DEFAULT_MIN_INTERVAL_DAYS } from '@/domain/schedule/engine/dose_problems';
 import { addOptionalDuration } from '@/domain/schedule/engine/rule_limits';
 import { getAskDoctorReason, LIVE_VACCINE_SPACING_DAYS } from '@/domain/schedule/live_vaccines';
 
@@ -105,9 +106,15 @@ function getLastStartDay(course: Course, context: TravelContext): DayNumber {
   let startDay = findLastStartDay(endDay, listLaterRules(course).map(getInterval));
   if (context.combinationDays.length === 0) return startDay;
 
-  const listDays = (): DayNumber[] => listDoseDays(course, startDay, context);
+  // A combination that is due before `startDay` is given on it, and delays the next ones if it has to.
+  const listDays = (): DayNumber[] => {
+    const combinationDays = context.combinationDays.map((day, index) =>
+      Math.max(day, startDay + index * DEFAULT_MIN_INTERVAL_DAYS),
+    );
+    return listDoseDays(course, startDay, { ...context, combinationDays });
+  };
   while (startDay >= context.subject.birthDay && Math.max(...listDays()) > endDay) startDay -= 1;
-  return Math.min(Math.max(startDay, Math.min(...listDays())), endDay);
+  return Math.min(...listDays(), endDay);
 }
 
 function planRemainingDoses(course: Course, context: TravelContext): Timing {

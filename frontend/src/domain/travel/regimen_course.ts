@@ -16,6 +16,8 @@ export interface Course {
   doseDays: (DayNumber | null)[];
   /** True if `doseDays` differs from the doses on record: another product, a lapsed course, a pack. */
   ignoresDoses: boolean;
+  /** True if a dose counts only by the grace period. */
+  needsGrace: boolean;
 }
 
 /** The rule of the dose that follows `doseCount` doses. Undefined if the regimen is complete. */
@@ -89,12 +91,12 @@ function isCountedDose({ outcome, startsInterval }: EvaluatedDose): boolean {
 }
 
 /** Has the schedule engine evaluate `doses`, and the reported doses in `records`. */
-function evaluateDoseDays(
+function listCountedDoses(
   regimen: Regimen,
   doses: HistoryDose[],
   records: ProfileRecords,
   context: TravelContext,
-): Course['doseDays'] {
+): EvaluatedDose[] {
   const { vaccineId, rules, source, purpose } = regimen;
   const diseaseIds = getDiseaseIds(context.dataset, regimen.diseaseKey).slice(0, 1);
   const series = { diseaseIds, vaccineId, rules, sourceId: source.id };
@@ -103,8 +105,7 @@ function evaluateDoseDays(
   const subject = { ...context.subject, doses, liveDoses };
   return listTravelTracks(subject, records, [{ tripId: '', series, source }])
     .flatMap((track) => track.series.flatMap((each) => evaluateDoses(track, each).history))
-    .filter(isCountedDose)
-    .map(({ dose }) => (dose.id === null ? null : dose.day));
+    .filter(isCountedDose);
 }
 
 export function evaluateCourse(regimen: Regimen, context: TravelContext): Course {
@@ -115,7 +116,7 @@ export function evaluateCourse(regimen: Regimen, context: TravelContext): Course
   );
   const hasReportedDose = countReportedDoses(records, diseaseIds) > 0;
   if (allDoses.length === 0 && !hasReportedDose) {
-    return { regimen, doseDays: [], ignoresDoses: false };
+    return { regimen, doseDays: [], ignoresDoses: false, needsGrace: false };
   }
 
   const doses = allDoses.filter(
@@ -126,7 +127,8 @@ export function evaluateCourse(regimen: Regimen, context: TravelContext): Course
   // A reported dose names neither a date nor a product.
   const countsReported = !regimen.needsDoseDate && !regimen.countedVaccineIds;
   const countedRecords = countsReported ? records : { ...records, skips: [] };
-  const recordDays = evaluateDoseDays(regimen, doses, countedRecords, context);
+  const countedDoses = listCountedDoses(regimen, doses, countedRecords, context);
+  const recordDays = countedDoses.map(({ dose }) => (dose.id === null ? null : dose.day));
   const evaluatedDays = expandPacks(regimen, recordDays, subject.today);
   const doseDays = regimen.restartsAfterLapse
     ? dropLapsedDoses(regimen, evaluatedDays, context)
@@ -135,5 +137,6 @@ export function evaluateCourse(regimen: Regimen, context: TravelContext): Course
     doses.length < allDoses.length ||
     doseDays.length !== recordDays.length ||
     (hasReportedDose && !countsReported);
-  return { regimen, doseDays, ignoresDoses };
+  const needsGrace = countedDoses.some(({ problem }) => problem !== null);
+  return { regimen, doseDays, ignoresDoses, needsGrace };
 }

@@ -97,6 +97,21 @@ describe("an infant's hepatitis B doses for a trip", () => {
     expect(getStatus('hepatitis_b', traveller)).toBe('too_late');
   });
 
+  it('have a deadline for which a late first combination leaves room', () => {
+    const traveller = { country: 'TT', birthDate: '2026-11-28', departure: '2027-04-06' };
+    const { records, plan } = buildInputs(traveller);
+
+    expect(assessTraveller(records, plan, bundledDataset, TODAY)).toContainEqual(
+      expect.objectContaining({
+        diseaseKey: 'hepatitis_b',
+        timing: {
+          status: 'can_complete',
+          plan: expect.objectContaining({ lastStartDate: '2027-01-31' }),
+        },
+      }),
+    );
+  });
+
   it('move the routine doses of the same vaccine before they are logged', () => {
     const traveller = { country: 'JP', birthDate: '2027-01-05', departure: '2027-03-21' };
 
@@ -397,4 +412,106 @@ describe('the earlier of two trips', () => {
       '2027-02-01 generic_hepb',
     ]);
   });
+});
+
+describe('live vaccines that share no possible day', () => {
+  it('keep the date of measles and make an opted-in yellow fever dose too late', () => {
+    const traveller = {
+      country: 'US',
+      birthDate: '2026-04-24',
+      countries: ['TT'],
+      conditions: [`${DEFAULT_PROFILE_ID}/yellow_fever`],
+      departure: '2027-02-05',
+    };
+
+    expect(['measles', 'yellow_fever'].map((key) => getStatus(key, traveller))).toEqual([
+      'can_complete',
+      'too_late',
+    ]);
+  });
+
+  it('do not delay yellow fever for an opted-in dose', () => {
+    const traveller = {
+      country: 'US',
+      birthDate: '2026-04-12',
+      countries: ['KE'],
+      conditions: [`${DEFAULT_PROFILE_ID}/tuberculosis`],
+      departure: '2027-01-25',
+    };
+
+    expect(formatDoses(followPlan(traveller).doses, 'yellow_fever')).toEqual([
+      '2027-01-12 generic_yellow_fever',
+    ]);
+  });
+
+  it('do not delay a needed national dose for a dose that is too late', () => {
+    const traveller = {
+      country: 'TO',
+      birthDate: '2021-02-01',
+      conditions: [`${DEFAULT_PROFILE_ID}/dengue`],
+      departure: '2027-02-22',
+    };
+
+    expect(formatDoses(followPlan(traveller).doses, 'measles')[0]).toBe(`${TODAY} generic_mr`);
+  });
+});
+
+it('does not let an overdue live vaccine delay the national one that the trip needs', () => {
+  const traveller = {
+    country: 'BR',
+    birthDate: '2026-04-15',
+    countries: ['GH'],
+    departure: '2027-02-10',
+  };
+
+  expect(formatDoses(followPlan(traveller).doses, 'yellow_fever')).toEqual([
+    '2027-01-15 generic_yellow_fever',
+  ]);
+});
+
+it.each([
+  ['2027-01-31', TODAY],
+  ['2027-03-07', '2027-01-28'],
+])('gives MenACWY whole for a departure on %s, after a late MenC dose', (departure, expected) => {
+  const traveller = {
+    country: 'BR',
+    birthDate: '2026-01-13',
+    countries: ['SA'],
+    conditions: ['hajj_umrah'],
+    departure,
+    doses: buildDoses('generic_menc', '2026-11-11', '2027-01-08'),
+  };
+
+  expect(formatDoses(followPlan(traveller).doses, 'meningococcal_c').slice(2)).toEqual([
+    `${expected} generic_menacwy`,
+  ]);
+});
+
+it('lists no MenC dose for a trip when a routine one falls between two MenACWY doses', () => {
+  const traveller = {
+    country: 'BR',
+    birthDate: '2026-01-01',
+    countries: ['KE'],
+    conditions: [`${DEFAULT_PROFILE_ID}/meningococcal`],
+    departure: '2027-03-10',
+    doses: [
+      ...buildDoses('generic_menacwy', '2026-11-10'),
+      ...buildDoses('generic_menc', '2027-01-05'),
+    ],
+  };
+
+  const { plannedDoses } = computePlan(traveller);
+
+  expect(plannedDoses.map(({ vaccineId }) => vaccineId)).not.toContain('generic_menc');
+});
+
+it("has no warning from another regimen for an accelerated regimen's dose", () => {
+  const teenager = {
+    country: 'TV',
+    birthDate: '2009-03-05',
+    countries: ['IN'],
+    departure: '2027-02-16',
+  };
+
+  expect(followPlan(teenager, '2027-03-05').warnedRows).toEqual([]);
 });

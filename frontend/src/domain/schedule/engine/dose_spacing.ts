@@ -83,9 +83,23 @@ function canMeetDeadlineOn({ progress, forecast }: PlannedDose, day: DayNumber):
   return progress.track.kind === 'travel' && day < (forecast.pastDueDay ?? -Infinity);
 }
 
+/** True if a trip needs `dose`, which can be a national one, and moving it to `day` makes it late. */
+function missesTripDeadline(
+  projections: readonly TrackProjection[],
+  { progress, plannedDay, isProjected }: PlannedDose,
+  day: DayNumber,
+): boolean {
+  return projections.some((other) => {
+    const deadline = other.progress?.series.deadlines?.at(isProjected ? -1 : 0);
+    if (!deadline || other.track.diseaseId !== progress.track.diseaseId) return false;
+    return plannedDay <= deadline.lastDay && deadline.lastDay < day;
+  });
+}
+
 /**
- * Separates `laterDoses` from the live `visitDoses` of `visitDay`, by 28 days. A trip's dose shares
- * a day with them instead: theirs if it is allowed by then, and otherwise its own.
+ * Separates `laterDoses` from the live `visitDoses` of `visitDay`, by 28 days. A dose for a trip shares
+ * a day with them instead: theirs if it is allowed by then, and otherwise its own, unless one of them
+ * would miss its deadline.
  */
 function resolveLiveConflict(
   projections: TrackProjection[],
@@ -95,19 +109,23 @@ function resolveLiveConflict(
 ): TrackProjection[] {
   const moveLiveDoses = (doses: readonly PlannedDose[], day: DayNumber): TrackProjection[] =>
     postponeDoses(projections, new Map(doses.map((dose) => [dose, { day, reason: LIVE_REASON }])));
+  const spacedDay = visitDay + LIVE_VACCINE_SPACING_DAYS;
   const tripDose = laterDoses.find(
     (dose) =>
-      hasOpenDeadline(dose) &&
+      (hasOpenDeadline(dose) || missesTripDeadline(projections, dose, spacedDay)) &&
       !visitDoses.some(({ progress }) => progress.track === dose.progress.track),
   );
   if (!tripDose) {
     const laterDay = Math.min(...laterDoses.map(({ plannedDay }) => plannedDay));
     return visitDoses.every((dose) => canMeetDeadlineOn(dose, laterDay))
       ? moveLiveDoses(visitDoses, laterDay)
-      : moveLiveDoses(laterDoses, visitDay + LIVE_VACCINE_SPACING_DAYS);
+      : moveLiveDoses(laterDoses, spacedDay);
   }
-  if (tripDose.forecast.earliestDay > visitDay)
-    return moveLiveDoses(visitDoses, tripDose.plannedDay);
+  if (tripDose.progress.track.kind !== 'travel' || tripDose.forecast.earliestDay > visitDay) {
+    return visitDoses.some((dose) => missesTripDeadline(projections, dose, tripDose.plannedDay))
+      ? moveLiveDoses(laterDoses, spacedDay)
+      : moveLiveDoses(visitDoses, tripDose.plannedDay);
+  }
 
   const forecast = { ...tripDose.forecast, dueDay: visitDay, dueReason: LIVE_REASON };
   return projections.map((projection) =>

@@ -9,7 +9,7 @@ import { planVisits } from './plan_visits';
 import { projectSeries } from './project';
 import { removeDosesFromNationalDay } from './reproject';
 import { createProjectedDose } from './series_progress';
-import { listVisits, type VaccineContext } from './shots';
+import { getNarrowVaccineId, listVisits, type VaccineContext } from './shots';
 
 export function findOpenDose({ plannedDoses }: TrackProjection): PlannedDose | undefined {
   return plannedDoses.find(({ skip }) => !skip);
@@ -90,6 +90,75 @@ function removeDuplicateDoses(projections: TrackProjection[]): TrackProjection[]
   ];
 }
 
+function getLastOpenDay({ plannedDoses }: TrackProjection): DayNumber {
+  return plannedDoses.findLast(({ skip }) => !skip)?.plannedDay ?? -Infinity;
+}
+
+function keepDoses(
+  projection: TrackProjection,
+  isKept: (day: DayNumber) => boolean,
+): TrackProjection {
+  const plannedDoses = projection.plannedDoses.filter(
+    ({ skip, plannedDay }) => skip || isKept(plannedDay),
+  );
+  return { ...projection, plannedDoses };
+}
+
+/** The tracks of the same trip and vaccine, which share a `sourceId`. Includes `projection`. */
+function listSiblings(
+  projection: TrackProjection,
+  projections: readonly TrackProjection[],
+): TrackProjection[] {
+  const sourceId = projection.progress?.series.sourceId;
+  return projections.filter(
+    ({ track, progress }) =>
+      track.occurrence === projection.track.occurrence && progress?.series.sourceId === sourceId,
+  );
+}
+
+/** True if the vaccine for the doses that `siblings` have on `day` omits one of their diseases. */
+function isNarrowedOn(
+  context: VaccineContext,
+  siblings: readonly TrackProjection[],
+  day: DayNumber,
+): boolean {
+  const doses = siblings.flatMap(({ plannedDoses }) =>
+    plannedDoses.filter(({ plannedDay }) => plannedDay === day),
+  );
+  const diseaseIds = doses.map(({ progress }) => progress.track.diseaseId);
+  const vaccineId = getNarrowVaccineId(context, doses[0]?.vaccineId ?? null, diseaseIds);
+  return siblings.some(
+    ({ track }) =>
+      track.subject.findVaccine(vaccineId)?.diseaseIds.includes(track.diseaseId) === false,
+  );
+}
+
+/**
+ * Keeps a trip's vaccine from narrowing, such as MenACWY to MenC. A dose that remains in part of its
+ * tracks is restored from `originals` in the others, and dropped if they have none on its day.
+ */
+function alignTravelTracks(
+  context: VaccineContext,
+  projections: TrackProjection[],
+  originals: readonly TrackProjection[],
+): TrackProjection[] {
+  if (!projections.some(({ track }) => track.kind === 'travel')) return projections;
+  const restored = projections.map((projection) => {
+    if (projection.track.kind !== 'travel') return projection;
+    const siblings = listSiblings(projection, projections);
+    const lastDay = Math.max(...siblings.map(getLastOpenDay));
+    const original = originals.find(({ track }) => track === projection.track);
+    return original && isNarrowedOn(context, siblings, lastDay)
+      ? keepDoses(original, (day) => day <= lastDay)
+      : projection;
+  });
+  return restored.map((projection) => {
+    if (projection.track.kind !== 'travel') return projection;
+    const siblings = listSiblings(projection, restored);
+    return keepDoses(projection, (day) => !isNarrowedOn(context, siblings, day));
+  });
+}
+
 /** The planned shots against the track's disease, oldest first. */
 function listProjectedDoses(track: Track, projections: readonly TrackProjection[]): HistoryDose[] {
   return listVisits(projections).flatMap(({ day, shots }) =>
@@ -128,7 +197,8 @@ export function reconcileTracks(
   projections: readonly TrackProjection[],
 ): TrackProjection[] {
   const byDisease = groupBy(projections, ({ track }) => track.diseaseId);
-  const planned = planVisits(context, [...byDisease.values()].flatMap(removeDuplicateDoses));
+  const remaining = [...byDisease.values()].flatMap(removeDuplicateDoses);
+  const planned = planVisits(context, alignTravelTracks(context, remaining, projections));
   const continued = planned.map((projection) => projectSuccessorTrack(projection, planned));
   const hasSuccessor = continued.some((projection, index) => projection !== planned[index]);
   return hasSuccessor ? planVisits(context, continued) : planned;

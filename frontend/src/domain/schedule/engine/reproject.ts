@@ -75,16 +75,13 @@ export function postponeDoses(
   });
 }
 
-/** Removes a trip's open doses from the day of its disease's first national dose after `afterDay`. */
+/** Removes a trip's open doses from the day of the first dose of `national` after `afterDay`. */
 export function removeDosesFromNationalDay(
   projection: TrackProjection,
-  projections: readonly TrackProjection[],
+  national: readonly TrackProjection[],
   afterDay: DayNumber = -Infinity,
 ): TrackProjection {
-  const nationalDays = projections
-    .filter(
-      ({ track }) => track.kind !== 'travel' && track.diseaseId === projection.track.diseaseId,
-    )
+  const nationalDays = national
     .flatMap(({ plannedDoses }) => plannedDoses)
     .filter(({ skip, plannedDay }) => !skip && plannedDay > afterDay)
     .map(({ plannedDay }) => plannedDay);

@@ -261,9 +261,12 @@ export function applyTravelShot(projections: TrackProjection[], shot: Shot): Tra
       ? reprojectFromProgress(projection, evaluation.nextDose, evaluation.progress, plannedDay)
       : projection;
   });
+  const national = reprojected.filter(
+    ({ track }) => track.kind !== 'travel' && diseaseIds.includes(track.diseaseId),
+  );
   return reprojected.map((projection) =>
     projection.track.kind === 'travel' && diseaseIds.includes(projection.track.diseaseId)
-      ? removeDosesFromNationalDay(projection, reprojected, plannedDay)
+      ? removeDosesFromNationalDay(projection, national, plannedDay)
       : projection,
   );
 }
