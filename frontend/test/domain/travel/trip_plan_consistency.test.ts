@@ -291,6 +291,12 @@ describe('a traveller who turns 18 before departure', () => {
     ]);
   });
 
+  it('is not warned of a trip dose that the national series counts by its grace period', () => {
+    const teenager = { country: 'US', birthDate: '2009-02-05', departure: '2027-02-19' };
+
+    expect(followPlan(teenager).warnedRows).toEqual([]);
+  });
+
   it('needs a tetanus booster if the last dose is over 10 years old', () => {
     const doses = buildDoses(
       'generic_dtap',

@@ -106,16 +106,18 @@ function removeIncidentalWarnings(byDisease: Map<string, AttributedDose>): void 
   }
 }
 
-/** A dose that counts for a trip is not too young for the routine series, where it may be extra. */
-function removeTravelAgeWarnings(
-  attributions: DoseAttributions,
-  { history }: SeriesProgress,
-): void {
+/**
+ * A dose that counts for a trip is not too young for the routine series, where it may be extra, nor too
+ * soon if it counts there by the grace period.
+ */
+function removeTravelWarnings(attributions: DoseAttributions, { history }: SeriesProgress): void {
   for (const { dose, outcome, problem } of history) {
     const byDisease = attributions.get(dose);
     if (outcome !== 'valid' || !byDisease) continue;
     for (const [diseaseId, attributed] of byDisease) {
-      if (attributed.problem?.code !== 'too_young') continue;
+      const code = attributed.problem?.code;
+      const isWithinGrace = code === 'too_soon' && attributed.evaluated.outcome === 'valid';
+      if (code !== 'too_young' && !isWithinGrace) continue;
       if (attributed.evaluated.outcome === 'invalid') byDisease.delete(diseaseId);
       else if (!problem) attributed.problem = null;
     }
@@ -142,7 +144,7 @@ export function attributeDoses(selectedSeries: readonly SeriesProgress[]): DoseA
   }
   attributions.forEach(removeIncidentalWarnings);
   for (const progress of selectedSeries) {
-    if (progress.track.kind === 'travel') removeTravelAgeWarnings(attributions, progress);
+    if (progress.track.kind === 'travel') removeTravelWarnings(attributions, progress);
   }
   return attributions;
 }
