@@ -78,6 +78,22 @@ test('a saved trip', async ({ app, captureScreen }) => {
   await captureScreen('travel_delete');
 });
 
+test('a baby whose primary series is unfinished', async ({ app, captureScreen }) => {
+  const baby = { ...BABY, birthDate: addDays(TODAY, -57) };
+  const plan = buildTravelPlan({
+    profileIds: [baby.id, ADULT.id],
+    countries: ['FR'],
+    departure: addDays(TODAY, 10),
+  });
+  const dose = buildNamedDose(baby, 'Infanrix hexa', addDays(TODAY, -1));
+  await app.openFamily({ profile: [baby, ADULT], dose: [dose], travelPlan: [plan] });
+  await app.press(TRAVELLER_NAMES);
+  await captureScreen('travel_in_progress');
+
+  await openItem(app, 'polio');
+  await captureScreen('travel_item_in_progress');
+});
+
 test("a pet's trip, seen by a viewer", async ({ app, captureScreen }) => {
   const family = await createFamily(buildRecordsWithTrip(['FR', 'TH', 'JP']));
   await app.openAs(await addMember(family, 'viewer'));

@@ -125,9 +125,11 @@ function applyEarlierDeadline(item: TravelItem, other: TravelItem): TravelItem {
     : item;
 }
 
-/** Of one disease's items, the most important that is not met, with the reasons of them all. */
+/** Of one disease's items, the most important that the traveller can act on, with all the reasons. */
 function mergeItems(items: [TravelItem, ...TravelItem[]]): TravelItem {
-  const item = items.find(({ timing }) => timing.status !== 'covered') ?? items[0];
+  const unmetItems = items.filter(({ timing }) => timing.status !== 'covered');
+  const item =
+    unmetItems.find(({ timing }) => timing.status !== 'in_progress') ?? unmetItems[0] ?? items[0];
   const otherItems = items.filter((other) => other !== item);
   const reasons = [item, ...otherItems].flatMap((each) => each.reasons);
   return { ...otherItems.reduce(applyEarlierDeadline, item), reasons };

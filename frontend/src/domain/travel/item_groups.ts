@@ -10,6 +10,7 @@ export const ITEM_GROUPS = [
   'too_late',
   'ask_doctor',
   'too_young',
+  'in_progress',
   'unknown',
   'optional',
   'not_required',

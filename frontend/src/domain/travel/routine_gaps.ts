@@ -15,6 +15,9 @@ import { createCoveredTiming, createPlannedTiming } from './dose_plan';
 import type { TravelContext } from './travel_context';
 import type { Timing, TravelItem } from './travel_types';
 
+/** The doses of a primary series against polio or tetanus. */
+const PRIMARY_DOSE_COUNT = 3;
+
 export type RoutineStatus = Pick<
   TravelItem,
   'timing' | 'givenDoseCount' | 'reliesOnReportedDose' | 'scheduleSource'
@@ -122,6 +125,9 @@ export function assessRoutineStatus(
     return { ...shared, timing: planGap(nextItem, gapItems, leadDays, context) };
   }
   if (givenItems.length === 0) return undefined;
+  if (nextItem && givenItems.every(({ doseNumber }) => doseNumber < PRIMARY_DOSE_COUNT)) {
+    return { ...shared, timing: { status: 'in_progress', nextDoseDate: nextItem.dueDate } };
+  }
   return {
     ...shared,
     timing: createCoveredTiming(nextItem ? toDayNumber(nextItem.dueDate) : Infinity),

@@ -48,6 +48,8 @@ export type Timing =
   | { status: 'can_complete' | 'too_late'; plan: DosePlan }
   | { status: 'ask_doctor'; plan: DosePlan; reason: AskDoctorReason }
   | { status: 'covered'; validUntil: CalendarDate | null; isLifelong: boolean; isImmune: boolean }
+  /** A child's primary series is unfinished, and its next dose is due after departure. */
+  | { status: 'in_progress'; nextDoseDate: CalendarDate }
   | { status: 'too_young'; minAge: Duration }
   /** Only a pet's item has these. */
   | { status: 'not_required' | 'unknown' };

@@ -81,6 +81,8 @@ export function describeTiming(
         status: t('travel.group.too_young'),
         statusDetail: t('travel.row.fromAge', { age: formatter.formatDuration(timing.minAge) }),
       };
+    case 'in_progress':
+      return { tone: 'upcoming', status: t('travel.row.onSchedule') };
     case 'covered':
       return describeCoverage(item, formatter);
     case 'not_required':
@@ -108,6 +110,9 @@ export function describeSubtitle(item: TravelItem, formatter: Formatter): string
     return timing.isImmune
       ? t('travel.row.immune')
       : t('travel.row.doses', { count: item.givenDoseCount });
+  }
+  if (timing.status === 'in_progress') {
+    return t('schedule.disease.nextDose', { date: formatter.formatDate(timing.nextDoseDate) });
   }
   if (!item.isSelected) return describeAudience(item, formatter);
   const count = getPlan(timing)?.remainingDoseCount;

@@ -22,6 +22,8 @@ export function describeTimingWarning(item: TravelItem, formatter: Formatter): s
       return petEntry
         ? null
         : t('travel.note.tooYoung', { age: formatter.formatDuration(timing.minAge) });
+    case 'in_progress':
+      return t('travel.note.inProgress', { date: formatter.formatDate(timing.nextDoseDate) });
     case 'unknown':
       return t('travel.pet.unknown');
     default:

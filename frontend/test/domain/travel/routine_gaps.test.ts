@@ -71,8 +71,11 @@ describe('routine gaps', () => {
       doses: buildDoses('generic_dtap_hib_hepb_ipv', '2026-12-11'),
     };
 
-    it('finds no gap before the second dose is due', () => {
-      expect(findItem('tetanus', { ...baby, daysToDeparture: 10 })?.timing.status).toBe('covered');
+    it('reports an unfinished series before the second dose is due', () => {
+      expect(findItem('tetanus', { ...baby, daysToDeparture: 10 })?.timing).toEqual({
+        status: 'in_progress',
+        nextDoseDate: '2027-02-11',
+      });
     });
 
     it('lists the second dose if it falls due before departure', () => {
@@ -82,6 +85,16 @@ describe('routine gaps', () => {
       });
     });
   });
+});
+
+it('counts a toddler with three doses as covered until the next booster', () => {
+  const toddler = {
+    countries: ['FR'],
+    profile: { birthDate: '2025-01-11' },
+    doses: buildDoses('generic_dtap_hib_hepb_ipv', '2025-03-11', '2025-05-11', '2025-12-11'),
+  };
+
+  expect(findItem('tetanus', toddler)?.timing.status).toBe('covered');
 });
 
 it("ends the time for a birth dose at the national schedule's age limit", () => {

@@ -20,6 +20,7 @@ import {
 const STATUS_ICONS: Partial<Record<Timing['status'], IconName>> = {
   ask_doctor: 'doctor',
   too_young: 'timer-sand',
+  in_progress: 'progress-clock',
   unknown: 'help-circle-outline',
   not_required: 'minus-circle-outline',
 };
