@@ -57,7 +57,7 @@ function hasNoRecord({ doses }: Shot): boolean {
 }
 
 /** Finds the track's first dose after `shot`, unless the track has one at the same visit. */
-function findAffectedDose(projection: TrackProjection, shot: Shot): PlannedDose | undefined {
+export function findAffectedDose(projection: TrackProjection, shot: Shot): PlannedDose | undefined {
   const day = shot.doses[0].plannedDay;
   const dose = projection.plannedDoses.find(({ skip, plannedDay }) => !skip && plannedDay >= day);
   if (!dose || dose.plannedDay === day || projection.track.kind !== 'routine') return undefined;
@@ -65,7 +65,10 @@ function findAffectedDose(projection: TrackProjection, shot: Shot): PlannedDose 
   return lastDoseDay < day && (dose.isProjected || !hasNoRecord(shot)) ? dose : undefined;
 }
 
-function createShotDose({ vaccineId, doses: [{ progress, plannedDay }] }: Shot): HistoryDose {
+export function createShotDose({
+  vaccineId,
+  doses: [{ progress, plannedDay }],
+}: Shot): HistoryDose {
   return createProjectedDose(progress.track, vaccineId, plannedDay);
 }
 
@@ -269,39 +272,4 @@ export function applyTravelShot(projections: TrackProjection[], shot: Shot): Tra
       ? removeDosesFromNationalDay(projection, national, plannedDay)
       : projection,
   );
-}
-
-/** A track with planned doses whose intervals count from the latest dose of certain vaccines. */
-export interface IntervalTrack {
-  projection: TrackProjection;
-  intervalCvxCodes: readonly string[];
-}
-
-export function listIntervalTracks(projections: readonly TrackProjection[]): IntervalTrack[] {
-  return projections
-    .filter(({ plannedDoses }) => plannedDoses.some(({ forecast }) => forecast.rule.intervals))
-    .map((projection) => ({
-      projection,
-      intervalCvxCodes: projection.plannedDoses
-        .flatMap(({ forecast }) => forecast.rule.intervals ?? [])
-        .flatMap(({ fromCvxCodes }) => fromCvxCodes ?? []),
-    }))
-    .filter(({ intervalCvxCodes }) => intervalCvxCodes.length > 0);
-}
-
-/** Counts the track's intervals from a shot against another disease: Tdap after a late Td dose. */
-export function applyVaccineInterval(
-  { projection, intervalCvxCodes }: IntervalTrack,
-  shot: Shot,
-): TrackProjection {
-  const cvxCodes = projection.track.subject.findVaccine(shot.vaccineId)?.equivalentCvxCodes ?? [];
-  const startsInterval = cvxCodes.some((code) => intervalCvxCodes.includes(code));
-  const nextDose = startsInterval ? findAffectedDose(projection, shot) : undefined;
-  if (!nextDose) return projection;
-
-  const dose = createShotDose(shot);
-  const { track } = nextDose.progress;
-  const subject = { ...track.subject, doses: [...track.subject.doses, dose] };
-  const progress = { ...nextDose.progress, track: { ...track, subject } };
-  return reprojectFromProgress(projection, nextDose, progress, dose.day);
 }
