@@ -98,6 +98,9 @@ function hasExistingDates({ records }: ExportFile): boolean {
     ...records.profile.flatMap(({ birthDate, diedOn }) => [birthDate, diedOn]),
     ...records.dose.flatMap(({ dateGiven, validUntil }) => [dateGiven, validUntil]),
     ...records.appointment.map(({ date }) => date),
+    ...records.pregnancy.flatMap(({ dueDate, endedOn }) => [dueDate, endedOn]),
+    ...records.countryChange.map(({ changedOn }) => changedOn),
+    ...records.travelPlan.map(({ departure }) => departure),
   ];
   return (
     [...new Set(dates)].every((date) => date === null || isCalendarDate(date)) &&

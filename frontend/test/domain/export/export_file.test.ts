@@ -49,11 +49,21 @@ describe('readExportFile', () => {
     ['a malformed record', replaceRecords({ dose: [{}] }), 'invalid_export'],
     ['doses without their profile', replaceRecords({ profile: [] }), 'invalid_export'],
     ['a reaction without its dose', replaceRecords({ dose: [] }), 'invalid_export'],
-    ['a dose on 30 February', replaceField('dose', { dateGiven: '2026-02-30' }), 'invalid_export'],
-    ['a death on 30 February', replaceField('profile', { diedOn: '2026-02-30' }), 'invalid_export'],
     ['an onset that is no instant', replaceField('reaction', { onset: 'noon' }), 'invalid_export'],
   ])('names the cause for %s', (_, text, expectedCode) => {
     expect(getRefusalCode(() => readExportFile(strToU8(text)))).toBe(expectedCode);
+  });
+
+  it.each([
+    ['dose', 'dateGiven'],
+    ['profile', 'diedOn'],
+    ['pregnancy', 'dueDate'],
+    ['countryChange', 'changedOn'],
+    ['travelPlan', 'departure'],
+  ] as const)('refuses 30 February in %s.%s', (type, fieldName) => {
+    const text = replaceField(type, { [fieldName]: '2026-02-30' });
+
+    expect(getRefusalCode(() => readExportFile(strToU8(text)))).toBe('invalid_export');
   });
 
   it('refuses an oversized file', () => {
