@@ -1,4 +1,5 @@
 import type { Duration } from '@/domain/dates/duration';
+import { PRIMARY_DOSE_COUNT } from '@/domain/schedule/engine/rule_limits';
 import type { ScheduleRule, Series } from '@/domain/schedule/rule_model';
 
 import { addAdultBoosters, addRecurrence, type LifetimeCourse } from './adult_boosters';
@@ -12,7 +13,6 @@ import { MODEL_SOURCE, RECOMMENDATIONS_SOURCE } from './sources';
 const WOMEN_COURSE_INTERVALS = [...LATE_COURSE_INTERVALS, 'P1Y', 'P1Y'];
 /** WHO counts six doses as lifelong protection when the first three were given in infancy. */
 export const LIFETIME_DOSE_COUNT = 6;
-const PRIMARY_DOSE_COUNT = 3;
 const CHILDBEARING_AGES = { from: 'P15Y', until: 'P50Y' };
 
 /** The boosters that follow a late course: the adult ones, or else the last adolescent one. */

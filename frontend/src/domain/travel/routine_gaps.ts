@@ -6,6 +6,7 @@ import {
   toDayNumber,
 } from '@/domain/dates/calendar_date';
 import { computeSchedule } from '@/domain/schedule/compute_schedule';
+import { PRIMARY_DOSE_COUNT } from '@/domain/schedule/engine/rule_limits';
 import { isOpenStatus } from '@/domain/schedule/item_status';
 import type { CountrySchedule } from '@/domain/schedule/rule_model';
 import { selectRules } from '@/domain/schedule/rule_selection';
@@ -14,9 +15,6 @@ import type { Schedule, ScheduleItem } from '@/domain/schedule/schedule_types';
 import { createCoveredTiming, createPlannedTiming } from './dose_plan';
 import type { TravelContext } from './travel_context';
 import type { Timing, TravelItem } from './travel_types';
-
-/** The doses of a primary series against polio or tetanus. */
-const PRIMARY_DOSE_COUNT = 3;
 
 export type RoutineStatus = Pick<
   TravelItem,

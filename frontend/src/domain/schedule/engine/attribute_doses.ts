@@ -5,12 +5,11 @@ import type { DoseProblem } from '../schedule_types';
 import { isToleratedEarlyComponent } from './dose_problems';
 import type { EvaluatedDose, HistoryDose, SeriesProgress, Track } from './engine_types';
 import { findRoutineSeries } from './evaluate_doses';
-import { addOptionalDuration, isBoosterRule } from './rule_limits';
+import { addOptionalDuration, isBoosterRule, PRIMARY_DOSE_COUNT } from './rule_limits';
 import { findDoseSeasonYear } from './seasons';
 import { getRule, listValidDoses } from './series_progress';
 
 const PERTUSSIS_COMPONENT_IDS = ['diphtheria', 'tetanus'];
-const PRIMARY_DOSE_COUNT = 3;
 
 /** A dose's evaluation in the one track that speaks for a disease. */
 export interface AttributedDose {

@@ -5,6 +5,8 @@ import type { AgeLimits, EffectivePeriod, Interval, ScheduleRule } from '../rule
 import type { EvaluatedDose, HistoryDose, SeriesProgress, TrackSeries } from './engine_types';
 
 export const GRACE_PERIOD_DAYS = 4;
+/** The doses of a primary series against diphtheria, tetanus or polio. */
+export const PRIMARY_DOSE_COUNT = 3;
 
 /** Returns `fallbackDay` if `duration` is absent. */
 export function addOptionalDuration(
