@@ -41,6 +41,7 @@ SAMPLE_FIELDS_BY_TYPE: dict[str, Json] = {
         "source": "manual",
         "attachmentId": None,
         "intervalWarning": False,
+        "mergedIntoId": None,
     },
     "skip": {
         "diseaseId": "influenza",

@@ -31,6 +31,19 @@ def deleted_profile(owner, profile):
     return profile
 
 
+@pytest.fixture
+def merge_chain(owner, profile):
+    """A live dose, a dose that was merged into it, and a dose that was merged into the second."""
+    first_id, second_id, third_id = sorted(create_id() for _ in range(3))
+    doses = [
+        build_child("dose", profile, id=first_id),
+        build_child("dose", profile, id=second_id, deleted=True, mergedIntoId=first_id),
+        build_child("dose", profile, id=third_id, deleted=True, mergedIntoId=second_id),
+    ]
+    owner.push(*doses)
+    return doses
+
+
 def get_erased_ids(page):
     return sorted(record["id"] for record in page["erased"])
 
@@ -111,6 +124,42 @@ def test_erases_the_reactions_of_an_erased_dose(owner, dose, erase_after):
     erase_after(30)
 
     assert get_erased_ids(owner.sync()) == sorted([get_id(dose), get_id(reaction)])
+
+
+def test_keeps_merged_doses_and_their_reactions_while_the_survivor_is_stored(
+    owner, dose, merge_chain, erase_after
+):
+    owner.push(build_child("reaction", merge_chain[2]), build_edit(dose, 1, deleted=True))
+
+    erase_after(30)
+
+    assert get_erased_ids(owner.sync()) == [get_id(dose)]
+
+
+def test_erases_merged_doses_and_their_reactions_with_the_survivor(owner, merge_chain, erase_after):
+    reaction = build_child("reaction", merge_chain[2])
+    erase_after(30)
+    owner.push(reaction, build_edit(merge_chain[0], 1, deleted=True))
+
+    erase_after(30)
+
+    assert get_erased_ids(owner.sync()) == sorted(map(get_id, [*merge_chain, reaction]))
+
+
+def test_erases_merged_doses_with_their_profile(owner, profile, merge_chain, erase_after):
+    owner.push(build_edit(profile, 1, deleted=True))
+
+    erase_after(30)
+
+    assert get_erased_ids(owner.sync()) == sorted(map(get_id, [profile, *merge_chain]))
+
+
+def test_erases_a_cycle_of_merged_doses(owner, merge_chain, erase_after):
+    owner.push(build_edit(merge_chain[0], 1, deleted=True, mergedIntoId=get_id(merge_chain[2])))
+
+    erase_after(30)
+
+    assert get_erased_ids(owner.sync()) == sorted(map(get_id, merge_chain))
 
 
 def test_stale_write_does_not_recreate_an_erased_dose(owner, dose, erase_after):

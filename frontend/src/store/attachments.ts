@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import type { ServiceAdapters } from '@/adapters/adapters';
-import { deduplicateLinks, type PhotoLink, photoLinkSchema } from '@/domain/records/photo_links';
+import { type PhotoLink, photoLinkSchema } from '@/domain/records/photo_links';
 import { createId } from '@/domain/records/record_ids';
 
 import type { DeviceValue, DeviceValues } from './device_values';
@@ -39,20 +39,23 @@ export class Attachments {
     return this.deviceValues.get(ATTACHMENTS);
   }
 
-  has(attachmentId: string): boolean {
-    return this.list().some(({ id }) => id === attachmentId);
-  }
-
   listLinks(profileId: string): PhotoLink[] {
     return this.deviceValues.get(definePhotoLinks(profileId));
   }
 
   async addLinks(profileId: string, links: readonly PhotoLink[]): Promise<void> {
     if (links.length > 0) {
-      await this.deviceValues.update(definePhotoLinks(profileId), (storedLinks) =>
-        deduplicateLinks([...links, ...storedLinks]),
-      );
+      await this.deviceValues.update(definePhotoLinks(profileId), (storedLinks) => [
+        ...storedLinks,
+        ...links,
+      ]);
     }
+  }
+
+  async removeLinks({ id, profileId }: Attachment): Promise<void> {
+    await this.deviceValues.update(definePhotoLinks(profileId), (links) =>
+      links.filter(({ attachmentId }) => attachmentId !== id),
+    );
   }
 
   /** Copies the temporary image at `sourceUri` into the private directory. */

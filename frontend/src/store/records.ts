@@ -1,15 +1,8 @@
 import { ServiceError } from '@/api/service_error';
 import type { Catalogue } from '@/domain/catalogue/catalogue_model';
-import {
-  type DoseMerge,
-  findDuplicateDoses,
-  mergeDoses,
-  type MergeOptions,
-} from '@/domain/records/duplicate_doses';
-import { createPhotoLink, listPhotoIds } from '@/domain/records/photo_links';
+import { mergeDoses, type MergeOptions } from '@/domain/records/duplicate_doses';
 import type { Dose, Family, RecordType } from '@/domain/records/record_types';
 
-import type { Attachments } from './attachments';
 import { stageBatch, type RecordBatch, type SaveOptions } from './replica/local_changes';
 import { PartitionEditor } from './replica/partition_editor';
 import { groupRecords, listEntries, type RecordsByType, type Replica } from './replica/replica';
@@ -19,7 +12,6 @@ export type { RecordBatch, RecordDraft } from './replica/local_changes';
 export type { RecordsByType } from './replica/replica';
 
 interface RecordsDependencies {
-  attachments: Attachments;
   replicas: Replicas;
   serverClock: { now(): number };
   getCatalogue(): Catalogue;
@@ -47,6 +39,11 @@ export class Records {
   /** Includes tombstones and the records of deleted profiles. */
   listAll(): RecordsByType {
     return groupAllRecords(this.findActiveReplica());
+  }
+
+  /** Includes tombstones. */
+  listDoses(profileId: string): Dose[] {
+    return groupRecords(this.findActiveReplica()?.partitions.get(profileId)?.values() ?? []).dose;
   }
 
   /** The id of an erased profile can never be saved again. */
@@ -84,21 +81,15 @@ export class Records {
     });
   }
 
-  async mergeDoses(
+  mergeDoses(
     doseIds: readonly string[],
     describeValue?: MergeOptions['describeValue'],
   ): Promise<void> {
-    const { attachments, getCatalogue } = this.dependencies;
-    const options = { describeValue, isLocalPhoto: (id: string) => attachments.has(id) };
-    const selectDoses = (records: RecordsByType): Dose[] =>
-      records.dose.filter((dose) => !dose.deleted && doseIds.includes(dose.id));
-    const createMerge = (records: RecordsByType): DoseMerge =>
-      mergeDoses(selectDoses(records), records.reaction, getCatalogue(), options);
-
-    // The links are written first, so that a crash between the two writes loses no photo.
-    const [group] = findDuplicateDoses(selectDoses(this.listAll()), getCatalogue());
-    await this.linkPhotosToSurvivor(group ?? []);
-    await this.stage((replica) => createMerge(groupAllRecords(replica)));
+    return this.stage((replica) => {
+      const { dose, reaction } = groupAllRecords(replica);
+      const doses = dose.filter(({ id, deleted }) => !deleted && doseIds.includes(id));
+      return mergeDoses(doses, reaction, this.dependencies.getCatalogue(), { describeValue });
+    });
   }
 
   /** Returns the record to the server's version, or removes it if the server has none. */
@@ -125,19 +116,6 @@ export class Records {
       return { ...replica, partitions: editor.partitions };
     });
     requestSync(familyId);
-  }
-
-  /** The first of the duplicate `doses` is the survivor. */
-  private async linkPhotosToSurvivor(doses: readonly Dose[]): Promise<void> {
-    const { attachments } = this.dependencies;
-    const [survivor] = doses;
-    if (survivor === undefined) return;
-    const storedLinks = attachments.listLinks(survivor.profileId);
-    const links = doses
-      .flatMap((dose) => listPhotoIds(dose, storedLinks))
-      .filter((id) => attachments.has(id))
-      .map((id) => createPhotoLink(id, survivor));
-    await attachments.addLinks(survivor.profileId, links);
   }
 
   private findActiveReplica(): Replica | undefined {

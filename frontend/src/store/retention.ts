@@ -1,14 +1,13 @@
 import type { Clock } from '@/adapters/clock';
 import { HOUR_MS } from '@/domain/dates/time_units';
-import { type PhotoLink, reconcilePhotoLinks } from '@/domain/records/photo_links';
 import { memoizeByObject } from '@/domain/utils/memoize';
 
-import { type Attachment, type Attachments, definePhotoLinks } from './attachments';
+import type { Attachment, Attachments } from './attachments';
 import type { DeviceValues } from './device_values';
 import { definePaperDraft } from './paper_draft';
 import { hasExpired } from './replica/family_view';
 import { eraseDeletedProfile } from './replica/profile_expiry';
-import { groupRecords, type Partition, type Replica } from './replica/replica';
+import { getEntryKey, type Partition, type Replica } from './replica/replica';
 import type { Replicas } from './replica/replicas';
 
 interface RetentionDependencies {
@@ -24,7 +23,8 @@ const PHOTO_GRACE_PERIOD_MS = HOUR_MS;
 
 /**
  * Every stored version of a dose counts. The server's version returns if a change is refused, and
- * another member's later edit revives a deleted dose until the server erases it.
+ * another member's later edit revives a deleted dose until the server erases it. It erases a
+ * merged-away dose only with the survivor.
  */
 const getDosePhotoIds = memoizeByObject((partition: Partition) => {
   const versions = [...partition.values()].flatMap(({ serverRecord, change }) => [
@@ -44,14 +44,12 @@ function isPullComplete({ metadata }: Replica): boolean {
 export class Retention {
   constructor(private readonly dependencies: RetentionDependencies) {}
 
-  /** Deletes the photos that no dose, no photo link and no import draft refers to. */
+  /** Deletes the photos that no dose, no link to a dose and no import draft refers to. */
   async removeUnusedPhotos(familyId: string): Promise<void> {
     const { attachments } = this.dependencies;
-    for (const profileId of new Set(attachments.list().map(({ profileId }) => profileId))) {
-      await this.updatePhotoLinks(familyId, profileId);
-    }
     for (const attachment of attachments.list()) {
       if (this.isUnused(attachment, familyId)) {
+        await attachments.removeLinks(attachment);
         await attachments.remove(attachment.id);
       }
     }
@@ -93,30 +91,20 @@ export class Retention {
     return replica && isPullComplete(replica) ? replica.partitions.get(profileId) : undefined;
   }
 
-  private async updatePhotoLinks(familyId: string, profileId: string): Promise<void> {
-    const { attachments, deviceValues } = this.dependencies;
-    const getNextLinks = (links: PhotoLink[]): PhotoLink[] => {
-      const partition = this.findCompletePartition(familyId, profileId);
-      if (!partition) return links;
-      const localPhotoIds = new Set(attachments.list().map(({ id }) => id));
-      return reconcilePhotoLinks(links, groupRecords(partition.values()).dose, localPhotoIds);
-    };
-    const storedLinks = attachments.listLinks(profileId);
-    if (JSON.stringify(getNextLinks(storedLinks)) !== JSON.stringify(storedLinks)) {
-      await deviceValues.update(definePhotoLinks(profileId), getNextLinks);
-    }
-  }
-
   private isUnused({ id, profileId, createdAt }: Attachment, familyId: string): boolean {
     const { attachments, clock, deviceValues } = this.dependencies;
     const partition = this.findCompletePartition(familyId, profileId);
     if (!partition) {
       return false;
     }
+    const isLinked = attachments
+      .listLinks(profileId)
+      .filter(({ attachmentId }) => attachmentId === id)
+      .some(({ doseId }) => partition.has(getEntryKey({ type: 'dose', id: doseId })));
     return (
       clock.now() - Date.parse(createdAt) >= PHOTO_GRACE_PERIOD_MS &&
       !getDosePhotoIds(partition).has(id) &&
-      !attachments.listLinks(profileId).some((link) => link.attachmentId === id) &&
+      !isLinked &&
       !deviceValues.get(definePaperDraft(profileId)).pages.some((page) => page.attachmentId === id)
     );
   }

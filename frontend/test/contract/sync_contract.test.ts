@@ -177,6 +177,15 @@ describe('last write wins', () => {
     expect(results[0].current.record.name).toBe('Later');
   });
 
+  it("stores a merged-away dose's `mergedIntoId` before the survivor exists", async () => {
+    const family = await createFamilyWithProfile();
+    const mergedIntoId = buildId();
+
+    const result = await family.push('dose', buildDose({ deleted: true, mergedIntoId }));
+
+    expect(result).toMatchObject({ status: 'applied', current: { record: { mergedIntoId } } });
+  });
+
   it('keeps the stored value of an omitted field', async () => {
     const family = await createFamilyWithProfile();
 

@@ -29,6 +29,14 @@ describe('refusals', () => {
     ]);
   });
 
+  it('rejects a `mergedIntoId` that is not a UUID', async () => {
+    const family = await createFamilyWithProfile();
+
+    const result = await family.push('dose', buildDose({ deleted: true, mergedIntoId: 'first' }));
+
+    expect(result).toMatchObject({ status: 'rejected', field: 'mergedIntoId' });
+  });
+
   it('rejects an unknown type', async () => {
     const family = await createFamily();
 

@@ -43,6 +43,12 @@ describe('a device store of format version 1', () => {
     expect(records.dose.map(({ lot }) => lot).sort()).toEqual(['pending', 'rejected', 'synced']);
   });
 
+  it('gives its doses the default `mergedIntoId`', async () => {
+    const { dose } = (await openFixture()).services.records.listAll();
+
+    expect(dose.map(({ mergedIntoId }) => mergedIntoId)).toEqual([null, null, null]);
+  });
+
   it('holds the sync queue', async () => {
     expect(getView(await openFixture())).toMatchObject({
       pendingCount: 1,

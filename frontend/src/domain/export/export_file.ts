@@ -12,7 +12,7 @@ import { ImportError } from '@/domain/import/import_error';
 import { RECORD_SCHEMAS } from '@/domain/records/record_schemas';
 
 const EXPORT_FORMAT = 'dosekin-export';
-/** Raise it, and convert older files in `readExportFile`, when a record schema changes. */
+/** Raise it, and convert older files in `readExportFile`, when they would fail a record schema. */
 const EXPORT_VERSION = 1;
 /** Above the limit for other imports, because an export can hold photos. */
 export const EXPORT_FILE_BYTE_LIMIT = 50 * BYTES_PER_MEGABYTE;

@@ -51,5 +51,6 @@ function createDose(row: DraftRow, dateGiven: CalendarDate, context: DoseContext
     attachmentId: row.attachmentId,
     intervalWarning: false,
     createdBy: context.userId,
+    mergedIntoId: null,
   };
 }

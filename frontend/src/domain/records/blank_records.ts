@@ -11,6 +11,7 @@ export const BLANK_DOSE_DETAILS = {
   attachmentId: null,
   intervalWarning: false,
   createdBy: null,
+  mergedIntoId: null,
 } as const;
 
 export function createEmptyRecords(profile: Profile): ProfileRecords {

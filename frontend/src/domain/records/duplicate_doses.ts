@@ -11,7 +11,6 @@ export interface DoseMerge {
 const SINGLE_VALUE_FIELDS = ['doseNumber', 'validUntil', 'lot', 'clinic'] as const;
 
 export interface MergeOptions {
-  isLocalPhoto?: (attachmentId: string) => boolean;
   /** Returns the line of the notes that holds a conflicting `value`; by default `value` itself. */
   describeValue?: (field: (typeof SINGLE_VALUE_FIELDS)[number], value: string) => string;
 }
@@ -21,7 +20,7 @@ function sortById(doses: readonly Dose[]): Dose[] {
 }
 
 /** Equal for doses given on one day against the same diseases. */
-function getVisitKey(dose: Pick<Dose, 'diseaseIds' | 'dateGiven'>): string {
+function getVisitKey(dose: Dose): string {
   return [dose.dateGiven, ...[...dose.diseaseIds].sort()].join();
 }
 
@@ -75,7 +74,7 @@ function joinNotes(first: string | null, second: string | null): string | null {
 function combineDoses(
   doses: readonly [Dose, ...Dose[]],
   catalogue: Catalogue,
-  { isLocalPhoto = () => false, describeValue = (_field, value) => value }: MergeOptions,
+  { describeValue = (_field, value) => value }: MergeOptions,
 ): Dose {
   function listValues<Field extends keyof Dose>(field: Field): NonNullable<Dose[Field]>[] {
     return doses.map((dose) => dose[field]).filter((value) => value !== null);
@@ -93,7 +92,6 @@ function combineDoses(
       .filter((value) => value !== details[field])
       .map((value) => describeValue(field, String(value))),
   );
-  const photoIds = listValues('attachmentId');
   return {
     ...survivor,
     ...details,
@@ -102,10 +100,13 @@ function combineDoses(
         listIncludingIds(id, catalogue).some((other) => other === keptId) ? id : keptId,
       survivor.vaccineId,
     ),
-    // This device links its own photos, so the synced reference is kept for another device's.
-    attachmentId: photoIds.find((id) => !isLocalPhoto(id)) ?? photoIds[0] ?? null,
     notes: [...listValues('notes'), ...otherValues].reduce(joinNotes, null),
   };
+}
+
+/** The server keeps this tombstone as long as the survivor, so it holds no copy of the free text. */
+function createMergeTombstone(dose: Dose, mergedIntoId: string): Dose {
+  return { ...dose, deleted: true, mergedIntoId, lot: null, clinic: null, notes: null };
 }
 
 /**
@@ -127,7 +128,7 @@ export function mergeDoses(
   return {
     dose: [
       combineDoses([survivor, ...duplicates], catalogue, options),
-      ...duplicates.map((dose) => ({ ...dose, deleted: true })),
+      ...duplicates.map((dose) => createMergeTombstone(dose, survivor.id)),
     ],
     reaction: reactions
       .filter((reaction) => !reaction.deleted)
@@ -136,16 +137,20 @@ export function mergeDoses(
   };
 }
 
-/** Returns the live dose of `doses` that records the same shot as `deletedDose`, if there is one. */
-export function findSurvivingDose(
-  deletedDose: Pick<Dose, 'vaccineId' | 'diseaseIds' | 'dateGiven'>,
-  doses: readonly Dose[],
-): Dose | undefined {
-  const visitKey = getVisitKey(deletedDose);
-  const candidates = sortById(
-    doses.filter((dose) => !dose.deleted && getVisitKey(dose) === visitKey),
-  );
-  return candidates.find((dose) => dose.vaccineId === deletedDose.vaccineId) ?? candidates[0];
+/**
+ * Returns a function that resolves a dose id to a live dose: the dose itself, or the last survivor of
+ * its merges. It returns undefined if that dose was deleted. `doses` include the tombstones.
+ */
+export function createSurvivorLookup(doses: readonly Dose[]): (doseId: string) => Dose | undefined {
+  const dosesById = new Map(doses.map((dose) => [dose.id, dose]));
+  return (doseId) => {
+    let dose = dosesById.get(doseId);
+    // A survivor has the lower id; the comparison ends a cycle in invalid data.
+    while (dose?.deleted && dose.mergedIntoId !== null && dose.mergedIntoId < dose.id) {
+      dose = dosesById.get(dose.mergedIntoId);
+    }
+    return dose?.deleted ? undefined : dose;
+  };
 }
 
 /**
@@ -156,13 +161,9 @@ export function moveOrphanedReactions(
   doses: readonly Dose[],
   reactions: readonly Reaction[],
 ): Reaction[] {
-  const deletedDoses = new Map(doses.filter((dose) => dose.deleted).map((dose) => [dose.id, dose]));
+  const findSurvivor = createSurvivorLookup(doses);
   return reactions.flatMap((reaction) => {
-    const deletedDose = deletedDoses.get(reaction.doseId);
-    if (reaction.deleted || deletedDose === undefined) {
-      return [];
-    }
-    const survivor = findSurvivingDose(deletedDose, doses);
-    return survivor ? [{ ...reaction, doseId: survivor.id }] : [];
+    const doseId = findSurvivor(reaction.doseId)?.id ?? reaction.doseId;
+    return reaction.deleted || doseId === reaction.doseId ? [] : [{ ...reaction, doseId }];
   });
 }

@@ -73,6 +73,8 @@ const doseSchema = v.object({
   intervalWarning: v.boolean(),
   /** Null after the author deleted their account. */
   createdBy: optionalText,
+  /** The survivor's id, on the tombstone of a merged-away dose. Older stored doses lack the field. */
+  mergedIntoId: v.nullish(v.string(), null),
 });
 
 const skipSchema = v.object({

@@ -51,8 +51,18 @@ describe('mergeDoses', () => {
   it('keeps the dose with the lowest id and deletes the other', () => {
     expect(mergeDoses([secondDose, firstDose], [], catalogue).dose).toEqual([
       firstDose,
-      { ...secondDose, deleted: true },
+      { ...secondDose, deleted: true, mergedIntoId: firstDose.id },
     ]);
+  });
+
+  it('leaves no free text in the tombstone', () => {
+    const doses = [firstDose, { ...secondDose, lot: 'A1', clinic: 'City clinic', notes: 'Cried' }];
+
+    expect(mergeDoses(doses, [], catalogue).dose[1]).toMatchObject({
+      lot: null,
+      clinic: null,
+      notes: null,
+    });
   });
 
   it('cuts neither of two long notes', () => {
@@ -145,7 +155,7 @@ describe('mergeDoses', () => {
 });
 
 describe('moveOrphanedReactions', () => {
-  const deletedDose = { ...secondDose, deleted: true };
+  const deletedDose = { ...secondDose, deleted: true, mergedIntoId: firstDose.id };
   const reaction = buildReaction({ doseId: deletedDose.id });
 
   it('moves a reaction of a merged-away dose to the survivor', () => {
@@ -154,9 +164,15 @@ describe('moveOrphanedReactions', () => {
     ]);
   });
 
-  it('leaves a reaction whose deleted dose had no duplicate', () => {
-    const otherDose = buildDose({ dateGiven: '2026-05-01' });
+  it('leaves a reaction whose dose was deleted without a merge', () => {
+    const doses = [firstDose, { ...deletedDose, mergedIntoId: null }];
 
-    expect(moveOrphanedReactions([otherDose, deletedDose], [reaction])).toEqual([]);
+    expect(moveOrphanedReactions(doses, [reaction])).toEqual([]);
+  });
+
+  it('leaves a reaction whose dose is in a cycle of merges', () => {
+    const doses = [{ ...firstDose, deleted: true, mergedIntoId: deletedDose.id }, deletedDose];
+
+    expect(moveOrphanedReactions(doses, [reaction])).toEqual([]);
   });
 });

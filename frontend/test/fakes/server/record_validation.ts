@@ -36,6 +36,7 @@ const FIELD_SCHEMAS: Record<string, v.GenericSchema> = {
   doseId: uuidSchema,
   profileIds: v.array(uuidSchema),
   createdBy: v.nullable(uuidSchema),
+  mergedIntoId: v.nullish(uuidSchema, null),
   customVaccineName: shortTextSchema,
   lot: shortTextSchema,
   clinic: shortTextSchema,

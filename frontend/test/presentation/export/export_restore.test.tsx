@@ -44,7 +44,7 @@ async function restoreFile(app, text: string) {
 
 /** The content of an export's records, without the ids and stamps that a restore assigns. */
 function listContent(exportText: string) {
-  const assignedFields = /^(id|profileIds?|doseId|attachmentId|createdBy|updatedAt)$/;
+  const assignedFields = /^(id|profileIds?|doseId|mergedIntoId|attachmentId|createdBy|updatedAt)$/;
   const { records, photos } = JSON.parse(exportText, (key, value) =>
     assignedFields.test(key) ? undefined : value,
   );

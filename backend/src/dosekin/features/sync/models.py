@@ -114,6 +114,8 @@ class DoseRow(ProfileRecordRow):
     interval_warning: Mapped[bool]
     # No foreign key: after a database restore, a device may push a dose before its author exists.
     created_by: Mapped[UUID | None] = mapped_column(index=True)
+    # No foreign key: a device may push a merged-away dose before its survivor.
+    merged_into_id: Mapped[UUID | None]
 
 
 class SkipRow(ProfileRecordRow):

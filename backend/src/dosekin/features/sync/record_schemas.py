@@ -65,6 +65,7 @@ class Dose(ProfileRecord):
     attachment_id: ShortText | None = None
     interval_warning: bool = False
     created_by: UUID | None = None
+    merged_into_id: UUID | None = None
 
 
 class Skip(ProfileRecord):

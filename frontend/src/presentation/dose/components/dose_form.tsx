@@ -60,6 +60,7 @@ export function DoseForm(props: DoseFormProps): ReactElement {
       source: 'manual' as const,
       attachmentId: null,
       createdBy: userId,
+      mergedIntoId: null,
     };
     const dose = {
       ...origin,

@@ -10,11 +10,12 @@ import {
 } from '@/domain/export/export_file';
 import { collectExportedRecords } from '@/domain/export/exported_records';
 import { BYTES_PER_MEGABYTE } from '@/domain/import/file_text';
-import type { Dose } from '@/domain/records/record_types';
-import type { Attachment, Attachments } from '@/store/attachments';
+import { groupPhotoIds } from '@/domain/records/photo_links';
+import type { Attachment } from '@/store/attachments';
 import { useProfiles, useTravelPlans } from '@/store/hooks/record_hooks';
 import { useToday } from '@/store/hooks/schedule_hooks';
 import type { FamilySummary } from '@/store/replica/replica_schemas';
+import type { Services } from '@/store/services';
 import { useServices } from '@/store/services_context';
 
 import { useToast } from '../../components/toast';
@@ -32,19 +33,21 @@ interface UsedAttachment extends Attachment {
   linkedDoseIds: string[];
 }
 
-/** Lists the photos on this device that one of `doses` shows. */
-function listUsedAttachments(attachments: Attachments, doses: readonly Dose[]): UsedAttachment[] {
-  const dosesById = new Map(doses.map((dose) => [dose.id, dose]));
-  const referencedIds = new Set(doses.map(({ attachmentId }) => attachmentId));
-  return attachments.list().flatMap((attachment) => {
-    const linkedDoseIds = attachments
-      .listLinks(attachment.profileId)
-      .filter(({ attachmentId }) => attachmentId === attachment.id)
-      .flatMap((link) => dosesById.get(link.dose.id) ?? [])
+/** Lists the photos on this device that a live dose of the profile shows. */
+function listUsedAttachments(
+  { attachments, records }: Services,
+  profileId: string,
+): UsedAttachment[] {
+  const profileAttachments = attachments.list().filter((item) => item.profileId === profileId);
+  if (profileAttachments.length === 0) return [];
+  const doses = records.listDoses(profileId);
+  const photoIdsByDose = groupPhotoIds(doses, attachments.listLinks(profileId));
+  return profileAttachments.flatMap((attachment) => {
+    const showingDoses = doses.filter(({ id }) => photoIdsByDose.get(id)?.has(attachment.id));
+    const linkedDoseIds = showingDoses
       .filter(({ attachmentId }) => attachmentId !== attachment.id)
       .map(({ id }) => id);
-    const isUsed = referencedIds.has(attachment.id) || linkedDoseIds.length > 0;
-    return isUsed ? { ...attachment, linkedDoseIds } : [];
+    return showingDoses.length > 0 ? { ...attachment, linkedDoseIds } : [];
   });
 }
 
@@ -70,11 +73,11 @@ export function useFamilyExport(family: FamilySummary): FamilyExport {
   const { t } = useTranslation();
   const showToast = useToast();
   const { exportCache, files, sharing } = useAdapters();
-  const { attachments } = useServices();
+  const services = useServices();
   const { runAction, isRunning } = useActionRunner();
   const today = useToday();
   const records = collectExportedRecords(useProfiles(), useTravelPlans());
-  const usedAttachments = listUsedAttachments(attachments, records.dose);
+  const usedAttachments = records.profile.flatMap(({ id }) => listUsedAttachments(services, id));
 
   async function shareExport(includesPhotos: boolean): Promise<void> {
     const photos = includesPhotos ? await readPhotos(usedAttachments, files) : [];

@@ -2,7 +2,6 @@ import { useAdapters } from '@/adapters/adapters_context';
 import { type DateConflict, listDateConflicts } from '@/domain/export/date_conflicts';
 import type { ExportFile } from '@/domain/export/export_file';
 import { planRestore, type RestorePlan } from '@/domain/export/restore_plan';
-import { createPhotoLink } from '@/domain/records/photo_links';
 import { useToday } from '@/store/hooks/schedule_hooks';
 import { useUserId } from '@/store/hooks/session_hooks';
 import { useServices } from '@/store/services_context';
@@ -42,11 +41,9 @@ export function useRestore(familyId: string): Restore {
     // A sync may have brought newer records while the dialog was open.
     const plan = planAgainstFamily(file);
     await records.save(plan.records, { restoresProfiles: true });
-    const doses = records.listAll().dose;
     for (const { linkedDoseIds = [], ...photo } of plan.photos) {
       // The links are written first, because a retry skips a photo that is already present.
-      const linkedDoses = doses.filter(({ id }) => linkedDoseIds.includes(id));
-      const links = linkedDoses.map((dose) => createPhotoLink(photo.id, dose));
+      const links = linkedDoseIds.map((doseId) => ({ attachmentId: photo.id, doseId }));
       await attachments.addLinks(photo.profileId, links);
       await attachments.addFromBase64(photo);
     }

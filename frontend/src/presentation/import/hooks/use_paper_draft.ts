@@ -2,7 +2,6 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isBlankRow, type ImportDraft } from '@/domain/import/import_draft';
-import { createPhotoLink } from '@/domain/records/photo_links';
 import type { Dose, Profile } from '@/domain/records/record_types';
 import { translateError } from '@/i18n/translate_error';
 import { definePaperDraft } from '@/store/paper_draft';
@@ -68,7 +67,7 @@ export function usePaperDraft(profile: Profile): PaperDraft {
     linkUnusedPages: (doses) => {
       const links = latestDraft.current.pages
         .filter(({ attachmentId }) => !isDosePhoto(attachmentId))
-        .flatMap(({ attachmentId }) => doses.map((dose) => createPhotoLink(attachmentId, dose)));
+        .flatMap(({ attachmentId }) => doses.map(({ id }) => ({ attachmentId, doseId: id })));
       return attachments.addLinks(profile.id, links);
     },
     eraseDraft: async () => {
