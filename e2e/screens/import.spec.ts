@@ -1,7 +1,7 @@
 import { buildCredential, buildHealthCardFile, buildQrTexts } from '@test/builders/import_builders';
 
 import { test } from '../support/fixtures';
-import { BABY } from '../support/sample_family';
+import { BABY, buildNamedDose } from '../support/sample_family';
 
 const CHILD = { ...BABY, birthDate: '2019-03-14', country: 'UA' };
 
@@ -37,8 +37,8 @@ async function drawPaperCard(browser) {
   return image;
 }
 
-async function openImport(app, { profile = CHILD, settings = {} } = {}) {
-  await app.openFamily({ profile: [profile] }, settings);
+async function openImport(app, { profile = CHILD, doses = [], settings = {} } = {}) {
+  await app.openFamily({ profile: [profile], dose: doses }, settings);
   await app.openProfile(profile.name);
   await app.press(app.t('profile.actions.importPaper'));
 }
@@ -127,6 +127,15 @@ test('import of a spreadsheet', async ({ app, captureScreen }) => {
   await captureScreen('import_digital_unknown_vaccine');
   await app.press('Varivax');
   await captureScreen('import_digital_unknown_status');
+});
+
+test('import of a lot number for a recorded dose', async ({ app, captureScreen }) => {
+  const csv = 'Vaccine,Date,Lot\nPriorix,2020-03-20,A69CE';
+  await openImport(app, { doses: [buildNamedDose(CHILD, 'Priorix', '2020-03-20')] });
+  await app.press(app.t('import.paper.digital'));
+
+  await app.chooseFile(app.t('import.digital.chooseFile'), 'doses.csv', csv);
+  await captureScreen('import_digital_missing_details');
 });
 
 test('import of a card in two QR codes', async ({ app, captureScreen }) => {

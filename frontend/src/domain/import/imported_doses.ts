@@ -1,10 +1,14 @@
 import type { Dataset } from '@/domain/dataset/dataset';
 import type { CalendarDate } from '@/domain/dates/calendar_date';
+import { findDuplicateDoses } from '@/domain/records/duplicate_doses';
 import type { Dose, ProfileRecords } from '@/domain/records/record_types';
 import { checkNewDoses } from '@/domain/schedule/check_dose';
+import { groupBy } from '@/domain/utils/group_by';
 
 import type { DraftRow } from './import_draft';
 import type { ReviewedRow } from './row_review';
+
+const FILLABLE_FIELDS = ['lot', 'clinic', 'notes'] as const;
 
 export interface DoseContext {
   records: ProfileRecords;
@@ -28,6 +32,28 @@ export function createImportedDoses(rows: readonly ReviewedRow[], context: DoseC
     ...dose,
     doseNumber: readyRows[index]?.row.doseNumber ?? dose.doseNumber,
   }));
+}
+
+/**
+ * Returns the recorded doses whose empty lot, clinic or notes a duplicate row fills. The row must be
+ * mergeable with the dose, so the lot of a "Hib" row never goes to a 6-in-1.
+ */
+export function fillRecordedDoses(rows: readonly ReviewedRow[], context: DoseContext): Dose[] {
+  const catalogue = context.dataset.getCatalogue();
+  const rowDoses = rows.flatMap(({ row, status, date }) =>
+    status === 'duplicate' && date !== null ? createDose(row, date, context) : [],
+  );
+  const rowDosesByDate = groupBy(rowDoses, ({ dateGiven }) => dateGiven);
+  return context.records.doses.flatMap((dose) => {
+    const duplicates = (rowDosesByDate.get(dose.dateGiven) ?? []).filter(
+      (rowDose) => findDuplicateDoses([dose, rowDose], catalogue).length > 0,
+    );
+    const filledEntries = FILLABLE_FIELDS.flatMap((field) => {
+      const value = duplicates.find((rowDose) => rowDose[field])?.[field];
+      return value && !dose[field] ? [[field, value] as const] : [];
+    });
+    return filledEntries.length > 0 ? { ...dose, ...Object.fromEntries(filledEntries) } : [];
+  });
 }
 
 function createDose(row: DraftRow, dateGiven: CalendarDate, context: DoseContext): Dose {

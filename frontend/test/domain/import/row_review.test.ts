@@ -1,7 +1,7 @@
 import { bundledDataset } from '@/dataset/bundled_dataset';
 import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import { createDraftRow, type DraftRow } from '@/domain/import/import_draft';
-import { createImportedDoses } from '@/domain/import/imported_doses';
+import { createImportedDoses, fillRecordedDoses } from '@/domain/import/imported_doses';
 import { proposeRows } from '@/domain/import/proposed_rows';
 import { reviewRows } from '@/domain/import/row_review';
 import type { Dose } from '@/domain/records/record_types';
@@ -11,6 +11,7 @@ import {
   buildProfile,
   buildProfileRecords,
 } from '@test/builders/record_builders';
+import { buildVaccineDose } from '@test/builders/schedule_builders';
 
 const catalogue = bundledDataset.getCatalogue();
 const today = '2027-01-10';
@@ -123,6 +124,43 @@ describe('createImportedDoses', () => {
     ];
 
     expect(createDoses(rows).map(({ intervalWarning }) => intervalWarning)).toEqual([false, true]);
+  });
+});
+
+describe('fillRecordedDoses', () => {
+  const mmrDose = buildVaccineDose('generic_mmr', '2026-10-05');
+
+  function fillDose(rows: DraftRow[], dose: Dose) {
+    return fillRecordedDoses(reviewDraftRows(rows, [dose]), buildContext([dose]));
+  }
+
+  it('fills the empty fields and overwrites none', () => {
+    const dose = { ...mmrDose, lot: 'A1' };
+    const row = buildRow('generic_mmr', '5.10.26', { lot: 'B2', clinic: 'City', notes: 'Cried' });
+
+    expect(fillDose([row], dose)).toEqual([{ ...dose, clinic: 'City', notes: 'Cried' }]);
+  });
+
+  it('takes each field from the first row that has it', () => {
+    const rows = [
+      buildRow('generic_mmr', '5.10.26', { lot: 'A1' }),
+      buildRow('generic_mmr', '5.10.26', { lot: 'B2', clinic: 'City' }),
+    ];
+
+    expect(fillDose(rows, mmrDose)).toEqual([{ ...mmrDose, lot: 'A1', clinic: 'City' }]);
+  });
+
+  it('returns no dose that gains nothing', () => {
+    const row = buildRow('generic_mmr', '5.10.26', { lot: 'B2' });
+
+    expect(fillDose([row], { ...mmrDose, lot: 'A1' })).toEqual([]);
+  });
+
+  it("ignores a duplicate row with only some of the dose's diseases", () => {
+    const rows = [buildRow('generic_measles', '5.10.26', { lot: 'B2' })];
+
+    expect(listStatuses(rows, [mmrDose])).toEqual(['duplicate']);
+    expect(fillDose(rows, mmrDose)).toEqual([]);
   });
 });
 

@@ -86,6 +86,19 @@ describe('Import file or QR code', () => {
     ).toBeOnTheScreen();
   });
 
+  it('adds the lot of an already recorded row to its dose', async () => {
+    const dose = buildVaccineDose('generic_mmr', '2020-03-20');
+    const { user, services } = await chooseFile('Vaccine,Date,Lot\nMMR,2020-03-20,A69CE', {
+      dose: [dose],
+    });
+    await screen.findByText(/^Saving adds missing lot numbers/);
+
+    await pressButton(user, 'Save');
+
+    await screen.findByText('1 dose saved');
+    expect(services.records.listAll().dose).toMatchObject([{ id: dose.id, lot: 'A69CE' }]);
+  });
+
   it('points out another birth date', async () => {
     await chooseFile(buildHealthCardFile(), { profile: [{ ...MIA, birthDate: '2018-01-02' }] });
 

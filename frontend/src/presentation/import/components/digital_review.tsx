@@ -30,7 +30,7 @@ export function DigitalReview({ records, patient }: DigitalReviewProps): ReactEl
     updateDraft: setDraft,
   });
   const { discardDialog, closePage } = useDiscardGuard(
-    review.doses.length + review.unfinishedRows.length > 0,
+    review.doses.length + review.filledDoses.length + review.unfinishedRows.length > 0,
   );
 
   return (

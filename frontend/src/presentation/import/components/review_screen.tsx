@@ -50,9 +50,7 @@ export function ReviewScreen(props: ReviewScreenProps): ReactElement {
           review={review}
           header={
             <>
-              {review.isAllRecorded && !isSaving && (
-                <Banner variant="success" message={t('import.review.allRecorded')} />
-              )}
+              {!isSaving && <RecordedDosesBanner review={review} />}
               {listHeader}
             </>
           }
@@ -81,6 +79,16 @@ export function ReviewScreen(props: ReviewScreenProps): ReactElement {
   );
 }
 
+function RecordedDosesBanner({ review }: { review: ImportReview }): ReactElement | null {
+  const { t } = useTranslation();
+  if (review.filledDoses.length > 0) {
+    return <Banner message={t('import.review.fillsRecorded')} />;
+  }
+  return review.isAllRecorded ? (
+    <Banner variant="success" message={t('import.review.allRecorded')} />
+  ) : null;
+}
+
 interface ReviewButtonsProps {
   review: ImportReview;
   isSaving: boolean;
@@ -92,7 +100,8 @@ function ReviewButtons({ review, isSaving, onSave }: ReviewButtonsProps): ReactE
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const count = review.doses.length;
-  const labelWithoutDoses = t(isAllRecorded ? 'common.done' : 'common.save');
+  const hasFilledDoses = review.filledDoses.length > 0;
+  const labelWithoutDoses = t(isAllRecorded && !hasFilledDoses ? 'common.done' : 'common.save');
   return (
     <View style={[styles.buttons, !isLargeText && styles.sideBySide]}>
       <Button
@@ -104,7 +113,7 @@ function ReviewButtons({ review, isSaving, onSave }: ReviewButtonsProps): ReactE
       />
       <Button
         label={count > 0 ? t('import.review.save', { count }) : labelWithoutDoses}
-        isDisabled={count === 0 && !isAllRecorded}
+        isDisabled={count === 0 && !hasFilledDoses && !isAllRecorded}
         isLoading={isSaving}
         onPress={onSave}
         style={!isLargeText && styles.button}

@@ -7,7 +7,7 @@ import {
   type DraftRow,
   type ImportDraft,
 } from '@/domain/import/import_draft';
-import { createImportedDoses } from '@/domain/import/imported_doses';
+import { createImportedDoses, fillRecordedDoses } from '@/domain/import/imported_doses';
 import { needsInput, reviewRows, type ReviewedRow } from '@/domain/import/row_review';
 import { createId } from '@/domain/records/record_ids';
 import type { Dose, ProfileRecords } from '@/domain/records/record_types';
@@ -34,6 +34,8 @@ export interface ImportReview {
   unfinishedRows: readonly ReviewedRow[];
   /** The doses that a save would add. */
   doses: readonly Dose[];
+  /** The recorded doses to which a save would add a lot, clinic or notes. */
+  filledDoses: readonly Dose[];
   /** True if there are rows and each of them duplicates a recorded dose. */
   isAllRecorded: boolean;
   /** The row whose editor is open. */
@@ -53,7 +55,7 @@ export function useImportReview(options: ImportReviewOptions): ImportReview {
   const userId = useUserId();
   const [activeRowId, setActiveRowId] = useState<string | null>(null);
 
-  const { reviewedRows, doses } = useMemo(() => {
+  const { reviewedRows, doses, filledDoses } = useMemo(() => {
     const rows = reviewRows(draft, {
       catalogue: dataset.getCatalogue(),
       today,
@@ -62,7 +64,11 @@ export function useImportReview(options: ImportReviewOptions): ImportReview {
       recordedDoses: records.doses,
     });
     const context = { records, dataset, today, source, userId };
-    return { reviewedRows: rows, doses: createImportedDoses(rows, context) };
+    return {
+      reviewedRows: rows,
+      doses: createImportedDoses(rows, context),
+      filledDoses: fillRecordedDoses(rows, context),
+    };
   }, [draft, records, dataset, today, source, userId]);
 
   function updateRows(getNextRows: (rows: readonly DraftRow[]) => DraftRow[]): void {
@@ -76,6 +82,7 @@ export function useImportReview(options: ImportReviewOptions): ImportReview {
     reviewedRows,
     unfinishedRows: reviewedRows.filter(needsInput),
     doses,
+    filledDoses,
     isAllRecorded:
       reviewedRows.length > 0 && reviewedRows.every(({ status }) => status === 'duplicate'),
     activeRowId,

@@ -9,7 +9,7 @@ import { useActionRunner } from '../../hooks/use_action_runner';
 import type { ImportReview } from './use_import_review';
 
 interface ImportSave {
-  /** Saves the ready rows and then calls `onSaved`. A failure is shown in a toast. */
+  /** Saves the new and the filled doses, then calls `onSaved`. A failure is shown in a toast. */
   saveDoses: () => void;
   isSaving: boolean;
 }
@@ -31,10 +31,11 @@ export function useImportSave(
       ...dose,
       attachmentId: dose.attachmentId ?? firstPageId,
     }));
-    if (doses.length > 0) {
-      await records.save({ dose: doses });
+    const changedDoses = [...doses, ...review.filledDoses];
+    if (changedDoses.length > 0) {
+      await records.save({ dose: changedDoses });
       haptics.play('success');
-      showToast(t('import.review.saved', { count: doses.length }));
+      showToast(t('import.review.saved', { count: doses.length || changedDoses.length }));
     }
     await onSaved(doses);
   }
