@@ -1,7 +1,7 @@
 import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import type { Catalogue } from '@/domain/catalogue/catalogue_model';
 import { type CalendarDate, type DayNumber, toCalendarDate } from '@/domain/dates/calendar_date';
-import { estimateDayCount } from '@/domain/dates/duration';
+import { addDurationToDay, estimateDayCount } from '@/domain/dates/duration';
 import type { ProfileRecords } from '@/domain/records/record_types';
 
 import { createWarning, findRepeatedDose } from './dose_evaluations';
@@ -23,7 +23,12 @@ import {
   isWithinAges,
 } from './engine/rule_limits';
 import { getSeasonEndDay } from './engine/seasons';
-import { getNextDoseNumber, getRule, getSkipDoseNumber } from './engine/series_progress';
+import {
+  getNextDoseNumber,
+  getRule,
+  getSkipDoseNumber,
+  listValidDoses,
+} from './engine/series_progress';
 import { getSkipOccurrence, isReportedSkip } from './engine/skipped_doses';
 import { getItemStatus, getOverdueDay, isNoRecordDay } from './item_status';
 import { getAskDoctorReason } from './live_vaccines';
@@ -176,6 +181,9 @@ function findSupersededDate(progress: SeriesProgress, ruleIndex: number): Calend
     getOutgrownDay(progress, ruleIndex),
     addOptionalDuration(track.originDay, isStarted ? undefined : series.maxStartAge, Infinity),
   ];
+  if (series.informationFromAge && listValidDoses(progress).length === 0) {
+    ageLimitDays.push(addDurationToDay(track.originDay, series.informationFromAge));
+  }
   // A dose that is still listed has outlasted any age limit in the past.
   const futureDays = ageLimitDays.filter((limitDay) => limitDay > track.subject.today);
   const day = Math.min(...futureDays, seasonEndDay + 1);
