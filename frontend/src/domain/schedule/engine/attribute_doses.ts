@@ -123,6 +123,43 @@ function removeTravelWarnings(attributions: DoseAttributions, { history }: Serie
   }
 }
 
+function isValidBeyond(
+  attributions: DoseAttributions,
+  dose: HistoryDose,
+  other: HistoryDose,
+): boolean {
+  return [...(attributions.get(dose) ?? [])].some(
+    ([diseaseId, { evaluated }]) =>
+      evaluated.outcome === 'valid' && !other.diseaseIds.includes(diseaseId),
+  );
+}
+
+/**
+ * A trip's dose and another on its day are no duplicates if each counts for a disease that the other
+ * lacks, like MenACWY and MenBC. The disease that they share counts once.
+ */
+function removeOverlapWarnings(
+  attributions: DoseAttributions,
+  { track, history }: SeriesProgress,
+): void {
+  for (const { dose, outcome } of history) {
+    if (outcome !== 'valid') continue;
+    const otherDoses = track.subject.doses.filter(
+      (other) =>
+        other.day === dose.day &&
+        isValidBeyond(attributions, dose, other) &&
+        isValidBeyond(attributions, other, dose),
+    );
+    for (const other of otherDoses) {
+      for (const diseaseId of dose.diseaseIds.filter((id) => other.diseaseIds.includes(id))) {
+        const pair = [dose, other].map((each) => attributions.get(each)?.get(diseaseId));
+        const duplicate = pair.findLast((each) => each?.evaluated.problem?.code === 'same_day');
+        if (duplicate) duplicate.problem = null;
+      }
+    }
+  }
+}
+
 /** Chooses, for each dose and disease, one of the evaluations that parallel tracks made. */
 export function attributeDoses(selectedSeries: readonly SeriesProgress[]): DoseAttributions {
   const attributions: DoseAttributions = new Map();
@@ -143,7 +180,9 @@ export function attributeDoses(selectedSeries: readonly SeriesProgress[]): DoseA
   }
   attributions.forEach(removeIncidentalWarnings);
   for (const progress of selectedSeries) {
-    if (progress.track.kind === 'travel') removeTravelWarnings(attributions, progress);
+    if (progress.track.kind !== 'travel') continue;
+    removeTravelWarnings(attributions, progress);
+    removeOverlapWarnings(attributions, progress);
   }
   return attributions;
 }
