@@ -1,2 +1,2 @@
 /** `year.month.day.sequence`. Raise it with every change of the dataset that users should receive. */
-export const RULES_VERSION = '2027.01.10.3';
+export const RULES_VERSION = '2027.01.10.4';

@@ -136,6 +136,7 @@ export function buildRegimens(
     immuneIfBornBefore: options.immuneIfBornBefore,
     overridesNationalSchedule: options.overridesNationalSchedule,
     acceptsNationalIntervals: options.acceptsNationalIntervals,
+    acceptsNationalCourse: options.acceptsNationalCourse,
     note: options.note,
     source: {
       id: 'travel',

@@ -35,6 +35,7 @@ export interface RegimenOptions extends Partial<
     | 'immuneIfBornBefore'
     | 'overridesNationalSchedule'
     | 'acceptsNationalIntervals'
+    | 'acceptsNationalCourse'
   >
 > {
   vaccineId: string;

@@ -168,7 +168,10 @@ export const SCHEDULE_OPTIONS: Record<string, RegimenOptions | null> = {
   'meningococcal|ACWY conjugate|CDC|standard|P2Y': MENINGOCOCCAL_FROM_2,
   'meningococcal|ACWY conjugate|CDC|standard|P7Y': MENINGOCOCCAL_FROM_2,
   'meningococcal|ACWY conjugate (Menveo)|CDC|standard|P2M': MENINGOCOCCAL,
-  'meningococcal|ACWY conjugate (Menveo)|CDC|standard|P7M': MENINGOCOCCAL,
+  'meningococcal|ACWY conjugate (Menveo)|CDC|standard|P7M': {
+    ...MENINGOCOCCAL,
+    acceptsNationalCourse: true,
+  },
 
   'polio|IPV|CDC|standard|P18Y': POLIO_PRIMARY,
   'polio|IPV|CDC|adult_booster|P18Y': { vaccineId: 'generic_ipv' },

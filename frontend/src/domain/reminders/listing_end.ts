@@ -5,8 +5,8 @@ import {
   toDayNumber,
 } from '@/domain/dates/calendar_date';
 import { toLocalDate } from '@/domain/dates/local_time';
-import { TRAVEL_OCCURRENCE_PREFIX } from '@/domain/schedule/engine/skipped_doses';
 import type { ScheduleRow } from '@/domain/schedule/schedule_types';
+import { isRowOfTrip } from '@/domain/travel/travel_series';
 
 import type { ProfilePlanInput } from './reminder_types';
 
@@ -19,11 +19,7 @@ function getSupersededDay({ items }: ScheduleRow): DayNumber {
 
 /** The departure of the coming trip that adds `row`, unless its series continues after that day. */
 function findDeparture(row: ScheduleRow, input: ProfilePlanInput): CalendarDate | undefined {
-  const plan = input.travelPlans.find(({ id }) =>
-    row.items.every(({ skipTarget }) =>
-      skipTarget.occurrence?.startsWith(TRAVEL_OCCURRENCE_PREFIX + id),
-    ),
-  );
+  const plan = input.travelPlans.find(({ id }) => isRowOfTrip(row, id));
   if (!plan || plan.departure < input.today) return undefined;
 
   const creationDate = toLocalDate(Date.parse(plan.createdAt));

@@ -83,6 +83,20 @@ function createTripRow(row: ScheduleRow, window: TripWindow, today: CalendarDate
   };
 }
 
+/** A dose that waits for a late live dose is reminded of by the dates that hold while that is unlogged. */
+function toUnspacedRow(row: ScheduleRow): ScheduleRow {
+  const { dueReason } = row;
+  if (dueReason.code !== 'live_vaccine' || !dueReason.unspacedWindow) return row;
+  const { dueDay, overdueDay } = dueReason.unspacedWindow;
+  return { ...row, dueDate: toCalendarDate(dueDay), overdueDate: toCalendarDate(overdueDay) };
+}
+
+/** A trip's dose does not turn overdue while a faster regimen is in time. */
+function toFinalDeadlineRow(row: ScheduleRow, window: TripWindow): ScheduleRow {
+  const { overdueDate, finalOverdueDate } = window;
+  return row.overdueDate === overdueDate ? { ...row, overdueDate: finalOverdueDate } : row;
+}
+
 function listDoseEntries(
   row: ScheduleRow,
   firstDate: CalendarDate,
@@ -176,15 +190,17 @@ export function planProfileReminders(input: ProfilePlanInput): ProfilePlan {
   const nextRows = input.rows.filter((row) => isOpenStatus(row.status) && !row.isProjected);
   const dueRows = nextRows.filter(({ status }) => status !== 'upcoming');
   const tripRows = new Map(
-    [...input.tripWindows].map(([row, window]) => [row, createTripRow(row, window, input.today)]),
+    [...input.tripWindows]
+      .filter(([row]) => row.category !== 'travel')
+      .map(([row, window]) => [row, createTripRow(row, window, input.today)]),
   );
   const dueTripRows = [...tripRows.values()].filter(({ status }) => status !== 'upcoming');
   const alreadyDueDate = getAlreadyDueDate([...dueRows, ...dueTripRows], input);
   const firstDates: FirstReminderDates = {};
-  const planDose = (row: ScheduleRow): DatedEntry[] => {
+  const planDose = (row: ScheduleRow, window?: TripWindow): DatedEntry[] => {
     const firstDate = getFirstDate(row, alreadyDueDate, input);
     for (const key of listFirstDateKeys(row)) firstDates[key] = firstDate;
-    return listDoseEntries(row, firstDate, input);
+    return listDoseEntries(window ? toFinalDeadlineRow(row, window) : row, firstDate, input);
   };
 
   const entries: DatedEntry[] = [];
@@ -195,8 +211,9 @@ export function planProfileReminders(input: ProfilePlanInput): ProfilePlan {
     if (appointmentEntries.length > 0) continue;
 
     const tripRow = tripRows.get(row);
-    const tripEntries = tripRow ? planDose(tripRow) : [];
-    const ownEntries = planDose(row).filter(
+    const window = input.tripWindows.get(row);
+    const tripEntries = tripRow ? planDose(tripRow, window) : [];
+    const ownEntries = planDose(toUnspacedRow(row), tripRow ? undefined : window).filter(
       ({ fireDate }) => !tripEntries.some((entry) => entry.fireDate === fireDate),
     );
     entries.push(...tripEntries, ...ownEntries);

@@ -58,7 +58,7 @@ export interface ProfilePlanInput extends PlanSettings {
   records: ProfileRecords;
   rows: readonly ScheduleRow[];
   travelPlans: readonly TravelPlan[];
-  /** The windows of the `rows` that are already due and that a trip needs. */
+  /** The windows of the `rows` that a trip needs: its own, and national ones that are already due. */
   tripWindows: ReadonlyMap<ScheduleRow, TripWindow>;
   /** The `firstDates` of the previous plan. */
   firstDates: FirstReminderDates;

@@ -16,7 +16,9 @@ export type DueReason =
   | { code: 'interval' | 'minimum_interval' | 'booster'; duration: Duration }
   /** `duration` is the time since the start of the pregnancy. */
   | { code: 'pregnancy'; duration: Duration }
-  | { code: 'season' | 'live_vaccine' | 'certificate' | 'travel' };
+  /** `unspacedWindow` applies if the live dose that this one waits for is late and stays unlogged. */
+  | { code: 'live_vaccine'; unspacedWindow?: { dueDay: DayNumber; overdueDay: DayNumber } }
+  | { code: 'season' | 'certificate' | 'travel' };
 
 export type DoseProblem =
   | {
@@ -200,6 +202,8 @@ export interface Schedule {
 /** `doseCount` further doses by `lastDay` keep a traveller on time. */
 export interface TripDeadline {
   doseCount: number;
+  /** Set if one dose completes the trip's series. A dose before this day is too young to count. */
+  firstDay?: DayNumber;
   lastDay: DayNumber;
 }
 

@@ -4,6 +4,7 @@ import { hasHadDisease } from '@/domain/schedule/skips';
 import { groupBy } from '@/domain/utils/group_by';
 
 import { planCourse } from './course_selection';
+import { mergeItems } from './item_merging';
 import { spaceLiveVaccines } from './live_spacing';
 import { listNationalVariants } from './national_variants';
 import { assessRoutineStatus, computeRoutineSchedule } from './routine_gaps';
@@ -43,6 +44,7 @@ function createItem(
     level,
     reasons,
     timing,
+    finalStartDate: null,
     leadDays: regimen.leadDays,
     givenDoseCount: 0,
     hasReportedDose: countReportedDoses(context.records, diseaseIds) > 0,
@@ -98,6 +100,7 @@ function assessGoal(
     return {
       ...createItem(goal, regimen, selected.timing, context),
       regimen,
+      finalStartDate: selected.finalStartDate,
       scheduleSource: regimen.source,
       givenDoseCount: doseDays.length,
       reliesOnReportedDose: doseDays.at(-1) === null,
@@ -109,30 +112,6 @@ function assessGoal(
   return compareLevels(goal.level, 'most_travellers') <= 0
     ? createItem(goal, youngestRegimen, timing, context)
     : undefined;
-}
-
-/**
- * Gives `item` the doses and the deadline of a selected item that must start earlier, such as a
- * primary series of which a certificate needs only the first dose.
- */
-function applyEarlierDeadline(item: TravelItem, other: TravelItem): TravelItem {
-  const { timing } = item;
-  const { isSelected, outline, timing: otherTiming } = other;
-  if (timing.status !== 'can_complete' || otherTiming.status !== 'can_complete') return item;
-  const { lastStartDate } = otherTiming.plan;
-  return isSelected && outline && lastStartDate < timing.plan.lastStartDate
-    ? { ...item, outline, timing: { ...timing, plan: { ...timing.plan, lastStartDate } } }
-    : item;
-}
-
-/** Of one disease's items, the most important that the traveller can act on, with all the reasons. */
-function mergeItems(items: [TravelItem, ...TravelItem[]]): TravelItem {
-  const unmetItems = items.filter(({ timing }) => timing.status !== 'covered');
-  const item =
-    unmetItems.find(({ timing }) => timing.status !== 'in_progress') ?? unmetItems[0] ?? items[0];
-  const otherItems = items.filter((other) => other !== item);
-  const reasons = [item, ...otherItems].flatMap((each) => each.reasons);
-  return { ...otherItems.reduce(applyEarlierDeadline, item), reasons };
 }
 
 export function assessPerson(context: TravelContext): TravelItem[] {

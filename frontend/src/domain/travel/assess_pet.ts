@@ -99,6 +99,7 @@ function assessEntry(stop: Stop, index: number, context: TravelContext): TravelI
     regimen: null,
     scheduleSource: source ?? null,
     outline: outlineDoses(course, timing, limits, context),
+    finalStartDate: null,
     optInKey: null,
     isSelected: true,
     spacedDiseaseKeys: [],

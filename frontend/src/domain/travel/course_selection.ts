@@ -1,11 +1,12 @@
 import { type CalendarDate, toDayNumber } from '@/domain/dates/calendar_date';
+import { addDurationToDay } from '@/domain/dates/duration';
 import type { ScheduleRule } from '@/domain/schedule/rule_model';
 
 import { getCourseTiming, isCourseApplicable } from './course_timing';
 import { listDoseDays } from './dose_days';
 import { getPlan } from './dose_plan';
 import { type Course, evaluateCourse, getNextRule } from './regimen_course';
-import { listCombinationDays } from './routine_gaps';
+import { findCombinations } from './routine_gaps';
 import {
   countReportedDoses,
   getDiseaseIds,
@@ -20,7 +21,12 @@ interface TimedCourse {
   timing: Timing;
 }
 
-interface PlannedCourse extends TimedCourse {
+interface SelectedCourse extends TimedCourse {
+  /** The last day to start by any regimen that is in time. */
+  finalStartDate: CalendarDate | null;
+}
+
+interface PlannedCourse extends SelectedCourse {
   outline: SeriesOutline;
 }
 
@@ -80,6 +86,25 @@ function restartsTooSoon(
   );
 }
 
+/** True if starting `candidate` would let a started course lapse whose outcome is no worse. */
+function abandonsCourse(candidate: TimedCourse, other: TimedCourse): boolean {
+  const { regimen, doseDays } = other.course;
+  return (
+    candidate.course.doseDays.length === 0 &&
+    !!regimen.restartsAfterLapse &&
+    doseDays.length > 0 &&
+    doseDays.length < regimen.dosesBeforeTravel &&
+    getOutcomeRank(other) <= getOutcomeRank(candidate)
+  );
+}
+
+function findFinalStartDate(courses: readonly TimedCourse[]): CalendarDate | null {
+  const dates = courses.flatMap(({ timing }) =>
+    timing.status === 'can_complete' ? timing.plan.lastStartDate : [],
+  );
+  return dates.sort().at(-1) ?? null;
+}
+
 /** True if `other` counts a dose that `course` does not, or needs no grace period where `course` does. */
 function rejectsDoseOf(course: Course, other: Course): boolean {
   const countsOtherDose = other.doseDays.some(
@@ -93,12 +118,13 @@ function rejectsDoseOf(course: Course, other: Course): boolean {
 function selectCourse(
   regimens: readonly Regimen[],
   context: TravelContext,
-): TimedCourse | undefined {
+): SelectedCourse | undefined {
   const courses = regimens
     .map((regimen) => evaluateCourse(regimen, context))
     .filter((course) => isCourseApplicable(course, context))
     .map((course) => ({ course, timing: getCourseTiming(course, context) }))
     .filter((each, _, all) => !all.some((other) => restartsTooSoon(each, other, context.today)))
+    .filter((each, _, all) => !all.some((other) => abandonsCourse(each, other)))
     .sort((first, second) => compareCourses(first, second, context));
   const [bestCourse] = courses;
   const isAfterDeparture = context.subject.today > context.departureDay;
@@ -107,10 +133,12 @@ function selectCourse(
     isAfterDeparture && bestCourse?.timing.status !== 'covered'
       ? courses.sort(compareDoseCounts)[0]
       : bestCourse;
+  if (!selected) return undefined;
   // The selected regimen must not put a warning on a dose that followed another one.
-  return selected && courses.some(({ course }) => rejectsDoseOf(selected.course, course))
-    ? { ...selected, course: { ...selected.course, ignoresDoses: true } }
-    : selected;
+  const course = courses.some((other) => rejectsDoseOf(selected.course, other.course))
+    ? { ...selected.course, ignoresDoses: true }
+    : selected.course;
+  return { course, timing: selected.timing, finalStartDate: findFinalStartDate(courses) };
 }
 
 /** Drops the recurrence of a booster: a trip asks for one dose, not for one every few years. */
@@ -139,6 +167,7 @@ function outlineCourse({ course, timing }: TimedCourse, context: TravelContext):
     remainingRules: needsBooster
       ? [toSingleRule(getNextRule(regimen, doseDays.length))]
       : primaryRules,
+    firstDay: addDurationToDay(context.subject.birthDay, regimen.minAge),
     doseDays: doseDays.filter((day) => day !== null),
   };
 }
@@ -153,27 +182,25 @@ export function planCourse(
 ): PlannedCourse | undefined {
   const selected = selectCourse(regimens, context);
   if (!selected) return undefined;
-  const { records, dataset, subject, trip, today } = context;
+  const { records, dataset, trip, today } = context;
   const { purpose, diseaseKey } = selected.course.regimen;
   const outline = outlineCourse(selected, context);
   const canUseCombinations =
     purpose !== 'routine' && outline.remainingRules.length > 0 && isChildTraveller(records, trip);
-  const combinationDays = canUseCombinations
-    ? listCombinationDays(getDiseaseIds(dataset, diseaseKey), context)
-    : [];
-  if (combinationDays.length === 0) return { ...selected, outline };
+  const combinations = canUseCombinations
+    ? findCombinations(getDiseaseIds(dataset, diseaseKey), context)
+    : undefined;
+  if (!combinations) return { ...selected, outline };
 
-  const combinedContext = { ...context, combinationDays };
+  const combinedContext = { ...context, combinationDays: combinations.days };
   const combined = selectCourse(regimens, combinedContext) ?? selected;
-  // The combinations after one that is already due can move every day, and the deadline with them.
-  const hasMovingDeadline =
-    combinationDays[0] === subject.today &&
-    (getPlan(combined.timing)?.lastStartDate ?? today) <= today;
-  if (hasMovingDeadline && combined.timing.status === selected.timing.status) {
-    return { ...selected, outline: { ...outline, remainingRules: [] } };
-  }
   const combinedOutline = outlineCourse(combined, context);
   const doseCount = countSeparateDoses(combined, combinedContext);
   const remainingRules = combinedOutline.remainingRules.slice(0, doseCount);
-  return { ...combined, outline: { ...combinedOutline, remainingRules } };
+  // A deadline that derives from a moving combination would move with it, so the regimen's own applies.
+  const lastStartDay = toDayNumber(getPlan(combined.timing)?.lastStartDate ?? today);
+  const hasMovingDeadline = combinations.isMoving && lastStartDay <= Math.min(...combinations.days);
+  return hasMovingDeadline && combined.timing.status === selected.timing.status
+    ? { ...selected, outline: { ...combinedOutline, remainingRules, isDueAtOnce: true } }
+    : { ...combined, outline: { ...combinedOutline, remainingRules } };
 }

@@ -35,9 +35,19 @@ export function computeRoutineSchedule(diseaseIds: string[], context: TravelCont
   return computeSchedule(records, { ...dataset, getCountrySchedule }, today);
 }
 
-/** The days of the open national doses that cover `diseaseIds` and others too, in ascending order. */
-export function listCombinationDays(diseaseIds: string[], context: TravelContext): DayNumber[] {
-  const { records, dataset, subject } = context;
+interface Combinations {
+  /** In ascending order. */
+  days: DayNumber[];
+  /** True if the first day moves daily: that dose is already due, or counts from one that is. */
+  isMoving: boolean;
+}
+
+/** Finds the open national doses that cover `diseaseIds` and others too. */
+export function findCombinations(
+  diseaseIds: string[],
+  context: TravelContext,
+): Combinations | undefined {
+  const { records, dataset, subject, today } = context;
   const listCombinedIds = (vaccineId: string | null): string[] => {
     const coveredIds = findVaccine(dataset.getCatalogue(), vaccineId)?.diseaseIds ?? [];
     const isCombination =
@@ -46,10 +56,21 @@ export function listCombinationDays(diseaseIds: string[], context: TravelContext
   };
   const { rules } = selectRules(dataset, records.profile);
   const combinedIds = rules.series.flatMap(({ vaccineId }) => listCombinedIds(vaccineId));
-  if (combinedIds.length === 0) return [];
-  return computeRoutineSchedule(combinedIds, context)
-    .rows.filter((row) => isOpenStatus(row.status) && listCombinedIds(row.vaccineId).length > 0)
-    .map(({ dueDate }) => Math.max(toDayNumber(dueDate), subject.today));
+  if (combinedIds.length === 0) return undefined;
+  const openRows = computeRoutineSchedule(combinedIds, context).rows.filter(({ status }) =>
+    isOpenStatus(status),
+  );
+  const rows = openRows.filter(({ vaccineId }) => listCombinedIds(vaccineId).length > 0);
+  const [firstRow] = rows;
+  if (!firstRow) return undefined;
+  const followsDueDose =
+    firstRow.isProjected &&
+    firstRow.dueReason.code !== 'age' &&
+    openRows.some(({ dueDate }) => dueDate <= today);
+  return {
+    days: rows.map(({ dueDate }) => Math.max(toDayNumber(dueDate), subject.today)),
+    isMoving: firstRow.dueDate <= today || followsDueDose,
+  };
 }
 
 /** The doses due by departure and, for a child who is behind, the rest of the backlog. */

@@ -134,6 +134,8 @@ const regimenSchema = v.object({
   overridesNationalSchedule: optionalFlag,
   /** A child's doses also count at the intervals of a national series of the same vaccine. */
   acceptsNationalIntervals: optionalFlag,
+  /** The doses that a national series of the same vaccine gives under `ageLimit` are a regimen too. */
+  acceptsNationalCourse: optionalFlag,
   isLifelong: optionalFlag,
   immuneIfBornBefore: v.optional(v.string()),
   note: v.optional(v.picklist(REGIMEN_NOTES)),

@@ -2,13 +2,16 @@ import { findVaccine } from '@/domain/catalogue/catalogue_lookup';
 import type { Dataset } from '@/domain/dataset/dataset';
 import {
   type CalendarDate,
+  compareDates,
   type DayNumber,
   toCalendarDate,
   toDayNumber,
 } from '@/domain/dates/calendar_date';
+import { addDurationToDay } from '@/domain/dates/duration';
 import { toLocalDate } from '@/domain/dates/local_time';
 import type { ProfileRecords, TravelPlan } from '@/domain/records/record_types';
 import { addOptionalDuration } from '@/domain/schedule/engine/rule_limits';
+import { TRAVEL_OCCURRENCE_PREFIX } from '@/domain/schedule/engine/skipped_doses';
 import { isOpenStatus } from '@/domain/schedule/item_status';
 import type { ScheduleRule } from '@/domain/schedule/rule_model';
 import { selectRules } from '@/domain/schedule/rule_selection';
@@ -56,13 +59,13 @@ function addDeadline(rule: ScheduleRule, item: TravelItem, context: PlanContext)
   const { birthDay, creationDay } = context;
   if (getLastStartDay(item) === Infinity) return rule;
 
-  // A rule can count a dose at a lower age than its regimen offers one.
   const firstDay = Math.max(
-    addOptionalDuration(birthDay, item.regimen?.minAge, birthDay),
+    item.outline?.firstDay ?? birthDay,
     addOptionalDuration(birthDay, rule.minAge, birthDay),
   );
   const continuesSeries = rule.minInterval !== undefined && !rule.isBooster;
-  const dueDay = continuesSeries ? creationDay : getDueDay(item, context);
+  const dueDay =
+    continuesSeries || item.outline?.isDueAtOnce ? creationDay : getDueDay(item, context);
   return {
     ...rule,
     minAge: `P${firstDay - birthDay}D`,
@@ -72,10 +75,15 @@ function addDeadline(rule: ScheduleRule, item: TravelItem, context: PlanContext)
 }
 
 /** The national schedule makes the trip's doses needless if it meets one of these. */
-function listDeadlines({ timing, leadDays }: TravelItem, departureDay: DayNumber): TripDeadline[] {
+function listDeadlines(
+  { timing, leadDays, outline }: TravelItem,
+  { birthDay, departureDay }: PlanContext,
+): TripDeadline[] {
   if (timing.status !== 'can_complete') return [];
   const { lastStartDate, remainingDoseCount } = timing.plan;
-  const firstDeadline = { doseCount: 1, lastDay: toDayNumber(lastStartDate) };
+  const finalAge = outline?.remainingRules.length === 1 && outline.remainingRules[0]?.minAge;
+  const firstDay = finalAge ? addDurationToDay(birthDay, finalAge) : undefined;
+  const firstDeadline = { doseCount: 1, firstDay, lastDay: toDayNumber(lastStartDate) };
   return remainingDoseCount > 1
     ? [firstDeadline, { doseCount: remainingDoseCount, lastDay: departureDay - leadDays }]
     : [firstDeadline];
@@ -139,7 +147,7 @@ function listPlanSeries(plan: TravelPlan, context: PlanContext): TravelSeries[] 
     if (!openRules) return [];
     // The engine finds a source by id, and each vaccine of a trip has its own.
     const source = { ...(item.reasons[0]?.source ?? scheduleSource), id: `${plan.id}/${item.key}` };
-    const deadlines = listDeadlines(item, context.departureDay);
+    const deadlines = listDeadlines(item, context);
     // The diseases of one vaccine can differ in their histories: MenACWY after MenA.
     return diseaseIds.flatMap((diseaseId) => {
       const rules = [...outline.listGivenRules(diseaseId), ...openRules];
@@ -150,8 +158,8 @@ function listPlanSeries(plan: TravelPlan, context: PlanContext): TravelSeries[] 
 }
 
 /**
- * The series that saved trips add to a profile's schedule. After departure only the series that
- * have been started remain.
+ * The series that saved trips add to a profile's schedule, by departure, which decides between equal
+ * deadlines. After departure only the series that have been started remain.
  */
 export function listTravelSeries(
   records: ProfileRecords,
@@ -161,12 +169,51 @@ export function listTravelSeries(
 ): TravelSeries[] {
   return plans
     .filter(({ profileIds }) => profileIds.includes(records.profile.id))
+    .sort((first, second) => compareDates(first.departure, second.departure))
     .flatMap((plan) => listPlanSeries(plan, createPlanContext(records, plan, dataset, today)));
 }
 
+export function isRowOfTrip({ items }: ScheduleRow, tripId: string): boolean {
+  return items.every(({ skipTarget }) =>
+    skipTarget.occurrence?.startsWith(TRAVEL_OCCURRENCE_PREFIX + tripId),
+  );
+}
+
+/** The next dose that `plan` itself adds for `item`, or else the national row that is already due. */
+function findTripRow(
+  { diseaseIds: [diseaseId = ''] }: TravelItem,
+  plan: TravelPlan,
+  rows: readonly ScheduleRow[],
+  dataset: Dataset,
+): ScheduleRow | undefined {
+  const row = rows.find(({ status, vaccineId, diseaseIds }) => {
+    const coveredIds = findVaccine(dataset.getCatalogue(), vaccineId)?.diseaseIds ?? diseaseIds;
+    return isOpenStatus(status) && coveredIds.includes(diseaseId);
+  });
+  if (row?.category !== 'travel') return row?.status === 'upcoming' ? undefined : row;
+  return isRowOfTrip(row, plan.id) ? row : undefined;
+}
+
+function createWindow(
+  row: ScheduleRow,
+  item: TravelItem,
+  plan: TravelPlan,
+  context: PlanContext,
+): TripWindow {
+  const dueDay = Math.max(getDueDay(item, context), toDayNumber(row.dueDate));
+  const overdueDay = getOverdueDay(item, context);
+  const finalStartDay = item.finalStartDate ? toDayNumber(item.finalStartDate) : -Infinity;
+  return {
+    key: `${row.key}/${plan.id}/${plan.departure}`,
+    dueDate: toCalendarDate(dueDay),
+    overdueDate: toCalendarDate(overdueDay),
+    finalOverdueDate: toCalendarDate(Math.max(overdueDay, finalStartDay + 1)),
+  };
+}
+
 /**
- * Finds, for each dose that a coming trip needs, the national row that gives it and is already due.
- * A row that serves several doses or trips gets the window that ends first.
+ * Finds the window of each row that gives the next dose for a coming trip. A row that serves several
+ * doses or trips gets the window that ends first.
  */
 export function findTripWindows(
   records: ProfileRecords,
@@ -175,25 +222,18 @@ export function findTripWindows(
   dataset: Dataset,
   today: CalendarDate,
 ): Map<ScheduleRow, TripWindow> {
-  const findNextRow = ({ diseaseIds: [diseaseId = ''] }: TravelItem): ScheduleRow | undefined =>
-    rows.find(({ status, vaccineId, diseaseIds }) => {
-      const coveredIds = findVaccine(dataset.getCatalogue(), vaccineId)?.diseaseIds ?? diseaseIds;
-      return isOpenStatus(status) && coveredIds.includes(diseaseId);
-    });
-
   const windows = new Map<ScheduleRow, TripWindow>();
   for (const plan of plans) {
     if (plan.departure < today || !plan.profileIds.includes(records.profile.id)) continue;
     const context = createPlanContext(records, plan, dataset, today);
     for (const item of context.items) {
-      const row = item.isSelected && getLastStartDay(item) < Infinity && findNextRow(item);
-      if (!row || row.category === 'travel' || row.status === 'upcoming') continue;
-      const overdueDate = toCalendarDate(getOverdueDay(item, context));
+      const needsDose = item.isSelected && getLastStartDay(item) < Infinity;
+      const row = needsDose && findTripRow(item, plan, rows, dataset);
+      if (!row) continue;
+      const window = createWindow(row, item, plan, context);
       const earlierWindow = windows.get(row);
-      if (earlierWindow && earlierWindow.overdueDate <= overdueDate) continue;
-      const dueDay = Math.max(getDueDay(item, context), toDayNumber(row.dueDate));
-      const key = `${row.key}/${plan.id}/${plan.departure}`;
-      windows.set(row, { key, dueDate: toCalendarDate(dueDay), overdueDate });
+      if (!earlierWindow || window.overdueDate < earlierWindow.overdueDate)
+        windows.set(row, window);
     }
   }
   return windows;

@@ -59,6 +59,10 @@ export interface SeriesOutline {
   /** One rule for each dose on record against `diseaseId` that the engine will count. */
   listGivenRules(diseaseId: string): ScheduleRule[];
   remainingRules: ScheduleRule[];
+  /** The first day on which the next dose is offered. A rule can count a dose at a lower age. */
+  firstDay?: DayNumber;
+  /** True if the next dose goes with a routine dose that is already due. */
+  isDueAtOnce?: boolean;
   /** The days of the dated doses that count. */
   doseDays: DayNumber[];
 }
@@ -81,6 +85,8 @@ export interface TravelItem {
   level: TravelLevel;
   reasons: AdviceReason[];
   timing: Timing;
+  /** The last day to start by any regimen. Null if no regimen is in time, or none sets the doses. */
+  finalStartDate: CalendarDate | null;
   /** The days from the last dose to protection. */
   leadDays: number;
   /** The doses that count, reported ones included. */
@@ -103,10 +109,12 @@ export interface TravelItem {
   petEntry: PetEntry | null;
 }
 
-/** When a trip needs a dose that the national schedule lists under its own, earlier dates. */
+/** When a trip needs a dose. The national schedule can list it under its own, earlier dates. */
 export interface TripWindow {
   /** Identifies the dose, the trip and its departure date. */
   key: string;
   dueDate: CalendarDate;
   overdueDate: CalendarDate;
+  /** After `overdueDate` if a faster regimen takes over on that day. */
+  finalOverdueDate: CalendarDate;
 }

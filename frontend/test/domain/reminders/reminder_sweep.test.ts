@@ -67,6 +67,12 @@ function sharesDisease(first: { diseaseIds: string[] }, second: { diseaseIds: st
   return first.diseaseIds.some((id) => second.diseaseIds.includes(id));
 }
 
+/** A dose that waits for an overdue live one becomes due before the date that its row shows. */
+function isFirstDueDate({ key }: { key: string }, date: string, listRows): boolean {
+  const getStatus = (day: string) => listRows(day).find((row) => row.key === key)?.status;
+  return getStatus(addDays(date, -1)) === 'upcoming' && getStatus(date) === 'due';
+}
+
 const simulations = [
   ...sampledPeople,
   ...fixedProfiles.map((profile) => ({ profile, leadDays: 7 })),
@@ -86,14 +92,16 @@ it('reminds of every outstanding dose within a week', () => {
 });
 
 it('reminds of every next dose that becomes due, by its due date', () => {
-  const missedDoses = simulations.flatMap(({ label, rows, entries }) =>
+  const missedDoses = simulations.flatMap(({ label, rows, entries, listRows }) =>
     rows
       .filter((row) => row.status === 'upcoming' && !row.isProjected && row.dueDate <= END_DATE)
       .filter(
-        ({ vaccineId, dueDate }) =>
+        (row) =>
           !entries.some(
-            (entry) =>
-              entry.vaccineId === vaccineId && entry.date === dueDate && entry.fireDate <= dueDate,
+            ({ vaccineId, date, fireDate }) =>
+              vaccineId === row.vaccineId &&
+              fireDate <= date &&
+              (date === row.dueDate || isFirstDueDate(row, date, listRows)),
           ),
       )
       .map(({ vaccineId }) => `${label} ${vaccineId}`),

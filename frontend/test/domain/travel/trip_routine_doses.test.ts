@@ -63,6 +63,27 @@ describe("an infant's hepatitis B doses for a trip", () => {
   });
 });
 
+describe('hepatitis B whose routine combination follows two overdue doses', () => {
+  const traveller = { country: 'KZ', birthDate: '2026-08-22', departure: '2027-05-01' };
+  const { records, plan } = buildInputs(traveller);
+
+  it.each([TODAY, '2027-01-12', '2027-02-20'])('has the same deadline on %s', (today) => {
+    const items = assessTraveller(records, plan, bundledDataset, today);
+
+    expect(items.find(({ diseaseKey }) => diseaseKey === 'hepatitis_b')?.timing).toMatchObject({
+      plan: { lastStartDate: '2027-03-06' },
+    });
+  });
+
+  it('is due with the first of them', () => {
+    expect(formatDoses(computePlan(traveller).plannedDoses, 'hepatitis_b')).toEqual([
+      `${TODAY} generic_hepb`,
+      '2027-02-08 generic_hepb',
+      `2027-03-08 ${HEXAVALENT_ID}`,
+    ]);
+  });
+});
+
 describe.each(['DE', 'DK', 'FR', 'GB', 'NL'])('a newborn in %s who follows the plan', (country) => {
   describe.each([65, 80, 95, 110, 140, 200])('and departs in %i days', (dayCount) => {
     const traveller = { country, birthDate: '2027-01-04', departure: addDays(TODAY, dayCount) };

@@ -60,6 +60,24 @@ it('does not delay the first reminder past a deadline that is under a week away'
   expect(await listFireTimes(device, /Due now: .*Typhoid/)).toEqual(['2027-01-12T09:00:00.000Z']);
 });
 
+describe('a vaccine with a faster regimen is called overdue only when that is too late', () => {
+  it("as a trip's own dose", async () => {
+    const device = await createTravellerDevice(ADULT, '2027-09-01');
+
+    expect(await listFireTimes(device, /Overdue: .*Hepatitis B/)).toEqual([
+      '2027-08-12T09:00:00.000Z',
+    ]);
+  });
+
+  it('as a national dose', async () => {
+    const device = await createTravellerDevice({ ...ADULT, country: 'US' }, '2027-09-01');
+
+    expect(await listFireTimes(device, /Overdue: .*Hepatitis B/)).toEqual([
+      '2027-08-12T09:00:00.000Z',
+    ]);
+  });
+});
+
 it("does not call a trip's dose overdue after departure", async () => {
   const device = await createTravellerDevice({ ...ADULT, country: 'US' }, '2027-06-01');
 

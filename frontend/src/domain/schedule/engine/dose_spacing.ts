@@ -1,6 +1,7 @@
 import type { DayNumber } from '@/domain/dates/calendar_date';
 import { addDurationToDay, estimateDayCount } from '@/domain/dates/duration';
 
+import { getOverdueDay } from '../item_status';
 import { LIVE_VACCINE_SPACING_DAYS } from '../live_vaccines';
 import type { DueReason } from '../schedule_types';
 import { DEFAULT_MIN_INTERVAL_DAYS } from './dose_problems';
@@ -96,6 +97,25 @@ function missesTripDeadline(
   });
 }
 
+function hasUnspacedWindow(reason: DueReason): boolean {
+  return reason.code === 'live_vaccine' && reason.unspacedWindow !== undefined;
+}
+
+/** True for a dose whose planned day moves daily: it is past its due date, or waits for one that is. */
+function isPlannedFromToday({ forecast, plannedDay }: PlannedDose): boolean {
+  return forecast.dueDay < plannedDay || hasUnspacedWindow(forecast.dueReason);
+}
+
+/** The reason for a wait that ends on the dose's own due date if no dose is logged by then. */
+function createProvisionalReason({ forecast, isProjected }: PlannedDose): DueReason {
+  const { dueDay, pastDueDay, dueReason } = forecast;
+  if (isProjected) return LIVE_REASON;
+  if (hasUnspacedWindow(dueReason)) return dueReason;
+  const windowEndDay = pastDueDay !== null && pastDueDay > dueDay ? pastDueDay - 1 : null;
+  const unspacedWindow = { dueDay, overdueDay: getOverdueDay(dueDay, windowEndDay) };
+  return { code: 'live_vaccine', unspacedWindow };
+}
+
 /**
  * Separates `laterDoses` from the live `visitDoses` of `visitDay`, by 28 days. A dose for a trip shares
  * a day with them instead: theirs if it is allowed by then, and otherwise its own, unless one of them
@@ -107,8 +127,17 @@ function resolveLiveConflict(
   visitDoses: readonly PlannedDose[],
   laterDoses: readonly PlannedDose[],
 ): TrackProjection[] {
-  const moveLiveDoses = (doses: readonly PlannedDose[], day: DayNumber): TrackProjection[] =>
-    postponeDoses(projections, new Map(doses.map((dose) => [dose, { day, reason: LIVE_REASON }])));
+  const moveLiveDoses = (doses: readonly PlannedDose[], day: DayNumber): TrackProjection[] => {
+    const isProvisional = doses === laterDoses && visitDoses.some(isPlannedFromToday);
+    const createPostponement = (dose: PlannedDose): Postponement => ({
+      day,
+      reason: isProvisional ? createProvisionalReason(dose) : LIVE_REASON,
+    });
+    return postponeDoses(
+      projections,
+      new Map(doses.map((dose) => [dose, createPostponement(dose)])),
+    );
+  };
   const spacedDay = visitDay + LIVE_VACCINE_SPACING_DAYS;
   const tripDose = laterDoses.find(
     (dose) =>

@@ -3,7 +3,7 @@ import type { DayNumber } from '@/domain/dates/calendar_date';
 import { findBoosterPostponements, spaceLiveDoses } from './dose_spacing';
 import type { PlannedDose, TrackProjection } from './engine_types';
 import { postponeDoses } from './reproject';
-import { applySurplusDiseases, applyTravelShot } from './shot_effects';
+import { applySurplusDiseases } from './shot_effects';
 import {
   listVisits,
   replaceVaccines,
@@ -11,6 +11,7 @@ import {
   type Shot,
   type VaccineContext,
 } from './shots';
+import { applyTravelShot } from './travel_shots';
 import { applyVaccineInterval, type IntervalTrack, listIntervalTracks } from './vaccine_intervals';
 
 /** Applies `shot` to the tracks that have no dose in it. Returns `projections` if none changes. */

@@ -10,6 +10,7 @@ import { projectSeries } from './project';
 import { removeDosesFromNationalDay } from './reproject';
 import { createProjectedDose } from './series_progress';
 import { getNarrowVaccineId, listVisits, type VaccineContext } from './shots';
+import { postponeForTrips } from './travel_shots';
 
 export function findOpenDose({ plannedDoses }: TrackProjection): PlannedDose | undefined {
   return plannedDoses.find(({ skip }) => !skip);
@@ -84,9 +85,10 @@ function removeDuplicateDoses(projections: TrackProjection[]): TrackProjection[]
     );
   const trips = projections.filter(({ track }) => track.kind === 'travel');
   if (trips.length === 0) return national;
+  const postponed = postponeForTrips(national, trips);
   return [
-    ...national,
-    ...keepEarliestTrip(trips.map((trip) => removeCoveredTravelDoses(trip, national))),
+    ...postponed,
+    ...keepEarliestTrip(trips.map((trip) => removeCoveredTravelDoses(trip, postponed))),
   ];
 }
 

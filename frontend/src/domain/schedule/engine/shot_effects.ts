@@ -16,13 +16,7 @@ import type {
 } from './engine_types';
 import { evaluateDose } from './evaluate_doses';
 import { computeDoseDates } from './forecast';
-import {
-  postponeDoses,
-  type Postponement,
-  removeDosesFromNationalDay,
-  replaceDose,
-  reprojectFromProgress,
-} from './reproject';
+import { postponeDoses, type Postponement, replaceDose, reprojectFromProgress } from './reproject';
 import { hasCvxCode, isBoosterRule, isDoseOfSeries } from './rule_limits';
 import { createProjectedDose, getRule } from './series_progress';
 import {
@@ -34,8 +28,8 @@ import {
 } from './shots';
 
 /** A longer wait, or an avoidable one in early infancy, costs more protection than one repeated dose. */
-const MAX_WAIT_DAYS = 56;
-const MIN_WAIT_AGE = 'P6M';
+export const MAX_WAIT_DAYS = 56;
+export const MIN_WAIT_AGE = 'P6M';
 const MAX_BOOSTER_WAIT_DAYS = 184;
 const NEXT_DAY_REASON: DueReason = { code: 'minimum_interval', duration: 'P1D' };
 
@@ -72,7 +66,7 @@ export function createShotDose({
   return createProjectedDose(progress.track, vaccineId, plannedDay);
 }
 
-function evaluateSurplus(projection: TrackProjection, shot: Shot): SurplusEvaluation[] {
+export function evaluateSurplus(projection: TrackProjection, shot: Shot): SurplusEvaluation[] {
   const nextDose = findAffectedDose(projection, shot);
   const dose = createShotDose(shot);
   if (!nextDose || !isDoseOfSeries(nextDose.progress.series, dose)) return [];
@@ -245,31 +239,4 @@ export function applySurplusDiseases(
     const evaluation = evaluations.find((candidate) => candidate.projection === projection);
     return evaluation ? applyEvaluation(shot, evaluation) : projection;
   });
-}
-
-/**
- * Projects the routine doses after a trip's shot again, as logging it would. The trip's doses from the
- * next of them on are planned once that one is logged.
- */
-export function applyTravelShot(projections: TrackProjection[], shot: Shot): TrackProjection[] {
-  const [{ progress, plannedDay }] = shot.doses;
-  const diseaseIds = progress.track.subject.findVaccine(shot.vaccineId)?.diseaseIds ?? [];
-  const evaluations = projections
-    .filter(({ track }) => diseaseIds.includes(track.diseaseId))
-    .flatMap((projection) => evaluateSurplus(projection, shot));
-  if (evaluations.length === 0) return projections;
-  const reprojected = projections.map((projection) => {
-    const evaluation = evaluations.find((candidate) => candidate.projection === projection);
-    return evaluation
-      ? reprojectFromProgress(projection, evaluation.nextDose, evaluation.progress, plannedDay)
-      : projection;
-  });
-  const national = reprojected.filter(
-    ({ track }) => track.kind !== 'travel' && diseaseIds.includes(track.diseaseId),
-  );
-  return reprojected.map((projection) =>
-    projection.track.kind === 'travel' && diseaseIds.includes(projection.track.diseaseId)
-      ? removeDosesFromNationalDay(projection, national, plannedDay)
-      : projection,
-  );
 }
