@@ -1,4 +1,4 @@
-import type { Duration } from '@/domain/dates/duration';
+import { type Duration, estimateDayCount } from '@/domain/dates/duration';
 import { GRACE_PERIOD_DAYS } from '@/domain/schedule/engine/rule_limits';
 import type {
   AgeLimits,
@@ -52,10 +52,24 @@ function findRequiredBrandId(dose: CdsiDose, { cvx, mvx }: CdsiVaccine): string 
   return isAnyBrandAllowed ? undefined : getKnownValue(BRAND_VACCINE_IDS, `${cvx}/${mvx}`);
 }
 
+function includesVaccine(allowable: CdsiVaccine, preferable: CdsiVaccine): boolean {
+  const toDayCount = (age: string | undefined, defaultDayCount: number): number =>
+    age === undefined ? defaultDayCount : estimateDayCount(convertDuration(age));
+  return (
+    allowable.cvx === preferable.cvx &&
+    toDayCount(allowable.beginAge, 0) <= toDayCount(preferable.beginAge, 0) &&
+    toDayCount(allowable.endAge, Infinity) >= toDayCount(preferable.endAge, Infinity)
+  );
+}
+
+/** Omits a preferable vaccine that is also allowable at all of its ages. */
 function convertAllowedVaccines(dose: CdsiDose): AllowedVaccines[] {
-  const vaccines = [...(dose.allowableVaccine ?? []), ...(dose.preferableVaccine ?? [])];
+  const { allowableVaccine = [], preferableVaccine = [] } = dose;
+  const additionalVaccines = preferableVaccine.filter(
+    (preferable) => !allowableVaccine.some((allowable) => includesVaccine(allowable, preferable)),
+  );
   const groups = groupBy(
-    vaccines,
+    [...allowableVaccine, ...additionalVaccines],
     (vaccine) => `${vaccine.beginAge}/${vaccine.endAge}/${findRequiredBrandId(dose, vaccine)}`,
   );
   return [...groups.values()].map((group) => {

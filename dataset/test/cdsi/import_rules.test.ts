@@ -56,4 +56,24 @@ describe('convertDose', () => {
   it('makes a dose that recurs without a season a booster for life', () => {
     expect(convertDose({ recurringDose: 'Yes', interval: [interval] }).boosterInterval).toBe('P3Y');
   });
+
+  it('omits a preferable vaccine that is allowable at all of its ages', () => {
+    const dose = {
+      recurringDose: 'No',
+      allowableVaccine: [{ cvx: '20', beginAge: '6 weeks - 4 days' }],
+      preferableVaccine: [{ cvx: '20', beginAge: '6 weeks', endAge: '7 years' }],
+    };
+
+    expect(convertDose(dose).allowedVaccines).toEqual([{ cvxCodes: ['20'], fromAge: 'P6W-4D' }]);
+  });
+
+  it('keeps a preferable vaccine beyond the ages at which it is allowable', () => {
+    const dose = {
+      recurringDose: 'No',
+      allowableVaccine: [{ cvx: '20', endAge: '5 years' }],
+      preferableVaccine: [{ cvx: '20', endAge: '7 years' }],
+    };
+
+    expect(convertDose(dose).allowedVaccines).toContainEqual({ cvxCodes: ['20'], untilAge: 'P7Y' });
+  });
 });
