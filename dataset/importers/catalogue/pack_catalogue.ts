@@ -1,25 +1,25 @@
-import type { Catalogue } from '@/domain/catalogue/catalogue_model';
-import type { PackedCatalogue } from '@/domain/catalogue/packed_catalogue';
+import { type Catalogue, vaccineSchema } from '@/domain/catalogue/catalogue_model';
+import type { Column, PackedCatalogue, VaccineColumns } from '@/domain/catalogue/packed_catalogue';
+
+function createColumn(allValues: readonly unknown[]): Column<unknown> {
+  const values: unknown[] = [];
+  const indexesByJson = new Map<string, number>();
+  const indexes = allValues.map((value) => {
+    const json = JSON.stringify(value);
+    const index = indexesByJson.get(json) ?? values.length;
+    indexesByJson.set(json, index);
+    values[index] = value;
+    return index;
+  });
+  return { values, indexes };
+}
 
 /** The inverse of `unpackCatalogue`. */
 export function packCatalogue({ vaccines, diseases }: Catalogue): PackedCatalogue {
-  const sharedFields: PackedCatalogue['sharedFields'] = [];
-  const indexesByJson = new Map<string, number>();
-  const packedVaccines = vaccines.map((vaccine) => {
-    const { id, name, searchText, codeKeys, aliases, productCode, ...shared } = vaccine;
-    const json = JSON.stringify(shared);
-    const sharedIndex = indexesByJson.get(json) ?? sharedFields.length;
-    indexesByJson.set(json, sharedIndex);
-    sharedFields[sharedIndex] = shared;
-    return {
-      id,
-      name,
-      searchText,
-      codeKeys,
-      sharedIndex,
-      aliases: aliases.length > 0 ? aliases : undefined,
-      productCode: productCode ?? undefined,
-    };
-  });
-  return { vaccines: packedVaccines, sharedFields, diseases };
+  const fields = Object.keys(vaccineSchema.entries) as (keyof VaccineColumns)[];
+  const columns = fields.map((field) => [
+    field,
+    createColumn(vaccines.map((vaccine) => vaccine[field])),
+  ]);
+  return { vaccines: Object.fromEntries(columns), diseases };
 }

@@ -12,9 +12,12 @@ it('is reversed by unpackCatalogue', () => {
   expect(unpackCatalogue(JSON.parse(json))).toEqual(catalogue);
 });
 
-it('stores the fields that two entries share once', () => {
+it('stores a value that two entries share once', () => {
   const vaccine = findVaccine(catalogue, 'generic_mmr')!;
   const vaccines = [vaccine, { ...vaccine, id: 'other_id', name: 'Other name' }];
 
-  expect(packCatalogue({ vaccines, diseases: [] }).sharedFields).toHaveLength(1);
+  expect(packCatalogue({ vaccines, diseases: [] }).vaccines.diseaseIds).toEqual({
+    values: [vaccine.diseaseIds],
+    indexes: [0, 0],
+  });
 });

@@ -1,5 +1,6 @@
 import packedCatalogue from '@/dataset/bundled/catalogue.json';
 import { bundledDataset } from '@/dataset/bundled_dataset';
+import type { Column } from '@/domain/catalogue/packed_catalogue';
 import { DAY_MS } from '@/domain/dates/time_units';
 import { storeDataset } from '@/store/dataset/dataset_files';
 import { compareRulesVersions } from '@/store/dataset/rules_document';
@@ -69,14 +70,18 @@ it('checks once a day, after a sync', async () => {
   expect(server.requests.filter(({ target }) => target === 'GET /rules')).toHaveLength(2);
 });
 
+function buildDocumentWithNames(name: Column<string>) {
+  const vaccines = { ...packedCatalogue.vaccines, name };
+  return buildRulesDocument(NEWER_VERSION, { catalogue: { ...packedCatalogue, vaccines } });
+}
+
 it.each([
   ['an invalid part', buildRulesDocument(NEWER_VERSION, { 'schedules/DE': { series: 'invalid' } })],
   [
-    'a vaccine without its shared fields',
-    buildRulesDocument(NEWER_VERSION, {
-      catalogue: { ...packedCatalogue, sharedFields: [] },
-    }),
+    'an index without a value',
+    buildDocumentWithNames({ ...packedCatalogue.vaccines.name, values: [] }),
   ],
+  ['a column that is too short', buildDocumentWithNames({ values: ['Name'], indexes: [0] })],
   ['a missing part', buildRulesDocument(NEWER_VERSION, { catalogue: undefined })],
   ['a newer format', { ...buildRulesDocument(NEWER_VERSION), formatVersion: 2 as 1 }],
 ])('keeps the current version for %s', async (_description, document) => {

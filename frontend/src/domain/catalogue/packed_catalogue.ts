@@ -1,60 +1,79 @@
 import * as v from 'valibot';
 
-import { type Catalogue, diseaseSchema, type Vaccine, vaccineSchema } from './catalogue_model';
+import {
+  type Catalogue,
+  type Disease,
+  diseaseSchema,
+  type Vaccine,
+  vaccineSchema,
+} from './catalogue_model';
 
-const OWN_FIELDS = ['id', 'name', 'searchText', 'codeKeys', 'aliases', 'productCode'] as const;
+/** One field of all vaccines: its distinct values, and each vaccine's index into them. */
+export interface Column<Value> {
+  values: Value[];
+  indexes: number[];
+}
 
-const sharedFieldsSchema = v.omit(vaccineSchema, OWN_FIELDS);
+export type VaccineColumns = { [Field in keyof Vaccine]: Column<Vaccine[Field]> };
 
-const packedVaccineSchema = v.object({
-  ...v.partial(v.pick(vaccineSchema, OWN_FIELDS), ['aliases', 'productCode']).entries,
-  /** An index into `sharedFields`. */
-  sharedIndex: v.number(),
-});
+/** The catalogue as the dataset stores it. Every start parses it, so each value stands once. */
+export interface PackedCatalogue {
+  vaccines: VaccineColumns;
+  diseases: Disease[];
+}
 
-/**
- * The catalogue as the dataset stores it. Every start parses it, so the fields that many brands have
- * in common stand once, and an empty `aliases` or `productCode` is omitted.
- */
-export const packedCatalogueSchema = v.pipe(
-  v.object({
-    vaccines: v.array(packedVaccineSchema),
-    sharedFields: v.array(sharedFieldsSchema),
-    diseases: v.array(diseaseSchema),
-  }),
-  v.check(
-    ({ vaccines, sharedFields }) =>
-      vaccines.every(({ sharedIndex }) => sharedIndex in sharedFields),
-    'sharedIndex is outside sharedFields',
-  ),
+function createColumnSchema(valueSchema: v.GenericSchema): v.GenericSchema<Column<unknown>> {
+  return v.pipe(
+    v.object({ values: v.array(valueSchema), indexes: v.array(v.number()) }),
+    v.check(
+      ({ values, indexes }) => indexes.every((index) => index in values),
+      'an index is outside values',
+    ),
+  );
+}
+
+const columnSchemas = Object.fromEntries(
+  Object.entries(vaccineSchema.entries).map(([field, schema]) => [
+    field,
+    createColumnSchema(schema),
+  ]),
 );
 
-export type PackedCatalogue = v.InferOutput<typeof packedCatalogueSchema>;
+export const packedCatalogueSchema = v.object({
+  vaccines: v.pipe(
+    v.object(columnSchemas),
+    v.check(
+      (columns) => new Set(Object.values(columns).map(({ indexes }) => indexes.length)).size === 1,
+      'the columns differ in the length of indexes',
+    ),
+  ),
+  diseases: v.array(diseaseSchema),
+});
 
-/** Lists the fields because an object spread takes several times as long without a JIT compiler. */
-export function unpackCatalogue({ vaccines, sharedFields, diseases }: PackedCatalogue): Catalogue {
-  const unpackedVaccines = vaccines.map((vaccine): Vaccine => {
-    const shared = sharedFields[vaccine.sharedIndex];
-    if (!shared) throw new Error(`sharedIndex of vaccine "${vaccine.id}" is outside sharedFields`);
-    return {
-      id: vaccine.id,
-      name: vaccine.name,
-      searchText: vaccine.searchText,
-      codeKeys: vaccine.codeKeys,
-      aliases: vaccine.aliases ?? [],
-      productCode: vaccine.productCode ?? null,
-      kind: shared.kind,
-      target: shared.target,
-      species: shared.species,
-      diseaseIds: shared.diseaseIds,
-      valences: shared.valences,
-      genericId: shared.genericId,
-      equivalentCvxCodes: shared.equivalentCvxCodes,
-      isLive: shared.isLive,
-      isAntibody: shared.isAntibody,
-      route: shared.route,
-      source: shared.source,
-    };
-  });
-  return { vaccines: unpackedVaccines, diseases };
+/** `packedCatalogueSchema` guarantees that both lookups succeed. */
+function getValue<Value>({ values, indexes }: Column<Value>, vaccineIndex: number): Value {
+  return values[indexes[vaccineIndex] as number] as Value;
+}
+
+export function unpackCatalogue({ vaccines: columns, diseases }: PackedCatalogue): Catalogue {
+  const vaccines = columns.id.indexes.map((_valueIndex, index): Vaccine => ({
+    id: getValue(columns.id, index),
+    kind: getValue(columns.kind, index),
+    name: getValue(columns.name, index),
+    aliases: getValue(columns.aliases, index),
+    searchText: getValue(columns.searchText, index),
+    target: getValue(columns.target, index),
+    species: getValue(columns.species, index),
+    diseaseIds: getValue(columns.diseaseIds, index),
+    valences: getValue(columns.valences, index),
+    genericId: getValue(columns.genericId, index),
+    codeKeys: getValue(columns.codeKeys, index),
+    equivalentCvxCodes: getValue(columns.equivalentCvxCodes, index),
+    productCode: getValue(columns.productCode, index),
+    isLive: getValue(columns.isLive, index),
+    isAntibody: getValue(columns.isAntibody, index),
+    route: getValue(columns.route, index),
+    source: getValue(columns.source, index),
+  }));
+  return { vaccines, diseases };
 }
