@@ -21,7 +21,8 @@ function buildSelectedSeries(rows: readonly GuidelineRow[], selection: Selection
   if (selectedRows.length === 0) {
     throw new Error(`No guideline row matches ${selection.species} ${selection.source_diseases}`);
   }
-  return selectedRows.map((row) => buildSeries(row, selection));
+  const juvenileRow = selectedRows.find((row) => row.life_stage === 'juvenile');
+  return selectedRows.map((row) => buildSeries(row, selection, juvenileRow));
 }
 
 export function importPets(sourceDirectory: string): ImportResult {

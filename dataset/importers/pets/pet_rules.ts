@@ -65,6 +65,20 @@ export function buildFirstBoosterRules(row: GuidelineRow): ScheduleRule[] {
   ];
 }
 
+/**
+ * The booster at a fixed age in `juvenileRow` outlasts maternal antibodies. An animal that starts the
+ * adult series needs it too, unless one of its doses comes at or after that age.
+ */
+export function buildLateStartBoosterRules(juvenileRow: GuidelineRow): ScheduleRule[] {
+  const fromAge = juvenileRow.first_booster_age;
+  if (!fromAge || juvenileRow.first_booster_interval) return [];
+  return buildFirstBoosterRules(juvenileRow).map((rule) => ({
+    ...rule,
+    isSupplemental: true,
+    conditionalSkips: [{ conditions: [{ type: 'count', min: 1, fromAge }] }],
+  }));
+}
+
 /** Of a range of booster intervals the shortest is used; a certificate's expiry date can extend it. */
 export function buildBoosterRules(row: GuidelineRow): ScheduleRule[] {
   const boosterInterval = parseRange(row.booster_interval).min;

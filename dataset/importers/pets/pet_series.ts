@@ -5,7 +5,12 @@ import type { ScheduleRule, Series } from '@/domain/schedule/rule_model';
 
 import { splitList } from '../../lib/split_list';
 import type { GuidelineRow } from './guideline_row';
-import { buildBoosterRules, buildFirstBoosterRules, buildPrimaryRules } from './pet_rules';
+import {
+  buildBoosterRules,
+  buildFirstBoosterRules,
+  buildLateStartBoosterRules,
+  buildPrimaryRules,
+} from './pet_rules';
 import { getSourceId } from './pet_sources';
 
 /**
@@ -84,9 +89,16 @@ function findRestartInterval({ condition }: GuidelineRow): string | undefined {
   return monthCount && `P${monthCount}M`;
 }
 
-export function buildSeries(row: GuidelineRow, selection: SelectionRow): Series {
+/** `juvenileRow` is the row of `selection` for young animals, if it has one. */
+export function buildSeries(
+  row: GuidelineRow,
+  selection: SelectionRow,
+  juvenileRow: GuidelineRow | undefined,
+): Series {
   const startAges = getStartAges(row, selection);
   const primaryRules = buildPrimaryRules(row, startAges.minStartAge ?? DEFAULT_FIRST_DOSE_AGE);
+  const lateStartRules =
+    row.life_stage === 'adult' && juvenileRow ? buildLateStartBoosterRules(juvenileRow) : [];
   return {
     species: parsePetSpecies(row.species),
     diseaseIds: splitList(selection.disease_ids),
@@ -98,6 +110,6 @@ export function buildSeries(row: GuidelineRow, selection: SelectionRow): Series 
     ...startAges,
     isCatchUp: row.life_stage === 'adult' || undefined,
     restartInterval: findRestartInterval(row),
-    rules: [...primaryRules, ...buildSelectedBoosters(row, selection)],
+    rules: [...primaryRules, ...lateStartRules, ...buildSelectedBoosters(row, selection)],
   };
 }

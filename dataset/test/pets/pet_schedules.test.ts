@@ -86,6 +86,27 @@ describe('a puppy', () => {
   });
 });
 
+describe('a pet whose core series starts after 16 weeks', () => {
+  const birthDate = '2026-09-01';
+
+  it.each([
+    ['dog', 'canine_parvovirus', 'generic_dog_dhp', ['2026-12-29']],
+    ['cat', 'feline_panleukopenia', 'generic_cat_fvrcp', ['2026-12-22', '2027-01-09']],
+  ])('gets the 26-week dose as a %s', (species, diseaseId, vaccineId, dates) => {
+    const doses = dates.map((date) => buildVaccineDose(vaccineId, date));
+
+    expect(listDueDates({ species, birthDate, doses }, diseaseId)[0]).toBe('2027-03-02');
+  });
+
+  it('needs only the 3-year booster after a first dose at 26 weeks', () => {
+    const doses = [buildVaccineDose('generic_dog_dhp', '2027-03-02')];
+
+    expect(listDueDates({ birthDate, doses, today: '2027-03-10' }, 'canine_parvovirus')).toEqual([
+      '2030-03-02',
+    ]);
+  });
+});
+
 describe('a 9-week kitten', () => {
   const kitten = { species: 'cat', birthDate: NINE_WEEKS_AGO };
 
