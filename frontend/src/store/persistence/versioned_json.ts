@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-/** The version of every persisted value. A change of any stored schema raises it. */
+/** The version of every persisted value. Any schema change but a new field with a default raises it. */
 const FORMAT_VERSION = 1;
 
 export function serializeVersioned(value: unknown): string {
