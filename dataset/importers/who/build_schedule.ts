@@ -5,6 +5,7 @@ import { buildChildhoodSeries } from './childhood_series';
 import { compactSeries } from './compact_series';
 import { buildInformation } from './information';
 import { buildIntroductions } from './introductions';
+import { POLIO_DOSE_ZERO } from './polio_series';
 import { buildPregnancySeries } from './pregnancy_series';
 import { listDiseaseIds, type Programme, selectEntries } from './programme';
 import { ANNUAL_DISEASE_IDS, buildSeasonalSeries } from './seasonal_series';
@@ -42,5 +43,6 @@ export function buildSchedule(programme: Programme): CountrySchedule {
     information,
     requirements,
     introductions: buildIntroductions(programme, childhoodDiseaseIds),
+    doseZero: POLIO_DOSE_ZERO,
   };
 }

@@ -38,7 +38,7 @@ const FULL_INJECTED_SERIES_SKIP: ConditionalSkip = {
     },
   ],
 };
-const DOSE_ZERO_MAX_AGE = 'P15D';
+export const POLIO_DOSE_ZERO = { valence: 'opv', untilAge: 'P15D' };
 const MAX_AGE = 'P120Y';
 const PARALLEL_SERIES_MAX_AGE = 'P5Y';
 
@@ -54,7 +54,7 @@ function buildTrack(course: Course): Series {
   const doseZero = {
     ...buildTimingFields(birthDose),
     isDoseZero: true,
-    skipFromAge: DOSE_ZERO_MAX_AGE,
+    skipFromAge: POLIO_DOSE_ZERO.untilAge,
   };
   return { ...series, rules: [doseZero, ...series.rules] };
 }

@@ -258,6 +258,8 @@ export const countryScheduleSchema = v.object({
   substitutions: v.optional(
     v.array(v.object({ cvxCode: v.string(), diseaseIds: strings, untilAge: duration })),
   ),
+  /** A dose with `valence` before `untilAge` counts only for a rule with `isDoseZero`. */
+  doseZero: v.optional(v.object({ valence: v.string(), untilAge: duration })),
   /** Within these ages and dates, a dose of unknown brand counts as `assumedVaccineId`. */
   assumptions: v.optional(
     v.array(

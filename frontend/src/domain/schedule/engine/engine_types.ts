@@ -30,6 +30,8 @@ export interface HistoryDose {
   cvxCodes: readonly string[];
   valences: readonly string[];
   isOral: boolean;
+  /** True for a dose at birth that precedes the primary series. */
+  isDoseZero: boolean;
   /** Null unless the vaccine must be spaced from other live vaccines. */
   liveGroup: LiveGroup | null;
 }

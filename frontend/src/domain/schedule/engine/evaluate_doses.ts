@@ -92,7 +92,7 @@ function meetsRoutineAge(progress: SeriesProgress, dose: HistoryDose): boolean {
 
 function judgeDose(progress: SeriesProgress, ruleIndex: number, dose: HistoryDose): Verdict {
   const rule = progress.series.rules[ruleIndex];
-  if (!rule) return judgeExtraDose(progress, dose);
+  if (!rule || (dose.isDoseZero && !rule.isDoseZero)) return judgeExtraDose(progress, dose);
   if (rule.inadvertentCvxCodes && hasCvxCode(dose, rule.inadvertentCvxCodes)) {
     return { outcome: 'invalid', problem: { code: 'vaccine_not_allowed' }, startsInterval: false };
   }

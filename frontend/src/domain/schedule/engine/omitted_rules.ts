@@ -70,7 +70,8 @@ function countDiseaseDoses(
 ): number {
   const days = new Set<DayNumber>();
   const addDose = (dose: HistoryDose): void => {
-    if (dose.day <= lastDay && isDoseOfSeries(condition, dose)) days.add(dose.day);
+    const isCounted = !dose.isDoseZero && isDoseOfSeries(condition, dose);
+    if (isCounted && dose.day <= lastDay) days.add(dose.day);
   };
   track.doses.forEach(addDose);
   for (const { dose } of history) {

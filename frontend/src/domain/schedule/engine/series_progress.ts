@@ -50,6 +50,7 @@ function createAssumedDose(
     cvxCodes: vaccine?.equivalentCvxCodes ?? [],
     valences: vaccine?.valences ?? [],
     isOral: vaccine?.route === 'oral',
+    isDoseZero: false,
     liveGroup: null,
   };
 }

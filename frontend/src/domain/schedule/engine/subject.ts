@@ -64,6 +64,19 @@ function getCountedVaccineId(
   return assumption?.assumedVaccineId ?? dose.vaccineId;
 }
 
+function isDoseZero(
+  dose: Dose,
+  valences: readonly string[],
+  { doseZero }: CountrySchedule,
+  birthDate: CalendarDate,
+): boolean {
+  return (
+    doseZero !== undefined &&
+    valences.includes(doseZero.valence) &&
+    dose.dateGiven < addDuration(birthDate, doseZero.untilAge)
+  );
+}
+
 export function createSubject(
   records: ProfileRecords,
   rules: CountrySchedule,
@@ -74,6 +87,7 @@ export function createSubject(
   const doses = [...records.doses].sort(compareDoses).map((dose): HistoryDose => {
     const vaccine = findVaccine(catalogue, getCountedVaccineId(dose, rules, birthDay));
     const cvxCodes = vaccine?.equivalentCvxCodes ?? [];
+    const valences = vaccine?.valences ?? [];
     return {
       id: dose.id,
       vaccineId: dose.vaccineId,
@@ -82,8 +96,9 @@ export function createSubject(
       day: toDayNumber(dose.dateGiven),
       validUntilDay: dose.validUntil === null ? null : toDayNumber(dose.validUntil),
       cvxCodes,
-      valences: vaccine?.valences ?? [],
+      valences,
       isOral: vaccine?.route === 'oral',
+      isDoseZero: isDoseZero(dose, valences, rules, records.profile.birthDate),
       liveGroup: findLiveGroup(vaccine, rules),
     };
   });
