@@ -61,22 +61,19 @@ export function buildFirstBoosterRules(row: GuidelineRow): ScheduleRule[] {
       recommendedAge: row.first_booster_age,
       minAge: formatDuration({ ...age, weeks: age.weeks - EARLY_BOOSTER_WEEKS }),
       pastDueAge: FIRST_BOOSTER_PAST_DUE_AGE,
+      // Its purpose is one dose after the maternal antibodies have waned, which a late primary dose is.
+      conditionalSkips: [
+        { conditions: [{ type: 'count', min: 1, fromAge: row.first_booster_age }] },
+      ],
     },
   ];
 }
 
-/**
- * The booster at a fixed age in `juvenileRow` outlasts maternal antibodies. An animal that starts the
- * adult series needs it too, unless one of its doses comes at or after that age.
- */
+/** An animal that starts the adult series still needs the booster that `juvenileRow` fixes by age. */
 export function buildLateStartBoosterRules(juvenileRow: GuidelineRow): ScheduleRule[] {
-  const fromAge = juvenileRow.first_booster_age;
-  if (!fromAge || juvenileRow.first_booster_interval) return [];
-  return buildFirstBoosterRules(juvenileRow).map((rule) => ({
-    ...rule,
-    isSupplemental: true,
-    conditionalSkips: [{ conditions: [{ type: 'count', min: 1, fromAge }] }],
-  }));
+  return buildFirstBoosterRules(juvenileRow)
+    .filter(({ recommendedAge }) => recommendedAge)
+    .map((rule) => ({ ...rule, isSupplemental: true }));
 }
 
 /** Of a range of booster intervals the shortest is used; a certificate's expiry date can extend it. */

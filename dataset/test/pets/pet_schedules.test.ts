@@ -84,6 +84,15 @@ describe('a puppy', () => {
 
     expect(nextItem).toMatchObject({ dueDate: '2027-04-13', isBooster: false });
   });
+
+  it('counts a booster at 14 months after doses at 8 and 10 weeks as the 26-week dose too', () => {
+    const dates = ['2027-01-26', '2027-02-09', '2028-02-09'];
+    const doses = dates.map((date) => buildVaccineDose('generic_dog_dhp', date));
+
+    const dueDates = listDueDates({ ...puppy, doses, today: '2028-03-01' }, 'canine_distemper');
+
+    expect(dueDates[0]).toBe('2030-02-09');
+  });
 });
 
 describe('a pet whose core series starts after 16 weeks', () => {
