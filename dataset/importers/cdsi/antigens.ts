@@ -86,6 +86,12 @@ export const ANTIGEN_SETTINGS: Record<string, AntigenSettings | null> = {
 /** The catalogue products that a series requires, by CVX and manufacturer code. */
 export const BRAND_VACCINE_IDS: Record<string, string> = { '43/MSD': 'nuva_1560' };
 
+/**
+ * The codes that count wherever CDSi allows the key. The catalogue codes every brand of plain tetanus
+ * toxoid as unspecified (112), and CDSi lists only the adsorbed one (35). Model-labelled.
+ */
+export const ADDITIONAL_CVX_CODES: Record<string, string[]> = { '35': ['112'] };
+
 /** What a generic entry stands for where CDSi doesn't accept its unspecified code. Model-labelled. */
 export const ASSUMPTIONS: CountrySchedule['assumptions'] = [
   // The live shingles vaccine was withdrawn in November 2020.
@@ -100,5 +106,14 @@ export const ASSUMPTIONS: CountrySchedule['assumptions'] = [
     assumedVaccineId: 'generic_pcv13',
     fromAge: 'P19Y',
   },
+  // PCV13 replaced PCV7, after which CDSi asks for a supplemental dose, during 2010.
+  {
+    vaccineIds: ['generic_pcv', 'generic_pneumococcal'],
+    assumedVaccineId: 'generic_pcv13',
+    effectiveFrom: '2011-01-01',
+  },
   { vaccineIds: ['generic_rsv'], assumedVaccineId: 'generic_rsv_antibody', untilAge: 'P2Y' },
+  // CDSi asks for proof of the trivalent vaccine only from April 2016, when the bivalent one replaced it.
+  { vaccineIds: ['generic_opv'], assumedVaccineId: 'cvx_02', effectiveUntil: '2016-03-31' },
+  { vaccineIds: ['generic_diphtheria_tetanus'], assumedVaccineId: 'generic_dt', untilAge: 'P7Y' },
 ];

@@ -8,7 +8,7 @@ import type {
 } from '@/domain/schedule/rule_model';
 import { groupBy } from '@/domain/utils/group_by';
 
-import { BRAND_VACCINE_IDS } from './antigens';
+import { ADDITIONAL_CVX_CODES, BRAND_VACCINE_IDS } from './antigens';
 import { convertCvxList, convertDuration, convertPeriod, getKnownValue } from './cdsi_notation';
 import { convertConditionalSkip } from './conditional_skips';
 import type { CdsiAge, CdsiDose, CdsiInterval, CdsiVaccine } from './supporting_data';
@@ -74,8 +74,9 @@ function convertAllowedVaccines(dose: CdsiDose): AllowedVaccines[] {
   );
   return [...groups.values()].map((group) => {
     const brandId = findRequiredBrandId(dose, group[0]);
+    const cvxCodes = group.flatMap(({ cvx }) => [cvx, ...(ADDITIONAL_CVX_CODES[cvx] ?? [])]);
     return {
-      cvxCodes: [...new Set(group.map(({ cvx }) => cvx))],
+      cvxCodes: [...new Set(cvxCodes)],
       vaccineIds: brandId ? [brandId] : undefined,
       fromAge: convertDuration(group[0].beginAge),
       untilAge: convertDuration(group[0].endAge),

@@ -10,7 +10,12 @@ import { bundledDataset } from '@/dataset/bundled_dataset';
 import { isOpenStatus } from '@/domain/schedule/item_status';
 import { listPastVaccines } from '@/domain/schedule/past_vaccines';
 
-import { computeNationalSchedule, listOpenItems, TODAY } from './national_schedule_helpers';
+import {
+  computeNationalSchedule,
+  computeVaccinatedSchedule,
+  listOpenItems,
+  TODAY,
+} from './national_schedule_helpers';
 
 const HEXAVALENT_ID = 'generic_dtap_hib_hepb_ipv';
 
@@ -222,10 +227,38 @@ describe('a dose of unknown brand in the United States', () => {
     ['generic_pcv', '1960-01-01'],
     ['generic_pneumococcal', '1960-01-01'],
     ['generic_rsv', '2026-12-01'],
+    ['generic_tt', '1960-01-01'],
   ])('counts as %s for a birth on %s', (vaccineId, birthDate) => {
     expect(
       listWarnings({ country: 'US', birthDate }, buildVaccineDoses(vaccineId, [TODAY])),
     ).toEqual([]);
+  });
+
+  it('counts as trivalent oral polio vaccine before April 2016', () => {
+    const doses = buildVaccineDoses('generic_opv', ['2016-03-31']);
+
+    expect(listWarnings({ country: 'US', birthDate: '2016-01-01' }, doses)).toEqual([]);
+  });
+
+  it('does not count as oral polio vaccine from April 2016 on', () => {
+    const doses = buildVaccineDoses('generic_opv', ['2016-04-01']);
+
+    expect(listWarnings({ country: 'US', birthDate: '2016-01-01' }, doses)).toMatchObject([
+      { code: 'vaccine_not_allowed' },
+    ]);
+  });
+
+  it('counts as DT if an infant has diphtheria and tetanus vaccine of unknown strength', () => {
+    const doses = buildVaccineDoses('generic_diphtheria_tetanus', ['2016-03-01']);
+
+    expect(listWarnings({ country: 'US', birthDate: '2016-01-01' }, doses)).toEqual([]);
+  });
+
+  it("completes a child's pneumococcal series with four conjugate doses", () => {
+    const profile = { country: 'US', birthDate: '2023-01-01' };
+    const schedule = computeVaccinatedSchedule(profile, { pcv: '2M 4M 6M 12M' });
+
+    expect(listOpenItems(schedule, 'pneumococcal')[0].dueDate).toBe('2073-01-01');
   });
 
   it('does not count against shingles while the live vaccine was in use', () => {
