@@ -14,7 +14,7 @@ import type {
   Track,
   TrackProjection,
 } from './engine/engine_types';
-import { computeDoseDates } from './engine/forecast';
+import { computeDoseDates, getWindowEndDay } from './engine/forecast';
 import { getOutgrownDay } from './engine/omitted_rules';
 import {
   addOptionalDuration,
@@ -81,16 +81,6 @@ function getCategory(dose: SeriesDose, requirement: Requirement | null): ItemCat
   return requirement ? 'required' : 'recommended';
 }
 
-/** A seasonal dose without a past-due date stays due until its season ends. */
-function getWindowEndDay({ progress, dates }: SeriesDose): DayNumber | null {
-  const { series, track } = progress;
-  if (dates.pastDueDay !== null)
-    return dates.pastDueDay > dates.dueDay ? dates.pastDueDay - 1 : null;
-  return series.season && track.seasonYear !== null
-    ? Math.max(dates.dueDay, getSeasonEndDay(series.season, track.seasonYear))
-    : null;
-}
-
 /** Creates the item as a completed dose without a record; the callers fill in the rest. */
 function createItem(context: ItemContext, dose: SeriesDose): ScheduleItem {
   const { progress, rule, dates, day } = dose;
@@ -105,7 +95,7 @@ function createItem(context: ItemContext, dose: SeriesDose): ScheduleItem {
   };
   const requirement = findRequirement(context, track, day);
   const dueDate = toCalendarDate(dates.dueDay);
-  const windowEndDay = getWindowEndDay(dose);
+  const windowEndDay = getWindowEndDay(progress, dates);
   const isTripDeadline = track.kind === 'travel' && dates.dueReason.code === 'age';
   return {
     key: `${diseaseId}:${occurrence ?? 'main'}:${skipTarget.doseNumber}`,

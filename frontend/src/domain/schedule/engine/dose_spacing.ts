@@ -6,6 +6,7 @@ import { LIVE_VACCINE_SPACING_DAYS } from '../live_vaccines';
 import type { DueReason } from '../schedule_types';
 import { DEFAULT_MIN_INTERVAL_DAYS } from './dose_problems';
 import type { PlannedDose, TrackProjection } from './engine_types';
+import { getWindowEndDay } from './forecast';
 import { postponeDoses, type Postponement, replaceDose } from './reproject';
 
 /** From this age a booster waits for up to the whole `minInterval` of the booster that it joins. */
@@ -107,11 +108,11 @@ function isPlannedFromToday({ forecast, plannedDay }: PlannedDose): boolean {
 }
 
 /** The reason for a wait that ends on the dose's own due date if no dose is logged by then. */
-function createProvisionalReason({ forecast, isProjected }: PlannedDose): DueReason {
-  const { dueDay, pastDueDay, dueReason } = forecast;
+function createProvisionalReason({ progress, forecast, isProjected }: PlannedDose): DueReason {
+  const { dueDay, dueReason } = forecast;
   if (isProjected) return LIVE_REASON;
   if (hasUnspacedWindow(dueReason)) return dueReason;
-  const windowEndDay = pastDueDay !== null && pastDueDay > dueDay ? pastDueDay - 1 : null;
+  const windowEndDay = getWindowEndDay(progress, forecast);
   const unspacedWindow = { dueDay, overdueDay: getOverdueDay(dueDay, windowEndDay) };
   return { code: 'live_vaccine', unspacedWindow };
 }

@@ -17,7 +17,7 @@ import {
   isBoosterRule,
   listIntervals,
 } from './rule_limits';
-import { getSeasonStartDay } from './seasons';
+import { getSeasonEndDay, getSeasonStartDay } from './seasons';
 import { getRule } from './series_progress';
 
 /** A day before which a dose is not allowed, or not recommended. */
@@ -128,6 +128,16 @@ export function computeDoseDates(
     endDay: dates.endDay,
     dueReason: { code: 'certificate' },
   };
+}
+
+/** A seasonal dose without a past-due date stays due until its season ends. */
+export function getWindowEndDay(progress: SeriesProgress, dates: DoseDates): DayNumber | null {
+  const { series, track } = progress;
+  if (dates.pastDueDay !== null)
+    return dates.pastDueDay > dates.dueDay ? dates.pastDueDay - 1 : null;
+  return series.season && track.seasonYear !== null
+    ? Math.max(dates.dueDay, getSeasonEndDay(series.season, track.seasonYear))
+    : null;
 }
 
 /** Finds the next dose of a series as assessed on `day`. */
